@@ -1,0 +1,19 @@
+import type { SqlConnection } from '@/ports/database';
+import { createTables } from './001-notebook';
+
+/** Entry N takes the schema from version N to N + 1. A released entry never changes. */
+const MIGRATIONS: string[][] = [createTables];
+
+export const SCHEMA_VERSION: number = MIGRATIONS.length;
+
+export async function schemaVersion({ execute }: Pick<SqlConnection, 'execute'>): Promise<number> {
+  const [row] = await execute('PRAGMA user_version');
+  return Number(row?.[0]);
+}
+
+/** Call it inside a transaction, so that an interrupted upgrade leaves the old version whole. */
+export async function migrate({ execute }: Pick<SqlConnection, 'execute'>): Promise<void> {
+  const pending = MIGRATIONS.slice(await schemaVersion({ execute }));
+  for (const statement of pending.flat()) await execute(statement);
+  await execute(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+}

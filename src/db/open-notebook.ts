@@ -1,0 +1,92 @@
+import { hex } from '@scure/base';
+import type { StoragePorts } from '@/ports';
+import { migrate, SCHEMA_VERSION, schemaVersion } from './migrations';
+import { notebookOver, type Notebook, type Writer } from './notebook';
+import { databaseKeyItem, databaseName, lastSlot, UNFINISHED_SLOT_ITEM } from './slots';
+
+export type OpenProblem = 'missing-key' | 'unreadable' | 'unavailable' | 'newer-version';
+
+export type Opening =
+  { phase: 'first-run' } | { phase: 'ready'; notebook: Notebook } | { phase: 'recovery'; problem: OpenProblem };
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  'foreign_keys = ON',
+];
+const SQLITE_CORRUPT = 11;
+const SQLITE_NOTADB = 26;
+
+const recovery = (problem: OpenProblem): Opening => ({ phase: 'recovery', problem });
+
+/** Finds out what this device holds. It never creates a database or a key, and never removes stored data. */
+export async function openNotebook(ports: StoragePorts): Promise<Opening> {
+  try {
+    const slot = await lastSlot(ports.database);
+    if (slot === 0) return { phase: 'first-run' };
+    const keyHex = await ports.keyStore.get(databaseKeyItem(slot));
+    if (!keyHex) return recovery('missing-key');
+
+    const { notebook, version } = await connect(ports, slot, { keyHex, create: false });
+    if (version > 0 && version <= SCHEMA_VERSION) {
+      if (version < SCHEMA_VERSION) await orClose(notebook, notebook.write(migrate));
+      return { phase: 'ready', notebook };
+    }
+    await notebook.close();
+    if (version > SCHEMA_VERSION) return recovery('newer-version');
+
+    // A file with no schema accepts any key. Unless setup was cut short, it has lost its contents.
+    if ((await ports.keyStore.get(UNFINISHED_SLOT_ITEM)) !== String(slot)) return recovery('unreadable');
+    await ports.database.remove(databaseName(slot));
+    return await openNotebook(ports);
+  } catch (error) {
+    const { code } = Object(error) as { code?: unknown };
+    return recovery(code === SQLITE_NOTADB || code === SQLITE_CORRUPT ? 'unreadable' : 'unavailable');
+  }
+}
+
+/** Makes a notebook under a new key, in a new slot. Its schema and what `seed` writes are one transaction. */
+export async function createNotebook(ports: StoragePorts, seed: (writer: Writer) => Promise<void>): Promise<Notebook> {
+  const slot = (await lastSlot(ports.database)) + 1;
+  const keyHex = hex.encode(await ports.crypto.randomBytes(32));
+  await ports.keyStore.set(UNFINISHED_SLOT_ITEM, String(slot));
+  await ports.keyStore.set(databaseKeyItem(slot), keyHex);
+  try {
+    const { notebook } = await connect(ports, slot, { keyHex, create: true });
+    const filled = notebook.write((writer) => migrate(writer).then(() => seed(writer)));
+    await orClose(
+      notebook,
+      filled.then(() => ports.keyStore.remove(UNFINISHED_SLOT_ITEM)),
+    );
+    return notebook;
+  } catch (error) {
+    await ports.database.remove(databaseName(slot));
+    throw error;
+  }
+}
+
+async function connect(
+  ports: StoragePorts,
+  slot: number,
+  options: { keyHex: string; create: boolean },
+): Promise<{ notebook: Notebook; version: number }> {
+  const notebook = notebookOver(await ports.database.open(databaseName(slot), options), ports);
+  const version = notebook.read(async (reader) => {
+    // The first read is what tests the key, so it comes before anything that could write.
+    await reader.execute('SELECT count(*) FROM sqlite_schema');
+    for (const pragma of PRAGMAS) await reader.execute(`PRAGMA ${pragma}`);
+    return schemaVersion(reader);
+  });
+  return { notebook, version: await orClose(notebook, version) };
+}
+
+async function orClose<Result>(notebook: Notebook, work: Promise<Result>): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    await notebook.close();
+    throw error;
+  }
+}

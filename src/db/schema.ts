@@ -1,0 +1,160 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// The tables as queries see them. Keys, checks and indexes are in the migrations.
+// Dates are `YYYY-MM-DD` and times are ISO 8601 in UTC, so both compare as text.
+
+const flag = () => integer({ mode: 'boolean' }).notNull();
+const json = <Value>() => text({ mode: 'json' }).$type<Value>().notNull();
+
+export const SEXES = ['M', 'F', 'other', 'unknown'] as const;
+export const NOTE_KINDS = ['round', 'event', 'followup', 'custom'] as const;
+export const SEVERITIES = ['stable', 'watcher', 'unstable'] as const;
+export const TEMPLATE_KINDS = ['daily', 'brief', 'discharge', 'custom'] as const;
+
+/** When each of a row's fields was last edited. A field with no time counts as oldest in a merge. */
+export type EditTimes = Partial<Record<string, string>>;
+
+export const area = sqliteTable('area', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  position: integer().notNull(),
+  sort: text({ enum: ['round', 'bed'] }).notNull(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+});
+
+export const patient = sqliteTable('patient', {
+  id: text().primaryKey(),
+  areaId: text().notNull(),
+  name: text().notNull(),
+  nameNormalized: text().notNull(),
+  mrn: text(),
+  mrnKey: text(),
+  bed: text(),
+  bedSortKey: text().notNull(),
+  searchKey: text().notNull(),
+  dob: text(),
+  ageYears: integer(),
+  sex: text({ enum: SEXES }).notNull(),
+  admittedOn: text(),
+  diagnosis: text(),
+  roundPosition: integer().notNull(),
+  status: text({ enum: ['active', 'discharged'] }).notNull(),
+  dischargedAt: text(),
+  seenOn: text(),
+  unstable: flag(),
+  unstableReason: text(),
+  followFlag: flag(),
+  followReason: text(),
+  updatedAt: text().notNull(),
+  editTimes: json<EditTimes>(),
+  /** Fields whose text dates from an earlier admission and has been neither edited nor confirmed since. */
+  carriedOver: json<string[]>(),
+  allergies: text().notNull(),
+  resusStatus: text().notNull(),
+  pmh: text().notNull(),
+  psh: text().notNull(),
+  problems: text().notNull(),
+  medications: text().notNull(),
+  investigations: text().notNull(),
+  procedures: text().notNull(),
+  consultations: text().notNull(),
+  hospitalCourse: text().notNull(),
+});
+
+export const note = sqliteTable('note', {
+  id: text().primaryKey(),
+  patientId: text().notNull(),
+  kind: text({ enum: NOTE_KINDS }).notNull(),
+  title: text(),
+  /** The note that prefilled this one. It may since have been deleted. */
+  copiedFromId: text(),
+  noteDate: text().notNull(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+  body: text().notNull(),
+});
+
+export const followUp = sqliteTable('followUp', {
+  id: text().primaryKey(),
+  patientId: text().notNull(),
+  text: text().notNull(),
+  dueAt: text(),
+  status: text({ enum: ['open', 'done'] }).notNull(),
+  notificationId: text(),
+  doneAt: text(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+});
+
+export const handover = sqliteTable('handover', {
+  id: text().primaryKey(),
+  areaId: text().notNull(),
+  patientId: text().notNull(),
+  illnessSeverity: text({ enum: SEVERITIES }).notNull(),
+  summary: text().notNull(),
+  actionList: text().notNull(),
+  situationAwareness: text().notNull(),
+  synthesis: text().notNull(),
+  /** For each edited field, what the record generated when it was edited. Other fields follow the record. */
+  editedFrom: json<Partial<Record<string, string>>>(),
+  editTimes: json<EditTimes>(),
+  editedAt: text().notNull(),
+});
+
+export const template = sqliteTable('template', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  kind: text({ enum: TEMPLATE_KINDS }).notNull(),
+  body: text().notNull(),
+  /** False only for a default that is still as it was seeded. */
+  edited: flag(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+});
+
+export const settings = sqliteTable('settings', {
+  id: integer().primaryKey(),
+  lockEnabled: flag(),
+  biometricEnabled: flag(),
+  pinHash: text(),
+  pinSalt: text(),
+  autoLockSeconds: integer().notNull(),
+  seenResetTime: text().notNull(),
+  lastSeenResetDate: text(),
+  noticeAcceptedAt: text().notNull(),
+  lastTemplateId: text(),
+  lastBackupAt: text(),
+});
+
+/** Text that lost a merge. `ownerId` is the patient, note or other row whose `field` held it. */
+export const earlierVersion = sqliteTable('earlierVersion', {
+  id: text().primaryKey(),
+  patientId: text().notNull(),
+  ownerId: text().notNull(),
+  field: text().notNull(),
+  editedAt: text(),
+  keptAt: text().notNull(),
+  text: text().notNull(),
+});
+
+/** Stops an import from bringing a deleted row back unasked. */
+export const deletedId = sqliteTable('deletedId', {
+  id: text().primaryKey(),
+  deletedAt: text().notNull(),
+});
+
+/** Remembers which of our rows an id from another notebook stands for. */
+export const idAlias = sqliteTable('idAlias', {
+  foreignId: text().primaryKey(),
+  localId: text().notNull(),
+});
+
+export type Area = typeof area.$inferSelect;
+export type Patient = typeof patient.$inferSelect;
+export type Note = typeof note.$inferSelect;
+export type FollowUp = typeof followUp.$inferSelect;
+export type Handover = typeof handover.$inferSelect;
+export type Template = typeof template.$inferSelect;
+export type Settings = typeof settings.$inferSelect;
+export type EarlierVersion = typeof earlierVersion.$inferSelect;

@@ -1,0 +1,4 @@
+export interface ClipboardPort {
+  read(): Promise<string>;
+  write(text: string): Promise<void>;
+}

@@ -1,0 +1,26 @@
+export type ReminderPermission = 'granted' | 'denied' | 'unasked';
+
+export interface Reminder {
+  id: string;
+  /** ISO time. */
+  dueAt: string;
+  title: string;
+  body: string;
+}
+
+export interface RemindersPort {
+  permission(): Promise<ReminderPermission>;
+  /** `channelName` is how Android's settings list these reminders. */
+  requestPermission(channelName: string): Promise<ReminderPermission>;
+  /** False where the system may deliver late until the user allows exact alarms. */
+  isExact(): Promise<boolean>;
+  openSettings(page: 'notifications' | 'exact-alarms'): Promise<void>;
+  scheduled(): Promise<Reminder[]>;
+  /** Replaces any reminder with the same id. */
+  schedule(reminder: Reminder, channelName: string): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Cancels every pending reminder and clears those already shown. */
+  clear(): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  onOpen(listener: (id: string) => void): () => void;
+}

@@ -1,0 +1,49 @@
+export type Direction = 'ltr' | 'rtl';
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const ARABIC = /[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/;
+
+export function hasArabic(text: string): boolean {
+  return ARABIC.test(text);
+}
+
+/** A paragraph runs the way of its first letter. Null if it has none. */
+export function directionOf(paragraph: string): Direction | null {
+  const letter = /\p{L}/u.exec(paragraph)?.[0];
+  if (!letter) return null;
+  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
+}
+
+/** Stops a field from being reordered with its neighbours. Left-to-right text among its like needs no marks. */
+export function isolate(field: string, surrounding: Direction = 'ltr'): string {
+  return surrounding === 'rtl' || RIGHT_TO_LEFT.test(field) ? `\u2068${field}\u2069` : field;
+}
+
+/** One line of fields that stay in the order given, whatever their scripts. Blank fields are left out. */
+export function joinFields(
+  fields: readonly (string | null | undefined | false)[],
+  direction: Direction,
+  separator = ' · ',
+): string {
+  const line = fields.flatMap((field) => (field ? [isolate(field, direction)] : [])).join(separator);
+  if (!line.startsWith('\u2068')) return line;
+  // Whatever guesses a line's direction from its first letter must not take it from an isolated field.
+  return (direction === 'rtl' ? '\u200f' : '\u200e') + line;
+}
+
+export interface DirectionRun {
+  direction: Direction;
+  text: string;
+}
+
+/** Splits text between paragraphs wherever its direction changes. */
+export function directionRuns(text: string, fallback: Direction): DirectionRun[] {
+  const runs: DirectionRun[] = [];
+  for (const paragraph of text.split('\n')) {
+    const last = runs.at(-1);
+    const direction = directionOf(paragraph) ?? last?.direction ?? fallback;
+    if (last?.direction === direction) last.text += `\n${paragraph}`;
+    else runs.push({ direction, text: paragraph });
+  }
+  return runs;
+}
