@@ -1,0 +1,42 @@
+import type { Direction } from '@/text/direction';
+import { areas } from './areas';
+import { backup } from './backup';
+import { common } from './common';
+import { companion } from './companion';
+import { dates } from './dates';
+import { documents } from './documents';
+import { followUps } from './follow-ups';
+import { handover } from './handover';
+import { listImport } from './list-import';
+import { lock } from './lock';
+import { notes } from './notes';
+import { patients } from './patients';
+import { present } from './present';
+import { recovery } from './recovery';
+import { search } from './search';
+import { settings } from './settings';
+import { setup } from './setup';
+import { templates } from './templates';
+
+export const en = {
+  language: 'en',
+  direction: 'ltr' as Direction,
+  areas,
+  backup,
+  common,
+  companion,
+  dates,
+  documents,
+  followUps,
+  handover,
+  listImport,
+  lock,
+  notes,
+  patients,
+  present,
+  recovery,
+  search,
+  settings,
+  setup,
+  templates,
+};

@@ -1,0 +1,61 @@
+import { useContext, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { hasArabic } from '@/text/direction';
+import { classes } from './classes';
+import { SheetTypingContext } from './sheet';
+import { usePalette } from './theme';
+
+export type InputHandle = Pick<TextInput, 'focus' | 'blur' | 'clear' | 'isFocused'>;
+
+export interface InputProps extends TextInputProps {
+  /** No box of its own, for text that is edited in place. */
+  bare?: boolean;
+  invalid?: boolean;
+  ref?: Ref<InputHandle>;
+}
+
+export const INPUT_BOX = 'rounded-card border bg-card px-4 py-3.5';
+
+export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, ...input }: InputProps): ReactNode {
+  const palette = usePalette();
+  const { direction } = useWords();
+  const { SheetTextInput } = usePorts().controls;
+  const noteTyping = useContext(SheetTypingContext);
+  const Control = noteTyping ? SheetTextInput : TextInput;
+  const control = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => control.current!, []);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    // Android drops a focus request that is made while mounting.
+    const frame = requestAnimationFrame(() => control.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus]);
+
+  return (
+    <Control
+      // Autofill and form restore would copy patient text out of the encrypted database.
+      autoComplete="off"
+      importantForAutofill="no"
+      placeholderTextColor={palette.faint}
+      cursorColor={palette.accent}
+      textAlignVertical={input.multiline ? 'top' : 'center'}
+      aria-invalid={invalid}
+      {...input}
+      ref={control}
+      onChangeText={(text) => {
+        noteTyping?.();
+        onChangeText?.(text);
+      }}
+      className={classes(
+        'text-body text-ink',
+        direction === 'rtl' || hasArabic(input.defaultValue ?? '') ? 'font-arabic-regular' : 'font-regular',
+        bare ? 'p-0' : INPUT_BOX,
+        !bare && (invalid ? 'border-danger focus:border-danger' : 'border-line focus:border-accent'),
+        className,
+      )}
+    />
+  );
+}

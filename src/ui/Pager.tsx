@@ -1,0 +1,94 @@
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { I18nManager, Keyboard } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useWords } from '@/i18n/use-words';
+import { Concealable } from './Concealable';
+
+const TURN = { duration: 200 };
+const FLICK_SPEED = 300;
+const LONG_DRAG_SHARE = 0.3;
+/** The neighbours wait this long, so that opening a page never pays for three. */
+const NEIGHBOUR_DELAY_MS = 250;
+
+interface Props {
+  ids: readonly string[];
+  currentId: string;
+  onTurn(id: string): void;
+  width: number;
+  renderPage(id: string, current: boolean): ReactNode;
+}
+
+/** Swipes between pages and mounts three at most. `currentId` alone decides which one shows. */
+export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): ReactNode {
+  // The carousel follows only the system's direction, which the app's language may differ from.
+  const reversed = (useWords().direction === 'rtl') !== Boolean(I18nManager.isRTL);
+  const pages = useMemo(() => (reversed ? [...ids].reverse() : [...ids]), [ids, reversed]);
+  const index = Math.max(pages.indexOf(currentId), 0);
+  const offset = useSharedValue(-index * width);
+  const [firstIndex] = useState(index);
+  const [restingId, setRestingId] = useState<string | null>(null);
+  const restingIndex = restingId === null ? NaN : pages.indexOf(restingId);
+
+  const latest = useRef({ pages, index, width, onTurn });
+  useLayoutEffect(() => {
+    latest.current.onTurn = onTurn;
+  });
+  useEffect(() => {
+    const former = latest.current;
+    const slides = former.pages === pages && former.width === width && Math.abs(former.index - index) === 1;
+    latest.current = { ...former, pages, index, width };
+    offset.set(slides ? withTiming(-index * width, TURN) : -index * width);
+    const timer = setTimeout(() => setRestingId(pages[index] ?? null), NEIGHBOUR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [offset, pages, index, width]);
+
+  // The carousel turns only on a flick, and reports it late. Deciding here also serves a slow, long drag.
+  const release = useCallback(
+    (distance: number, speed: number): void => {
+      const at = latest.current;
+      const flicked = Math.abs(speed) > FLICK_SPEED;
+      const turns = flicked ? speed * distance > 0 : Math.abs(distance) > at.width * LONG_DRAG_SHARE;
+      const next = turns ? at.pages[at.index + Math.sign(distance) * (I18nManager.isRTL ? 1 : -1)] : undefined;
+      if (next === undefined) return offset.set(withTiming(-at.index * at.width, TURN));
+      Keyboard.dismiss();
+      at.onTurn(next);
+    },
+    [offset],
+  );
+
+  const configurePan = useCallback(
+    (pan: CarouselPanGesture): void => {
+      pan
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-12, 12])
+        .onEnd(({ translationX, velocityX }, completed) => {
+          'worklet';
+          scheduleOnRN(release, completed ? translationX : 0, velocityX);
+        });
+    },
+    [release],
+  );
+
+  return (
+    <Carousel
+      data={pages}
+      keyExtractor={(id) => id}
+      loop={false}
+      overscrollEnabled={false}
+      defaultIndex={Math.min(firstIndex, pages.length - 1)}
+      // Without looping, a window of two is the page and one to each side.
+      renderWindowSize={2}
+      itemSize={width}
+      style={{ width, flex: 1 }}
+      scrollOffsetValue={offset}
+      onConfigurePanGesture={configurePan}
+      renderItem={({ item: id, index: position }) => (
+        <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y">
+          {(id === currentId || Math.abs(position - restingIndex) <= 1) && renderPage(id, id === currentId)}
+        </Concealable>
+      )}
+    />
+  );
+}

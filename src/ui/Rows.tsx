@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { CARD } from './Card';
+import { classes } from './classes';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text level={2} variant="label" tone="soft">
+      {children}
+    </Text>
+  );
+}
+
+/** Rows in one card, with a hairline between them. */
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-2">
+      {!!title && <SectionLabel>{title}</SectionLabel>}
+      <View className={classes(CARD, 'overflow-hidden')}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <View key={row.key} className={index > 0 ? 'border-t border-line' : undefined}>
+              {row}
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+export interface RowProps extends TouchableProps {
+  label: string;
+  detail?: string;
+  icon?: Glyph;
+  danger?: boolean;
+  /** Takes the chevron's place. Null leaves it empty. */
+  trailing?: ReactNode;
+}
+
+export function Row({ label, detail, icon, danger, trailing, ...touchable }: RowProps): ReactNode {
+  return (
+    <Touchable {...touchable} className="min-h-button flex-row items-center gap-3.5 px-card py-2.5">
+      {icon && <Icon glyph={icon} tone={danger ? 'danger' : 'accent'} />}
+      <View className="flex-1">
+        <Text weight="strong" tone={danger ? 'danger' : 'ink'}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="faint">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing === undefined ? <Icon glyph={ChevronRight} tone="faint" size={18} mirrored /> : trailing}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  ...row
+}: Omit<RowProps, 'onPress'> & { value: boolean; onChange(value: boolean): unknown }): ReactNode {
+  const track = (
+    <View
+      className={classes(
+        'h-7 w-12 justify-center rounded-full px-1',
+        value ? 'items-end bg-accent' : 'items-start bg-outline',
+      )}
+    >
+      <View className="h-5 w-5 rounded-full bg-on-accent" />
+    </View>
+  );
+  return <Row {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={track} />;
+}

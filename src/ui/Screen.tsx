@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from './classes';
+import { useBottomClearance } from './layout';
+
+const WIDTHS = { column: 'max-w-column', wide: 'max-w-wide', full: '' };
+const FILL = { flex: 1 };
+
+interface ScreenProps {
+  /** How far the content may spread on a tablet. */
+  width?: keyof typeof WIDTHS;
+  /** Shrinks the screen to the space above the keyboard, for forms and editors. */
+  aboveKeyboard?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ width = 'column', aboveKeyboard, children }: ScreenProps): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const page = (
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}>
+      <View className={classes('w-full flex-1 self-center', WIDTHS[width])}>{children}</View>
+    </View>
+  );
+  return aboveKeyboard ? (
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
+      {page}
+    </KeyboardAvoidingView>
+  ) : (
+    page
+  );
+}
+
+export function ScreenBody({ underTabs, children }: { underTabs?: boolean; children: ReactNode }): ReactNode {
+  const paddingBottom = useBottomClearance(underTabs);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <View className="grow gap-4 px-gutter pt-2" style={{ paddingBottom }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The screen's main actions, under the thumb. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  return (
+    <View
+      className="flex-row flex-wrap items-center gap-2 border-t border-line bg-page px-gutter pt-2.5"
+      style={{ paddingBottom }}
+    >
+      {children}
+    </View>
+  );
+}

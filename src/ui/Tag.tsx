@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from './classes';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+/** Each tint's surface, and the tone of what sits on it. */
+export const TINTS = {
+  neutral: ['bg-well', 'soft'],
+  accent: ['bg-accent-tint', 'accent-ink'],
+  warn: ['bg-warn-tint', 'warn'],
+  danger: ['bg-danger-tint', 'danger'],
+} as const;
+
+export type Tint = keyof typeof TINTS;
+
+/** A small label that can't be pressed. */
+export function Tag({ label, tint = 'neutral', icon }: { label: string; tint?: Tint; icon?: Glyph }): ReactNode {
+  const [surface, tone] = TINTS[tint];
+  return (
+    <View className={classes('max-w-full shrink flex-row items-center gap-1 rounded-chip px-2 py-0.5', surface)}>
+      {icon && (
+        <View>
+          <Icon glyph={icon} tone={tone} size={13} />
+        </View>
+      )}
+      <Text variant="caption" weight="strong" tone={tone} numberOfLines={2} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

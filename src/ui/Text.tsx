@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { hasArabic } from '@/text/direction';
+import { classes } from './classes';
+
+const VARIANTS = {
+  display: ['text-display', 'heavy'],
+  title: ['text-title', 'heavy'],
+  large: ['text-large', 'heavy'],
+  heading: ['text-heading', 'heavy'],
+  row: ['text-row', 'strong'],
+  body: ['text-body', 'regular'],
+  label: ['text-label', 'strong'],
+  caption: ['text-caption', 'regular'],
+} as const;
+
+const LATIN_FONTS = { regular: 'font-regular', strong: 'font-strong', heavy: 'font-heavy' };
+// Manrope has no Arabic, and a phone takes no list of fallback fonts.
+const ARABIC_FONTS = { regular: 'font-arabic-regular', strong: 'font-arabic-strong', heavy: 'font-arabic-strong' };
+
+const TONES = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  faint: 'text-faint',
+  'accent-ink': 'text-accent-ink',
+  'on-accent': 'text-on-accent',
+  danger: 'text-danger',
+  'on-danger': 'text-on-danger',
+  warn: 'text-warn',
+  'on-toast': 'text-on-toast',
+  'toast-action': 'text-toast-action',
+};
+
+// React Native swaps left and right in a right-to-left layout, so these mean start and end.
+const ALIGNMENTS = { start: 'text-left', center: 'text-center', end: 'text-right' };
+
+export type Tone = keyof typeof TONES;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof LATIN_FONTS;
+  tone?: Tone;
+  align?: keyof typeof ALIGNMENTS;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'ink',
+  align = 'start',
+  level,
+  className,
+  ...text
+}: TextProps): ReactNode {
+  const [size, usualWeight] = VARIANTS[variant];
+  const arabic = typeof text.children === 'string' && hasArabic(text.children);
+  const font = (arabic ? ARABIC_FONTS : LATIN_FONTS)[weight ?? usualWeight];
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...text}
+      className={classes(size, font, arabic && 'tracking-normal', TONES[tone], ALIGNMENTS[align], className)}
+    />
+  );
+}

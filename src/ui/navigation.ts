@@ -1,0 +1,22 @@
+import { router, type Href } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** A screen that a link or a reminder opened may have nothing beneath it. */
+export function goBack(otherwise: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(otherwise);
+}
+
+/** While `active`, Android's back button does this and nothing else. */
+export function useHardwareBack(active: boolean, onBack: () => unknown): void {
+  const handle = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!active || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handle();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [active]);
+}

@@ -1,0 +1,21 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export interface ToastOptions {
+  undo?(): unknown;
+  failure?: boolean;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: options,
+    visibilityTime: options.undo || options.failure ? 8000 : 2500,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
