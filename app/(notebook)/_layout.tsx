@@ -1,0 +1,1 @@
+export { NotebookLayout as default } from '@/shell/NotebookLayout';

@@ -1,0 +1,1 @@
+export { DischargedScreen as default } from '@/patients/discharged/DischargedScreen';

@@ -1,0 +1,63 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Trash from 'lucide-react-native/icons/trash';
+import type { Notebook } from '@/db/notebook';
+import type { Area } from '@/db/schema';
+import { currentWords } from '@/i18n/use-words';
+import { isolate } from '@/text/direction';
+import { LIMITS } from '@/text/limits';
+import { confirm } from '@/ui/confirm';
+import { choose, type Option } from '@/ui/menu';
+import { openSheet } from '@/ui/sheet';
+import { TextPrompt } from '@/ui/TextPrompt';
+import { addArea, countOccupants, deleteArea, readAreas, renameArea } from './area-queries';
+
+type NamedArea = Pick<Area, 'id' | 'name'>;
+
+/** Adds an area, or renames the one given. */
+export function askAreaName(notebook: Notebook, area?: NamedArea): Promise<void> {
+  const { areas, common } = currentWords();
+  return openSheet({
+    title: area ? areas.rename : areas.add,
+    render: (close) => (
+      <TextPrompt
+        label={areas.name}
+        placeholder={areas.nameHint}
+        initial={area?.name}
+        limit={LIMITS.areaName}
+        submitLabel={common.save}
+        onSubmit={async (name) => {
+          await (area ? renameArea(notebook, area.id, name) : addArea(notebook, name));
+          close();
+        }}
+      />
+    ),
+  });
+}
+
+export async function askToDeleteArea(notebook: Notebook, area: NamedArea): Promise<void> {
+  const {
+    areas: { deleting },
+    common,
+    direction,
+  } = currentWords();
+  const title = deleting.title(isolate(area.name, direction));
+  const { all, discharged } = await notebook.read((reader) => countOccupants(reader, area.id));
+  const others = (await notebook.read(readAreas)).filter(({ id }) => id !== area.id);
+
+  if (all > 0 && others.length > 0) {
+    const options: Option<string | null>[] = [
+      ...others.map(({ id, name }) => ({
+        value: id,
+        label: deleting.moveTo(isolate(name, direction)),
+        icon: ArrowRightLeft,
+      })),
+      { value: null, label: deleting.deleteAll(all), icon: Trash, danger: true },
+    ];
+    const moveTo = await choose({ title, subtitle: deleting.holds(all, discharged), options });
+    if (moveTo === undefined) return;
+    if (moveTo) return deleteArea(notebook, area.id, moveTo);
+  }
+  const message = all > 0 ? `${deleting.holds(all, discharged)} ${deleting.warning}` : deleting.empty;
+  if (await confirm({ title, message, confirm: common.delete, danger: true }))
+    await deleteArea(notebook, area.id, null);
+}

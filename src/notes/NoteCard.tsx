@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
+import type { Note } from '@/db/schema';
+import { useWords } from '@/i18n/use-words';
+import { describeTime } from '@/time/describe-time';
+import { CARD } from '@/ui/Card';
+import { Paragraphs } from '@/ui/Paragraphs';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { noteTitle, passagesOf } from './note-reading';
+
+const NOTE_TEXTS = ['title', 'body'];
+
+export function NoteCard({ note, notes, today }: { note: Note; notes: Note[]; today: string }): ReactNode {
+  const words = useWords();
+  const passages = useMemo(() => passagesOf(note, notes), [note, notes]);
+  return (
+    <View testID="note-card" className={`${CARD} overflow-hidden`}>
+      <Touchable className="px-card py-3" onPress={() => router.push(`/patient/${note.patientId}/note/${note.id}`)}>
+        <View className="mb-1 flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="label" tone="accent-ink" className="shrink">
+            {noteTitle(note, words)}
+          </Text>
+          <Text variant="caption" tone="faint">
+            {describeTime(note.createdAt, today, words)}
+          </Text>
+        </View>
+        {passages.map(({ text, carried }, index) => (
+          <Paragraphs key={index} testID={carried ? 'carried-lines' : 'new-lines'} tone={carried ? 'faint' : 'ink'}>
+            {text}
+          </Paragraphs>
+        ))}
+      </Touchable>
+      <EarlierVersionsButton patientId={note.patientId} ownerId={note.id} fields={NOTE_TEXTS} />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Note } from '@/db/schema';
+import { useWords } from '@/i18n/use-words';
+import { useClockValue, useToday } from '@/time/use-now';
+import { Button } from '@/ui/Button';
+import { CARD } from '@/ui/Card';
+import { Loaded } from '@/ui/Loaded';
+import { SectionLabel } from '@/ui/Rows';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { useStartNote } from './NewNoteButton';
+import { isRecent } from './note-reading';
+import { NoteCard } from './NoteCard';
+import { useNotes } from './use-notes';
+
+const EARLIER_STEP = 10;
+
+export const NotesSection = memo(function NotesSection({ patientId }: { patientId: string }): ReactNode {
+  return (
+    <View className="my-2 gap-2">
+      <SectionLabel>{useWords().notes.today}</SectionLabel>
+      <Loaded query={useNotes(patientId)}>{(notes) => <NoteList patientId={patientId} notes={notes} />}</Loaded>
+    </View>
+  );
+});
+
+function NoteList({ patientId, notes }: { patientId: string; notes: Note[] }): ReactNode {
+  const words = useWords().notes;
+  const today = useToday();
+  const startNote = useStartNote(patientId);
+  const recent = useClockValue((now) => notes.findLastIndex((note) => isRecent(note, now)) + 1);
+  const [earlierShown, setEarlierShown] = useState(0);
+  const earlier = notes.length - recent;
+  const cards = (from: number, to: number): ReactNode =>
+    notes.slice(from, to).map((note) => <NoteCard key={note.id} note={note} notes={notes} today={today} />);
+
+  return (
+    <>
+      {recent === 0 && (
+        <Touchable onPress={startNote} className={`${CARD} px-card py-3.5`}>
+          <Text tone="faint">{words.none}</Text>
+        </Touchable>
+      )}
+      {cards(0, recent)}
+      {earlier > 0 && (
+        <Button
+          small
+          look="tinted"
+          icon={earlierShown ? ChevronUp : ChevronDown}
+          aria-expanded={earlierShown > 0}
+          label={words.earlier(earlier)}
+          onPress={() => setEarlierShown(earlierShown ? 0 : EARLIER_STEP)}
+        />
+      )}
+      {cards(recent, recent + earlierShown)}
+      {earlierShown > 0 && earlierShown < earlier && (
+        <Button
+          small
+          look="plain"
+          label={words.showMore}
+          onPress={() => setEarlierShown(earlierShown + EARLIER_STEP)}
+        />
+      )}
+    </>
+  );
+}

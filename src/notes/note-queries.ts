@@ -1,0 +1,54 @@
+import { and, desc, eq, sql } from 'drizzle-orm/sql';
+import { insertRows } from '@/db/batches';
+import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import type { Notebook, Reader, Undo } from '@/db/notebook';
+import { earlierVersion, note, patient, type Note } from '@/db/schema';
+import { isBlank } from '@/text/typed-text';
+import { calendarDate } from '@/time/calendar';
+
+export type NoteContent = Pick<Note, 'id' | 'patientId' | 'kind' | 'title' | 'body' | 'copiedFromId'>;
+
+/** Newest first. A note that is blank because it is being rewritten is left out. */
+export async function readNotes({ db }: Reader, patientId: string): Promise<Note[]> {
+  const notes = await db
+    .select()
+    .from(note)
+    .where(eq(note.patientId, patientId))
+    .orderBy(desc(note.createdAt), desc(sql`rowid`));
+  return notes.filter(({ body }) => !isBlank(body));
+}
+
+/** Files the note on its first save and updates it from then on. */
+export function saveNote(notebook: Notebook, content: NoteContent): Promise<void> {
+  const { id, patientId, kind, title, body, copiedFromId } = content;
+  return notebook.write(
+    async ({ db, at, now }) => {
+      const changes = { kind, title, body, copiedFromId, updatedAt: at };
+      const own = and(eq(note.id, id), eq(note.patientId, patientId));
+      const [updated] = await db.update(note).set(changes).where(own).returning({ id: note.id });
+      if (updated) return;
+      // A save that was still waiting when its patient was deleted must not fail for ever.
+      const [owner] = await db.select({ id: patient.id }).from(patient).where(eq(patient.id, patientId));
+      if (owner)
+        await db.insert(note).values({ ...changes, id, patientId, noteDate: calendarDate(now), createdAt: at });
+    },
+    [`notes:${patientId}`],
+  );
+}
+
+export function deleteNote(notebook: Notebook, { id, patientId }: Pick<Note, 'id' | 'patientId'>): Promise<Undo> {
+  return notebook.write(async (writer) => {
+    const notes = await writer.db.delete(note).where(eq(note.id, id)).returning();
+    const versions = await writer.db
+      .delete(earlierVersion)
+      .where(and(eq(earlierVersion.patientId, patientId), eq(earlierVersion.ownerId, id)))
+      .returning();
+    if (notes.length > 0) await rememberDeleted(writer, [id]);
+    return () =>
+      notebook.write(async (undoing) => {
+        await insertRows(undoing, note, notes);
+        await insertRows(undoing, earlierVersion, versions);
+        await forgetDeleted(undoing, [id]);
+      });
+  });
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { isolate } from '@/text/direction';
+import { describeDay } from '@/time/describe-time';
+import { CARD } from '@/ui/Card';
+import { PatientLink } from './PatientLink';
+import type { PatientSummary } from './roster';
+
+interface Props {
+  patient: PatientSummary & { areaName: string };
+  today: string;
+  testID: string;
+  /** A control at the row's end. */
+  children?: ReactNode;
+}
+
+/** A patient outside their own list, so the row names their area. */
+export function FoundPatientRow({ patient, today, testID, children }: Props): ReactNode {
+  const words = useWords();
+  const { id, areaName, mrn, dischargedAt } = patient;
+  return (
+    <View testID={testID} className={`${CARD} mb-2 flex-row items-center pe-2`}>
+      <PatientLink
+        patient={patient}
+        today={today}
+        details={[areaName, mrn && words.patients.mrn(isolate(mrn, words.direction))]}
+        status={dischargedAt && words.patients.discharge.when(describeDay(dischargedAt, today, words))}
+        muted={!!dischargedAt}
+        onPress={() => router.push(`/patient/${id}`)}
+      />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
+import { BedBadge } from './BedBadge';
+import { ageAndSex, flagLines } from './describe';
+import { FLAG_LOOKS } from './flag-looks';
+import { LOOKALIKES, type PatientSummary, type RosterEntry } from './roster';
+
+interface Props extends TouchableProps {
+  patient: PatientSummary & Partial<RosterEntry>;
+  today: string;
+  /** Follows age and sex on the second line. */
+  details: (string | null)[];
+  /** A further tag, such as the day of discharge. */
+  status?: string | null;
+  muted?: boolean;
+}
+
+/** A patient as every list shows them: bed, name, a line of details and their tags. It reads as one sentence. */
+export function PatientLink({ patient, today, details, status, muted, ...touchable }: Props): ReactNode {
+  const words = useWords();
+  const { bed, name, openFollowUps = 0 } = patient;
+  const line = [ageAndSex(patient, today, words), ...details];
+  const flags = patient.dischargedAt ? [] : flagLines(patient, words);
+  const markers = LOOKALIKES.filter((kind) => patient[kind]).map((kind) => words.patients.lookalikes[kind]);
+  const spoken = [
+    bed ? words.patients.bed(bed) : words.patients.noBed,
+    name,
+    ...line,
+    ...flags.map(({ text }) => text),
+    ...markers,
+    openFollowUps > 0 && words.patients.openFollowUps(openFollowUps),
+    status,
+  ];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      {...touchable}
+      className="flex-1 flex-row items-center gap-2.5 py-2 ps-2.5"
+    >
+      <BedBadge testID="patient-bed" bed={bed} muted={muted} />
+      <View className="flex-1">
+        <View className="flex-row items-start gap-1.5">
+          <Text testID="patient-name" variant="row" numberOfLines={2} className="flex-1">
+            {name}
+          </Text>
+          {openFollowUps > 0 && <Tag icon={ListChecks} label={String(openFollowUps)} />}
+        </View>
+        {line.some(Boolean) && (
+          <Text variant="caption" tone="soft" numberOfLines={1}>
+            {joinFields(line, words.direction)}
+          </Text>
+        )}
+        {(flags.length > 0 || markers.length > 0 || !!status) && (
+          <View className="mt-0.5 flex-row flex-wrap gap-1">
+            {flags.map(({ flag, text }) => (
+              <Tag key={flag} {...FLAG_LOOKS[flag]} label={text} />
+            ))}
+            {markers.map((marker) => (
+              <Tag key={marker} icon={Users} label={marker} />
+            ))}
+            {!!status && <Tag label={status} />}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}

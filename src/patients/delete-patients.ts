@@ -1,0 +1,27 @@
+import { and, eq, lt, type SQL } from 'drizzle-orm/sql';
+import { purgeLog, rememberDeleted } from '@/db/deletion';
+import type { Notebook, Writer } from '@/db/notebook';
+import { patient } from '@/db/schema';
+
+/** Their notes, follow-ups, handover entries and earlier versions go with them. */
+export async function removePatients(writer: Writer, which: SQL): Promise<void> {
+  const removed = await writer.db.delete(patient).where(which).returning({ id: patient.id });
+  await rememberDeleted(
+    writer,
+    removed.map(({ id }) => id),
+  );
+}
+
+async function deleteWhere(notebook: Notebook, which: SQL): Promise<void> {
+  await notebook.write((writer) => removePatients(writer, which));
+  await purgeLog(notebook);
+}
+
+export function deletePatient(notebook: Notebook, id: string): Promise<void> {
+  return deleteWhere(notebook, eq(patient.id, id));
+}
+
+/** Takes the cut-off that the user was shown, so that no more go than they agreed to. */
+export function deleteDischargedBefore(notebook: Notebook, cutOff: string): Promise<void> {
+  return deleteWhere(notebook, and(eq(patient.status, 'discharged'), lt(patient.dischargedAt, cutOff))!);
+}

@@ -1,0 +1,61 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import type { Patient } from '@/db/schema';
+import type { Words } from '@/i18n/words';
+import { joinFields } from '@/text/direction';
+import { isBlank } from '@/text/typed-text';
+import { noonOn } from '@/time/calendar';
+import { FLAG_REASONS, FLAGS, type Flag } from './fields';
+
+export interface Age {
+  unit: 'years' | 'months' | 'days';
+  count: number;
+}
+
+/** `today` is a calendar date, so a date of birth never shifts with the time zone. */
+export function ageOf({ dob, ageYears }: Pick<Patient, 'dob' | 'ageYears'>, today: string): Age | null {
+  if (!dob) return ageYears === null ? null : { unit: 'years', count: ageYears };
+  if (dob > today) return null;
+  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4)) - Number(today.slice(5) < dob.slice(5));
+  if (years >= 2) return { unit: 'years', count: years };
+  const months = differenceInMonths(noonOn(today), noonOn(dob));
+  if (months >= 1) return { unit: 'months', count: months };
+  return { unit: 'days', count: differenceInCalendarDays(noonOn(today), noonOn(dob)) };
+}
+
+/** "67M", or as much of it as is known. */
+export function ageAndSex(patient: Pick<Patient, 'dob' | 'ageYears' | 'sex'>, today: string, words: Words): string {
+  return words.patients.ageAndSex(ageOf(patient, today), patient.sex);
+}
+
+/** "Day 4", where the day of admission is day 1. */
+export function admissionDay({ admittedOn }: Pick<Patient, 'admittedOn'>, today: string, words: Words): string | null {
+  if (!admittedOn || admittedOn > today) return null;
+  return words.patients.day(differenceInCalendarDays(noonOn(today), noonOn(admittedOn)) + 1);
+}
+
+/** Allergies or resuscitation status for any output. A dash would read as "none", and old text as current. */
+export function safetyText(
+  patient: Pick<Patient, 'allergies' | 'resusStatus' | 'carriedOver'>,
+  field: 'allergies' | 'resusStatus',
+  words: Words,
+): string {
+  if (isBlank(patient[field])) return words.patients.notRecorded;
+  if (!patient.carriedOver.includes(field)) return patient[field].trim();
+  return joinFields([patient[field].trim(), `(${words.patients.fromLastAdmission})`], words.direction, ' ');
+}
+
+export function bedAndName({ bed, name }: Pick<Patient, 'bed' | 'name'>, words: Words): string {
+  return joinFields([bed, name], words.direction);
+}
+
+/** Each flag that is set, as "Unstable · Hypotension". */
+export function flagLines(
+  patient: Pick<Patient, Flag | (typeof FLAG_REASONS)[Flag]>,
+  words: Words,
+): { flag: Flag; text: string }[] {
+  return FLAGS.filter((flag) => patient[flag]).map((flag) => ({
+    flag,
+    text: joinFields([words.patients.flags[flag], patient[FLAG_REASONS[flag]]], words.direction),
+  }));
+}

@@ -1,0 +1,87 @@
+import * as z from 'zod/mini';
+import type { Notebook } from '@/db/notebook';
+import { patient, SEXES, type Patient } from '@/db/schema';
+import { westernDigits } from '@/text/fold';
+import { accept, optionalText, requiredText } from '@/text/input-rules';
+import { LIMITS } from '@/text/limits';
+import { calendarDate } from '@/time/calendar';
+import { mrnKeyOf, newPatientRow, nextRoundPosition, requireFreeMrn, revisePatient } from './patient-row';
+
+export const MAX_AGE = 130;
+
+export type Details = Pick<
+  Patient,
+  'areaId' | 'name' | 'mrn' | 'bed' | 'dob' | 'ageYears' | 'sex' | 'admittedOn' | 'diagnosis'
+>;
+
+/** Details as a form holds them. */
+export type TypedDetails = Pick<Details, 'areaId' | 'name'> &
+  Partial<Omit<Details, 'ageYears'>> & { ageYears?: string | null };
+
+export function acceptDetails(typed: TypedDetails, now: Date): Details {
+  const earliest = String(now.getFullYear() - MAX_AGE);
+  const pastDate = z._default(
+    z.nullable(
+      z.iso.date('notADate').check(
+        z.refine((date) => date >= earliest, 'notADate'),
+        z.refine((date) => date <= calendarDate(now), 'inTheFuture'),
+      ),
+    ),
+    null,
+  );
+  const age = z.pipe(
+    optionalText(LIMITS.longText).check(
+      z.refine(
+        (text) => text === null || (/^\d+$/.test(westernDigits(text)) && +westernDigits(text) <= MAX_AGE),
+        'notAnAge',
+      ),
+    ),
+    z.transform((text) => (text === null ? null : Number(westernDigits(text)))),
+  );
+  const rules = z
+    .object({
+      areaId: z.string().check(z.minLength(1, 'required')),
+      name: requiredText(LIMITS.patientName),
+      mrn: optionalText(LIMITS.mrn),
+      bed: optionalText(LIMITS.bed),
+      dob: pastDate,
+      ageYears: age,
+      sex: z._default(z.enum(SEXES), 'unknown'),
+      admittedOn: pastDate,
+      diagnosis: optionalText(LIMITS.diagnosis),
+    })
+    .check(
+      z.refine(({ dob, admittedOn }) => !dob || !admittedOn || dob <= admittedOn || dob > calendarDate(now), {
+        path: ['admittedOn'],
+        error: 'beforeBirth',
+      }),
+    );
+  const details = accept(rules, { mrn: null, bed: null, ageYears: null, diagnosis: null, ...typed });
+  // A date of birth gives the age, and keeps giving the right one.
+  return details.dob ? { ...details, ageYears: null } : details;
+}
+
+/** Adds a patient at the end of their area's round, and returns their id. */
+export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<string> {
+  return notebook.write(async (writer) => {
+    const details = acceptDetails(typed, writer.now);
+    await requireFreeMrn(writer, details.mrn);
+    const row = newPatientRow(writer, { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) });
+    await writer.db.insert(patient).values(row);
+    return row.id;
+  });
+}
+
+export function editDetails(notebook: Notebook, id: string, typed: TypedDetails): Promise<void> {
+  return notebook.write((writer) =>
+    revisePatient(writer, id, async (before) => {
+      const details = acceptDetails(typed, writer.now);
+      // An import may keep two patients with one MRN, and both must stay editable.
+      if (before.status === 'active' && mrnKeyOf(details.mrn) !== before.mrnKey) {
+        await requireFreeMrn(writer, details.mrn, id);
+      }
+      if (details.areaId === before.areaId) return details;
+      return { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) };
+    }),
+  );
+}

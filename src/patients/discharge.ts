@@ -1,0 +1,57 @@
+import { subDays } from 'date-fns/subDays';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm/sql';
+import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
+import { area, followUp, patient } from '@/db/schema';
+import { revisePatient } from './patient-row';
+import { SUMMARY_COLUMNS, type PatientSummary } from './roster';
+
+export const SEARCHABLE_DAYS = 30;
+
+/** Patients discharged before this time are left out of search. */
+export function searchableSince(now: Date): string {
+  return subDays(now, SEARCHABLE_DAYS).toISOString();
+}
+
+const openFor = (patientId: string): SQL | undefined =>
+  and(eq(followUp.patientId, patientId), eq(followUp.status, 'open'));
+
+/** The texts of the follow-ups that a discharge would close. */
+export async function readLooseEnds({ db }: Reader, patientId: string): Promise<string[]> {
+  const rows = await db.select({ text: followUp.text }).from(followUp).where(openFor(patientId));
+  return rows.map(({ text }) => text);
+}
+
+/** Returns the ids of the follow-ups that it closed. */
+export async function markDischarged(writer: Writer, id: string): Promise<string[]> {
+  const { db, at } = writer;
+  await revisePatient(writer, id, ({ dischargedAt }) => ({ status: 'discharged', dischargedAt: dischargedAt ?? at }));
+  const closed = await db
+    .update(followUp)
+    .set({ status: 'done', doneAt: at, updatedAt: at })
+    .where(openFor(id))
+    .returning({ id: followUp.id });
+  return closed.map((row) => row.id);
+}
+
+export async function dischargePatient(notebook: Notebook, id: string): Promise<Undo> {
+  const closedIds = await notebook.write((writer) => markDischarged(writer, id));
+  return () =>
+    notebook.write(async (writer) => {
+      await revisePatient(writer, id, () => ({ status: 'active', dischargedAt: null }));
+      await writer.db
+        .update(followUp)
+        .set({ status: 'open', doneAt: null, updatedAt: writer.at })
+        .where(inArray(followUp.id, closedIds));
+    });
+}
+
+export type DischargedPatient = PatientSummary & { areaName: string; searchKey: string };
+
+export function readDischarged({ db }: Reader): Promise<DischargedPatient[]> {
+  return db
+    .select({ ...SUMMARY_COLUMNS, searchKey: patient.searchKey, areaName: area.name })
+    .from(patient)
+    .innerJoin(area, eq(area.id, patient.areaId))
+    .where(eq(patient.status, 'discharged'))
+    .orderBy(desc(patient.dischargedAt));
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useAreas } from '@/areas/use-areas';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { isolate } from '@/text/direction';
+import { Loaded } from '@/ui/Loaded';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+import { editDetails } from '../details';
+import { usePatient } from '../use-patient';
+import { AllDetails } from './DetailFields';
+import { StoredPatientForm } from './StoredPatientForm';
+import type { FormValues } from './use-details-form';
+
+export function EditPatientScreen({ patientId }: { patientId: string }): ReactNode {
+  const {
+    common,
+    direction,
+    patients: { form },
+  } = useWords();
+  const notebook = useNotebook();
+  const query = usePatient(patientId);
+  const areas = useAreas().data;
+
+  async function save(values: FormValues): Promise<void> {
+    const movedTo = values.areaId !== query.data?.areaId && areas?.find(({ id }) => id === values.areaId);
+    await editDetails(notebook, patientId, values);
+    if (movedTo) showToast(form.moved(isolate(values.name, direction), isolate(movedTo.name, direction)));
+  }
+
+  return (
+    <Screen aboveKeyboard>
+      <Loaded query={query}>
+        {(patient) => (
+          <StoredPatientForm
+            title={form.edit}
+            initial={patient}
+            submitLabel={common.save}
+            save={save}
+            fields={(control) => <AllDetails control={control} />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { isolate } from '@/text/direction';
+import { useToday } from '@/time/use-now';
+import { Loaded } from '@/ui/Loaded';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+import { readmitPatient } from '../readmit';
+import { usePatient } from '../use-patient';
+import { BedAndMrn, DetailChoice, DetailDate, DetailText } from './DetailFields';
+import { StoredPatientForm } from './StoredPatientForm';
+import type { FormValues } from './use-details-form';
+
+function stayFields(control: Control<FormValues>): ReactNode {
+  return (
+    <>
+      <DetailChoice control={control} name="areaId" />
+      <BedAndMrn control={control} />
+      <DetailDate control={control} name="admittedOn" />
+      <DetailText control={control} name="diagnosis" />
+    </>
+  );
+}
+
+export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
+  const {
+    direction,
+    patients: { discharge },
+  } = useWords();
+  const notebook = useNotebook();
+  const today = useToday();
+
+  async function save({ name, areaId, bed, mrn, admittedOn, diagnosis }: FormValues): Promise<void> {
+    await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis });
+    showToast(discharge.readmitted(isolate(name, direction)));
+  }
+
+  return (
+    <Screen aboveKeyboard>
+      <Loaded query={usePatient(patientId)}>
+        {(patient) => (
+          <StoredPatientForm
+            title={discharge.readmit}
+            initial={{ ...patient, bed: null, admittedOn: today }}
+            submitLabel={discharge.readmit}
+            save={save}
+            fields={stayFields}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

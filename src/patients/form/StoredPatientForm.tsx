@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useWords } from '@/i18n/use-words';
+import { Button } from '@/ui/Button';
+import { Header } from '@/ui/Header';
+import { goBack } from '@/ui/navigation';
+import { ScreenBody, ScreenFooter } from '@/ui/Screen';
+import { bedAndName } from '../describe';
+import type { Details } from '../details';
+import { useDetailsForm, type FormValues } from './use-details-form';
+
+interface Props {
+  title: string;
+  initial: Details;
+  submitLabel: string;
+  save(values: FormValues): Promise<unknown>;
+  fields(control: Control<FormValues>): ReactNode;
+}
+
+/** A form that changes a stored patient and closes once it has saved. */
+export function StoredPatientForm({ title, initial, submitLabel, save, fields }: Props): ReactNode {
+  const form = useDetailsForm(initial);
+  return (
+    <>
+      <Header eyebrow={bedAndName(initial, useWords())} title={title} onBack={goBack} />
+      <ScreenBody>{fields(form.control)}</ScreenBody>
+      <ScreenFooter>
+        <Button label={submitLabel} onPress={async () => (await form.submit(save)) && form.leave()} className="grow" />
+      </ScreenFooter>
+    </>
+  );
+}

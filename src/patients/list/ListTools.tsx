@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { setAreaSort } from '@/areas/area-queries';
+import type { Area } from '@/db/schema';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { Button, IconButton } from '@/ui/Button';
+import { Chip, Choices } from '@/ui/Choices';
+import { SearchField } from '@/ui/SearchField';
+
+const SORTS = ['round', 'bed'] as const;
+
+interface Props {
+  area: Area;
+  unseenOnly: boolean;
+  onUnseenOnly(unseenOnly: boolean): void;
+  onSearch(query: string): void;
+}
+
+export const ListTools = memo(function ListTools({ area, unseenOnly, onUnseenOnly, onSearch }: Props): ReactNode {
+  const { list } = useWords().patients;
+  const notebook = useNotebook();
+  return (
+    <View className="gap-1.5 px-gutter pb-2">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <View className="min-w-48 flex-1">
+          <SearchField testID="list-search" onSearch={onSearch} />
+        </View>
+        <Button small look="tinted" label={list.handover} onPress={() => router.push(`/area/${area.id}/handover`)} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Choices
+          label={list.sort}
+          options={SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
+          value={area.sort}
+          onChange={(sort) => setAreaSort(notebook, area.id, sort)}
+        />
+        <Chip
+          icon={ListFilter}
+          label={list.unseen}
+          aria-label={list.unseenOnly}
+          selected={unseenOnly}
+          onPress={() => onUnseenOnly(!unseenOnly)}
+          className="ms-auto"
+        />
+        <IconButton
+          testID="list-import"
+          icon={ClipboardPaste}
+          label={list.import}
+          onPress={() => router.push(`/area/${area.id}/import`)}
+        />
+      </View>
+    </View>
+  );
+});

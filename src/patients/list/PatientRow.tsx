@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { attempt } from '@/ui/attempt';
+import { Checkbox } from '@/ui/Checkbox';
+import { SwipeRow, useRowSwipe } from '@/ui/SwipeRows';
+import { leavingActions } from '../patient-actions';
+import { PatientLink } from '../PatientLink';
+import type { RosterEntry } from '../roster';
+import { setSeen } from '../seen';
+
+interface Props {
+  patient: RosterEntry;
+  today: string;
+  seen: boolean;
+  selected: boolean;
+  onOpen(id: string): void;
+  onReorder(): void;
+}
+
+export const PatientRow = memo(function PatientRow({
+  patient,
+  today,
+  seen,
+  selected,
+  onOpen,
+  onReorder,
+}: Props): ReactNode {
+  const words = useWords();
+  const notebook = useNotebook();
+  const swipe = useRowSwipe();
+  const actions = leavingActions(notebook, patient);
+  return (
+    <SwipeRow id={patient.id} actions={actions}>
+      <View
+        testID="patient-row"
+        className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
+      >
+        <PatientLink
+          patient={patient}
+          today={today}
+          details={[patient.diagnosis]}
+          muted={seen}
+          aria-current={selected}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
+          }
+          onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
+          onLongPress={() => swipe.absorbsPress() || onReorder()}
+        />
+        <Checkbox
+          label={words.patients.seenLabel(patient.name)}
+          checked={seen}
+          onChange={(checked) => setSeen(notebook, patient.id, checked)}
+        />
+      </View>
+    </SwipeRow>
+  );
+});

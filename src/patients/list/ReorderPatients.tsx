@@ -1,0 +1,55 @@
+import { useMemo, type ReactNode } from 'react';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { Button } from '@/ui/Button';
+import { Header } from '@/ui/Header';
+import { useHardwareBack } from '@/ui/navigation';
+import { ReorderList } from '@/ui/ReorderList';
+import { ScreenFooter } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { BedBadge } from '../BedBadge';
+import { flagGroup } from '../order';
+import { reorderPatients, type Roster } from '../roster';
+
+export function ReorderPatients({ roster, onDone }: { roster: Roster; onDone(): void }): ReactNode {
+  const {
+    patients: { flags, list },
+    common,
+  } = useWords();
+  const notebook = useNotebook();
+  useHardwareBack(true, onDone);
+  const groups = useMemo(
+    () =>
+      [flags.unstable, flags.followFlag, list.sorts.round]
+        .map((title, group) => ({
+          key: String(group),
+          title,
+          items: roster.entries.filter((entry) => flagGroup(entry) === group),
+        }))
+        .filter(({ items }) => items.length > 0),
+    [roster.entries, flags, list],
+  );
+  return (
+    <>
+      <Header eyebrow={roster.area.name} title={list.reorder} onBack={onDone} />
+      <Text variant="caption" tone="soft" className="px-gutter pb-1">
+        {list.reorderHint}
+      </Text>
+      <ReorderList
+        groups={groups}
+        onReorder={(ids) => reorderPatients(notebook, ids)}
+        renderItem={({ bed, name }) => (
+          <>
+            <BedBadge bed={bed} />
+            <Text weight="strong" numberOfLines={2} className="flex-1">
+              {name}
+            </Text>
+          </>
+        )}
+      />
+      <ScreenFooter>
+        <Button label={common.done} onPress={onDone} className="grow" />
+      </ScreenFooter>
+    </>
+  );
+}

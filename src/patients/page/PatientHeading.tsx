@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { isolate, joinFields } from '@/text/direction';
+import { useToday } from '@/time/use-now';
+import { Checkbox } from '@/ui/Checkbox';
+import { Text } from '@/ui/Text';
+import { BedBadge } from '../BedBadge';
+import { admissionDay, ageAndSex } from '../describe';
+import { setSeen } from '../seen';
+import type { PatientRecord } from '../use-patient';
+
+/** Stays above the scrolling sections, so that the name and bed are in view while typing. */
+export function PatientHeading({ patient, seen }: { patient: PatientRecord; seen?: boolean }): ReactNode {
+  const words = useWords();
+  const notebook = useNotebook();
+  const today = useToday();
+  const { id, name, bed, mrn, status } = patient;
+  const facts = joinFields(
+    [
+      ageAndSex(patient, today, words),
+      mrn && words.patients.mrn(isolate(mrn, words.direction)),
+      status === 'active' && admissionDay(patient, today, words),
+    ],
+    words.direction,
+  );
+  return (
+    <View className="flex-row items-center gap-3 py-2.5 pe-5 ps-gutter">
+      <BedBadge testID="page-bed" bed={bed} muted={status !== 'active'} />
+      <View className="flex-1">
+        <Text testID="page-name" level={1} variant={name.length > 36 ? 'heading' : 'large'} numberOfLines={3}>
+          {name}
+        </Text>
+        {!!facts && (
+          <Text variant="caption" tone="soft">
+            {facts}
+          </Text>
+        )}
+      </View>
+      {seen !== undefined && (
+        <Checkbox label={words.patients.seen} checked={seen} onChange={(checked) => setSeen(notebook, id, checked)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNotebook } from '@/db/use-notebook';
+import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
+import { useWords } from '@/i18n/use-words';
+import { NewNoteButton } from '@/notes/NewNoteButton';
+import { Button, IconButton } from '@/ui/Button';
+import { Pager } from '@/ui/Pager';
+import { ScreenFooter } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { PageBar } from '../page/PageBar';
+import { PatientPage } from '../page/PatientPage';
+import type { Roster } from '../roster';
+import { setSeen } from '../seen';
+import { showEndOfRound } from './round-actions';
+import type { RoundPlace } from './round-place';
+
+interface Props {
+  roster: Roster;
+  place: RoundPlace;
+  seenIds: ReadonlySet<string>;
+  width: number;
+  onTurn(id: string): void;
+  /** Absent where the list is already in view. */
+  onClose?(): void;
+}
+
+export function PatientPager({
+  roster,
+  place: { order, currentId },
+  seenIds,
+  width,
+  onTurn,
+  onClose,
+}: Props): ReactNode {
+  const { page } = useWords().patients;
+  const notebook = useNotebook();
+  const entries = useMemo(() => new Map(roster.entries.map((entry) => [entry.id, entry])), [roster.entries]);
+  const current = entries.get(currentId)!;
+  const index = order.indexOf(currentId);
+  const [previousId, nextId] = [order[index - 1], order[index + 1]];
+
+  async function tickAndTurn(): Promise<void> {
+    if (nextId) onTurn(nextId);
+    await setSeen(notebook, currentId, true);
+    if (nextId) return;
+    const unseen = order.filter((id) => id !== currentId && !seenIds.has(id)).map((id) => entries.get(id)!);
+    await showEndOfRound(unseen, onTurn, onClose);
+  }
+
+  return (
+    <View style={{ width }}>
+      <PageBar patient={current} onBack={onClose} onLeft={order.length === 1 ? onClose : undefined}>
+        <IconButton
+          repeatable
+          look="quiet"
+          icon={ChevronLeft}
+          mirrored
+          label={page.previous}
+          disabled={!previousId}
+          onPress={() => previousId && onTurn(previousId)}
+        />
+        <View className="shrink">
+          <Text variant="label" tone="accent-ink" align="center" numberOfLines={1}>
+            {roster.area.name}
+          </Text>
+          <Text testID="page-position" variant="caption" tone="soft" align="center">
+            {page.position(index + 1, order.length)}
+          </Text>
+        </View>
+        <IconButton
+          repeatable
+          look="quiet"
+          icon={ChevronRight}
+          mirrored
+          label={page.next}
+          disabled={!nextId}
+          onPress={() => nextId && onTurn(nextId)}
+        />
+      </PageBar>
+      <Pager
+        ids={order}
+        currentId={currentId}
+        onTurn={onTurn}
+        width={width}
+        renderPage={(id, shown) => (
+          <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
+        )}
+      />
+      <ScreenFooter>
+        <NewNoteButton patientId={currentId} />
+        <AddFollowUpButton patient={current} />
+        <Button
+          testID="seen-next"
+          icon={Check}
+          label={nextId ? page.seenNext : page.seenLast}
+          onPress={tickAndTurn}
+          className="grow-[3]"
+        />
+      </ScreenFooter>
+    </View>
+  );
+}

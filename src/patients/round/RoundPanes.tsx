@@ -1,0 +1,88 @@
+import { router, useIsFocused } from 'expo-router';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '@/i18n/use-words';
+import { EmptyState } from '@/ui/EmptyState';
+import { useIsWide } from '@/ui/layout';
+import { goBack, useHardwareBack } from '@/ui/navigation';
+import { PatientList } from '../list/PatientList';
+import { sortPatients } from '../order';
+import type { Roster } from '../roster';
+import { PatientPager } from './PatientPager';
+import { followList, type RoundPlace } from './round-place';
+
+const LIST_PANE_WIDTH = 372;
+
+interface Props {
+  roster: Roster;
+  seenIds: ReadonlySet<string>;
+  openedId?: string;
+}
+
+/** One tree for both widths, so that rotating a tablet keeps the patient, the caret and the draft. */
+export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
+  const { id: areaId, sort } = roster.area;
+  const words = useWords();
+  const wide = useIsWide();
+  const { left, right } = useSafeAreaInsets();
+  const pageWidth = useWindowDimensions().width - 2 * Math.max(left, right) - (wide ? LIST_PANE_WIDTH : 0);
+  const sorted = useMemo(() => sortPatients(roster.entries, sort), [roster.entries, sort]);
+  const listed = useMemo(() => sorted.map(({ id }) => id), [sorted]);
+
+  const [held, setHeld] = useState<RoundPlace | null>(() => {
+    const currentId = openedId ?? (wide ? (listed.find((id) => !seenIds.has(id)) ?? listed[0]) : undefined);
+    return currentId && listed.includes(currentId) ? { sort, order: listed, currentId } : null;
+  });
+  const place = useMemo(() => held && followList(held, sort, listed), [held, sort, listed]);
+  if (place !== held) setHeld(place);
+
+  // Read through a ref, so that a change to the list doesn't hand every row a new callback.
+  const latest = useRef({ wide, sort, listed });
+  useLayoutEffect(() => {
+    latest.current = { wide, sort, listed };
+  });
+  const open = useCallback((currentId: string) => {
+    Keyboard.dismiss();
+    const now = latest.current;
+    if (now.wide) setHeld({ sort: now.sort, order: now.listed, currentId });
+    else router.push(`/patient/${currentId}`);
+  }, []);
+  const turnTo = useCallback((currentId: string) => setHeld((former) => former && { ...former, currentId }), []);
+
+  const closePage = (): void => (openedId ? goBack(`/area/${areaId}`) : setHeld(null));
+  useHardwareBack(useIsFocused() && !wide && !openedId && place !== null, closePage);
+
+  return (
+    <View className="flex-1 flex-row">
+      {(wide || !place) && (
+        <View className={wide ? 'border-e border-line' : 'flex-1'} style={wide && { width: LIST_PANE_WIDTH }}>
+          <PatientList
+            roster={roster}
+            sorted={sorted}
+            seenIds={seenIds}
+            selectedId={place?.currentId ?? null}
+            onOpen={open}
+          />
+        </View>
+      )}
+      {place ? (
+        <PatientPager
+          roster={roster}
+          place={place}
+          seenIds={seenIds}
+          width={pageWidth}
+          onTurn={turnTo}
+          onClose={wide ? undefined : closePage}
+        />
+      ) : (
+        wide && (
+          <View className="flex-1">
+            <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
+          </View>
+        )
+      )}
+    </View>
+  );
+}

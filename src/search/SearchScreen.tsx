@@ -1,0 +1,77 @@
+import { useFocusEffect } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLiveQuery } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { SEARCHABLE_DAYS } from '@/patients/discharge';
+import { FoundPatientRow } from '@/patients/FoundPatientRow';
+import { isBlank } from '@/text/typed-text';
+import { useToday } from '@/time/use-now';
+import { EmptyState } from '@/ui/EmptyState';
+import { Header } from '@/ui/Header';
+import type { InputHandle } from '@/ui/Input';
+import { List } from '@/ui/List';
+import { Loaded } from '@/ui/Loaded';
+import { Screen } from '@/ui/Screen';
+import { SearchField } from '@/ui/SearchField';
+import { Text } from '@/ui/Text';
+import { MAX_HITS, searchPatients } from './search-patients';
+
+export function SearchScreen(): ReactNode {
+  const { search } = useWords();
+  const today = useToday();
+  const field = useRef<InputHandle>(null);
+  const [typed, setTyped] = useState('');
+  const query = useLiveQuery({
+    key: ['search', typed],
+    read: async (reader) => ({ searched: !isBlank(typed), hits: await searchPatients(reader, typed) }),
+    topics: ['roster'],
+    keepPrevious: true,
+  });
+
+  const empty = typed === '';
+  useFocusEffect(
+    useCallback(() => {
+      const frame = requestAnimationFrame(() => empty && field.current?.focus());
+      return () => cancelAnimationFrame(frame);
+    }, [empty]),
+  );
+
+  return (
+    <Screen aboveKeyboard>
+      <Header eyebrow={search.eyebrow} title={search.title} />
+      <View className="px-gutter pb-2.5">
+        <SearchField ref={field} testID="global-search" onSearch={setTyped} />
+      </View>
+      <Loaded query={query}>
+        {({ searched, hits }) => (
+          <List
+            underTabs
+            data={hits}
+            renderItem={({ item }) => <FoundPatientRow testID="search-result" patient={item} today={today} />}
+            ListEmptyComponent={
+              searched ? (
+                <EmptyState icon={SearchX} {...search.noMatch} />
+              ) : (
+                <EmptyState
+                  icon={Search}
+                  title={search.prompt.title}
+                  message={search.prompt.message(SEARCHABLE_DAYS)}
+                />
+              )
+            }
+            ListFooterComponent={
+              hits.length < MAX_HITS ? null : (
+                <Text variant="caption" tone="soft" align="center">
+                  {search.more(MAX_HITS)}
+                </Text>
+              )
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { UnsavedNotice } from '@/autosave/UnsavedNotice';
+import { ReminderService } from '@/follow-ups/ReminderService';
+import { SeenReset } from '@/patients/SeenReset';
+import { Gate } from './Gate';
+
+export function NotebookLayout(): ReactNode {
+  return (
+    <Gate phase="ready">
+      <SeenReset />
+      <ReminderService />
+      <UnsavedNotice />
+    </Gate>
+  );
+}
