@@ -1,0 +1,45 @@
+/* Where a browser's defaults differ from a phone's, these bring it into line. */
+
+#root {
+  flex-direction: column;
+}
+
+html,
+body {
+  overscroll-behavior: none;
+}
+
+/* A multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* An input shows focus by its caret and border. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+svg {
+  flex-shrink: 0;
+}
+
+.date-picker {
+  min-width: 0;
+  border-style: solid;
+}
+
+.date-picker::-webkit-datetime-edit-fields-wrapper,
+.date-picker::-webkit-calendar-picker-indicator {
+  padding-block: 0;
+}
+
+/* Any box that clips or scrolls would otherwise hand a sideways drag back to the browser. */
+.touch-pan-y * {
+  touch-action: pan-y;
+}

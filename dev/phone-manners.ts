@@ -1,0 +1,47 @@
+import './phone-manners.css';
+
+const TAP_SLOP = 24;
+let pressed = { x: 0, y: 0, target: null as EventTarget | null };
+const focusedBefore = new WeakSet<EventTarget>();
+
+addEventListener('pointerdown', ({ x, y, target }) => (pressed = { x, y, target }), true);
+
+// On a phone a swipe cancels the press beneath it. A mouse drag still ends in a click.
+addEventListener(
+  'click',
+  (event) => {
+    if (event.detail > 0 && Math.hypot(event.x - pressed.x, event.y - pressed.y) > TAP_SLOP) event.stopPropagation();
+  },
+  true,
+);
+
+// Chromium starts an invisible fling after a sideways swipe, and spends the next tap on stopping it.
+addEventListener(
+  'touchmove',
+  (event) => {
+    const { clientX = pressed.x, clientY = pressed.y } = event.touches[0] ?? {};
+    const sideways = Math.abs(clientX - pressed.x) > Math.abs(clientY - pressed.y);
+    if (sideways && event.cancelable && (event.target as Element).closest('.touch-pan-y')) event.preventDefault();
+  },
+  { passive: false },
+);
+
+// A phone puts the caret at the end of a field that the app focuses. A browser puts it at the start.
+addEventListener('focusin', ({ target }) => {
+  const isText = target instanceof HTMLTextAreaElement || target instanceof HTMLInputElement;
+  if (!isText || focusedBefore.has(target)) return;
+  focusedBefore.add(target);
+  if (target !== pressed.target && target.selectionEnd === 0) {
+    target.setSelectionRange(target.value.length, target.value.length);
+    target.scrollTop = target.scrollHeight;
+  }
+});
+
+// A browser scrolls even a box that only clips, to show a focused field in a sheet that is still rising.
+addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') target.scrollTo(0, 0);
+  },
+  true,
+);

@@ -1,0 +1,43 @@
+import { TextInput } from 'react-native';
+import type { Ports } from '@/ports';
+import { expo } from '../../app.json';
+import { appState } from './app-state';
+import { biometrics } from './biometrics';
+import { clock } from './clock';
+import { webCrypto } from './crypto';
+import { database } from './database';
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { keyStore } from './key-store';
+import { print } from './print';
+import { reminders } from './reminders';
+import { share } from './share';
+import { useLastAction } from './simulated-device';
+
+export const browserPorts: Ports = {
+  appState,
+  biometrics,
+  clipboard: { read: () => navigator.clipboard.readText(), write: (text) => navigator.clipboard.writeText(text) },
+  clock,
+  controls: { DatePicker, SheetTextInput: TextInput },
+  crypto: webCrypto,
+  database,
+  device: {
+    appVersion: expo.version,
+    languages: () => navigator.languages.map((tag) => tag.split('-')[0]!),
+    region: () => /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? null,
+  },
+  files,
+  keepAwake: {
+    hold() {
+      useLastAction.setState({ action: 'Screen kept awake' });
+      return () => useLastAction.setState({ action: '' });
+    },
+  },
+  keyStore,
+  print,
+  // A page has no way to stop screenshots.
+  privacy: { blockCapture: async () => undefined },
+  reminders,
+  share,
+};

@@ -1,0 +1,55 @@
+import type { RemindersPort } from '@/ports/reminders';
+import { clock } from './clock';
+import { useDevice } from './simulated-device';
+
+const listeners = new Set<(id: string) => void>();
+
+function deliverDue(): void {
+  const { scheduled, delivered, notifications } = useDevice.getState();
+  const due = scheduled.filter(({ dueAt }) => new Date(dueAt) <= clock.now());
+  if (due.length === 0) return;
+  useDevice.setState({
+    scheduled: scheduled.filter((reminder) => !due.includes(reminder)),
+    delivered:
+      notifications === 'granted'
+        ? [...delivered.filter(({ id }) => !due.some((each) => each.id === id)), ...due]
+        : delivered,
+  });
+}
+
+setInterval(deliverDue, 1000);
+useDevice.subscribe(deliverDue);
+
+export function dismissReminder(id: string): void {
+  useDevice.setState(({ delivered }) => ({ delivered: delivered.filter((reminder) => reminder.id !== id) }));
+}
+
+export function tapReminder(id: string): void {
+  dismissReminder(id);
+  for (const listener of listeners) listener(id);
+}
+
+export const reminders: RemindersPort = {
+  permission: async () => useDevice.getState().notifications,
+  async requestPermission() {
+    if (useDevice.getState().notifications === 'unasked') useDevice.setState({ notifications: 'granted' });
+    return useDevice.getState().notifications;
+  },
+  isExact: async () => true,
+  openSettings: async () => useDevice.setState({ notifications: 'granted' }),
+  async scheduled() {
+    deliverDue();
+    return useDevice.getState().scheduled;
+  },
+  schedule: async (reminder) =>
+    useDevice.setState(({ scheduled }) => ({
+      scheduled: [...scheduled.filter(({ id }) => id !== reminder.id), reminder],
+    })),
+  cancel: async (id) =>
+    useDevice.setState(({ scheduled }) => ({ scheduled: scheduled.filter((each) => each.id !== id) })),
+  clear: async () => useDevice.setState({ scheduled: [], delivered: [] }),
+  onOpen(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+};

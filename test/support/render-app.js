@@ -1,0 +1,36 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { Dimensions, TextInput } from 'react-native';
+import { PortsContext } from '@/ports/use-ports';
+import { withdrawQuestion } from '@/ui/confirm';
+import { closeSheet } from '@/ui/sheet';
+
+function DatePicker({ label, value, onChange, testID }) {
+  return (
+    <TextInput aria-label={label} testID={testID} value={value ?? ''} onChangeText={(text) => onChange(text || null)} />
+  );
+}
+
+export function resizeWindow(width, height) {
+  act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+}
+
+beforeEach(() => resizeWindow(390, 844));
+
+afterEach(() =>
+  act(() => {
+    closeSheet();
+    withdrawQuestion();
+  }),
+);
+
+/** Launches the real routes on fake ports. Close any notebook that the test has open on them first. */
+export async function renderApp(ports, location = '/') {
+  render(
+    <PortsContext value={{ controls: { DatePicker, SheetTextInput: TextInput }, ...ports }}>
+      <ExpoRoot context={requireContext(`${process.cwd()}/app`, true, /\.tsx?$/)} location={location} />
+    </PortsContext>,
+  );
+  await screen.findAllByRole('heading', {}, { timeout: 30_000 });
+}
