@@ -5,6 +5,7 @@ import { common } from './common';
 import { companion } from './companion';
 import { dates } from './dates';
 import { documents } from './documents';
+import { fileImport } from './file-import';
 import { followUps } from './follow-ups';
 import { handover } from './handover';
 import { listImport } from './list-import';
@@ -27,6 +28,7 @@ export const en = {
   companion,
   dates,
   documents,
+  fileImport,
   followUps,
   handover,
   listImport,
