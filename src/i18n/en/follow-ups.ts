@@ -1,1 +1,55 @@
-export const followUps = {};
+import { count } from './count';
+
+export const followUps = {
+  title: 'Follow-ups',
+  open: (open: number): string => count(open, 'open item'),
+  overdue: (overdue: number): string => `${overdue} overdue`,
+  groups: { overdue: 'Overdue', today: 'Today', later: 'Later', undated: 'Undated' },
+  overdueSince: (time: string): string => `Overdue · ${time}`,
+  empty: {
+    title: 'No open follow-ups',
+    message: 'Add one from a patient’s page. Give it a time, and Roundbook reminds you.',
+  },
+  showAll: (all: number): string => `Show all ${all}`,
+  openPatient: (patient: string): string => `Open ${patient}`,
+  new: 'Follow-up',
+  newLabel: 'Add follow-up',
+  editLabel: (text: string): string => `Edit: ${text}`,
+  form: {
+    newTitle: 'New follow-up',
+    editTitle: 'Edit follow-up',
+    text: 'What needs doing',
+    textHint: 'A result to chase, a call to make…',
+    choose: 'Tap a time to save',
+    choices: {
+      inOneHour: 'In 1 hour',
+      inFourHours: 'In 4 hours',
+      thisMorning: 'This morning',
+      thisEvening: 'This evening',
+      tomorrowMorning: 'Tomorrow morning',
+      noTime: 'No time',
+    },
+    pick: 'Pick a time',
+    due: 'Due',
+    notAhead: 'Choose a date and time that are still to come.',
+  },
+  added: 'Follow-up added',
+  saved: 'Follow-up saved',
+  savedWithoutReminder: {
+    off: 'Saved. Reminders are off, so it won’t alert you.',
+    failed: 'Saved, but its reminder couldn’t be set. Try again from Follow-ups.',
+  },
+  done: 'Follow-up done',
+  deleted: 'Follow-up deleted',
+  reminders: {
+    title: 'Follow-up due',
+    channel: 'Follow-up reminders',
+    off: { title: 'Reminders off', message: 'Follow-ups are listed, but won’t alert you.', action: 'Turn on' },
+    inexact: {
+      title: 'Reminders may be late',
+      message: 'Allow alarms and reminders to get them on time.',
+      action: 'Allow',
+    },
+    failed: { title: 'Reminders couldn’t be set', message: 'Your follow-ups are saved.', action: 'Try again' },
+  },
+};
