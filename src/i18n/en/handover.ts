@@ -1,1 +1,53 @@
-export const handover = {};
+import { count } from './count';
+
+export const handover = {
+  title: 'I-PASS handover',
+  options: 'Handover options',
+  fields: {
+    illnessSeverity: 'Illness severity',
+    summary: 'Patient summary',
+    actionList: 'Action list',
+    situationAwareness: 'Situation awareness',
+    synthesis: 'Synthesis by receiver',
+  },
+  hints: {
+    summary: 'Why they are here, what has happened and the plan',
+    actionList: 'What needs doing, by when and by whom',
+    situationAwareness: 'What to watch for: if this happens, then do that',
+    synthesis: 'The receiver’s read-back and questions',
+  },
+  severities: { stable: 'Stable', watcher: 'Watcher', unstable: 'Unstable' },
+  tally: {
+    unstable: (patients: number): string => `${patients} unstable`,
+    watcher: (patients: number): string => count(patients, 'watcher'),
+  },
+  flagged: 'Flagged',
+  flaggedOnly: 'Flagged patients only',
+  areas: (areas: number): string => count(areas, 'area'),
+  includeAreas: 'Include other areas',
+  openPatient: (patient: string): string => `Open ${patient}`,
+  edited: 'Edited',
+  text: 'Text',
+  textLabel: 'Share as text',
+  pdf: 'PDF',
+  pdfLabel: 'Share as PDF',
+  empty: { title: 'No one to hand over', message: 'Add patients to this list, or include another area.' },
+  noneFlagged: { title: 'No one is flagged', message: 'Turn the filter off to hand over the whole list.' },
+  outdated: {
+    title: 'The record changed after this edit',
+    yours: 'Your edit',
+    record: 'From the record now',
+    nothing: 'Nothing',
+    keep: 'Keep',
+    position: (position: number, all: number): string => `${position} of ${all}`,
+  },
+  regenerate: {
+    action: 'Regenerate',
+    all: 'Regenerate from the records',
+    onePatient: (patient: string): string => `Regenerate ${patient}`,
+    question: (fields: number): string => `Overwrite ${count(fields, 'edited field')}?`,
+    warning: 'What you typed in the handover will be replaced with what the record says now.',
+    done: 'Regenerated',
+    nothingEdited: 'Nothing is edited, so this handover already follows the records.',
+  },
+};

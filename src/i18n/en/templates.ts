@@ -1,1 +1,155 @@
-export const templates = {};
+const DAILY = `PROGRESS NOTE {date}
+{name} | MRN {mrn} | Age {age} | {sex}
+{area} | Bed {bed}
+Allergies: {allergies}
+Resuscitation: {resus}
+Diagnosis: {diagnosis}
+
+{note}
+
+Problems:
+{problems}
+
+Medications:
+{medications}
+
+Investigations:
+{investigations}
+
+Outstanding:
+{followups}`;
+
+const BRIEF = `Bed {bed} | {name} | MRN {mrn} | Age {age} | {sex}
+Diagnosis: {diagnosis}
+Allergies: {allergies}
+
+Note of {date}:
+{note}`;
+
+const DISCHARGE = `DISCHARGE SUMMARY
+{name} | MRN {mrn} | Age {age} | {sex}
+{area}
+Allergies: {allergies}
+Resuscitation: {resus}
+Admitting diagnosis: {diagnosis}
+
+Problems:
+{problems}
+
+Past medical history:
+{pmh}
+
+Past surgical history:
+{psh}
+
+Hospital course:
+{course}
+
+Investigations:
+{investigations}
+
+Procedures:
+{procedures}
+
+Consultations:
+{consultations}
+
+Inpatient medications:
+{medications}
+
+Note of {date}:
+{note}
+
+Outstanding:
+{followups}`;
+
+export const templates = {
+  title: 'Templates',
+  eyebrow: 'For exporting notes',
+  defaults: {
+    daily: { name: 'Daily progress', body: DAILY },
+    brief: { name: 'Brief', body: BRIEF },
+    discharge: { name: 'Discharge summary', body: DISCHARGE },
+  },
+  new: 'New template',
+  untitled: 'Untitled template',
+  noText: 'No text yet',
+  duplicate: 'Duplicate',
+  copyName: (name: string): string => `${name} (copy)`,
+  deleted: 'Template deleted',
+  empty: { title: 'No templates', message: 'Add one of your own, or restore the three defaults.' },
+  restore: {
+    action: 'Restore the defaults',
+    title: 'Restore the default templates?',
+    message: 'Your changes to the three defaults will be lost. Templates that you added stay as they are.',
+    confirm: 'Restore',
+    done: 'Defaults restored',
+  },
+  editor: {
+    title: 'Edit template',
+    name: 'Template name',
+    body: 'Template text',
+    bodyHint: 'Type your headings, and tap a placeholder to insert it',
+    insert: 'Insert a placeholder',
+    insertLabel: (placeholder: string): string => `Insert ${placeholder}`,
+    preview: 'Preview with an invented patient',
+    unknown: (typed: string[]): string => `Not a placeholder, so it stays as typed: ${typed.join(' ')}`,
+  },
+  placeholders: {
+    name: 'Name',
+    age: 'Age',
+    sex: 'Sex',
+    mrn: 'MRN',
+    bed: 'Bed',
+    area: 'Area',
+    date: 'Date',
+    note: 'Note',
+    diagnosis: 'Diagnosis',
+    allergies: 'Allergies',
+    resus: 'Resuscitation',
+    pmh: 'Medical history',
+    psh: 'Surgical history',
+    problems: 'Problems',
+    medications: 'Medications',
+    investigations: 'Investigations',
+    procedures: 'Procedures',
+    consultations: 'Consultations',
+    course: 'Hospital course',
+    followups: 'Follow-ups',
+  },
+  example: {
+    name: 'Alex Example',
+    age: '67',
+    sex: 'Male',
+    mrn: '000000',
+    bed: 'A1',
+    area: 'Example ward',
+    date: '7 Jan 2027',
+    note: 'Slept well. Walking to the day room.',
+    diagnosis: 'Pneumonia',
+    allergies: 'Latex',
+    resus: 'For resuscitation',
+    pmh: 'Hypertension',
+    psh: 'Appendicectomy',
+    problems: '1. Cough\n2. Poor appetite',
+    medications: 'As on the drug chart',
+    investigations: 'Chest X-ray on admission',
+    procedures: 'IV cannula',
+    consultations: 'Physiotherapy',
+    course: 'Admitted with three days of cough.',
+    followups: 'Call the family',
+  },
+  export: {
+    title: 'Export',
+    template: 'Template',
+    note: 'Note',
+    noNote: 'No note',
+    manage: 'Edit templates',
+    preview: 'Preview',
+    copy: 'Copy',
+    copied: 'Copied',
+    share: 'Share',
+    pdf: 'PDF',
+    pdfLabel: 'Print to PDF',
+  },
+};

@@ -1,0 +1,69 @@
+import type { FollowUp, Patient } from '@/db/schema';
+import type { Words } from '@/i18n/words';
+import { admissionDay, ageAndSex, safetyText } from '@/patients/describe';
+import type { TextField } from '@/patients/fields';
+import { isolate, joinFields } from '@/text/direction';
+import { isBlank } from '@/text/typed-text';
+
+// A record's parts as plain text, worded once for every output.
+
+/** A patient as a backup file or the database holds them, without the keys that the database derives. */
+export type PlainPatient = Omit<Patient, 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'>;
+export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'createdAt'>;
+
+/** "7 Jan 2027, 14:05". A document is read later, so it never says "today". */
+export function fullTime(moment: Date | string, { dates }: Words): string {
+  return dates.dayAndTime(dates.date(new Date(moment)), dates.time(new Date(moment)));
+}
+
+/** A section's text, under a warning if it dates from an earlier admission. */
+export function sectionText(patient: PlainPatient, field: TextField, words: Words): string {
+  if (isBlank(patient[field])) return '';
+  const text = patient[field].trim();
+  return patient.carriedOver.includes(field) ? `(${words.patients.fromLastAdmission})\n${text}` : text;
+}
+
+/** Soonest first, and undated last. */
+export function openFollowUps(followUps: readonly PlainFollowUp[]): PlainFollowUp[] {
+  const rank = ({ dueAt, createdAt, id }: PlainFollowUp): string => `${dueAt ?? 'undated'} ${createdAt} ${id}`;
+  return followUps.filter(({ status }) => status === 'open').sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+}
+
+/** One open follow-up a line, each with its due time. */
+export function followUpsText(followUps: readonly PlainFollowUp[], words: Words): string {
+  return openFollowUps(followUps)
+    .map(({ text, dueAt }) =>
+      dueAt ? joinFields([text, words.documents.due(fullTime(dueAt, words))], words.direction) : text,
+    )
+    .join('\n');
+}
+
+export function bedText({ bed }: Pick<Patient, 'bed'>, words: Words): string {
+  return bed ? words.patients.bed(isolate(bed, words.direction)) : words.patients.noBed;
+}
+
+/** MRN, age and sex, and the day of admission, as far as they are known. */
+export function identityFacts(patient: PlainPatient, today: string, words: Words): string[] {
+  return [
+    patient.mrn && words.patients.mrn(isolate(patient.mrn, words.direction)),
+    ageAndSex(patient, today, words),
+    patient.status === 'active' && admissionDay(patient, today, words),
+  ].flatMap((fact) => fact || []);
+}
+
+/** Allergies and resuscitation status, each on one line. */
+export function safetyFacts(patient: PlainPatient, words: Words): { label: string; text: string }[] {
+  return (['allergies', 'resusStatus'] as const).map((field) => ({
+    label: words.patients.fields[field],
+    text: safetyText({ ...patient, [field]: onOneLine(patient[field], words) }, field, words),
+  }));
+}
+
+export function filledLines(text: string): string[] {
+  return text.split('\n').filter((line) => !isBlank(line));
+}
+
+function onOneLine(text: string, words: Words): string {
+  const lines = filledLines(text);
+  return lines.length > 1 ? joinFields(lines, words.direction) : text;
+}

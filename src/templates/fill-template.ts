@@ -1,0 +1,97 @@
+import type { Note } from '@/db/schema';
+import {
+  followUpsText,
+  safetyFacts,
+  sectionText,
+  type PlainFollowUp,
+  type PlainPatient,
+} from '@/documents/record-text';
+import type { Words } from '@/i18n/words';
+import { ageOf } from '@/patients/describe';
+import { directionOf, isolate, type Direction } from '@/text/direction';
+import { isBlank } from '@/text/typed-text';
+import { calendarDate, noonOn } from '@/time/calendar';
+
+export type Placeholder = keyof Words['templates']['placeholders'];
+export type TemplateValues = Record<Placeholder, string | null>;
+
+export interface TemplateSource {
+  patient: PlainPatient;
+  areaName: string;
+  followUps: readonly PlainFollowUp[];
+  note: Pick<Note, 'body' | 'noteDate'> | null;
+}
+
+const BRACED_WORD = /\{(\w+)\}/g;
+const EMPTY_VALUE = '—';
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
+
+export function templateValues(source: TemplateSource, now: Date, words: Words): TemplateValues {
+  const { patient, note } = source;
+  const age = ageOf(patient, note?.noteDate ?? calendarDate(now));
+  const [allergies, resus] = safetyFacts(patient, words);
+  return {
+    name: patient.name,
+    age: age && words.documents.age(age),
+    sex: patient.sex === 'unknown' ? null : words.patients.sexes[patient.sex],
+    mrn: patient.mrn,
+    bed: patient.bed,
+    area: source.areaName,
+    // The note's own date, so that yesterday's findings never go out as today's.
+    date: words.dates.date(note ? noonOn(note.noteDate) : now),
+    note: note && note.body.trimEnd(),
+    diagnosis: patient.diagnosis,
+    allergies: allergies!.text,
+    resus: resus!.text,
+    pmh: sectionText(patient, 'pmh', words),
+    psh: sectionText(patient, 'psh', words),
+    problems: sectionText(patient, 'problems', words),
+    medications: sectionText(patient, 'medications', words),
+    investigations: sectionText(patient, 'investigations', words),
+    procedures: sectionText(patient, 'procedures', words),
+    consultations: sectionText(patient, 'consultations', words),
+    course: sectionText(patient, 'hospitalCourse', words),
+    followups: followUpsText(source.followUps, words),
+  };
+}
+
+const isPlaceholder = (word: string, words: Words): word is Placeholder =>
+  Object.hasOwn(words.templates.placeholders, word);
+
+/** Fills in one pass, so a value that looks like a placeholder stays as it was typed. */
+export function fillTemplate(body: string, values: TemplateValues, words: Words): string {
+  return body
+    .split('\n')
+    .map((line) => fillLine(line, values, words))
+    .join('\n');
+}
+
+function fillLine(line: string, values: TemplateValues, words: Words): string {
+  const direction = directionOf(line.replace(BRACED_WORD, '')) ?? words.direction;
+  const filled = line.replace(BRACED_WORD, (typed, word: string, offset: number) => {
+    if (!isPlaceholder(word, words)) return typed;
+    const value = values[word];
+    if (!value || isBlank(value)) return EMPTY_VALUE;
+    const [textBefore, textAfter] = [offset > 0, offset + typed.length < line.length];
+    // Only a paragraph that shares its line needs isolating. The rest reach the chart with no hidden marks.
+    return value
+      .split('\n')
+      .map((paragraph, index, all) =>
+        (textBefore && index === 0) || (textAfter && index === all.length - 1)
+          ? isolate(paragraph, direction)
+          : paragraph,
+      )
+      .join('\n');
+  });
+  return anchored(filled, direction);
+}
+
+/** A line whose first letter is in an isolated value must not take its direction from it. */
+function anchored(line: string, direction: Direction): string {
+  return /^[^\p{L}\n]*\u2068/u.test(line) ? DIRECTION_MARKS[direction] + line : line;
+}
+
+/** Braced words that will stay literal, which are most often typing slips. */
+export function unknownPlaceholders(body: string, words: Words): string[] {
+  return [...new Set(body.match(BRACED_WORD))].filter((typed) => !isPlaceholder(typed.slice(1, -1), words));
+}
