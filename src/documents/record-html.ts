@@ -1,0 +1,56 @@
+import type { Note } from '@/db/schema';
+import { noteTitle } from '@/notes/note-reading';
+import { flagLines } from '@/patients/describe';
+import { TEXT_FIELDS } from '@/patients/fields';
+import { isBlank } from '@/text/typed-text';
+import { noonOn } from '@/time/calendar';
+import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
+import { fields, markup, paragraphs, type Content } from './markup';
+import { followUpsText, fullTime, sectionText, type PlainFollowUp, type PlainPatient } from './record-text';
+
+export interface WholeRecord {
+  patient: PlainPatient;
+  areaName: string;
+  followUps: readonly PlainFollowUp[];
+  notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
+}
+
+const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
+
+const STYLE = `
+main { font-size: 10pt }
+section { margin-top: 9pt }
+h2 { margin-bottom: 2pt; border-bottom: var(--rule); font-size: 9pt }`;
+
+function section(heading: Content, text: string | null): Content {
+  return !!text && !isBlank(text) && markup`<section><h2>${heading}</h2>${paragraphs(text.trimEnd())}</section>`;
+}
+
+/** Everything about one patient, with their notes newest first. Blank sections are left out. */
+export function recordHtml(record: WholeRecord, context: PrintContext): string {
+  const { words } = context;
+  const { patient, followUps } = record;
+  const { details, discharge } = words.patients;
+  const { title, ...headings } = words.documents.record;
+  const dated = (label: string, date: string | null): string | null =>
+    date && words.documents.labelled(label, words.dates.date(noonOn(date)));
+  const dates = [
+    dated(details.dob, patient.dob),
+    dated(details.admittedOn, patient.admittedOn),
+    patient.dischargedAt && discharge.when(fullTime(patient.dischargedAt, words)),
+  ];
+  const flags = flagLines(patient, words).map(({ text }) => text);
+  const notes = [...record.notes].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+
+  const content = markup`<main>
+<div>${fields(dates)}</div>
+${safetyLine(patient, words)}
+${section(headings.flags, flags.join('\n'))}
+${section(details.diagnosis, patient.diagnosis)}
+${section(headings.followUps, followUpsText(followUps, words))}
+${SECTIONS.map((field) => section(words.patients.fields[field], sectionText(patient, field, words)))}
+${notes.map((note) => section(fields([noteTitle(note, words), fullTime(note.createdAt, words)]), note.body))}
+</main>`;
+  const body = sheet(patientMasthead(record, title, context), content, context);
+  return documentHtml({ title, style: STYLE, body }, context);
+}
