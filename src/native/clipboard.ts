@@ -1,0 +1,9 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import type { ClipboardPort } from '@/ports/clipboard';
+
+export const clipboard: ClipboardPort = {
+  read: () => getStringAsync(),
+  async write(text) {
+    if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
+  },
+};

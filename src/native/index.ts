@@ -1,0 +1,35 @@
+import type { Ports } from '@/ports';
+import { appState } from './app-state';
+import { biometrics } from './biometrics';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { deviceCrypto } from './crypto';
+import { database } from './database';
+import { DatePicker } from './date-picker/DatePicker';
+import { device } from './device';
+import { files } from './files';
+import { keepAwake } from './keep-awake';
+import { keyStore } from './key-store';
+import { print } from './print';
+import { privacy } from './privacy';
+import { reminders } from './reminders';
+import { share } from './share';
+import { SheetTextInput } from './SheetTextInput';
+
+export const devicePorts: Ports = {
+  appState,
+  biometrics,
+  clipboard,
+  clock,
+  controls: { DatePicker, SheetTextInput },
+  crypto: deviceCrypto,
+  database,
+  device,
+  files,
+  keepAwake,
+  keyStore,
+  print,
+  privacy,
+  reminders,
+  share,
+};
