@@ -1,6 +1,6 @@
 import type { RemindersPort } from '@/ports/reminders';
 import { clock } from './clock';
-import { useDevice } from './simulated-device';
+import { useDevice, usePresence } from './simulated-device';
 
 const listeners = new Set<(id: string) => void>();
 
@@ -19,6 +19,13 @@ function deliverDue(): void {
 
 setInterval(deliverDue, 1000);
 useDevice.subscribe(deliverDue);
+
+// On a phone the permission is changed outside the app, which hears of it on its return.
+useDevice.subscribe(({ notifications }, former) => {
+  if (notifications !== former.notifications && usePresence.getState().presence === 'active') {
+    usePresence.setState({ presence: 'active' });
+  }
+});
 
 export function dismissReminder(id: string): void {
   useDevice.setState(({ delivered }) => ({ delivered: delivered.filter((reminder) => reminder.id !== id) }));
@@ -45,8 +52,10 @@ export const reminders: RemindersPort = {
     useDevice.setState(({ scheduled }) => ({
       scheduled: [...scheduled.filter(({ id }) => id !== reminder.id), reminder],
     })),
-  cancel: async (id) =>
-    useDevice.setState(({ scheduled }) => ({ scheduled: scheduled.filter((each) => each.id !== id) })),
+  async cancel(id) {
+    useDevice.setState(({ scheduled }) => ({ scheduled: scheduled.filter((each) => each.id !== id) }));
+    dismissReminder(id);
+  },
   clear: async () => useDevice.setState({ scheduled: [], delivered: [] }),
   onOpen(listener) {
     listeners.add(listener);

@@ -1,5 +1,47 @@
-import type { ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
+import { useWords } from '@/i18n/use-words';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Rows';
+import type { OpenFollowUp } from './follow-up-queries';
+import { FollowUpLine } from './FollowUpLine';
+import { useMinute, usePatientFollowUps } from './use-follow-ups';
 
-export function PatientFollowUps(_: { patientId: string }): ReactNode {
-  return null;
+/** More would push the history and today's notes off the screen. */
+const SHOWN_AT_FIRST = 4;
+const MERGED_FIELDS = ['text'];
+
+function OpenItems({ items }: { items: OpenFollowUp[] }): ReactNode {
+  const { followUps } = useWords();
+  const now = useMinute();
+  const [expanded, setExpanded] = useState(false);
+  // The button takes as much room as one item, so it never hides just one.
+  const shown = expanded || items.length <= SHOWN_AT_FIRST + 1 ? items : items.slice(0, SHOWN_AT_FIRST);
+  return (
+    <View className="mt-2">
+      <RowGroup title={followUps.title}>
+        {shown.map((item) => (
+          <View key={item.id}>
+            <FollowUpLine item={item} now={now} />
+            <EarlierVersionsButton patientId={item.patientId} ownerId={item.id} fields={MERGED_FIELDS} />
+          </View>
+        ))}
+        {shown !== items && (
+          <Button small look="plain" label={followUps.showAll(items.length)} onPress={() => setExpanded(true)} />
+        )}
+      </RowGroup>
+    </View>
+  );
 }
+
+/** The page asks for these before its record, so they are there when it first draws. */
+export const PatientFollowUps = memo(function PatientFollowUps({ patientId }: { patientId: string }): ReactNode {
+  const { followUps, common } = useWords();
+  const { data: items, isError, refetch } = usePatientFollowUps(patientId);
+  if (isError) {
+    return <Banner tint="danger" title={followUps.unreadable} action={{ label: common.retry, onPress: refetch }} />;
+  }
+  return items?.length ? <OpenItems items={items} /> : null;
+});

@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOverdueCount } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
 import { Concealable } from '@/ui/Concealable';
 import { TabBar, type Tab } from '@/ui/TabBar';
@@ -21,11 +22,14 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
-  const labels = useWords().common.tabs;
+  const { common, followUps } = useWords();
+  const labels = common.tabs;
   const { page } = usePalette();
+  const overdue = useOverdueCount();
+  const badge = overdue > 0 ? { count: overdue, spoken: followUps.overdue(overdue) } : undefined;
   const tabs: Tab[] = [
     { name: 'index', label: labels.areas, icon: LayoutGrid },
-    { name: 'follow-ups', label: labels.followUps, icon: ListChecks },
+    { name: 'follow-ups', label: labels.followUps, icon: ListChecks, badge },
     { name: 'search', label: labels.search, icon: Search },
     { name: 'settings', label: labels.settings, icon: Settings },
   ];

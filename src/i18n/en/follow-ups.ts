@@ -1,8 +1,6 @@
-import { count } from './count';
-
 export const followUps = {
   title: 'Follow-ups',
-  open: (open: number): string => count(open, 'open item'),
+  scope: (open: number): string => (open === 0 ? 'All areas' : `${open} open in all areas`),
   overdue: (overdue: number): string => `${overdue} overdue`,
   groups: { overdue: 'Overdue', today: 'Today', later: 'Later', undated: 'Undated' },
   overdueSince: (time: string): string => `Overdue · ${time}`,
@@ -10,6 +8,7 @@ export const followUps = {
     title: 'No open follow-ups',
     message: 'Add one from a patient’s page. Give it a time, and Roundbook reminds you.',
   },
+  unreadable: 'Follow-ups couldn’t be read',
   showAll: (all: number): string => `Show all ${all}`,
   openPatient: (patient: string): string => `Open ${patient}`,
   new: 'Follow-up',
@@ -44,6 +43,7 @@ export const followUps = {
   reminders: {
     title: 'Follow-up due',
     channel: 'Follow-up reminders',
+    gone: 'That follow-up has been deleted.',
     off: { title: 'Reminders off', message: 'Follow-ups are listed, but won’t alert you.', action: 'Turn on' },
     inexact: {
       title: 'Reminders may be late',

@@ -1,0 +1,94 @@
+import { useContext, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { inputMessage } from '@/i18n/input-message';
+import { useWords } from '@/i18n/use-words';
+import { InputError } from '@/text/input-error';
+import { LIMITS } from '@/text/limits';
+import { attempt } from '@/ui/attempt';
+import { Button } from '@/ui/Button';
+import { DateField, TextField } from '@/ui/Field';
+import { SheetTypingContext } from '@/ui/sheet';
+import { fromPicked, toPicked } from './due-choices';
+import { DueChoices } from './DueChoices';
+import type { FollowUpContent } from './follow-up-queries';
+
+interface Props {
+  /** Absent for a new item. */
+  initial?: FollowUpContent;
+  /** Throws an `InputError` to refuse the content. */
+  onSubmit(content: FollowUpContent): Promise<unknown>;
+  /** Further buttons, before Save. */
+  children?: ReactNode;
+}
+
+export function FollowUpForm({ initial, onSubmit, children }: Props): ReactNode {
+  const words = useWords();
+  const { form } = words.followUps;
+  const noteChange = useContext(SheetTypingContext);
+  const { text: formerText = '', dueAt: formerDueAt = null } = initial ?? {};
+  const typing = useRef({ text: formerText, submitting: false });
+  const [picking, setPicking] = useState(initial !== undefined);
+  const [picked, setPicked] = useState(() => toPicked(formerDueAt));
+  const [problems, setProblems] = useState<InputError['problems']>({});
+
+  async function submit(dueAt: string | null): Promise<void> {
+    if (typing.current.submitting) return;
+    typing.current.submitting = true;
+    try {
+      await onSubmit({ text: typing.current.text, dueAt });
+    } catch (error) {
+      typing.current.submitting = false;
+      if (!(error instanceof InputError)) throw error;
+      setProblems(error.problems);
+    }
+  }
+  const submitPicked = (): Promise<void> => submit(fromPicked(picked, formerDueAt));
+
+  function showPicker(): void {
+    Keyboard.dismiss();
+    setPicking(true);
+  }
+
+  return (
+    <>
+      <TextField
+        testID="follow-up-text"
+        label={form.text}
+        placeholder={form.textHint}
+        // An item is edited mostly to move its time, which the keyboard would cover.
+        autoFocus={!initial}
+        multiline={initial !== undefined}
+        submitBehavior="blurAndSubmit"
+        defaultValue={formerText}
+        error={inputMessage(problems.text, LIMITS.followUp, words)}
+        enterKeyHint="done"
+        onSubmitEditing={() => picking || attempt(submitPicked)}
+        onChangeText={(text) => {
+          typing.current.text = text;
+          if (problems.text) setProblems({ dueAt: problems.dueAt });
+        }}
+      />
+      <DueChoices onChoose={submit} onPick={picking ? undefined : showPicker} />
+      {picking && (
+        <>
+          <DateField
+            testID="follow-up-due"
+            mode="datetime"
+            label={form.due}
+            value={picked}
+            error={problems.dueAt && form.notAhead}
+            onChange={(value) => {
+              noteChange?.();
+              setPicked(value);
+              setProblems({ text: problems.text });
+            }}
+          />
+          <View className="flex-row flex-wrap gap-2.5">
+            {children}
+            <Button label={words.common.save} onPress={submitPicked} className="grow" />
+          </View>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { Banner } from '@/ui/Banner';
+import { useReminders } from './use-reminders';
+
+/** Says what stands in the way of reminders, and leads to the cure. `expected` is whether any item is still ahead. */
+export function RemindersBanner({ expected }: { expected: boolean }): ReactNode {
+  const { off, inexact, failed } = useWords().followUps.reminders;
+  const { reminders } = usePorts();
+  const { status, scheduler } = useReminders();
+  if (status === null || status === 'on' || (status === 'unasked' && !expected)) return null;
+
+  const { action, onPress, ...notice } = {
+    unasked: { ...off, onPress: () => scheduler?.requestPermission() },
+    denied: { ...off, onPress: () => reminders.openSettings('notifications') },
+    inexact: { ...inexact, onPress: () => reminders.openSettings('exact-alarms') },
+    failed: { ...failed, onPress: () => scheduler?.reconcile() },
+  }[status];
+  return (
+    <Banner
+      {...notice}
+      icon={BellOff}
+      tint={status === 'failed' ? 'danger' : 'warn'}
+      action={{ label: action, onPress }}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Words } from '@/i18n/words';
+import type { Reminder } from '@/ports/reminders';
+import { isolate } from '@/text/direction';
+import { isOverdue } from './due';
+import type { ReminderSource, ReminderSources } from './reminder-queries';
+
+interface Conditions {
+  /** Whether the system accepts new reminders. */
+  allowed: boolean;
+  /** Sets even those that the system says it has. */
+  renewAll: boolean;
+}
+
+function reminderFor({ id, dueAt, bed }: ReminderSource, words: Words): Reminder {
+  const body = bed ? words.patients.bed(isolate(bed, words.direction)) : '';
+  return { id, dueAt: dueAt!, title: words.followUps.reminders.title, body };
+}
+
+/** The fewest calls that turn the system's `pending` reminders into those that the database calls for. */
+export function planReminders(
+  { now, upcoming, handedOver }: ReminderSources,
+  pending: readonly Reminder[],
+  words: Words,
+  { allowed, renewAll }: Conditions,
+): { toSet: Reminder[]; toWithdraw: string[] } {
+  const pendingById = new Map(pending.map((reminder) => [reminder.id, reminder]));
+  function isOutdated(source: ReminderSource): boolean {
+    const [held, wanted] = [pendingById.get(source.id), reminderFor(source, words)];
+    return !!held && (held.dueAt !== wanted.dueAt || held.title !== wanted.title || held.body !== wanted.body);
+  }
+  const isMissing = ({ id, notificationId }: ReminderSource): boolean => !notificationId || !pendingById.has(id);
+
+  const renewed = upcoming.filter((source) => allowed && (renewAll || isMissing(source) || isOutdated(source)));
+  // An overdue item's reminder is on show, or on its way from a system that runs late.
+  const overdue = handedOver.filter(({ status, dueAt }) => status === 'open' && isOverdue(dueAt, now));
+  // One that can't be rewritten must not arrive with an old bed or at an old time.
+  const untouched = [...upcoming, ...overdue].filter((source) => !isOutdated(source));
+
+  const unwanted = new Set([...pending, ...handedOver].map(({ id }) => id));
+  for (const { id } of [...renewed, ...untouched]) unwanted.delete(id);
+  return { toSet: renewed.map((source) => reminderFor(source, words)), toWithdraw: [...unwanted] };
+}

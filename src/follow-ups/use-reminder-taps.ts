@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useNotebook } from '@/db/use-notebook';
+import { currentWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { attempt } from '@/ui/attempt';
+import { useOpenQuestion } from '@/ui/confirm';
+import { useOpenSheet } from '@/ui/sheet';
+import { showToast } from '@/ui/toast';
+import { readRemindedPatientId } from './reminder-queries';
+
+/** Opens the patient of a tapped reminder, on top of whatever screen was in use. */
+export function useReminderTaps(): void {
+  const notebook = useNotebook();
+  const { reminders } = usePorts();
+  const tappedId = useRef<string | null>(null);
+  // A sheet may hold one patient's unsaved text, and must never end up over another's page.
+  const sheetOpen = useOpenSheet(({ sheet }) => sheet !== null);
+  const questionOpen = useOpenQuestion(({ question }) => question !== null);
+  const mustWait = sheetOpen || questionOpen;
+
+  const openTapped = useEffectEvent(() => {
+    const reminderId = tappedId.current;
+    if (reminderId === null || mustWait) return;
+    tappedId.current = null;
+    void attempt(async () => {
+      const patientId = await notebook.read((reader) => readRemindedPatientId(reader, reminderId));
+      if (patientId) router.push(`/patient/${patientId}`);
+      else showToast(currentWords().followUps.reminders.gone);
+    });
+  });
+
+  useEffect(
+    () =>
+      reminders.onOpen((id) => {
+        tappedId.current = id;
+        openTapped();
+      }),
+    [reminders],
+  );
+  useEffect(() => openTapped(), [mustWait]);
+}
