@@ -1,0 +1,25 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useRoster } from '@/patients/use-patient';
+import { usePorts } from '@/ports/use-ports';
+import { Loaded } from '@/ui/Loaded';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
+import { Slides } from './Slides';
+
+/** An area's patients, one to a screen. It starts at `patientId`, or else at the top of the list. */
+export function PresentScreen({ areaId, patientId }: { areaId: string; patientId?: string }): ReactNode {
+  const { keepAwake } = usePorts();
+  const query = useRoster(areaId);
+  const inView = useIsFocused();
+  useEffect(() => (inView ? keepAwake.hold() : undefined), [inView, keepAwake]);
+  return (
+    <Screen width="full">
+      {inView && <StatusBar hidden />}
+      <Loaded query={query}>
+        {(roster) => <Slides roster={roster} firstId={patientId} onClose={() => goBack(`/area/${areaId}`)} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Note } from '@/db/schema';
+import { describeDue, isOverdue } from '@/follow-ups/due';
+import type { OpenFollowUp } from '@/follow-ups/follow-up-queries';
+import { useMinute } from '@/follow-ups/use-follow-ups';
+import { useWords } from '@/i18n/use-words';
+import { noteHeading } from '@/notes/note-reading';
+import { flagLines } from '@/patients/describe';
+import { FLAG_LOOKS } from '@/patients/flag-looks';
+import type { PatientRecord } from '@/patients/use-patient';
+import { isBlank } from '@/text/typed-text';
+import { useToday } from '@/time/use-now';
+import { CARD } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Paragraphs } from '@/ui/Paragraphs';
+import { TINTS } from '@/ui/Tag';
+import { Text, type TextProps } from '@/ui/Text';
+import { summariseLatest } from './note-summary';
+import { useStage } from './use-stage';
+
+type Wording = Pick<TextProps, 'tone' | 'weight' | 'testID'> & { children: string };
+
+function Large(text: Wording): ReactNode {
+  return <Paragraphs variant={useStage().type.text} weight="regular" {...text} />;
+}
+
+function Aside(text: Wording): ReactNode {
+  return <Text variant={useStage().type.label} weight="regular" tone="soft" {...text} />;
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { type, tablet } = useStage();
+  return (
+    <View className={`${CARD} ${tablet ? 'gap-2.5 p-6' : 'gap-1.5 px-card py-3.5'}`}>
+      <Text level={2} variant={type.label} tone="accent-ink">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Flags({ patient }: { patient: PatientRecord }): ReactNode {
+  const words = useWords();
+  const { type, tablet } = useStage();
+  return flagLines(patient, words).map(({ flag, text }) => {
+    const { tint, icon } = FLAG_LOOKS[flag];
+    const [surface, tone] = TINTS[tint];
+    return (
+      <View
+        key={flag}
+        className={`flex-row items-center gap-3 rounded-card ${surface} ${tablet ? 'px-6 py-4' : 'px-card py-3'}`}
+      >
+        <Icon glyph={icon} tone={tone} size={tablet ? 32 : 24} />
+        <Text variant={type.text} weight="strong" tone={tone} className="flex-1">
+          {text}
+        </Text>
+      </View>
+    );
+  });
+}
+
+export function Problems({ patient: { diagnosis, problems, carriedOver } }: { patient: PatientRecord }): ReactNode {
+  const { patients, present } = useWords();
+  const listed = !isBlank(problems);
+  return (
+    <Section title={patients.fields.problems}>
+      {!!diagnosis && <Large weight="strong">{diagnosis}</Large>}
+      {listed && carriedOver.includes('problems') && (
+        <Aside tone="warn" weight="strong">
+          {patients.fromLastAdmission}
+        </Aside>
+      )}
+      {listed && <Large>{problems.trim()}</Large>}
+      {!listed && !diagnosis && <Large tone="faint">{present.noProblems}</Large>}
+    </Section>
+  );
+}
+
+export function LatestNote({ notes }: { notes: Note[] }): ReactNode {
+  const words = useWords();
+  const today = useToday();
+  const summary = useMemo(() => summariseLatest(notes), [notes]);
+  return (
+    <Section title={words.present.latestNote}>
+      {summary ? (
+        <Aside>{noteHeading(summary.note, today, words)}</Aside>
+      ) : (
+        <Large tone="faint">{words.present.noNote}</Large>
+      )}
+      {!!summary?.fresh && <Large testID="slide-new-lines">{summary.fresh}</Large>}
+      {!!summary?.carried && (
+        <View className="mt-1.5 gap-1.5 border-t border-line pt-3">
+          <Aside>{words.present.unchanged}</Aside>
+          <Large testID="slide-carried-lines" tone="soft">
+            {summary.carried}
+          </Large>
+        </View>
+      )}
+    </Section>
+  );
+}
+
+export function PendingFollowUps({ items }: { items: OpenFollowUp[] }): ReactNode {
+  const words = useWords();
+  const now = useMinute();
+  return (
+    <Section title={words.present.followUps}>
+      {items.length === 0 && <Large tone="faint">{words.present.noFollowUps}</Large>}
+      {items.map(({ id, text, dueAt }) => {
+        const due = describeDue(dueAt, now, words);
+        return (
+          <View key={id} className="items-start pb-1">
+            <Large>{text}</Large>
+            {due && <Aside {...(isOverdue(dueAt, now) && { tone: 'danger', weight: 'strong' })}>{due}</Aside>}
+          </View>
+        );
+      })}
+    </Section>
+  );
+}
