@@ -1,4 +1,8 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { sql, type SQL } from 'drizzle-orm/sql';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableName } from 'drizzle-orm/table';
+import { getTableColumns } from 'drizzle-orm/utils';
+import type { SqlValue } from '@/ports/database';
 import type { Writer } from './notebook';
 
 // Keeps the widest table under SQLite's limit of 32,766 parameters a statement.
@@ -10,10 +14,33 @@ export function batches<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
+/** Like `inArray`, but with one parameter however many values there are. */
+export function isAmong(column: SQLiteColumn, values: readonly unknown[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Writes the statement by hand, because Drizzle takes longer to build a large one than SQLite takes to run it. */
 export async function insertRows<Table extends SQLiteTable>(
-  { db }: Writer,
+  { execute }: Writer,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  ifPresent: 'fail' | 'skip' | 'overwrite' = 'fail',
 ): Promise<void> {
-  for (const batch of batches(rows)) await db.insert(table).values(batch);
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([, { name }]) => `"${name}"`);
+  const updates = columns.flatMap(([, { name, primary }]) => (primary ? [] : `"${name}" = excluded."${name}"`));
+  const ending = { fail: '', skip: 'ON CONFLICT DO NOTHING', overwrite: `ON CONFLICT DO UPDATE SET ${updates}` };
+  const slots = `(${names.map(() => '?')})`;
+
+  for (const batch of batches<Record<string, unknown>>(rows)) {
+    const params: SqlValue[] = [];
+    for (const row of batch) {
+      for (const [key, column] of columns) {
+        const value = row[key] ?? null;
+        params.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+      }
+    }
+    const values = batch.map(() => slots);
+    await execute(`INSERT INTO "${getTableName(table)}" (${names}) VALUES ${values} ${ending[ifPresent]}`, params);
+  }
 }

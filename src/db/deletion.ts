@@ -1,16 +1,20 @@
-import { inArray } from 'drizzle-orm/sql';
-import { batches } from './batches';
-import type { Notebook, Writer } from './notebook';
+import { insertRows, isAmong } from './batches';
+import type { Notebook, Reader, Writer } from './notebook';
 import { deletedId } from './schema';
 
-export async function rememberDeleted({ db, at }: Writer, ids: readonly string[]): Promise<void> {
-  for (const batch of batches(ids.map((id) => ({ id, deletedAt: at })))) {
-    await db.insert(deletedId).values(batch).onConflictDoNothing();
-  }
+export function rememberDeleted(writer: Writer, ids: readonly string[]): Promise<void> {
+  const rows = ids.map((id) => ({ id, deletedAt: writer.at }));
+  return insertRows(writer, deletedId, rows, 'skip');
 }
 
 export async function forgetDeleted({ db }: Writer, ids: readonly string[]): Promise<void> {
-  for (const batch of batches(ids)) await db.delete(deletedId).where(inArray(deletedId.id, batch));
+  await db.delete(deletedId).where(isAmong(deletedId.id, ids));
+}
+
+/** Which of these ids belonged to rows that were deleted. */
+export async function readDeleted({ db }: Reader, ids: readonly string[]): Promise<Set<string>> {
+  const rows = await db.select({ id: deletedId.id }).from(deletedId).where(isAmong(deletedId.id, ids));
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** `secure_delete` clears the database file, but the write-ahead log keeps older copies of pages until emptied. */
