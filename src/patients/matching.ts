@@ -8,6 +8,9 @@ import { mrnKeyOf } from './patient-row';
 export type Identity = Pick<Patient, 'name' | 'mrn' | 'dob' | 'ageYears'>;
 export type KnownPatient = Identity & Pick<Patient, 'id' | 'status' | 'dischargedAt'>;
 
+/** A row from a file has an id and a status. A line of a pasted list has neither. */
+type Incoming = Identity & Partial<Pick<Patient, 'id' | 'status'>>;
+
 export interface Match {
   id: string;
   /** A match by name is shown for confirmation. */
@@ -45,7 +48,7 @@ function sameAge(a: Identity, b: Identity, today: string): boolean {
  * of birth or age. Active patients come before discharged ones, and nobody is matched twice.
  */
 export function matchPatients(
-  incoming: readonly (Identity & { id?: string })[],
+  incoming: readonly Incoming[],
   known: readonly KnownPatient[],
   aliases: ReadonlyMap<string, string>,
   today: string,
@@ -56,44 +59,50 @@ export function matchPatients(
   const byId = indexBy(preferred, ({ id }) => id);
   const byMrn = indexBy(preferred, ({ mrn }) => mrnKeyOf(mrn));
   const byName = indexBy(preferred, ({ name }) => nameKey(name));
+  const incomingIds = new Set(incoming.map(({ id }) => id));
 
-  const rules: [Match['by'], (person: (typeof incoming)[number]) => KnownPatient[] | undefined][] = [
-    ['id', ({ id = '' }) => byId.get(aliases.get(id) ?? id) ?? byId.get(id)],
-    [
-      'mrn',
-      ({ mrn, name }) =>
-        byMrn.get(mrnKeyOf(mrn))?.filter((each) => each.status === 'active' && nameKey(each.name) === nameKey(name)),
-    ],
-    ['mrn', ({ mrn }) => byMrn.get(mrnKeyOf(mrn))],
-    [
-      'name',
-      (person) =>
-        byName
-          .get(nameKey(person.name))
-          ?.filter((each) => !(mrnKeyOf(each.mrn) && mrnKeyOf(person.mrn)) && sameAge(each, person, today)),
-    ],
+  function withId({ id = '' }: Incoming): KnownPatient[] {
+    const remembered = aliases.get(id);
+    // A file may hold both a patient and the copy that Keep both made of them. Then each is itself.
+    const ids = remembered && !incomingIds.has(remembered) ? [remembered, id] : [id];
+    return ids.flatMap((each) => byId.get(each) ?? []);
+  }
+  const withMrn = ({ mrn }: Incoming): KnownPatient[] => byMrn.get(mrnKeyOf(mrn)) ?? [];
+  const withName = (person: Incoming): KnownPatient[] =>
+    (byName.get(nameKey(person.name)) ?? []).filter(
+      (each) => sameAge(each, person, today) && !(mrnKeyOf(each.mrn) && mrnKeyOf(person.mrn)),
+    );
+  const sameName = (a: Identity, b: Identity): boolean => nameKey(a.name) === nameKey(b.name);
+
+  // Where several share an MRN or a name, the closest pairs are made before the looser ones.
+  const rules: [Match['by'], (person: Incoming) => KnownPatient[]][] = [
+    ['id', withId],
+    ['mrn', (person) => withMrn(person).filter((each) => each.status === 'active' && sameName(each, person))],
+    ['mrn', withMrn],
+    ['name', (person) => withName(person).filter((each) => each.status === 'active' && each.dob === person.dob)],
+    ['name', withName],
   ];
 
+  const hasLeft = ({ status }: Incoming): number => Number(status === 'discharged');
+  const activeFirst = [...incoming.entries()].sort(([, a], [, b]) => hasLeft(a) - hasLeft(b));
   const matches: (Match | null)[] = incoming.map(() => null);
   const taken = new Set<string>();
   for (const [by, candidatesFor] of rules) {
-    for (const [index, person] of incoming.entries()) {
-      const found = matches[index] ? undefined : candidatesFor(person)?.find(({ id }) => !taken.has(id));
+    for (const [index, person] of activeFirst) {
+      const found = matches[index] ? undefined : candidatesFor(person).find(({ id }) => !taken.has(id));
       if (!found) continue;
       taken.add(found.id);
       const otherBirth = Boolean(found.dob && person.dob && found.dob !== person.dob);
-      matches[index] = { id: found.id, by, differs: otherBirth || nameKey(found.name) !== nameKey(person.name) };
+      matches[index] = { id: found.id, by, differs: otherBirth || !sameName(found, person) };
     }
   }
   return matches;
 }
 
-export async function readMatches(
-  { db, now }: Reader,
-  incoming: readonly (Identity & { id?: string })[],
-): Promise<(Match | null)[]> {
+export async function readMatches({ db, now }: Reader, incoming: readonly Incoming[]): Promise<(Match | null)[]> {
   const { id, name, mrn, dob, ageYears, status, dischargedAt } = patient;
   const known = await db.select({ id, name, mrn, dob, ageYears, status, dischargedAt }).from(patient);
+  if (known.length === 0) return incoming.map(() => null);
   const aliases = await db.select().from(idAlias);
   return matchPatients(incoming, known, new Map(aliases.map((row) => [row.foreignId, row.localId])), calendarDate(now));
 }
