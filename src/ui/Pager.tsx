@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { I18nManager, Keyboard } from 'react-native';
+import { I18nManager, Keyboard, type ViewStyle } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -21,12 +21,20 @@ interface Props {
 }
 
 /** Swipes between pages and mounts three at most. `currentId` alone decides which one shows. */
-export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): ReactNode {
+export function Pager(props: Props): ReactNode {
+  // A carousel that is resized unmounts its pages for a moment, caret and all. So after a rotation it goes on
+  // counting in the old width, and is replaced at the next turn.
+  const [lastTurn, setLastTurn] = useState({ id: props.currentId, width: props.width });
+  if (lastTurn.id !== props.currentId) setLastTurn({ id: props.currentId, width: props.width });
+  return <Pages key={lastTurn.width} step={lastTurn.width} {...props} />;
+}
+
+function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { step: number }): ReactNode {
   // The carousel follows only the system's direction, which the app's language may differ from.
   const reversed = (useWords().direction === 'rtl') !== Boolean(I18nManager.isRTL);
   const pages = useMemo(() => (reversed ? [...ids].reverse() : [...ids]), [ids, reversed]);
   const index = Math.max(pages.indexOf(currentId), 0);
-  const offset = useSharedValue(-index * width);
+  const offset = useSharedValue(-index * step);
   const [firstIndex] = useState(index);
   const [restingId, setRestingId] = useState<string | null>(null);
   const restingIndex = restingId === null ? NaN : pages.indexOf(restingId);
@@ -37,12 +45,12 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
   });
   useEffect(() => {
     const former = latest.current;
-    const slides = former.pages === pages && former.width === width && Math.abs(former.index - index) === 1;
+    const slides = former.pages === pages && Math.abs(former.index - index) === 1;
     latest.current = { ...former, pages, index, width };
-    offset.set(slides ? withTiming(-index * width, TURN) : -index * width);
+    offset.set(slides ? withTiming(-index * step, TURN) : -index * step);
     const timer = setTimeout(() => setRestingId(pages[index] ?? null), NEIGHBOUR_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [offset, pages, index, width]);
+  }, [offset, pages, index, width, step]);
 
   // The carousel turns only on a flick, and reports it late. Deciding here also serves a slow, long drag.
   const release = useCallback(
@@ -51,11 +59,11 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
       const flicked = Math.abs(speed) > FLICK_SPEED;
       const turns = flicked ? speed * distance > 0 : Math.abs(distance) > at.width * LONG_DRAG_SHARE;
       const next = turns ? at.pages[at.index + Math.sign(distance) * (I18nManager.isRTL ? 1 : -1)] : undefined;
-      if (next === undefined) return offset.set(withTiming(-at.index * at.width, TURN));
+      if (next === undefined) return offset.set(withTiming(-at.index * step, TURN));
       Keyboard.dismiss();
       at.onTurn(next);
     },
-    [offset],
+    [offset, step],
   );
 
   const configurePan = useCallback(
@@ -71,8 +79,18 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
     [release],
   );
 
+  const pitch = I18nManager.isRTL ? -width : width;
+  const place = useCallback(
+    (pagesAway: number): ViewStyle => {
+      'worklet';
+      return { width, transform: [{ translateX: pagesAway * pitch }] };
+    },
+    [width, pitch],
+  );
+
   return (
     <Carousel
+      testID="pager"
       data={pages}
       keyExtractor={(id) => id}
       loop={false}
@@ -80,7 +98,8 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
       defaultIndex={Math.min(firstIndex, pages.length - 1)}
       // Without looping, a window of two is the page and one to each side.
       renderWindowSize={2}
-      itemSize={width}
+      itemSize={step}
+      itemAnimation={place}
       style={{ width, flex: 1 }}
       scrollOffsetValue={offset}
       onConfigurePanGesture={configurePan}

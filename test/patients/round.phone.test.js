@@ -1,22 +1,33 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { en } from '@/i18n/en';
+import { fullDisk } from '../fakes/database';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 
 const shownName = () => within(screen.getByTestId('patient-page')).getByTestId('page-name');
 
-test('a round: open the list, write a note, tick and move on', async () => {
+async function startNote() {
   const { ports, notebook } = await wardOf([
     { name: 'Amina Haddad', bed: 'A1' },
     { name: 'Ben Okafor', bed: 'A2' },
   ]);
   await notebook.close();
   await renderApp(ports);
-
   fireEvent.press(await screen.findByTestId('area-row'));
   fireEvent.press(await screen.findByRole('button', { name: 'Bed A1, Amina Haddad' }));
-  fireEvent.press(await screen.findByTestId('note-new'));
-  fireEvent.changeText(await screen.findByTestId('note-body'), 'K 5.9');
+  const newNote = await screen.findByTestId('note-new');
+  fireEvent.press(newNote);
+  fireEvent.press(newNote);
+  return { ports, body: await screen.findByTestId('note-body') };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a round: write a note, go back at once, tick and move on', async () => {
+  const { body } = await startNote();
+  fireEvent.changeText(body, 'K 5.9');
+  expect(body.props).not.toHaveProperty('value');
   act(() => router.back());
   expect(await screen.findByText('K 5.9')).toBeOnTheScreen();
 
@@ -27,4 +38,33 @@ test('a round: open the list, write a note, tick and move on', async () => {
 
   act(() => router.back());
   expect(await screen.findByText('1 of 2 seen')).toBeOnTheScreen();
+});
+
+test('on a full disk the text is kept, the app says so, and the note is filed once there is room', async () => {
+  const { ports, body } = await startNote();
+  ports.database.fault = fullDisk;
+  fireEvent.changeText(body, 'K 5.9');
+  fireEvent.press(screen.getByTestId('note-done'));
+  expect(await screen.findByText('Not saved yet. Trying again…')).toBeOnTheScreen();
+  act(() => router.back());
+  expect(screen.getByText(/isn’t saved yet/)).toBeOnTheScreen();
+
+  ports.database.fault = null;
+  expect(await screen.findByText('K 5.9')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/isn’t saved yet/)).toBeNull());
+});
+
+test('a screen that fails to draw loses no draft', async () => {
+  const { body } = await startNote();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const undrawable = jest.replaceProperty(en.notes, 'newLabel', { not: 'text' });
+  fireEvent.changeText(body, 'K 5.9');
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+
+  undrawable.restore();
+  fireEvent.press(screen.getByRole('button', { name: 'Reopen' }));
+  act(() => router.navigate('/'));
+  fireEvent.press(await screen.findByTestId('area-row'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Bed A1, Amina Haddad' }));
+  expect(await screen.findByText('K 5.9')).toBeOnTheScreen();
 });

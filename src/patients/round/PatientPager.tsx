@@ -42,11 +42,13 @@ export function PatientPager({
   const current = entries.get(currentId)!;
   const index = order.indexOf(currentId);
   const [previousId, nextId] = [order[index - 1], order[index + 1]];
+  const lastUnseen = !seenIds.has(currentId) && seenIds.size === order.length - 1;
+  const onwardId = lastUnseen ? undefined : nextId;
 
   async function tickAndTurn(): Promise<void> {
-    if (nextId) onTurn(nextId);
+    if (onwardId) onTurn(onwardId);
     await setSeen(notebook, currentId, true);
-    if (nextId) return;
+    if (onwardId) return;
     const unseen = order.filter((id) => id !== currentId && !seenIds.has(id)).map((id) => entries.get(id)!);
     await showEndOfRound(unseen, onTurn, onClose);
   }
@@ -96,7 +98,7 @@ export function PatientPager({
         <Button
           testID="seen-next"
           icon={Check}
-          label={nextId ? page.seenNext : page.seenLast}
+          label={onwardId ? page.seenNext : page.seenLast}
           onPress={tickAndTurn}
           className="grow-[3]"
         />

@@ -1,0 +1,43 @@
+const { test, expect } = require('./support/test');
+
+/** Runs `act` and gives the `owner` element around each element that React drew again, or "elsewhere". */
+async function redrawnBy(page, owner, act) {
+  await page.evaluate(() => {
+    window.propsOf = (node) => node[Object.keys(node).find((key) => key.startsWith('__reactProps'))];
+    window.drawn = new Map([...document.querySelectorAll('#root *')].map((node) => [node, window.propsOf(node)]));
+  });
+  await act();
+  return page.evaluate((selector) => {
+    const changed = [...window.drawn].filter(([node, props]) => node.isConnected && window.propsOf(node) !== props);
+    return [...new Set(changed.map(([node]) => node.closest(selector)))].map(
+      (node) => node?.dataset.testid ?? 'elsewhere',
+    );
+  }, owner);
+}
+
+test('with 400 patients, only what is near the screen is mounted and only what changes is redrawn', async ({
+  app,
+  page,
+}) => {
+  await app.openList('large');
+  await expect(app.text('0 of 400 seen')).toBeVisible();
+  const byTick = await redrawnBy(page, '[data-testid=patient-row]', async () => {
+    await app.id('patient-row').nth(2).getByRole('checkbox').tap();
+    await expect(app.text('1 of 400 seen')).toBeVisible();
+  });
+  expect(byTick.filter((owner) => owner === 'patient-row')).toHaveLength(1);
+  expect(await page.getByTestId('patient-row').count()).toBeLessThan(45);
+
+  await app.id('patient-name').nth(5).tap();
+  await app.button('Next patient').tap();
+  await app.button('Next patient').tap();
+  await expect(app.id('page-position')).toHaveText('8 of 400');
+  await expect(page.getByTestId('page-name')).toHaveCount(3);
+
+  await app.id('field-psh').tap();
+  await app.field('Past surgical history').pressSequentially('N');
+  await expect(app.id('save-status')).toHaveText('Saved');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 30_000);
+  expect(await redrawnBy(page, '[data-testid^=field-]', () => page.keyboard.type('one'))).toEqual(['field-psh']);
+});

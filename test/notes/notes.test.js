@@ -1,0 +1,130 @@
+import { Drafts } from '@/autosave/drafts';
+import { note } from '@/db/schema';
+import { NoteDraft } from '@/notes/note-draft';
+import { readNotes, saveNote } from '@/notes/note-queries';
+import { isRecent, passagesOf } from '@/notes/note-reading';
+import { deletePatient } from '@/patients/delete-patients';
+import { wardOf } from '../support/notebook';
+
+const EARLIER = 'Plan: IV fluids';
+
+/** The editor, open on note `id`, for a patient whose one note is "earlier" unless `alone`. */
+async function editing(id, { alone } = {}) {
+  const ward = await wardOf(['Amina']);
+  const { notebook } = ward;
+  const [patientId] = ward.ids;
+  if (!alone)
+    await saveNote(notebook, {
+      id: 'earlier',
+      patientId,
+      kind: 'event',
+      title: null,
+      body: EARLIER,
+      copiedFromId: null,
+    });
+  const drafts = new Drafts();
+  const draft = new NoteDraft(
+    notebook,
+    drafts,
+    { id, patientId },
+    await notebook.read((reader) => readNotes(reader, patientId)),
+  );
+  function type(body) {
+    drafts.edit(draft.target, body);
+    draft.noteTyping(body);
+  }
+  return { ...ward, drafts, draft, type, bodies: async () => (await ward.rows(note)).map(({ body }) => body) };
+}
+
+test('a first note starts empty, and "K 5.9" is kept on leaving at once', async () => {
+  const { draft, type, bodies } = await editing('new', { alone: true });
+  expect(draft.opened.body).toBe('');
+  type('K 5.9');
+  await draft.leave();
+  expect(await bodies()).toEqual(['K 5.9']);
+});
+
+test('a new note copies the newest of any type, and going back from the untouched copy files nothing', async () => {
+  const { draft, bodies } = await editing('new');
+  expect(draft.opened).toMatchObject({ body: EARLIER, kind: 'round', copiedFromId: 'earlier' });
+  draft.setKind('followup');
+  await draft.leave();
+  expect(await bodies()).toEqual([EARLIER]);
+});
+
+test('a stray key that is taken back leaves the copy untouched', async () => {
+  const { draft, drafts, type, bodies } = await editing('new');
+  type(`${EARLIER}x`);
+  await drafts.flush();
+  type(EARLIER);
+  expect(await draft.leave()).toBeNull();
+  expect(await bodies()).toEqual([EARLIER]);
+});
+
+test('Done files an untouched copy, once however often it is tapped', async () => {
+  const { draft, bodies } = await editing('new');
+  await Promise.all([draft.confirm(), draft.confirm()]);
+  await draft.leave();
+  expect(await bodies()).toEqual([EARLIER, EARLIER]);
+});
+
+test('Start blank drops the copy, and a custom title is kept', async () => {
+  const { draft, type, rows } = await editing('new');
+  draft.startBlank();
+  draft.setKind('custom');
+  type('Son updated');
+  draft.setTitle('Family meeting');
+  await draft.leave();
+  expect((await rows(note))[1]).toMatchObject({
+    kind: 'custom',
+    title: 'Family meeting',
+    body: 'Son updated',
+    copiedFromId: null,
+    noteDate: '2027-01-07',
+  });
+});
+
+test('an emptied note is discarded on leaving, and Undo brings back what it said', async () => {
+  const { draft, type, bodies } = await editing('earlier');
+  type(' \n');
+  const undo = await draft.leave();
+  expect(await bodies()).toEqual([]);
+  await undo();
+  expect(await bodies()).toEqual([EARLIER]);
+});
+
+test('Undo after Delete restores even the last unsaved words', async () => {
+  const { draft, type, bodies } = await editing('earlier');
+  type('Last words');
+  const undo = await draft.delete();
+  await draft.leave();
+  expect(await bodies()).toEqual([]);
+  await undo();
+  expect(await bodies()).toEqual(['Last words']);
+});
+
+test('a save that outlives its patient ends quietly', async () => {
+  const { notebook, ids, drafts, type, bodies } = await editing('new');
+  await deletePatient(notebook, ids[0]);
+  type('Late');
+  expect([await drafts.flush(), await bodies()]).toEqual([true, []]);
+});
+
+test('a note stays in view for 12 hours, past midnight', () => {
+  const written = { noteDate: '2027-01-07', createdAt: new Date('2027-01-07T22:00').toISOString() };
+  expect(
+    ['2027-01-08T00:30', '2027-01-08T10:00', '2027-01-08T10:01'].map((time) => isRecent(written, new Date(time))),
+  ).toEqual([true, true, false]);
+});
+
+test('lines that were copied and left unchanged are told from new ones', () => {
+  const source = { id: 'a', body: 'Febrile\nChest clear\nPlan: fluids' };
+  expect(passagesOf({ body: 'Afebrile\nChest clear\nPlan: fluids\nHome', copiedFromId: 'a' }, [source])).toEqual([
+    { text: 'Afebrile', carried: false },
+    { text: 'Chest clear\nPlan: fluids', carried: true },
+    { text: 'Home', carried: false },
+  ]);
+  expect(passagesOf({ body: 'Chest clear', copiedFromId: null }, [source])).toEqual([
+    { text: 'Chest clear', carried: false },
+  ]);
+});
