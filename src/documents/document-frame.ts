@@ -9,6 +9,8 @@ export interface PrintContext {
   words: Words;
   now: Date;
   paper: PageSetup;
+  /** When the records were copied, if they come from a file and not from the live notebook. */
+  asOf?: Date;
 }
 
 const { ink, card, soft, outline, well } = PALETTES.light;
@@ -73,11 +75,13 @@ interface Masthead {
 }
 
 /** Content under a masthead. It is a table because a table's head is repeated on each page. */
-export function sheet({ subject, kind, facts }: Masthead, content: Content, { words, now }: PrintContext): Markup {
+export function sheet({ subject, kind, facts }: Masthead, content: Content, context: PrintContext): Markup {
+  const { words, now, asOf } = context;
   return markup`<table class="sheet" role="presentation">
 <thead><tr><td><header class="masthead">
 <div class="spread"><h1><bdi>${subject}</bdi></h1><b><bdi>${kind}</bdi></b></div>
 <div class="spread"><span>${fields(facts)}</span><span>${words.documents.printed(fullTime(now, words))}</span></div>
+${asOf && markup`<b>${words.documents.asOf(fullTime(asOf, words))}</b>`}
 <div class="quiet">${words.documents.confidential}</div>
 </header></td></tr></thead>
 <tbody><tr><td>${content}</td></tr></tbody>

@@ -1,4 +1,5 @@
 import type { FollowUp, Patient } from '@/db/schema';
+import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, safetyText } from '@/patients/describe';
 import type { TextField } from '@/patients/fields';
@@ -23,10 +24,10 @@ export function sectionText(patient: PlainPatient, field: TextField, words: Word
   return patient.carriedOver.includes(field) ? `(${words.patients.fromLastAdmission})\n${text}` : text;
 }
 
-/** Soonest first, and undated last. */
+/** Soonest first. Ties go by age and then by id, so that the order survives a backup and a restore. */
 export function openFollowUps(followUps: readonly PlainFollowUp[]): PlainFollowUp[] {
-  const rank = ({ dueAt, createdAt, id }: PlainFollowUp): string => `${dueAt ?? 'undated'} ${createdAt} ${id}`;
-  return followUps.filter(({ status }) => status === 'open').sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+  const open = followUps.filter(({ status }) => status === 'open');
+  return sortByDue(open.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1)));
 }
 
 /** One open follow-up a line, each with its due time. */

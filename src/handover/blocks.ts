@@ -1,4 +1,4 @@
-import type { Area, Handover } from '@/db/schema';
+import { SEVERITIES, type Area, type Handover } from '@/db/schema';
 import {
   followUpsText,
   openFollowUps,
@@ -23,7 +23,7 @@ type Edits = Pick<Handover, HandoverField | 'patientId' | 'editedFrom'>;
 export interface Entry<Field extends HandoverField = HandoverField> {
   patientId: string;
   field: Field;
-  /** What goes out: the edit if there is one, or else `generated`. */
+  /** The edit if there is one, or else `generated`. */
   value: Handover[Field];
   generated: Handover[Field];
   /** The facts behind `generated`, in a form that no change of language or time zone alters. */
@@ -70,16 +70,16 @@ function blockOf(patient: PlainPatient, followUps: PlainFollowUp[], edits: Edits
     };
   }
 
-  const { diagnosis, problems, unstable, unstableReason, editTimes } = patient;
+  const { diagnosis, problems, editTimes } = patient;
   const severity = severityOf(patient);
-  // An Unstable flag that is raised again, or for another reason, is news even though the severity reads the same.
-  const alarm = unstable && lines(unstableReason, editTimes.unstable);
   const jobs = openFollowUps(followUps).map(({ text, dueAt }) => lines(text, dueAt));
   const reasons = lines(...FLAGS.map((flag) => patient[flag] && patient[FLAG_REASONS[flag]]));
+  // A flag that is raised again, or for another reason, is news even though the severity reads the same.
+  const flagging = lines(severity, reasons, ...FLAGS.map((flag) => editTimes[flag]));
   return {
     patient,
     entries: {
-      illnessSeverity: entry('illnessSeverity', severity, lines(severity, alarm)),
+      illnessSeverity: entry('illnessSeverity', severity, flagging),
       summary: entry(
         'summary',
         lines(diagnosis, sectionText(patient, 'problems', words)),
@@ -119,4 +119,16 @@ export function areaHandovers(
 
 export function entriesOf({ entries }: Block): Entry[] {
   return HANDOVER_FIELDS.map((field) => entries[field]);
+}
+
+// The app settles outdated edits before it shares. A read-only viewer can't, so its output shows the record too.
+
+export function outgoingSeverity({ entries: { illnessSeverity } }: Block): Severity {
+  const { value, generated, state } = illnessSeverity;
+  return state === 'outdated' && SEVERITIES.indexOf(generated) > SEVERITIES.indexOf(value) ? generated : value;
+}
+
+export function outgoingText({ value, generated, state }: Entry, words: Words): string {
+  const { since, nothing } = words.handover.outdated;
+  return state === 'outdated' ? lines(value.trim(), since, generated || nothing) : value.trim();
 }

@@ -2,7 +2,7 @@ import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
 import { bedText, identityFacts } from '@/documents/record-text';
 import { calendarDate } from '@/time/calendar';
-import type { AreaHandover, Block, WrittenField } from './blocks';
+import { outgoingSeverity, outgoingText, type AreaHandover, type Block, type WrittenField } from './blocks';
 import { tally, type HandoverContext } from './handover-text';
 
 const STYLE = `
@@ -17,10 +17,11 @@ const STYLE = `
 .synthesis div { flex: 1 }`;
 
 /** A table, so that a block too long for one page names its patient again on the next. */
-function blockHtml({ patient, entries }: Block, { words, now }: PrintContext): Markup {
-  const severity = entries.illnessSeverity.value;
+function blockHtml(block: Block, { words, now }: PrintContext): Markup {
+  const { patient, entries } = block;
+  const severity = outgoingSeverity(block);
   const written = (field: WrittenField): Markup =>
-    markup`<h3>${words.handover.fields[field]}</h3><div>${paragraphs(entries[field].value.trim())}</div>`;
+    markup`<h3>${words.handover.fields[field]}</h3><div>${paragraphs(outgoingText(entries[field], words))}</div>`;
   return markup`<table class="block ${severity}">
 <thead><tr><td colspan="3">
 <div class="spread">

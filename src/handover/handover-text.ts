@@ -1,13 +1,12 @@
+import type { PrintContext } from '@/documents/document-frame';
 import { bedText, fullTime, identityFacts, safetyFacts } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
-import { WRITTEN_FIELDS, type AreaHandover, type Block } from './blocks';
+import { outgoingSeverity, outgoingText, WRITTEN_FIELDS, type AreaHandover, type Block } from './blocks';
 
-export interface HandoverContext {
-  words: Words;
-  now: Date;
+export interface HandoverContext extends Omit<PrintContext, 'paper'> {
   /** Tells the reader that other patients were left out. */
   flaggedOnly?: boolean;
 }
@@ -18,10 +17,10 @@ const BETWEEN_PATIENTS = '\n\n----------\n';
 /** "12 patients", "1 unstable", "2 watchers". */
 export function tally(blocks: readonly Block[], { words, flaggedOnly }: HandoverContext): string[] {
   const counts = (['unstable', 'watcher'] as const).flatMap((severity) => {
-    const patients = blocks.filter(({ entries }) => entries.illnessSeverity.value === severity).length;
+    const patients = blocks.filter((block) => outgoingSeverity(block) === severity).length;
     return patients > 0 ? words.handover.tally[severity](patients) : [];
   });
-  return [flaggedOnly ? words.handover.flaggedOnly : words.areas.patients(blocks.length), ...counts];
+  return [words.areas.patients(blocks.length), ...counts, ...(flaggedOnly ? [words.handover.flaggedOnly] : [])];
 }
 
 function labelled(label: string, text: string, words: Words): string {
@@ -30,25 +29,27 @@ function labelled(label: string, text: string, words: Words): string {
     : words.documents.labelled(label, isolate(text, words.direction));
 }
 
-function blockText({ patient, entries }: Block, { words, now }: HandoverContext): string {
+function blockText(block: Block, { words, now }: HandoverContext): string {
+  const { patient, entries } = block;
   const { fields, severities } = words.handover;
   const identity = [bedText(patient, words), patient.name, ...identityFacts(patient, calendarDate(now), words)];
-  const written = WRITTEN_FIELDS.filter((field) => !isBlank(entries[field].value));
+  const written = WRITTEN_FIELDS.filter((field) => !isBlank(outgoingText(entries[field], words)));
   return [
     joinFields(identity, words.direction),
     ...safetyFacts(patient, words).map(({ label, text }) => labelled(label, text, words)),
-    labelled(fields.illnessSeverity, severities[entries.illnessSeverity.value].toUpperCase(), words),
-    ...written.map((field) => labelled(fields[field], entries[field].value.trim(), words)),
+    labelled(fields.illnessSeverity, severities[outgoingSeverity(block)].toUpperCase(), words),
+    ...written.map((field) => labelled(fields[field], outgoingText(entries[field], words), words)),
   ].join('\n');
 }
 
 /** The handover as a message. Blank fields are left out. */
 export function handoverText(areas: readonly AreaHandover[], context: HandoverContext): string {
-  const { words, now } = context;
+  const { words, now, asOf } = context;
+  const time = words.documents.asOf(fullTime(asOf ?? now, words));
   const sections = areas.map(({ areaName, blocks }) => {
     const heading = [
       joinFields([words.handover.title, areaName], words.direction),
-      joinFields([fullTime(now, words), ...tally(blocks, context)], words.direction),
+      joinFields([time, ...tally(blocks, context)], words.direction),
     ];
     return [heading.join('\n'), ...blocks.map((block) => blockText(block, context))].join(BETWEEN_PATIENTS);
   });

@@ -5,6 +5,7 @@ const AGE_UNITS = { months: 'month', days: 'day' };
 export const documents = {
   confidential: 'Confidential patient information. Share only as your hospital permits, and dispose of securely.',
   printed: (time: string): string => `Printed ${time}`,
+  asOf: (time: string): string => `Records as of ${time}`,
   labelled: (label: string, value: string): string => `${label}: ${value}`,
   due: (time: string): string => `due ${time}`,
   age: (age: { unit: 'years' | 'months' | 'days'; count: number }): string =>

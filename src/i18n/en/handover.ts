@@ -25,7 +25,6 @@ export const handover = {
   flaggedOnly: 'Flagged patients only',
   areas: (areas: number): string => count(areas, 'area'),
   includeAreas: 'Include other areas',
-  openPatient: (patient: string): string => `Open ${patient}`,
   edited: 'Edited',
   text: 'Text',
   textLabel: 'Share as text',
@@ -37,9 +36,9 @@ export const handover = {
     title: 'The record changed after this edit',
     yours: 'Your edit',
     record: 'From the record now',
+    since: 'The record has changed since this was written. It now says:',
     nothing: 'Nothing',
     keep: 'Keep',
-    position: (position: number, all: number): string => `${position} of ${all}`,
   },
   regenerate: {
     action: 'Regenerate',

@@ -1,0 +1,20 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { Words } from '@/i18n/words';
+import type { Ports } from '@/ports';
+import type { PrintContext } from './document-frame';
+import { paperFor } from './paper';
+
+/** A file is named by its kind and time alone, since other apps show and keep file names. */
+type DocumentKind = 'handover' | 'patient-list' | 'note';
+
+export async function sharePdf(
+  { clock, device, print, share }: Pick<Ports, 'clock' | 'device' | 'print' | 'share'>,
+  kind: DocumentKind,
+  words: Words,
+  toHtml: (context: PrintContext) => string,
+): Promise<void> {
+  const [now, paper] = [clock.now(), paperFor(device.region())];
+  const fileName = `${kind}-${lightFormat(now, 'yyyy-MM-dd-HHmm')}.pdf`;
+  const file = await print.toPdf(toHtml({ words, now, paper }), paper, fileName);
+  if (file) await share.file(file, 'application/pdf');
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { identityFacts, safetyFacts, type PlainPatient } from '@/documents/record-text';
+import { useWords } from '@/i18n/use-words';
+import { BedBadge } from '@/patients/BedBadge';
+import { LOOKALIKES, type RosterEntry } from '@/patients/roster';
+import { isolate, joinFields } from '@/text/direction';
+import { useToday } from '@/time/use-now';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+interface Props {
+  patient: PlainPatient;
+  listed: RosterEntry;
+}
+
+/** Who a block is about. It opens their page, where the record can be put right. */
+export const BlockHeading = memo(function BlockHeading({ patient, listed }: Props): ReactNode {
+  const words = useWords();
+  const facts = joinFields(identityFacts(patient, useToday(), words), words.direction);
+  const lookalikes = LOOKALIKES.filter((kind) => listed[kind]);
+  return (
+    <Touchable
+      onPress={() => router.push(`/patient/${patient.id}`)}
+      className="flex-1 justify-center gap-2 px-card py-3.5"
+    >
+      <View className="flex-row items-center gap-3 pe-7">
+        <BedBadge bed={patient.bed} />
+        <View className="flex-1">
+          <Text testID="handover-name" variant="heading">
+            {patient.name}
+          </Text>
+          {!!facts && (
+            <Text variant="caption" tone="soft">
+              {facts}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        {safetyFacts(patient, words).map(({ label, text }) => (
+          <Text key={label} variant="caption" tone="soft" className="shrink">
+            {words.documents.labelled(label, '')}
+            <Text variant="caption" weight="strong">
+              {isolate(text, words.direction)}
+            </Text>
+          </Text>
+        ))}
+        {lookalikes.map((kind) => (
+          <Tag key={kind} icon={Users} label={words.patients.lookalikes[kind]} />
+        ))}
+      </View>
+    </Touchable>
+  );
+});

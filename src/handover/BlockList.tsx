@@ -1,0 +1,55 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { Area } from '@/db/schema';
+import { useWords } from '@/i18n/use-words';
+import type { Roster, RosterEntry } from '@/patients/roster';
+import { EmptyState } from '@/ui/EmptyState';
+import { useIsWide } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { SectionLabel } from '@/ui/Rows';
+import { BlockCard } from './BlockCard';
+
+/** Keeps a couple of lines between the caret and the keyboard. */
+const CARET_CLEARANCE = 56;
+
+const scrollAboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <KeyboardAwareScrollView {...props} bottomOffset={CARET_CLEARANCE} />
+);
+
+interface Props {
+  rosters: readonly Roster[];
+  flaggedOnly: boolean;
+}
+
+export const BlockList = memo(function BlockList({ rosters, flaggedOnly }: Props): ReactNode {
+  const { empty, noneFlagged } = useWords().handover;
+  const wide = useIsWide();
+  const items = rosters.flatMap<Area | RosterEntry>(({ area, entries }) =>
+    rosters.length > 1 && entries.length > 0 ? [area, ...entries] : entries,
+  );
+  return (
+    <List
+      data={items}
+      initialNumToRender={wide ? 3 : 2}
+      maxToRenderPerBatch={3}
+      // On Android a clipped input loses the keyboard.
+      removeClippedSubviews={false}
+      renderScrollComponent={scrollAboveKeyboard}
+      renderItem={({ item }) =>
+        'sort' in item ? (
+          <View className="py-2">
+            <SectionLabel>{item.name}</SectionLabel>
+          </View>
+        ) : (
+          <BlockCard listed={item} wide={wide} />
+        )
+      }
+      ListEmptyComponent={
+        flaggedOnly ? <EmptyState icon={FlagIcon} {...noneFlagged} /> : <EmptyState icon={ClipboardList} {...empty} />
+      }
+    />
+  );
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SaveStatusLabel } from '@/autosave/SaveStatusLabel';
+import { useDrafts } from '@/autosave/use-drafts';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
+import { Text } from '@/ui/Text';
+import type { Entry } from './blocks';
+import { affirmEdit, type Verdict } from './edits';
+import { askToRegenerate, draftKeyOf } from './handover-actions';
+import { OutdatedNotice } from './Outdated';
+
+export function FieldHeading({ entry, active }: { entry: Entry; active?: boolean }): ReactNode {
+  const { handover, direction } = useWords();
+  return (
+    <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-2">
+      <Text variant="label" tone={active ? 'accent-ink' : 'faint'}>
+        {joinFields([handover.fields[entry.field], entry.state !== 'generated' && handover.edited], direction)}
+      </Text>
+      <SaveStatusLabel draftKey={draftKeyOf(entry)} />
+    </View>
+  );
+}
+
+/** A field's place in its block, with the mark that an outdated edit carries. */
+export function FieldFrame({ entry, children }: { entry: Entry; children: ReactNode }): ReactNode {
+  const notebook = useNotebook();
+  const drafts = useDrafts();
+  const settle = (verdict: Verdict): Promise<void> =>
+    verdict === 'keep' ? affirmEdit(notebook, entry) : askToRegenerate(notebook, drafts, [entry]);
+  return (
+    <View testID={`handover-${entry.field}`} className="grow border-t border-line">
+      {children}
+      {entry.state === 'outdated' && <OutdatedNotice entry={entry} onAnswer={settle} />}
+    </View>
+  );
+}

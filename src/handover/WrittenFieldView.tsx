@@ -1,0 +1,59 @@
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AutosaveInput } from '@/autosave/AutosaveInput';
+import { useLatestText } from '@/autosave/use-drafts';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { isBlank } from '@/text/typed-text';
+import { Paragraphs } from '@/ui/Paragraphs';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { Entry, WrittenField } from './blocks';
+import { saveEdit } from './edits';
+import { FieldFrame, FieldHeading } from './FieldFrame';
+import { draftKeyOf } from './handover-actions';
+import { useTypingIn } from './use-typing';
+
+/** Plain text until it is tapped, so that a scroll never lands in an input and an unedited field can follow the record. */
+export const WrittenFieldView = memo(function WrittenFieldView({ entry }: { entry: Entry<WrittenField> }): ReactNode {
+  const { fields, hints } = useWords().handover;
+  const notebook = useNotebook();
+  // An edit is based on the record as it was shown at the tap, even if the record changes before the save lands.
+  const [opened, setOpened] = useState<Entry | null>(null);
+  const key = draftKeyOf(entry);
+  const text = useLatestText(key, entry.value);
+  useTypingIn(opened);
+
+  return (
+    <FieldFrame entry={entry}>
+      {opened ? (
+        <View className="grow px-card py-2.5">
+          <FieldHeading active entry={entry} />
+          <AutosaveInput
+            bare
+            multiline
+            autoFocus
+            scrollEnabled={false}
+            aria-label={fields[entry.field]}
+            placeholder={hints[entry.field]}
+            target={{ key, save: (typed) => saveEdit(notebook, opened, typed) }}
+            stored={entry.value}
+            onBlur={() => setOpened(null)}
+            className="min-h-11"
+          />
+        </View>
+      ) : (
+        <Touchable repeatable onPress={() => setOpened(entry)} className="grow px-card py-2.5">
+          <FieldHeading entry={entry} />
+          {isBlank(text) ? (
+            <Text variant="caption" tone="faint">
+              {hints[entry.field]}
+            </Text>
+          ) : (
+            <Paragraphs>{text.trimEnd()}</Paragraphs>
+          )}
+        </Touchable>
+      )}
+    </FieldFrame>
+  );
+});

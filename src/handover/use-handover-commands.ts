@@ -1,0 +1,52 @@
+import { useDrafts } from '@/autosave/use-drafts';
+import { useNotebook } from '@/db/use-notebook';
+import { sharePdf } from '@/documents/share-pdf';
+import { useOutput, type Channel } from '@/documents/use-output';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { entriesOf, type AreaHandover } from './blocks';
+import { settleHandover } from './edits';
+import { askKeepOrRegenerate, askToRegenerate } from './handover-actions';
+import { handoverHtml } from './handover-html';
+import { readHandover, type Scope } from './handover-queries';
+import { handoverText } from './handover-text';
+import { listHtml } from './list-html';
+
+type HandoverCommands = Record<'shareText' | 'sharePdf' | 'printList' | 'regenerateAll', () => Promise<void>>;
+
+export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Channel | null } {
+  const words = useWords();
+  const ports = usePorts();
+  const notebook = useNotebook();
+  const drafts = useDrafts();
+  const { busy, send } = useOutput();
+  const { flaggedOnly } = scope;
+
+  const read = (): Promise<AreaHandover[]> => notebook.read((reader) => readHandover(reader, scope, words));
+  const sendSettled = (channel: Channel, deliver: (areas: AreaHandover[]) => Promise<void>): Promise<void> =>
+    send(channel, async () => {
+      const areas = await settleHandover(notebook, scope, words, askKeepOrRegenerate);
+      if (areas) await deliver(areas);
+    });
+
+  return {
+    busy,
+    shareText: () =>
+      sendSettled('text', (areas) =>
+        ports.share.text(handoverText(areas, { words, now: ports.clock.now(), flaggedOnly })),
+      ),
+    sharePdf: () =>
+      sendSettled('pdf', (areas) =>
+        sharePdf(ports, 'handover', words, (context) => handoverHtml(areas, { ...context, flaggedOnly })),
+      ),
+    printList: () =>
+      send('pdf', async () => {
+        const areas = await read();
+        await sharePdf(ports, 'patient-list', words, (context) => listHtml(areas, { ...context, flaggedOnly }));
+      }),
+    async regenerateAll() {
+      const entries = (await read()).flatMap(({ blocks }) => blocks.flatMap(entriesOf));
+      await askToRegenerate(notebook, drafts, entries);
+    },
+  };
+}
