@@ -80,9 +80,11 @@ export const templates = {
   empty: { title: 'No templates', message: 'Add one of your own, or restore the three defaults.' },
   restore: {
     action: 'Restore the defaults',
-    title: 'Restore the default templates?',
-    message: 'Your changes to the three defaults will be lost. Templates that you added stay as they are.',
-    confirm: 'Restore',
+    question: {
+      title: 'Restore the default templates?',
+      message: 'Your changes to the three defaults will be lost. Templates that you added stay as they are.',
+      confirm: 'Restore',
+    },
     done: 'Defaults restored',
   },
   editor: {

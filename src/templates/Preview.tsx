@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { isBlank } from '@/text/typed-text';
+import { Card } from '@/ui/Card';
+import { Paragraphs } from '@/ui/Paragraphs';
+import { SectionLabel } from '@/ui/Rows';
+import { Text } from '@/ui/Text';
+
+export function Preview({ label, text }: { label: string; text: string }): ReactNode {
+  const { noText } = useWords().templates;
+  return (
+    <View className="gap-1.5">
+      <SectionLabel>{label}</SectionLabel>
+      {/* It takes focus so that a keyboard can scroll a pane that holds nothing else. */}
+      <Card testID="template-preview" tabIndex={0}>
+        {isBlank(text) ? <Text tone="faint">{noText}</Text> : <Paragraphs>{text.trimEnd()}</Paragraphs>}
+      </Card>
+    </View>
+  );
+}

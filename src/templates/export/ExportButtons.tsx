@@ -1,0 +1,55 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useNotebook } from '@/db/use-notebook';
+import { noteHtml, type FilledNote } from '@/documents/note-html';
+import { sharePdf } from '@/documents/share-pdf';
+import { useOutput, type Channel } from '@/documents/use-output';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { Button } from '@/ui/Button';
+import { ScreenFooter } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+import { filledNote, readExportChoices, type NoteChoice } from './export-queries';
+
+export function ExportButtons({ patientId, noteChoice }: { patientId: string; noteChoice: NoteChoice }): ReactNode {
+  const words = useWords();
+  const labels = words.templates.export;
+  const ports = usePorts();
+  const notebook = useNotebook();
+  const { busy, send } = useOutput();
+
+  const sendNote = (channel: Channel, deliver: (note: FilledNote) => Promise<void>): Promise<void> =>
+    send(channel, async () => {
+      const choices = await notebook.read((reader) => readExportChoices(reader, patientId, words));
+      if (choices) await deliver(filledNote(choices, noteChoice, ports.clock.now(), words));
+    });
+
+  async function copy({ text }: FilledNote): Promise<void> {
+    await ports.clipboard.write(text);
+    showToast(labels.copied);
+  }
+
+  return (
+    <ScreenFooter>
+      <Button
+        look="secondary"
+        icon={Printer}
+        label={labels.pdf}
+        aria-label={labels.pdfLabel}
+        busy={busy === 'pdf'}
+        onPress={() => sendNote('pdf', (note) => sharePdf(ports, 'note', words, (context) => noteHtml(note, context)))}
+        className="ms-auto max-w-40 grow"
+      />
+      <Button
+        look="secondary"
+        icon={Share}
+        label={labels.share}
+        onPress={() => sendNote('text', ({ text }) => ports.share.text(text))}
+        className="max-w-40 grow"
+      />
+      <Button icon={Copy} label={labels.copy} onPress={() => sendNote('copy', copy)} className="max-w-40 grow" />
+    </ScreenFooter>
+  );
+}

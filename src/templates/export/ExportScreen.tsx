@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+import type { Template } from '@/db/schema';
+import { useLiveQuery, useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { noteHeading } from '@/notes/note-reading';
+import { bedAndName } from '@/patients/describe';
+import { changeSettings } from '@/settings/settings-queries';
+import { noonOn } from '@/time/calendar';
+import { useToday } from '@/time/use-now';
+import { IconButton } from '@/ui/Button';
+import { Header } from '@/ui/Header';
+import { useIsWide } from '@/ui/layout';
+import { Loaded } from '@/ui/Loaded';
+import { goBack } from '@/ui/navigation';
+import { RowGroup } from '@/ui/Rows';
+import { Screen } from '@/ui/Screen';
+import { NoTemplates } from '../NoTemplates';
+import { Preview } from '../Preview';
+import { PreviewPanes } from '../PreviewPanes';
+import { chosenNote, filledNote, readExportChoices, type ExportChoices, type NoteChoice } from './export-queries';
+import { ExportButtons } from './ExportButtons';
+import { PickerList, PickerRow, type Picker } from './OptionPicker';
+
+export function ExportScreen({ patientId }: { patientId: string }): ReactNode {
+  const words = useWords();
+  const labels = words.templates.export;
+  const query = useLiveQuery({
+    key: ['export', patientId, words.language],
+    read: (reader) => readExportChoices(reader, patientId, words),
+  });
+  return (
+    <Screen width="wide">
+      <Loaded query={query}>
+        {(choices) => (
+          <>
+            <Header
+              eyebrow={labels.title}
+              title={bedAndName(choices.patient, words)}
+              onBack={() => goBack(`/patient/${patientId}`)}
+              actions={
+                <IconButton icon={SlidersHorizontal} label={labels.manage} onPress={() => router.push('/templates')} />
+              }
+            />
+            {choices.template ? <ExportForm choices={choices} template={choices.template} /> : <NoTemplates />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function ExportForm({ choices, template }: { choices: ExportChoices; template: Template }): ReactNode {
+  const words = useWords();
+  const labels = words.templates.export;
+  const notebook = useNotebook();
+  const today = useToday();
+  const wide = useIsWide();
+  const [noteChoice, setNoteChoice] = useState<NoteChoice>();
+  const { text } = filledNote(choices, noteChoice, noonOn(today), words);
+
+  const templatePicker: Picker<string> = {
+    title: labels.template,
+    icon: FileText,
+    options: choices.templates.map(({ id, name }) => ({ value: id, label: name })),
+    selected: template.id,
+    onChange: (lastTemplateId) => changeSettings(notebook, { lastTemplateId }),
+  };
+  const notePicker: Picker<string | null> = {
+    title: labels.note,
+    icon: NotebookPen,
+    options: [
+      ...choices.notes.map((note) => ({ value: note.id, label: noteHeading(note, today, words) })),
+      { value: null, label: labels.noNote },
+    ],
+    selected: chosenNote(choices.notes, noteChoice)?.id ?? null,
+    onChange: setNoteChoice,
+  };
+
+  return (
+    <>
+      <PreviewPanes preview={<Preview label={labels.preview} text={text} />}>
+        {wide ? (
+          <>
+            <PickerList {...templatePicker} />
+            <PickerList {...notePicker} />
+          </>
+        ) : (
+          <RowGroup>
+            <PickerRow {...templatePicker} />
+            <PickerRow {...notePicker} />
+          </RowGroup>
+        )}
+      </PreviewPanes>
+      <ExportButtons patientId={choices.patient.id} noteChoice={noteChoice} />
+    </>
+  );
+}

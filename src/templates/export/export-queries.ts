@@ -1,0 +1,56 @@
+import { eq } from 'drizzle-orm/sql';
+import type { Reader } from '@/db/notebook';
+import { area, followUp, type Note, type Template } from '@/db/schema';
+import type { FilledNote } from '@/documents/note-html';
+import type { Words } from '@/i18n/words';
+import { readNotes } from '@/notes/note-queries';
+import { readPatient } from '@/patients/patient-row';
+import { readSettings } from '@/settings/settings-queries';
+import { fillTemplate, templateValues, type TemplateSource } from '../fill-template';
+import { readTemplates } from '../template-queries';
+
+export interface ExportChoices extends Omit<TemplateSource, 'note'> {
+  /** Newest first. */
+  notes: Note[];
+  templates: Template[];
+  /** The one that was last chosen, or else the first. */
+  template: Template | undefined;
+}
+
+/** A note's id, null for no note, or undefined for the newest. */
+export type NoteChoice = string | null | undefined;
+
+export async function readExportChoices(
+  reader: Reader,
+  patientId: string,
+  words: Words,
+): Promise<ExportChoices | null> {
+  const patient = await readPatient(reader, patientId);
+  if (!patient) return null;
+  const [home] = await reader.db.select().from(area).where(eq(area.id, patient.areaId));
+  const templates = await readTemplates(reader, words);
+  const { lastTemplateId } = await readSettings(reader);
+  return {
+    patient,
+    areaName: home!.name,
+    followUps: await reader.db.select().from(followUp).where(eq(followUp.patientId, patientId)),
+    notes: await readNotes(reader, patientId),
+    templates,
+    template: templates.find(({ id }) => id === lastTemplateId) ?? templates[0],
+  };
+}
+
+export function chosenNote(notes: readonly Note[], choice: NoteChoice): Note | null {
+  return (choice === undefined ? notes[0] : notes.find(({ id }) => id === choice)) ?? null;
+}
+
+export function filledNote(choices: ExportChoices, choice: NoteChoice, now: Date, words: Words): FilledNote {
+  const { patient, areaName, notes, template } = choices;
+  const values = templateValues({ ...choices, note: chosenNote(notes, choice) }, now, words);
+  return {
+    patient,
+    areaName,
+    templateName: template?.name ?? '',
+    text: fillTemplate(template?.body ?? '', values, words),
+  };
+}
