@@ -2,9 +2,9 @@ import { hex } from '@scure/base';
 import type { StoragePorts } from '@/ports';
 import { migrate, SCHEMA_VERSION, schemaVersion } from './migrations';
 import { notebookOver, type Notebook, type Writer } from './notebook';
-import { databaseKeyItem, databaseName, lastSlot, UNFINISHED_SLOT_ITEM } from './slots';
+import { databaseKeyItem, databaseName, lastSlot, slotItems, UNFINISHED_SLOT_ITEM } from './slots';
 
-export type OpenProblem = 'missing-key' | 'unreadable' | 'unavailable' | 'newer-version';
+export type OpenProblem = 'missing-key' | 'unreadable' | 'unavailable' | 'newer-version' | 'half-deleted';
 
 export type Opening =
   { phase: 'first-run' } | { phase: 'ready'; notebook: Notebook } | { phase: 'recovery'; problem: OpenProblem };
@@ -39,32 +39,46 @@ export async function openNotebook(ports: StoragePorts): Promise<Opening> {
 
     // A file with no schema accepts any key. Unless setup was cut short, it has lost its contents.
     if ((await ports.keyStore.get(UNFINISHED_SLOT_ITEM)) !== String(slot)) return recovery('unreadable');
-    await ports.database.remove(databaseName(slot));
+    await abandonSetup(ports, slot);
     return await openNotebook(ports);
   } catch (error) {
-    const { code } = Object(error) as { code?: unknown };
-    return recovery(code === SQLITE_NOTADB || code === SQLITE_CORRUPT ? 'unreadable' : 'unavailable');
+    return recoveryFrom(error);
   }
 }
 
+/** Only SQLite's own verdict counts as damage. Any other failure may pass. */
+export function recoveryFrom(error: unknown): Opening {
+  const { code } = Object(error) as { code?: unknown };
+  return recovery(code === SQLITE_NOTADB || code === SQLITE_CORRUPT ? 'unreadable' : 'unavailable');
+}
+
 /** Makes a notebook under a new key, in a new slot. Its schema and what `seed` writes are one transaction. */
-export async function createNotebook(ports: StoragePorts, seed: (writer: Writer) => Promise<void>): Promise<Notebook> {
+export async function createNotebook(
+  ports: StoragePorts,
+  seed: (writer: Writer, slot: number) => Promise<void>,
+): Promise<Notebook> {
   const slot = (await lastSlot(ports.database)) + 1;
   const keyHex = hex.encode(await ports.crypto.randomBytes(32));
   await ports.keyStore.set(UNFINISHED_SLOT_ITEM, String(slot));
-  await ports.keyStore.set(databaseKeyItem(slot), keyHex);
   try {
+    await ports.keyStore.set(databaseKeyItem(slot), keyHex);
     const { notebook } = await connect(ports, slot, { keyHex, create: true });
-    const filled = notebook.write((writer) => migrate(writer).then(() => seed(writer)));
+    const filled = notebook.write((writer) => migrate(writer).then(() => seed(writer, slot)));
     await orClose(
       notebook,
       filled.then(() => ports.keyStore.remove(UNFINISHED_SLOT_ITEM)),
     );
     return notebook;
   } catch (error) {
-    await ports.database.remove(databaseName(slot));
+    await abandonSetup(ports, slot);
     throw error;
   }
+}
+
+/** The file goes first: without its key it would look like a notebook that needs recovery. */
+async function abandonSetup({ database, keyStore }: StoragePorts, slot: number): Promise<void> {
+  await database.remove(databaseName(slot));
+  for (const item of [...slotItems(slot), UNFINISHED_SLOT_ITEM]) await keyStore.remove(item);
 }
 
 async function connect(

@@ -1,11 +1,10 @@
 import { base32crockford, base64 } from '@scure/base';
+import { lastSlot, recoveryVerifierItem } from '@/db/slots';
 import type { Ports } from '@/ports';
 import { westernDigits } from '@/text/fold';
 import { SALT_BYTES, stretch } from './stretch';
 
-type KeyPorts = Pick<Ports, 'crypto' | 'keyStore'>;
-
-export const RECOVERY_VERIFIER_ITEM = 'recovery-verifier';
+type KeyPorts = Pick<Ports, 'crypto' | 'keyStore' | 'database'>;
 
 /** Both in base64. The verifier also wraps each full backup's file key. */
 export interface RecoveryVerifier {
@@ -26,15 +25,23 @@ export function canonicalRecoveryKey(typed: string): string {
     .replace(/[IL]/g, '1');
 }
 
-export async function storeRecoveryVerifier({ crypto, keyStore }: KeyPorts, recoveryKey: string): Promise<void> {
+/** Each slot has its own verifier, so setting up a new notebook leaves the old one's alone. */
+export async function storeRecoveryVerifier(
+  { crypto, keyStore, database }: KeyPorts,
+  recoveryKey: string,
+  slot?: number,
+): Promise<void> {
   const salt = await crypto.randomBytes(SALT_BYTES);
   const verifier = await stretch(crypto.subtle, canonicalRecoveryKey(recoveryKey), salt);
   const stored: RecoveryVerifier = { salt: base64.encode(salt), verifier: base64.encode(verifier) };
-  await keyStore.set(RECOVERY_VERIFIER_ITEM, JSON.stringify(stored));
+  await keyStore.set(recoveryVerifierItem(slot ?? (await lastSlot(database))), JSON.stringify(stored));
 }
 
-export async function readRecoveryVerifier({ keyStore }: Pick<Ports, 'keyStore'>): Promise<RecoveryVerifier | null> {
-  const stored = await keyStore.get(RECOVERY_VERIFIER_ITEM);
+export async function readRecoveryVerifier({
+  keyStore,
+  database,
+}: Omit<KeyPorts, 'crypto'>): Promise<RecoveryVerifier | null> {
+  const stored = await keyStore.get(recoveryVerifierItem(await lastSlot(database)));
   return stored === null ? null : (JSON.parse(stored) as RecoveryVerifier);
 }
 

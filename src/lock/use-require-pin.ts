@@ -1,8 +1,17 @@
+import { createElement, useCallback } from 'react';
 import { useNotebook } from '@/db/use-notebook';
+import { currentWords } from '@/i18n/use-words';
 import { readSettings } from '@/settings/settings-queries';
+import { PinChallenge } from './PinChallenge';
+import { openPrompt } from './use-prompt';
 
 /** Asks for the PIN before a sensitive action. True at once if there is none, and false if the user backs out. */
 export function useRequirePin(): () => Promise<boolean> {
   const notebook = useNotebook();
-  return async () => (await notebook.read(readSettings)).pinHash === null;
+  return useCallback(async () => {
+    if ((await notebook.read(readSettings)).pinHash === null) return true;
+    return openPrompt((onPassed, onBack) =>
+      createElement(PinChallenge, { ...currentWords().lock.prompt, onPassed, onBack }),
+    );
+  }, [notebook]);
 }

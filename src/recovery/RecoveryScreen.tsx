@@ -1,5 +1,63 @@
-import type { ReactNode } from 'react';
+import Archive from 'lucide-react-native/icons/archive';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { OpenProblem } from '@/db/open-notebook';
+import { useWords } from '@/i18n/use-words';
+import { StepScreen } from '@/lock/StepScreen';
+import { usePorts } from '@/ports/use-ports';
+import { PointList } from '@/setup/PointList';
+import { SetupScreen, type SetupPurpose } from '@/setup/SetupScreen';
+import { useSession } from '@/shell/session';
+import { Button } from '@/ui/Button';
+import type { Glyph } from '@/ui/Icon';
+
+const ICONS: Record<OpenProblem, Glyph> = {
+  'missing-key': KeyRound,
+  unreadable: FileX,
+  unavailable: Hourglass,
+  'newer-version': CircleArrowUp,
+  'half-deleted': Trash,
+};
 
 export function RecoveryScreen(): ReactNode {
-  return null;
+  const { opening } = useSession();
+  return opening.phase === 'recovery' && <Problem problem={opening.problem} />;
+}
+
+function Problem({ problem }: { problem: OpenProblem }): ReactNode {
+  const { recovery, setup, common } = useWords();
+  const { appState } = usePorts();
+  const { restart } = useSession();
+  const [purpose, setPurpose] = useState<SetupPurpose>();
+
+  useEffect(() => {
+    // The key store answers again once the device is unlocked.
+    if (problem === 'unavailable') return appState.subscribe((presence) => presence === 'active' && restart());
+  }, [problem, appState, restart]);
+
+  if (purpose) return <SetupScreen purpose={purpose} onBack={() => setPurpose(undefined)} />;
+
+  // A notebook that is sound, and only out of reach for now, must never be set aside.
+  const lost = problem === 'missing-key' || problem === 'unreadable';
+  const { title, message, remedy } = recovery.problems[problem];
+  const advice = { icon: LifeBuoy, title: recovery.whatToDo, message: remedy };
+  const actions = lost ? (
+    <>
+      <Button label={setup.restore} onPress={() => setPurpose('restore')} />
+      <Button look="secondary" label={recovery.startEmpty} onPress={() => setPurpose('start-empty')} />
+      <Button small look="plain" label={common.retry} onPress={restart} />
+    </>
+  ) : (
+    <Button label={common.retry} onPress={restart} />
+  );
+  return (
+    <StepScreen icon={ICONS[problem]} tint="warn" title={title} message={message} actions={actions}>
+      <PointList points={lost ? [advice, { icon: Archive, ...recovery.setAside }] : [advice]} />
+    </StepScreen>
+  );
 }

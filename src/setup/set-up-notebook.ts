@@ -1,29 +1,34 @@
 import type { Notebook, Writer } from '@/db/notebook';
 import { createNotebook } from '@/db/open-notebook';
 import { settings } from '@/db/schema';
+import { WITHOUT_PIN, withPin } from '@/lock/pin';
 import { storeRecoveryVerifier } from '@/lock/recovery-key';
 import type { StoragePorts } from '@/ports';
+import { seedDefaultTemplates } from '@/templates/template-queries';
+
+export interface LockChoice {
+  pin: string;
+  faceUnlock: boolean;
+}
 
 export interface SetupChoices {
   recoveryKey: string;
+  lock?: LockChoice;
 }
 
 /** Nothing is stored before this runs, so leaving setup earlier leaves nothing behind. */
 export async function setUpNotebook(
   ports: StoragePorts,
-  { recoveryKey }: SetupChoices,
+  { recoveryKey, lock }: SetupChoices,
   fill?: (writer: Writer) => Promise<void>,
 ): Promise<Notebook> {
-  await storeRecoveryVerifier(ports, recoveryKey);
-  return createNotebook(ports, async (writer) => {
-    await writer.db.insert(settings).values({
-      id: 1,
-      lockEnabled: false,
-      biometricEnabled: false,
-      autoLockSeconds: 0,
-      seenResetTime: '00:00',
-      noticeAcceptedAt: writer.at,
-    });
+  const lockSettings = lock && { ...(await withPin(ports.crypto, lock.pin)), biometricEnabled: lock.faceUnlock };
+  return createNotebook(ports, async (writer, slot) => {
+    await storeRecoveryVerifier(ports, recoveryKey, slot);
+    await writer.db
+      .insert(settings)
+      .values({ id: 1, ...WITHOUT_PIN, ...lockSettings, seenResetTime: '00:00', noticeAcceptedAt: writer.at });
+    await seedDefaultTemplates(writer);
     await fill?.(writer);
   });
 }

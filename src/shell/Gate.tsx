@@ -4,13 +4,11 @@ import type { Opening } from '@/db/open-notebook';
 import { usePalette } from '@/ui/theme';
 import { useSession } from './session';
 
-const HOMES = { 'first-run': '/welcome', recovery: '/recovery', ready: '/' } as const;
-
 /** Shows a route group, and whatever runs beside it, only while the app is in the group's phase. */
 export function Gate({ phase, children }: { phase: Opening['phase']; children?: ReactNode }): ReactNode {
-  const { opening } = useSession();
+  const { opening, home } = useSession();
   const { page } = usePalette();
-  if (opening.phase !== phase) return <Redirect href={HOMES[opening.phase]} />;
+  if (opening.phase !== phase) return <Redirect href={home} />;
   return (
     <>
       {children}

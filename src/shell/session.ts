@@ -1,10 +1,16 @@
+import type { Href } from 'expo-router';
 import { createContext, useContext } from 'react';
+import type { Notebook } from '@/db/notebook';
 import type { Opening } from '@/db/open-notebook';
 
 export interface Session {
   opening: Opening;
-  /** Moves the app to setup, recovery or an open notebook. The route gates follow. */
-  enter(opening: Opening): void;
+  /** Where the gates send any route that belongs to another phase. */
+  home: Href;
+  /** Opens the notebook that setup has just made. */
+  enter(notebook: Notebook, landing: Href): Promise<void>;
+  /** Takes every screen down, drops unsaved text, closes the notebook and runs start-up again. */
+  restart(): void;
 }
 
 export const SessionContext = createContext<Session | null>(null);

@@ -1,0 +1,80 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { changeSettings } from '@/settings/settings-queries';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/Field';
+import { useIsWide } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { NewPin } from './NewPin';
+import { withPin } from './pin';
+import { isRecoveryKey } from './recovery-key';
+import { StepScreen } from './StepScreen';
+import { useTask } from './use-task';
+
+interface Props {
+  onPassed(): void;
+  onBack(): void;
+}
+
+/** The recovery key lets nobody through until a new PIN is stored. */
+export function ForgotPin({ onPassed, onBack }: Props): ReactNode {
+  const { appState, crypto } = usePorts();
+  const notebook = useNotebook();
+  const [proven, setProven] = useState(false);
+
+  // Otherwise whoever picks the phone up next could choose the PIN.
+  useEffect(() => appState.subscribe((presence) => presence === 'background' && setProven(false)), [appState]);
+
+  async function replacePin(pin: string): Promise<void> {
+    await changeSettings(notebook, await withPin(crypto, pin));
+    onPassed();
+  }
+
+  if (proven) return <NewPin onChosen={replacePin} onBack={onBack} />;
+  return <RecoveryKeyEntry onPassed={() => setProven(appState.current() !== 'background')} onBack={onBack} />;
+}
+
+function RecoveryKeyEntry({ onPassed, onBack }: Props): ReactNode {
+  const { lock, common } = useWords();
+  const ports = usePorts();
+  const wide = useIsWide();
+  const task = useTask();
+  const typed = useRef('');
+  const [refused, setRefused] = useState(false);
+
+  const submit = (): Promise<void> =>
+    task.run(async () => ((await isRecoveryKey(ports, typed.current)) ? onPassed() : setRefused(true)));
+
+  const refusal = refused ? lock.forgot.wrongKey : undefined;
+  return (
+    <StepScreen
+      // On a phone the keyboard needs the room.
+      icon={wide ? KeyRound : undefined}
+      title={lock.forgot.title}
+      message={lock.forgot.message}
+      onBack={onBack}
+      actions={<Button label={common.continue} busy={task.busy} onPress={submit} />}
+    >
+      <TextField
+        autoFocus
+        label={lock.recoveryKey.label}
+        error={task.failed ? lock.failed : refusal}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        onChangeText={(text) => {
+          typed.current = text;
+          setRefused(false);
+        }}
+      />
+      <Text variant="caption" tone="faint">
+        {lock.forgot.withoutKey}
+      </Text>
+    </StepScreen>
+  );
+}

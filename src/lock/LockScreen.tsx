@@ -1,0 +1,41 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useDrafts } from '@/autosave/use-drafts';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { useHardwareBack } from '@/ui/navigation';
+import { askFace, tellLock } from './lock-store';
+import { PinChallenge } from './PinChallenge';
+import { useFaceAvailable } from './use-face-available';
+import { useLock } from './use-lock';
+
+export function LockScreen(): ReactNode {
+  const words = useWords();
+  const ports = usePorts();
+  const drafts = useDrafts();
+  const faceAvailable = useFaceAvailable();
+  const faceEnabled = useLock(({ policy }) => policy.biometricEnabled);
+  const faceDue = useLock(({ face, covered }) => face === 'due' && !covered);
+
+  // Android's back button would otherwise close the sheet or screen beneath.
+  useHardwareBack(true, () => undefined);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    void drafts.flush();
+  }, [drafts]);
+
+  useEffect(() => {
+    if (faceDue) void askFace(ports, words);
+  }, [faceDue, ports, words]);
+
+  const faceKey = { label: words.lock.face.action, icon: ScanFace, onPress: () => askFace(ports, words) };
+  return (
+    <PinChallenge
+      {...words.lock.locked}
+      corner={faceEnabled && faceAvailable ? faceKey : undefined}
+      onPassed={() => tellLock({ type: 'pin-accepted' })}
+    />
+  );
+}

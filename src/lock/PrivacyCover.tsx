@@ -1,0 +1,29 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { Text } from '@/ui/Text';
+import { useLock } from './use-lock';
+
+/** What the app switcher shows, whether or not the lock is on. The system's own cover is only a blur. */
+export function PrivacyCover(): ReactNode {
+  const { appName } = useWords().common;
+  const { privacy } = usePorts();
+  const covered = useLock((state) => state.covered);
+  const blocking = useRef(false);
+
+  useEffect(() => {
+    // A second call can black out the screen on iOS. If the first fails, this cover still works.
+    if (!blocking.current) privacy.blockCapture().catch(() => undefined);
+    blocking.current = true;
+  }, [privacy]);
+
+  if (!covered) return null;
+  return (
+    <View testID="privacy-cover" className="absolute inset-0 items-center justify-center bg-page">
+      <Text variant="title" tone="accent-ink">
+        {appName}
+      </Text>
+    </View>
+  );
+}

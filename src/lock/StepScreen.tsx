@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { classes } from '@/ui/classes';
+import { BackButton } from '@/ui/Header';
+import { Icon, type Glyph } from '@/ui/Icon';
+import { useIsWide } from '@/ui/layout';
+import { useHardwareBack } from '@/ui/navigation';
+import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
+import { TINTS, type Tint } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+
+/** On a shorter phone the PIN pad needs the emblem's room. */
+const TALL_PHONE = 760;
+
+interface Props {
+  icon?: Glyph;
+  tint?: Tint;
+  eyebrow?: string;
+  title: string;
+  message: string;
+  /** Centres the heading over a PIN pad. */
+  centred?: boolean;
+  onBack?(): unknown;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** One step of setup, recovery or unlocking: what is asked, then how to answer. On a tablet they sit side by side. */
+export function StepScreen(props: Props): ReactNode {
+  const { icon, tint = 'accent', eyebrow, title, message, onBack, actions, children } = props;
+  const wide = useIsWide();
+  const tall = useWindowDimensions().height >= TALL_PHONE;
+  useHardwareBack(!!onBack, () => onBack?.());
+  const centred = props.centred && !wide;
+  const align = centred ? 'center' : 'start';
+  const [surface, tone] = TINTS[tint];
+
+  const heading = (
+    <View className={classes('gap-1.5', wide && 'max-w-dialog flex-1', centred && 'grow items-center justify-end')}>
+      {icon && (wide || tall) && (
+        <View className={classes('mb-2.5 h-16 w-16 items-center justify-center rounded-full', surface)}>
+          <Icon glyph={icon} tone={tone} size={28} />
+        </View>
+      )}
+      {!!eyebrow && (
+        <Text variant="label" tone="accent-ink" align={align}>
+          {eyebrow}
+        </Text>
+      )}
+      <Text level={1} variant={centred ? 'large' : 'title'} align={align}>
+        {title}
+      </Text>
+      <Text tone="soft" align={align}>
+        {message}
+      </Text>
+    </View>
+  );
+  const buttons = actions && <View className="w-full gap-2">{actions}</View>;
+
+  // Both layouts are one tree, so rotating keeps what is typed.
+  return (
+    <Screen aboveKeyboard width={wide ? 'wide' : 'column'}>
+      <View className="px-gutter py-2">{onBack && <BackButton onPress={onBack} />}</View>
+      <ScreenBody>
+        <View className={wide ? 'grow flex-row items-center justify-center gap-16' : 'grow gap-5'}>
+          {heading}
+          <View className={classes('gap-4', wide && 'max-w-dialog flex-1')}>
+            {children}
+            {wide && buttons}
+          </View>
+        </View>
+      </ScreenBody>
+      {!wide && buttons && <ScreenFooter>{buttons}</ScreenFooter>}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState, type ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { Agreement } from '@/lock/Agreement';
+import { StepScreen } from '@/lock/StepScreen';
+import { Button } from '@/ui/Button';
+import { useIsWide } from '@/ui/layout';
+import { Notice } from './Notice';
+
+interface Props {
+  eyebrow: string;
+  onContinue(): void;
+  onRestore?(): void;
+  onBack?(): void;
+}
+
+export function NoticeStep({ onContinue, onRestore, ...step }: Props): ReactNode {
+  const { setup, common } = useWords();
+  const [accepted, setAccepted] = useState(false);
+  const actions = (
+    <>
+      <Agreement label={setup.accept} checked={accepted} onChange={setAccepted} />
+      <Button label={common.continue} disabled={!accepted} onPress={onContinue} />
+      {onRestore && <Button small look="plain" label={setup.restore} disabled={!accepted} onPress={onRestore} />}
+    </>
+  );
+  return (
+    <StepScreen {...step} {...setup.welcome} icon={useIsWide() ? NotebookPen : undefined} actions={actions}>
+      <Notice />
+    </StepScreen>
+  );
+}
