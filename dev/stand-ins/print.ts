@@ -1,6 +1,10 @@
 import type { PrintPort } from '@/ports/print';
 
-/** Opens the document in a window of its own, with the browser's print dialog, which can save a PDF. */
+const BUTTON_STYLE = `
+button { position: fixed; inset: auto 16px 16px auto; padding: 12px 20px; font: bold 15px sans-serif }
+@media print { button { display: none } }`;
+
+/** Opens the document in a window of its own. The print dialog waits for a click, since it freezes the app's tab too. */
 export const print: PrintPort = {
   async toPdf(html) {
     const url = URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' }));
@@ -8,7 +12,14 @@ export const print: PrintPort = {
     if (!preview) throw new Error('The browser blocked the print window');
     preview.addEventListener('load', () => {
       URL.revokeObjectURL(url);
-      preview.print();
+      const { document } = preview;
+      document.head.append(Object.assign(document.createElement('style'), { textContent: BUTTON_STYLE }));
+      document.body.append(
+        Object.assign(document.createElement('button'), {
+          textContent: 'Print or save as PDF',
+          onclick: () => preview.print(),
+        }),
+      );
     });
     return null;
   },

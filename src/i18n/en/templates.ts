@@ -1,6 +1,6 @@
 const DAILY = `PROGRESS NOTE {date}
-{name} | MRN {mrn} | Age {age} | {sex}
-{area} | Bed {bed}
+{name} · MRN {mrn} · Age {age} · {sex}
+{area} · Bed {bed}
 Allergies: {allergies}
 Resuscitation: {resus}
 Diagnosis: {diagnosis}
@@ -19,7 +19,7 @@ Investigations:
 Outstanding:
 {followups}`;
 
-const BRIEF = `Bed {bed} | {name} | MRN {mrn} | Age {age} | {sex}
+const BRIEF = `Bed {bed} · {name} · MRN {mrn} · Age {age} · {sex}
 Diagnosis: {diagnosis}
 Allergies: {allergies}
 
@@ -27,7 +27,7 @@ Note of {date}:
 {note}`;
 
 const DISCHARGE = `DISCHARGE SUMMARY
-{name} | MRN {mrn} | Age {age} | {sex}
+{name} · MRN {mrn} · Age {age} · {sex}
 {area}
 Allergies: {allergies}
 Resuscitation: {resus}
