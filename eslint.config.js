@@ -125,4 +125,5 @@ module.exports = defineConfig([
     files: ['src/native/**/*.ts?(x)', 'index.ts'],
     rules: { ...imports(), 'no-restricted-syntax': ['error', ...EVERYWHERE, COLOUR_LITERAL] },
   },
+  { files: ['companion/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', ...EVERYWHERE, COLOUR_LITERAL] } },
 ]);

@@ -10,6 +10,8 @@ const ESM_PACKAGES = [
   '@journeyapps',
   '@op-engineering',
   'make-plural',
+  '@exodus/bytes',
+  'hucre',
 ];
 
 const shared = {

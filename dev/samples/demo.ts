@@ -1,4 +1,3 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import { insertArea } from '@/areas/area-queries';
@@ -14,7 +13,7 @@ function dueTime(due: Due, now: Date): Date | null {
   const onTheHour = (hours: number): number =>
     set(now, { minutes: 0, seconds: 0, milliseconds: 0 }).getTime() + hours * HOUR_MS;
   if (due === 'overdue') return new Date(onTheHour(-1));
-  if (due === 'today') return new Date(Math.min(onTheHour(3), endOfDay(now).getTime()));
+  if (due === 'today') return new Date(Math.min(onTheHour(3), set(onTheHour(0), { hours: 23, minutes: 59 }).getTime()));
   return due === 'later' ? set(subDays(now, -1), { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 }) : null;
 }
 

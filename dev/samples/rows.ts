@@ -1,5 +1,6 @@
 import type { Writer } from '@/db/notebook';
 import type { FollowUp, Note } from '@/db/schema';
+import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
 import { calendarDate } from '@/time/calendar';
 
 export const HOUR_MS = 3_600_000;
@@ -22,17 +23,6 @@ export function noteRow(
   };
 }
 
-export function followUpRow({ newId, at }: Writer, patientId: string, text: string, due: Date | null): FollowUp {
-  const dueAt = due?.toISOString() ?? null;
-  return {
-    id: newId(),
-    patientId,
-    text,
-    dueAt,
-    status: 'open',
-    notificationId: null,
-    doneAt: null,
-    createdAt: at,
-    updatedAt: at,
-  };
+export function followUpRow(writer: Writer, patientId: string, text: string, due: Date | null): FollowUp {
+  return newFollowUpRow(writer, { patientId, text, dueAt: due?.toISOString() ?? null });
 }

@@ -7,11 +7,11 @@ export function hasArabic(text: string): boolean {
   return ARABIC.test(text);
 }
 
-/** A paragraph runs the way of its first letter. Null if it has none. */
+/** A paragraph runs the way of its first letter or direction mark. Null if it has none. */
 export function directionOf(paragraph: string): Direction | null {
-  const letter = /\p{L}/u.exec(paragraph)?.[0];
+  const letter = /[\p{L}\u200e\u200f]/u.exec(paragraph)?.[0];
   if (!letter) return null;
-  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
+  return letter === '\u200f' || RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
 }
 
 /** Stops a field from being reordered with its neighbours. Left-to-right text among its like needs no marks. */

@@ -1,4 +1,5 @@
-const { test, expect } = require('./support/test');
+const { launchKillable } = require('./support/killable-browser');
+const { test, expect, watchForFaults } = require('./support/test');
 
 /** Runs `act` and gives the `owner` element around each element that React drew again, or "elsewhere". */
 async function redrawnBy(page, owner, act) {
@@ -16,9 +17,12 @@ async function redrawnBy(page, owner, act) {
 }
 
 test('with 400 patients, only what is near the screen is mounted and only what changes is redrawn', async ({
-  app,
-  page,
+  origin,
 }) => {
+  // A private window keeps its storage in memory, where a notebook of this size is slow to make.
+  const { app, context } = await launchKillable(test.info().outputPath('profile'), origin);
+  const { page } = app;
+  const faults = watchForFaults(context, origin);
   await app.openList('large');
   await expect(app.text('0 of 400 seen')).toBeVisible();
   const byTick = await redrawnBy(page, '[data-testid=patient-row]', async () => {
@@ -40,4 +44,6 @@ test('with 400 patients, only what is near the screen is mounted and only what c
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 30_000);
   expect(await redrawnBy(page, '[data-testid^=field-]', () => page.keyboard.type('one'))).toEqual(['field-psh']);
+  await context.close();
+  expect(faults).toEqual([]);
 });

@@ -24,7 +24,21 @@ const LATER_SECTIONS = [
   'consultations',
   'hospitalCourse',
 ] as const;
-const HEADER_FIELDS = ['name', 'mrn', 'bed', 'diagnosis', 'unstableReason', 'followReason'];
+/** Fields with no button of their own: the details, flag reasons, follow-ups and handover. */
+const HEADER_FIELDS = [
+  'name',
+  'mrn',
+  'bed',
+  'dob',
+  'diagnosis',
+  'unstableReason',
+  'followReason',
+  'text',
+  'summary',
+  'actionList',
+  'situationAwareness',
+  'synthesis',
+];
 /** Keeps a couple of lines between the caret and the keyboard. */
 const CARET_CLEARANCE = 56;
 
@@ -58,7 +72,7 @@ export const PageSections = memo(function PageSections({
           </View>
         )}
         {status === 'active' && <FlagToggles patient={patient} />}
-        <EarlierVersionsButton patientId={id} ownerId={id} fields={HEADER_FIELDS} />
+        <EarlierVersionsButton patientId={id} fields={HEADER_FIELDS} />
         <View className={`${CARD} flex-row overflow-hidden`}>
           <View className="flex-1 border-e border-line">{field('allergies')}</View>
           <View className="flex-1">{field('resusStatus')}</View>
