@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { BackupNudge } from '@/backup/BackupNudge';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
+import { LockNowButton } from '@/lock/LockNowButton';
 import { noonOn } from '@/time/calendar';
 import { useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
@@ -97,7 +98,10 @@ export function AreasScreen(): ReactNode {
   const action = reordering ? (
     <Button small label={words.common.done} onPress={() => setReordering(false)} />
   ) : (
-    !!query.data?.length && <IconButton icon={Plus} label={words.areas.add} onPress={add} />
+    <>
+      <LockNowButton round />
+      {!!query.data?.length && <IconButton icon={Plus} label={words.areas.add} onPress={add} />}
+    </>
   );
   return (
     <Screen width="wide">

@@ -25,10 +25,12 @@ export function joinFields(
   direction: Direction,
   separator = ' · ',
 ): string {
-  const line = fields.flatMap((field) => (field ? [isolate(field, direction)] : [])).join(separator);
-  if (!line.startsWith('\u2068')) return line;
-  // Whatever guesses a line's direction from its first letter must not take it from an isolated field.
-  return (direction === 'rtl' ? '\u200f' : '\u200e') + line;
+  return anchored(fields.flatMap((field) => (field ? [isolate(field, direction)] : [])).join(separator), direction);
+}
+
+/** Whatever guesses a line's direction from its first letter must not take it from an isolated field. */
+export function anchored(line: string, direction: Direction): string {
+  return /^[^\p{L}\n]*\u2068/u.test(line) ? (direction === 'rtl' ? '\u200f' : '\u200e') + line : line;
 }
 
 export interface DirectionRun {

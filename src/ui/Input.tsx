@@ -4,6 +4,7 @@ import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { hasArabic } from '@/text/direction';
 import { classes } from './classes';
+import { useIsConcealed } from './Concealable';
 import { SheetTypingContext } from './sheet';
 import { usePalette } from './theme';
 
@@ -27,12 +28,17 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
   const control = useRef<TextInput>(null);
   useImperativeHandle(ref, () => control.current!, []);
 
+  const concealed = useIsConcealed();
+  const focusedOnce = useRef(false);
   useEffect(() => {
-    if (!autoFocus) return;
+    if (!autoFocus || concealed || focusedOnce.current) return;
     // Android drops a focus request that is made while mounting.
-    const frame = requestAnimationFrame(() => control.current?.focus());
+    const frame = requestAnimationFrame(() => {
+      focusedOnce.current = true;
+      control.current?.focus();
+    });
     return () => cancelAnimationFrame(frame);
-  }, [autoFocus]);
+  }, [autoFocus, concealed]);
 
   return (
     <Control

@@ -83,9 +83,9 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
   const place = useCallback(
     (pagesAway: number): ViewStyle => {
       'worklet';
-      return { width, transform: [{ translateX: pagesAway * pitch }] };
+      return { transform: [{ translateX: pagesAway * pitch }] };
     },
-    [width, pitch],
+    [pitch],
   );
 
   return (
@@ -104,7 +104,7 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
       scrollOffsetValue={offset}
       onConfigurePanGesture={configurePan}
       renderItem={({ item: id, index: position }) => (
-        <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y">
+        <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y" style={{ width }}>
           {(id === currentId || Math.abs(position - restingIndex) <= 1) && renderPage(id, id === currentId)}
         </Concealable>
       )}

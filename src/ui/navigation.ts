@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useIsConcealed } from './Concealable';
 
 /** A screen that a link or a reminder opened may have nothing beneath it. */
 export function goBack(otherwise: Href = '/'): void {
@@ -8,15 +9,16 @@ export function goBack(otherwise: Href = '/'): void {
   else router.replace(otherwise);
 }
 
-/** While `active`, Android's back button does this and nothing else. */
+/** While `active` and uncovered, Android's back button does this and nothing else. */
 export function useHardwareBack(active: boolean, onBack: () => unknown): void {
   const handle = useEffectEvent(onBack);
+  const concealed = useIsConcealed();
   useEffect(() => {
-    if (!active || Platform.OS !== 'android') return;
+    if (!active || concealed || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handle();
       return true;
     });
     return () => subscription.remove();
-  }, [active]);
+  }, [active, concealed]);
 }

@@ -9,7 +9,7 @@ test('each paragraph takes the direction of its first letter, or of the one befo
 });
 
 test('an Arabic name is isolated from the bed and age around it', () => {
-  expect(joinFields(['12', 'أحمد', '67M'], 'ltr', ' ')).toBe('12 \u2068أحمد\u2069 67M');
+  expect(joinFields(['12', 'أحمد', '67M'], 'ltr', ' ')).toBe('\u200e12 \u2068أحمد\u2069 67M');
   expect(joinFields(['أحمد', '67M'], 'ltr', ' ')).toBe('\u200e\u2068أحمد\u2069 67M');
 });
 
