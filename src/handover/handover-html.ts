@@ -2,11 +2,24 @@ import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
 import { bedText, identityFacts } from '@/documents/record-text';
 import { calendarDate } from '@/time/calendar';
-import { outgoingSeverity, outgoingText, type AreaHandover, type Block, type WrittenField } from './blocks';
+import {
+  outgoingSeverity,
+  outgoingText,
+  WRITTEN_FIELDS,
+  type AreaHandover,
+  type Block,
+  type WrittenField,
+} from './blocks';
 import { tally, type HandoverContext } from './handover-text';
 
+const COLUMNS = ['summary', 'actionList', 'situationAwareness'] as const;
+
+// A block too long for one page repeats its head, to name its patient again. Chromium breaks such a table wherever
+// the page ends, so the others give up the repeat in order to stay whole.
 const STYLE = `
-.block { margin-bottom: 6pt; border: var(--rule); break-inside: avoid }
+article { padding-bottom: 6pt; break-inside: avoid }
+.block { border: var(--rule) }
+.block.whole thead { display: table-row-group }
 .block.unstable { border: 1.5pt solid }
 .block td { padding: 3pt 6pt }
 .block thead td { background: var(--well) }
@@ -16,24 +29,36 @@ const STYLE = `
 .synthesis { display: flex; align-items: baseline; gap: 8pt }
 .synthesis div { flex: 1 }`;
 
-/** A table, so that a block too long for one page names its patient again on the next. */
+// Rough measures, which choose a block's layout and never cut its text.
+const COLUMN = { characters: 34, lines: 14 };
+const PAGE = { characters: 100, lines: 40 };
+
+function lineCount(text: string, characters: number): number {
+  return text.split('\n').reduce((total, line) => total + Math.max(1, Math.ceil(line.length / characters)), 0);
+}
+
 function blockHtml(block: Block, { words, now }: PrintContext): Markup {
   const { patient, entries } = block;
   const severity = outgoingSeverity(block);
-  const written = (field: WrittenField): Markup =>
-    markup`<h3>${words.handover.fields[field]}</h3><div>${paragraphs(outgoingText(entries[field], words))}</div>`;
-  return markup`<table class="block ${severity}">
+  const textOf = (field: WrittenField): string => outgoingText(entries[field], words);
+  const cell = (field: WrittenField, span: number): Markup =>
+    markup`<td colspan="${span}"><div class="${field === 'actionList' ? 'tasks' : field}">
+<h3>${words.handover.fields[field]}</h3><div>${paragraphs(textOf(field))}</div>
+</div></td>`;
+
+  const fitsColumns = COLUMNS.every((field) => lineCount(textOf(field), COLUMN.characters) <= COLUMN.lines);
+  const rows = fitsColumns ? [COLUMNS.map((field) => cell(field, 1))] : COLUMNS.map((field) => cell(field, 3));
+  const fitsPage = lineCount(WRITTEN_FIELDS.map(textOf).join('\n'), PAGE.characters) <= PAGE.lines;
+  const facts = identityFacts(patient, calendarDate(now), words);
+  return markup`<table class="block ${severity} ${fitsPage && 'whole'}">
 <thead><tr><td colspan="3">
 <div class="spread">
-<div><h2>${fields([bedText(patient, words), patient.name])}</h2> ${fields(identityFacts(patient, calendarDate(now), words))}</div>
+<div><h2>${fields([bedText(patient, words), patient.name])}</h2> ${fields(facts)}</div>
 <span class="severity ${severity}">${words.handover.severities[severity]}</span>
 </div>
 ${safetyLine(patient, words)}
 </td></tr></thead>
-<tbody>
-<tr><td>${written('summary')}</td><td class="tasks">${written('actionList')}</td><td>${written('situationAwareness')}</td></tr>
-<tr><td colspan="3"><div class="synthesis">${written('synthesis')}</div></td></tr>
-</tbody>
+<tbody>${[...rows, cell('synthesis', 3)].map((cells) => markup`<tr>${cells}</tr>`)}</tbody>
 </table>`;
 }
 
@@ -42,7 +67,7 @@ export function handoverHtml(areas: readonly AreaHandover[], context: PrintConte
   const body = areas.map(({ areaName, blocks }) =>
     sheet(
       { subject: areaName, kind: title, facts: tally(blocks, context) },
-      blocks.map((block) => blockHtml(block, context)),
+      blocks.map((block) => markup`<article>${blockHtml(block, context)}</article>`),
       context,
     ),
   );

@@ -20,6 +20,7 @@ const listStyle = ({ height, margin }: PageSetup): string => `
 .list th, .list td { padding: 2pt 4pt; border-bottom: var(--rule) }
 .list td + td { border-inline-start: var(--rule) }
 .list th { background: var(--well) }
+.list .problems bdi { display: inline-block; vertical-align: top }
 .list h2 { font-size: 9pt }
 .list .box { width: 9pt; height: 9pt; margin-top: 4pt }
 .list .severity { padding: 0 2pt; border-width: 0.75pt; font-size: 6.5pt }`;
@@ -32,7 +33,7 @@ function rowHtml({ patient, entries }: Block, { words, now }: PrintContext): Mar
   return markup`<tr>
 <td><h2><bdi>${patient.bed ?? '–'}</bdi></h2><span class="box"></span></td>
 <td><h2><bdi>${patient.name}</bdi></h2>${fields(identityFacts(patient, calendarDate(now), words))}${safetyLine(patient, words)}</td>
-<td>${flags}<b><bdi>${patient.diagnosis}</bdi></b><div>${fields(filledLines(sectionText(patient, 'problems', words)))}</div></td>
+<td>${flags}<b><bdi>${patient.diagnosis}</bdi></b><div class="problems">${fields(filledLines(sectionText(patient, 'problems', words)))}</div></td>
 <td class="tasks">${paragraphs(entries.actionList.generated)}</td>
 </tr>`;
 }

@@ -8,7 +8,7 @@ import {
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { ageOf } from '@/patients/describe';
-import { directionOf, isolate, type Direction } from '@/text/direction';
+import { anchored, directionOf, isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate, noonOn } from '@/time/calendar';
 
@@ -24,7 +24,6 @@ export interface TemplateSource {
 
 const BRACED_WORD = /\{(\w+)\}/g;
 const EMPTY_VALUE = '—';
-const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
 
 export function templateValues(source: TemplateSource, now: Date, words: Words): TemplateValues {
   const { patient, note } = source;
@@ -84,11 +83,6 @@ function fillLine(line: string, values: TemplateValues, words: Words): string {
       .join('\n');
   });
   return anchored(filled, direction);
-}
-
-/** A line whose first letter is in an isolated value must not take its direction from it. */
-function anchored(line: string, direction: Direction): string {
-  return /^[^\p{L}\n]*\u2068/u.test(line) ? DIRECTION_MARKS[direction] + line : line;
 }
 
 /** Braced words that will stay literal, which are most often typing slips. */
