@@ -1,0 +1,1 @@
+export { FullBackupScreen as default } from '@/backup/create/FullBackupScreen';

@@ -1,0 +1,1 @@
+export { SharePatientsScreen as default } from '@/backup/create/SharePatientsScreen';

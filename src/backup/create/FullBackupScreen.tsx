@@ -1,0 +1,57 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { changeSettings } from '@/settings/settings-queries';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Header } from '@/ui/Header';
+import { goBack } from '@/ui/navigation';
+import { Screen, ScreenBody } from '@/ui/Screen';
+import { makeFullBackup } from './make-files';
+import { OutgoingFooter } from './OutgoingFooter';
+import { Points } from './Points';
+import { SecretFields } from './SecretFields';
+import { useOutgoingFile } from './use-outgoing-file';
+import { useSecretForm } from './use-secret-form';
+
+export function FullBackupScreen(): ReactNode {
+  const { title, full, notKeptHere } = useWords().backup;
+  const ports = usePorts();
+  const notebook = useNotebook();
+  const form = useSecretForm();
+  const outgoing = useOutgoingFile({
+    make: (passphrase, report) => makeFullBackup(ports, notebook, passphrase, report),
+    // A file that never reached the share sheet protects nothing, so it doesn't count.
+    onOffered: (lastBackupAt) => changeSettings(notebook, { lastBackupAt }),
+    leaving: { ready: { ...full.leaving, danger: true } },
+  });
+
+  return (
+    <Screen aboveKeyboard>
+      <Header eyebrow={title} title={full.title} onBack={() => goBack('/backup')} />
+      <ScreenBody>
+        {outgoing.stage === 'choosing' ? (
+          <>
+            <SecretFields control={form.control} editable={!outgoing.work.running} />
+            <Points
+              points={[
+                [KeyRound, full.opensWith],
+                [HardDrive, notKeptHere],
+              ]}
+            />
+          </>
+        ) : (
+          <EmptyState icon={outgoing.stage === 'ready' ? ShieldCheck : FileLock} {...full[outgoing.stage]} />
+        )}
+      </ScreenBody>
+      <OutgoingFooter outgoing={outgoing} offerLabel={full.offer}>
+        <Button label={full.make} onPress={() => form.submit(outgoing.prepare)} className="grow" />
+      </OutgoingFooter>
+    </Screen>
+  );
+}

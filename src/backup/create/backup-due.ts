@@ -1,0 +1,21 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { Reader } from '@/db/notebook';
+import { readSettings } from '@/settings/settings-queries';
+
+const QUIET_DAYS = 7;
+/** Work happens in a table's newest rows, and looking no further keeps a large notebook as quick as a small one. */
+const NEWEST_ROWS = 500;
+
+const CHANGED_SINCE = ['patient', 'note', 'followUp'].map(
+  (table) => `EXISTS (SELECT 1 FROM (SELECT updatedAt FROM ${table} ORDER BY rowid DESC LIMIT ${NEWEST_ROWS})
+    WHERE updatedAt > ?)`,
+);
+
+/** True once a week has passed since the last backup, or since setup, and patients' records have changed in it. */
+export async function isBackupDue(reader: Reader): Promise<boolean> {
+  const { lastBackupAt, noticeAcceptedAt } = await readSettings(reader);
+  if (differenceInCalendarDays(reader.now, lastBackupAt ?? noticeAcceptedAt) < QUIET_DAYS) return false;
+  const since = CHANGED_SINCE.map(() => lastBackupAt ?? '');
+  const [row] = await reader.execute(`SELECT ${CHANGED_SINCE.join(' OR ')}`, since);
+  return row?.[0] === 1;
+}

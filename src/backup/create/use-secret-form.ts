@@ -1,0 +1,41 @@
+import { useForm, type Control } from 'react-hook-form';
+import { useWords } from '@/i18n/use-words';
+import { canonicalRecoveryKey, isRecoveryKey } from '@/lock/recovery-key';
+import { usePorts } from '@/ports/use-ports';
+import { isLongEnough, MIN_PASSPHRASE_LENGTH } from './passphrase';
+
+export interface SecretValues {
+  method: 'passphrase' | 'recoveryKey';
+  passphrase: string;
+  repeated: string;
+  recoveryKey: string;
+}
+
+export interface SecretForm {
+  control: Control<SecretValues>;
+  /** Runs `seal` on the secret, or shows what is wrong beside its field. */
+  submit(seal: (secret: string) => Promise<void>): Promise<void>;
+}
+
+export function useSecretForm(): SecretForm {
+  const { full } = useWords().backup;
+  const ports = usePorts();
+  const { control, getValues, setError, clearErrors } = useForm<SecretValues>({
+    defaultValues: { method: 'passphrase', passphrase: '', repeated: '', recoveryKey: '' },
+  });
+  const refuse = (field: keyof SecretValues, message: string): void =>
+    setError(field, { message }, { shouldFocus: true });
+
+  const submit: SecretForm['submit'] = async (seal) => {
+    const { method, passphrase, repeated, recoveryKey } = getValues();
+    clearErrors();
+    if (method === 'recoveryKey') {
+      const known = await isRecoveryKey(ports, recoveryKey);
+      return known ? seal(canonicalRecoveryKey(recoveryKey)) : refuse('recoveryKey', full.wrongKey);
+    }
+    if (!isLongEnough(passphrase)) return refuse('passphrase', full.tooShort(MIN_PASSPHRASE_LENGTH));
+    return repeated === passphrase ? seal(passphrase) : refuse('repeated', full.different);
+  };
+
+  return { control, submit };
+}
