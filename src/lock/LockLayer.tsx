@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePorts } from '@/ports/use-ports';
 import { classes } from '@/ui/classes';
@@ -13,6 +13,7 @@ import { usePrompt } from './use-prompt';
 export function LockLayer({ children }: { children: ReactNode }): ReactNode {
   const ports = usePorts();
   const [guard] = useState(() => new PinGuard(ports));
+  useEffect(() => guard.keepSavingWait(), [guard]);
   const locked = useLock((state) => state.locked);
   const everUnlocked = useLock((state) => state.everUnlocked);
   const { prompt } = usePrompt();

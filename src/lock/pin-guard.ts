@@ -4,6 +4,7 @@ import { afterFailure, NO_FAILURES, waitLeftMs, type Attempts } from './attempts
 import { isPin, type StoredPin } from './pin';
 
 export const PIN_ATTEMPTS_ITEM = 'pin-attempts';
+const SAVE_EVERY_MS = 5000;
 
 /** Failures count against one PIN, known by its salt, so a new PIN starts with none. */
 interface StoredAttempts {
@@ -48,9 +49,24 @@ export class PinGuard {
     });
   }
 
-  /** A restart resumes the wait from the last call, since no trustworthy clock runs across one. */
-  saveTimeServed(): Promise<void> {
-    return this.enqueue(() => this.save(this.attempts.getState()));
+  /** No trustworthy clock runs across a restart, so what is left of a wait is saved as it runs down. */
+  keepSavingWait(): () => void {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const schedule = (): void => {
+      clearTimeout(timer);
+      const left = waitLeftMs(this.attempts.getState(), this.ports.clock.elapsed());
+      if (left > 0) timer = setTimeout(saveWait, Math.min(left, SAVE_EVERY_MS));
+    };
+    const saveWait = (): void => {
+      // A failed save only makes the wait longer after a restart.
+      this.enqueue(() => this.save(this.attempts.getState())).catch(() => undefined);
+      schedule();
+    };
+    const unsubscribe = this.attempts.subscribe(schedule);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   }
 
   private async restore({ pinSalt }: StoredPin): Promise<void> {

@@ -6,7 +6,6 @@ import type { StoredPin } from './pin';
 import type { PinGuard, PinVerdict } from './pin-guard';
 
 const TICK_MS = 250;
-const TICKS_BETWEEN_SAVES = 20;
 
 export const PinGuardContext = createContext<PinGuard | null>(null);
 
@@ -29,12 +28,8 @@ export function usePinGuard(stored: StoredPin): GuardedPin {
   const countDown = useCallback(
     (notify: () => void) => {
       if (waitLeftMs(attempts, clock.elapsed()) === 0) return () => undefined;
-      let ticks = 0;
       const timer = setInterval(() => {
-        const over = waitLeftMs(attempts, clock.elapsed()) === 0;
-        if (over) clearInterval(timer);
-        // A failed save only makes the wait longer after a restart.
-        if (over || ++ticks % TICKS_BETWEEN_SAVES === 0) guard.saveTimeServed().catch(() => undefined);
+        if (waitLeftMs(attempts, clock.elapsed()) === 0) clearInterval(timer);
         notify();
       }, TICK_MS);
       return () => clearInterval(timer);

@@ -62,12 +62,16 @@ test.each(['2020-01-01T00:00', '2035-01-01T00:00'])(
     const device = await guarded();
     await device.fail(3);
     await device.restart();
+    jest.useFakeTimers();
+    const stopSaving = device.guard.keepSavingWait();
     await device.fail(2);
     device.ports.clock.advance(20_000);
     device.ports.clock.set(time);
     expect(device.secondsLeft()).toBe(40);
 
-    await device.guard.saveTimeServed();
+    await jest.advanceTimersByTimeAsync(20_000);
+    stopSaving();
+    jest.useRealTimers();
     await device.restart(time);
     expect(device.secondsLeft()).toBe(40);
     expect(await device.check('1234')).toBe('wait');

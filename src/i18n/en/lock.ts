@@ -13,7 +13,7 @@ export const lock = {
   failed: 'That didn’t work. Check that the device has free storage, then try again.',
   face: {
     label: 'Face unlock',
-    detail: 'Face or fingerprint, before the PIN',
+    detail: 'Or your fingerprint',
     needsPin: 'Needs a PIN first',
     unavailable: 'Not set up on this device',
     action: 'Use face unlock',
