@@ -6,9 +6,11 @@ import { useBottomClearance } from './layout';
 import { Text } from './Text';
 import { hideToast, type ToastOptions } from './toast';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 function Message({ text1, props: { undo, failure } }: ToastConfigParams<ToastOptions>): ReactNode {
   const words = useWords();
+  useAnnouncement(text1);
   return (
     <View
       role={failure ? 'alert' : 'status'}

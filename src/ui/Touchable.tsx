@@ -28,7 +28,8 @@ export function Touchable({
     if (repeatable) return attempt(onPress);
     if (guard.current.busy || (event && event.timeStamp - guard.current.lastAt < DOUBLE_TAP_MS)) return;
     guard.current = { busy: true, lastAt: event?.timeStamp ?? -Infinity };
-    if (event?.nativeEvent.pageX) shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY);
+    // A press from a keyboard or a screen reader has no place on the screen.
+    if (event?.nativeEvent?.pageX) shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY);
     await attempt(onPress);
     guard.current.busy = false;
   }

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
@@ -13,7 +12,6 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     props: options,
     visibilityTime: options.undo || options.failure ? 8000 : 2500,
   });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {
