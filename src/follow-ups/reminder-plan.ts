@@ -4,24 +4,17 @@ import { isolate } from '@/text/direction';
 import { isOverdue } from './due';
 import type { ReminderSource, ReminderSources } from './reminder-queries';
 
-interface Conditions {
-  /** Whether the system accepts new reminders. */
-  allowed: boolean;
-  /** Sets even those that the system says it has. */
-  renewAll: boolean;
-}
-
 function reminderFor({ id, dueAt, bed }: ReminderSource, words: Words): Reminder {
   const body = bed ? words.patients.bed(isolate(bed, words.direction)) : '';
   return { id, dueAt: dueAt!, title: words.followUps.reminders.title, body };
 }
 
-/** The fewest calls that turn the system's `pending` reminders into those that the database calls for. */
+/** The calls that turn the system's `pending` reminders into those that the database calls for. */
 export function planReminders(
   { now, upcoming, handedOver }: ReminderSources,
   pending: readonly Reminder[],
   words: Words,
-  { allowed, renewAll }: Conditions,
+  permitted: boolean,
 ): { toSet: Reminder[]; toWithdraw: string[] } {
   const pendingById = new Map(pending.map((reminder) => [reminder.id, reminder]));
   function isOutdated(source: ReminderSource): boolean {
@@ -30,13 +23,13 @@ export function planReminders(
   }
   const isMissing = ({ id, notificationId }: ReminderSource): boolean => !notificationId || !pendingById.has(id);
 
-  const renewed = upcoming.filter((source) => allowed && (renewAll || isMissing(source) || isOutdated(source)));
+  const renewed = upcoming.filter((source) => permitted && (isMissing(source) || isOutdated(source)));
   // An overdue item's reminder is on show, or on its way from a system that runs late.
   const overdue = handedOver.filter(({ status, dueAt }) => status === 'open' && isOverdue(dueAt, now));
-  // One that can't be rewritten must not arrive with an old bed or at an old time.
+  // An outdated one is withdrawn first, so that it can't arrive with an old bed if its replacement is refused.
   const untouched = [...upcoming, ...overdue].filter((source) => !isOutdated(source));
 
   const unwanted = new Set([...pending, ...handedOver].map(({ id }) => id));
-  for (const { id } of [...renewed, ...untouched]) unwanted.delete(id);
+  for (const { id } of untouched) unwanted.delete(id);
   return { toSet: renewed.map((source) => reminderFor(source, words)), toWithdraw: [...unwanted] };
 }

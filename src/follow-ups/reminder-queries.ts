@@ -2,9 +2,12 @@ import { and, eq, gt, inArray, isNotNull, type SQL } from 'drizzle-orm/sql';
 import { batches } from '@/db/batches';
 import type { Notebook, Reader } from '@/db/notebook';
 import { followUp, patient, type FollowUp, type Patient } from '@/db/schema';
+import type { Topic } from '@/db/topics';
 
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
 const MAX_REMINDERS = 60;
+/** No screen shows a notification's id, and recording one must not start another pass. */
+const NOT_SHOWN: Topic[] = [];
 
 /** All that a reminder is made from. It holds neither the patient's name nor the item's text. */
 export type ReminderSource = Pick<FollowUp, 'id' | 'dueAt' | 'status' | 'notificationId'> & Pick<Patient, 'bed'>;
@@ -34,14 +37,14 @@ export async function readReminderSources({ db, now }: Reader): Promise<Reminder
 }
 
 /** A reminder takes its follow-up's id, so that scheduling it again replaces it and a tap leads back to it. */
-export async function recordReminders(notebook: Notebook, setIds: string[], withdrawnIds: string[]): Promise<void> {
-  if (setIds.length + withdrawnIds.length === 0) return;
+export async function recordReminders(notebook: Notebook, ids: { withdrawn: string[]; set: string[] }): Promise<void> {
+  if (ids.set.length + ids.withdrawn.length === 0) return;
   await notebook.write(async ({ db }) => {
-    await db.update(followUp).set({ notificationId: followUp.id }).where(inArray(followUp.id, setIds));
-    for (const batch of batches(withdrawnIds)) {
+    for (const batch of batches(ids.withdrawn)) {
       await db.update(followUp).set({ notificationId: null }).where(inArray(followUp.id, batch));
     }
-  }, []);
+    await db.update(followUp).set({ notificationId: followUp.id }).where(inArray(followUp.id, ids.set));
+  }, NOT_SHOWN);
 }
 
 /** The patient that a tapped reminder is about, or null if its follow-up has been deleted. */

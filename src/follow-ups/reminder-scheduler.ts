@@ -25,7 +25,6 @@ interface Options {
 /** Keeps the system's reminders equal to what the database calls for, so no write has to know about them. */
 export function startReminders({ notebook, ports, words, onStatus }: Options): ReminderScheduler {
   const { reminders, appState } = ports;
-  let status: ReminderStatus | null = null;
   let running: Promise<unknown> = Promise.resolve();
   let waiting: Promise<ReminderStatus> | null = null;
   let stopped = false;
@@ -51,18 +50,11 @@ export function startReminders({ notebook, ports, words, onStatus }: Options): R
     const access = await readAccess();
     const pending = await reminders.scheduled();
     const sources = await notebook.read(readReminderSources);
-    const { toSet, toWithdraw } = planReminders(sources, pending, words(), {
-      allowed: access === 'on' || access === 'inexact',
-      // Android still lists alarms that a force stop erased, and leaves them inexact once exact ones are allowed.
-      renewAll: access !== status,
-    });
+    const { toSet, toWithdraw } = planReminders(sources, pending, words(), access === 'on' || access === 'inexact');
     const { channel } = words().followUps.reminders;
     const withdrawn = await tryEach(toWithdraw, (id) => reminders.cancel(id));
     const set = await tryEach(toSet, (reminder) => reminders.schedule(reminder, channel));
-
-    const recorded = new Set(sources.handedOver.map(({ id }) => id));
-    const unrecorded = set.map(({ id }) => id).filter((id) => !recorded.has(id));
-    if (!stopped) await recordReminders(notebook, unrecorded, withdrawn);
+    if (!stopped) await recordReminders(notebook, { withdrawn, set: set.map(({ id }) => id) });
     return withdrawn.length === toWithdraw.length && set.length === toSet.length ? access : 'failed';
   }
 
@@ -70,7 +62,7 @@ export function startReminders({ notebook, ports, words, onStatus }: Options): R
   function reconcile(): Promise<ReminderStatus> {
     waiting ??= running.then(async () => {
       waiting = null;
-      status = stopped ? 'failed' : await pass().catch(() => 'failed' as const);
+      const status = stopped ? 'failed' : await pass().catch(() => 'failed' as const);
       if (!stopped) onStatus(status);
       return status;
     });

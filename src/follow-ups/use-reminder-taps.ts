@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { currentWords } from '@/i18n/use-words';
+import { whenUnlocked } from '@/lock/lock-store';
 import { usePorts } from '@/ports/use-ports';
 import { attempt } from '@/ui/attempt';
 import { useOpenQuestion } from '@/ui/confirm';
@@ -9,7 +11,7 @@ import { useOpenSheet } from '@/ui/sheet';
 import { showToast } from '@/ui/toast';
 import { readRemindedPatientId } from './reminder-queries';
 
-/** Opens the patient of a tapped reminder, on top of whatever screen was in use. */
+/** Opens the patient of a tapped reminder after unlock, on top of whatever screen was in use. */
 export function useReminderTaps(): void {
   const notebook = useNotebook();
   const { reminders } = usePorts();
@@ -23,6 +25,8 @@ export function useReminderTaps(): void {
     const reminderId = tappedId.current;
     if (reminderId === null || mustWait) return;
     tappedId.current = null;
+    // A field that kept the focus would go on taking text from beneath the other patient's page.
+    Keyboard.dismiss();
     void attempt(async () => {
       const patientId = await notebook.read((reader) => readRemindedPatientId(reader, reminderId));
       if (patientId) router.push(`/patient/${patientId}`);
@@ -32,7 +36,8 @@ export function useReminderTaps(): void {
 
   useEffect(
     () =>
-      reminders.onOpen((id) => {
+      reminders.onOpen(async (id) => {
+        await whenUnlocked();
         tappedId.current = id;
         openTapped();
       }),

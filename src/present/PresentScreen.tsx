@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { useLock } from '@/lock/use-lock';
 import { useRoster } from '@/patients/use-patient';
 import { usePorts } from '@/ports/use-ports';
 import { Loaded } from '@/ui/Loaded';
@@ -12,7 +13,8 @@ import { Slides } from './Slides';
 export function PresentScreen({ areaId, patientId }: { areaId: string; patientId?: string }): ReactNode {
   const { keepAwake } = usePorts();
   const query = useRoster(areaId);
-  const inView = useIsFocused();
+  const locked = useLock((lock) => lock.locked);
+  const inView = useIsFocused() && !locked;
   useEffect(() => (inView ? keepAwake.hold() : undefined), [inView, keepAwake]);
   return (
     <Screen width="full">

@@ -1,0 +1,54 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { addFollowUp } from '@/follow-ups/follow-up-queries';
+import { withPin } from '@/lock/pin';
+import { changeSettings } from '@/settings/settings-queries';
+import { fullDisk } from '../fakes/database';
+import { wardOf } from '../support/notebook';
+import { renderApp } from '../support/render-app';
+
+const shownName = () => within(screen.getByTestId('patient-page')).getByTestId('page-name');
+const unlock = async () => fireEvent.changeText(await screen.findByLabelText('PIN'), '1234');
+const anywhere = { includeHiddenElements: true };
+
+test('a tapped reminder waits for the lock and for a sheet, and a failed save keeps its text', async () => {
+  const { ports, notebook, areaId, ids } = await wardOf([
+    { name: 'Amina Haddad', bed: 'A1' },
+    { name: 'Between Them', bed: 'A2' },
+    { name: 'Ben Okafor', bed: 'A3' },
+  ]);
+  const { reminders, appState, keepAwake } = ports;
+  const [hers, , his] = await Promise.all(ids.map((id) => addFollowUp(notebook, id, { text: 'ECG', dueAt: null })));
+  await changeSettings(notebook, await withPin(ports.crypto, '1234'));
+  await notebook.close();
+
+  reminders.tap(hers);
+  await renderApp(ports);
+  expect(screen.queryByText('Amina Haddad', anywhere)).toBeNull();
+  await unlock();
+  await waitFor(() => expect(shownName()).toHaveTextContent('Amina Haddad'));
+
+  fireEvent.press(screen.getByTestId('follow-up-new'));
+  fireEvent.changeText(await screen.findByTestId('follow-up-text'), 'Repeat K');
+  await act(async () => reminders.tap(his));
+  ports.database.fault = fullDisk;
+  fireEvent.press(screen.getByTestId('due-inOneHour'));
+  expect(await screen.findByText(/nothing was lost/)).toBeOnTheScreen();
+  expect(screen.queryByText('Ben Okafor', anywhere)).toBeNull();
+  expect(reminders.prompts).toBe(0);
+
+  ports.database.fault = null;
+  fireEvent.press(screen.getByTestId('due-inOneHour'));
+  await waitFor(() => expect([...reminders.pending.values()]).toMatchObject([{ body: 'Bed A1' }]));
+  await waitFor(() => expect(shownName()).toHaveTextContent('Ben Okafor'));
+  expect(screen.queryByText('Repeat K')).toBeNull();
+
+  act(() => router.push(`/area/${areaId}/present`));
+  expect(await within(await screen.findByTestId('slide')).findByText('Repeat K')).toBeOnTheScreen();
+  expect(keepAwake.holds).toBe(1);
+  act(() => appState.set('background'));
+  await act(async () => appState.set('active'));
+  expect(keepAwake.holds).toBe(0);
+  await unlock();
+  await waitFor(() => expect(keepAwake.holds).toBe(1));
+});
