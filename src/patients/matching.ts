@@ -19,7 +19,13 @@ export interface Match {
   differs: boolean;
 }
 
-const nameKey = (name: string): string => fold(name).replace(/[^\p{L}\p{N}]/gu, '');
+/** Two names are the same if their keys are. Lists write "SMITH, John" for John Smith. */
+export const nameKey = (name: string): string =>
+  fold(name)
+    .split(/[,،]/)
+    .reverse()
+    .join('')
+    .replace(/[^\p{L}\p{N}]/gu, '');
 
 function indexBy(
   known: readonly KnownPatient[],

@@ -41,6 +41,7 @@ test.each([
   ['blank MRNs', { name: 'Ben', mrn: ' ' }, { mrn: '' }, undefined],
   ['differing MRNs', { mrn: '1', ageYears: 60 }, { mrn: '2', ageYears: 60 }, undefined],
   ['Arabic spellings', { name: 'احمد عبدالله', ageYears: 60 }, { name: 'أحمد عبد الله', ageYears: 60 }, 'name'],
+  ['the family name first', { name: 'HADDAD, Amina', ageYears: 60 }, { ageYears: 60 }, 'name'],
   ['an age against a date of birth', { ageYears: 66 }, { dob: '1960-06-01' }, 'name'],
   ['another age', { ageYears: 67 }, { dob: '1960-06-01' }, undefined],
   ['another date of birth', { dob: '1960-06-02' }, { dob: '1960-06-01' }, undefined],
