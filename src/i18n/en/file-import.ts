@@ -7,7 +7,6 @@ export const fileImport = {
     title: 'Restore a backup, or open a colleague’s file',
     message: 'You will see what it holds before anything changes.',
     action: 'Choose a file',
-    another: 'Choose another file',
   },
   secret: {
     madeAt: (time: string): string => `Made: ${time}`,
@@ -16,12 +15,14 @@ export const fileImport = {
       full: 'Use the backup’s passphrase, or the recovery key that you had when you made it.',
       share: 'Type the six words that your colleague gave you.',
     },
+    changeFile: 'Change',
     show: 'Show what I type',
     open: 'Open file',
   },
   reading: 'Checking the file',
   importing: 'Importing',
   failed: 'The import failed, and nothing was changed. Check free storage and try again.',
+  unsavedText: 'Some text isn’t saved yet. Import once it is saved.',
   outdated: 'The notebook changed meanwhile, so nothing was imported. Check the preview again.',
   preview: {
     holds: (patients: number, notes: number, followUps: number): string =>
@@ -33,7 +34,7 @@ export const fileImport = {
     confirm: 'Import',
     unsettled: (patients: number): string => `${count(patients, 'patient needs', 'patients need')} your answer`,
     forAll: 'Choose for all',
-    forAllHint: 'Patients under “Check these” keep their own choice.',
+    forAllHint: 'This leaves out any match that may be two different people.',
     undeleteTemplates: (templates: number): string => `Bring back ${count(templates, 'deleted template')}`,
   },
   areas: {
@@ -42,8 +43,9 @@ export const fileImport = {
     create: (area: string): string => `New area: ${area}`,
   },
   match: {
-    sides: { mine: 'On this device', theirs: 'In the file', both: 'Keep both lists' },
-    by: { mrn: 'Same MRN', name: 'Matched by name only' },
+    sides: { mine: 'On this device', theirs: 'In the file' },
+    bothAllergies: 'Both are right',
+    byNameOnly: 'Matched by name only',
     differs: 'Name or date of birth differs',
     wayFor: (patient: string): string => `What to do with ${patient}`,
     ways: { merge: 'Merge', replace: 'Replace', keepBoth: 'Keep both' },
@@ -63,13 +65,17 @@ export const fileImport = {
       discharged: { label: 'Discharge', detail: 'Discharged in the file. This closes open follow-ups.' },
     },
     undelete: { label: 'Bring back', detail: 'You deleted this patient.' },
-    undeleteRows: (rows: number): string =>
-      `Bring back ${count(rows, 'deleted note or follow-up', 'deleted notes or follow-ups')}`,
+    undeleteEntries: (entries: number): string =>
+      `Bring back ${count(entries, 'deleted note or follow-up', 'deleted notes or follow-ups')}`,
   },
   done: {
     title: 'Import complete',
-    message: (added: number, updated: number): string =>
-      `${count(added, 'patient')} added, ${count(updated, 'patient')} updated.`,
+    message(added: number, updated: number): string {
+      if (updated === 0) return added === 0 ? 'No patient was changed.' : `${count(added, 'patient')} added.`;
+      return added === 0
+        ? `${count(updated, 'patient')} updated.`
+        : `${count(added, 'patient')} added and ${updated} updated.`;
+    },
     action: 'Go to Areas',
   },
   earlier: {

@@ -1,0 +1,93 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/use-words';
+import { BedBadge } from '@/patients/BedBadge';
+import { ageAndSex } from '@/patients/describe';
+import { isolate, joinFields } from '@/text/direction';
+import { noonOn } from '@/time/calendar';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { MatchQuestions } from './MatchQuestions';
+import { choiceFor, fateOf, isDoubtful, withChoice, type PatientChoice } from './rules/choices';
+import type { Arrival, Brief } from './rules/preview';
+import { TickRow } from './TickRow';
+import type { ImportFlow } from './use-import';
+
+interface Props {
+  flow: ImportFlow;
+  arrival: Arrival;
+  otherArea: string | undefined;
+  today: string;
+}
+
+export function ArrivalCard({ flow: { choices, setChoices }, arrival, otherArea, today }: Props): ReactNode {
+  const words = useWords().fileImport.match;
+  const { theirs, match, deleted } = arrival;
+  const [choice, fate] = [choiceFor(arrival, choices), fateOf(arrival, choices)];
+  const doubtful = fate !== 'skip' && isDoubtful(arrival);
+  const change = (changes: PatientChoice): void => setChoices((before) => withChoice(before, [arrival], changes));
+
+  return (
+    <View
+      testID="import-patient"
+      className={`mb-2 overflow-hidden rounded-card border bg-card ${fate ? 'border-line' : 'border-warn'}`}
+    >
+      <View className="gap-2.5 px-card py-3">
+        {match && doubtful && (
+          <>
+            <View className="flex-row">
+              <Tag tint="warn" icon={TriangleAlert} label={match.differs ? words.differs : words.byNameOnly} />
+            </View>
+            <Person person={match.mine} side={words.sides.mine} today={today} />
+          </>
+        )}
+        <Person person={theirs} side={doubtful ? words.sides.theirs : undefined} today={today} />
+      </View>
+      {deleted && (
+        <View className="border-t border-line">
+          <TickRow
+            {...words.undelete}
+            checked={choice.undelete}
+            onPress={() => change({ undelete: !choice.undelete })}
+          />
+        </View>
+      )}
+      {match && fate !== 'skip' && (
+        <MatchQuestions arrival={{ ...arrival, match }} choice={choice} otherArea={otherArea} onChange={change} />
+      )}
+    </View>
+  );
+}
+
+function Person({ person, side, today }: { person: Brief; side: string | undefined; today: string }): ReactNode {
+  const words = useWords();
+  const { name, bed, mrn, dob, status } = person;
+  const facts = joinFields(
+    [
+      ageAndSex(person, today, words),
+      dob && words.dates.date(noonOn(dob)),
+      mrn && words.patients.mrn(isolate(mrn, words.direction)),
+      status === 'discharged' && words.patients.discharge.status,
+    ],
+    words.direction,
+  );
+  return (
+    <View className="flex-row items-center gap-3">
+      <BedBadge bed={bed} muted={status === 'discharged'} />
+      <View className="flex-1">
+        {!!side && (
+          <Text variant="caption" weight="strong" tone="accent-ink">
+            {side}
+          </Text>
+        )}
+        <Text variant="row">{name}</Text>
+        {!!facts && (
+          <Text variant="caption" tone="soft">
+            {facts}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Header } from '@/ui/Header';
+import { goBack } from '@/ui/navigation';
+import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
+import { PreviewStep } from './PreviewStep';
+import { SecretStep } from './SecretStep';
+import { useImport } from './use-import';
+
+export function ImportScreen(): ReactNode {
+  const { title, kinds, pick, done } = useWords().fileImport;
+  const flow = useImport();
+  const { step, problem } = flow;
+  return (
+    <Screen aboveKeyboard>
+      <Header title={title} eyebrow={'header' in step ? kinds[step.header.kind] : undefined} onBack={goBack} />
+      {step.name === 'pick' && (
+        <>
+          <ScreenBody>
+            <EmptyState icon={FileDown} title={pick.title} message={pick.message} />
+            {!!problem && <Banner tint="danger" icon={CircleAlert} title={problem} />}
+          </ScreenBody>
+          <ScreenFooter>
+            <Button testID="import-pick" icon={FolderOpen} label={pick.action} onPress={flow.pick} className="grow" />
+          </ScreenFooter>
+        </>
+      )}
+      {step.name === 'secret' && (
+        <SecretStep key={step.header.salt} flow={flow} file={step.file} header={step.header} />
+      )}
+      {step.name === 'preview' && <PreviewStep flow={flow} preview={step.preview} />}
+      {step.name === 'done' && (
+        <>
+          <ScreenBody>
+            <EmptyState
+              icon={CircleCheck}
+              title={done.title}
+              message={done.message(step.result.added, step.result.updated)}
+            />
+          </ScreenBody>
+          <ScreenFooter>
+            <Button label={done.action} onPress={() => router.dismissTo('/')} className="grow" />
+          </ScreenFooter>
+        </>
+      )}
+    </Screen>
+  );
+}

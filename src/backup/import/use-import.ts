@@ -1,0 +1,114 @@
+import { useEffect, useRef, useState } from 'react';
+import { useDrafts } from '@/autosave/use-drafts';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import type { TemporaryFile } from '@/ports/files';
+import { usePorts } from '@/ports/use-ports';
+import { BackupError, problemOf } from '../file/backup-error';
+import type { BackupHeader } from '../file/header';
+import { openBackup, readHeader, type OpenBackup } from '../file/read-backup';
+import { useLongWork, type LongWork } from '../use-long-work';
+import { applyImport, type ImportResult } from './apply-import';
+import { previewImport } from './preview-import';
+import { NO_CHOICES, type Choices } from './rules/choices';
+import type { Preview } from './rules/preview';
+import { OutdatedPreview } from './store/outdated-preview';
+
+export type ImportStep =
+  | { name: 'pick' }
+  | { name: 'secret'; file: TemporaryFile; header: BackupHeader }
+  | { name: 'preview'; backup: OpenBackup; header: BackupHeader; preview: Preview }
+  | { name: 'done'; result: ImportResult };
+
+export interface ImportFlow {
+  step: ImportStep;
+  work: LongWork;
+  /** Why the last action failed, in words for the user. */
+  problem: string | undefined;
+  choices: Choices;
+  setChoices(revise: (before: Choices) => Choices): void;
+  pick(): Promise<void>;
+  open(secret: string): Promise<void>;
+  commit(): Promise<void>;
+}
+
+// A copy that can't be removed now is still encrypted, and a later sweep takes it.
+const discard = (file: TemporaryFile | null): void => void file?.remove().catch(() => undefined);
+
+/** Gives a function that holds one picked copy, and removes it when another takes its place or the screen closes. */
+function usePickedCopy(): (file: TemporaryFile | null) => void {
+  const slot = useRef<{ file: TemporaryFile | null }>(null);
+  useEffect(() => {
+    const held = (slot.current = { file: null });
+    return () => {
+      discard(held.file);
+      slot.current = null;
+    };
+  }, []);
+  return (file) => {
+    if (!slot.current) return discard(file);
+    discard(slot.current.file);
+    slot.current.file = file;
+  };
+}
+
+/** The steps of an import. They live with the screen, which stays mounted beneath the lock. */
+export function useImport(): ImportFlow {
+  const [words, notebook, drafts, { files, crypto }] = [useWords(), useNotebook(), useDrafts(), usePorts()];
+  const work = useLongWork();
+  const hold = usePickedCopy();
+  const [step, setStep] = useState<ImportStep>({ name: 'pick' });
+  const [problem, setProblem] = useState<string>();
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const { problems } = words.backup;
+  const explain = (error: unknown): void =>
+    setProblem(error instanceof BackupError ? problems[error.problem] : words.fileImport.failed);
+
+  async function pick(): Promise<void> {
+    try {
+      const file = await files.pick();
+      if (!file) return;
+      hold(file);
+      setStep({ name: 'secret', file, header: await readHeader(file) });
+      setProblem(undefined);
+    } catch (error) {
+      hold(null);
+      setStep({ name: 'pick' });
+      setProblem(problems[problemOf(error, 'unreadable')]);
+    }
+  }
+
+  async function showPreview(opened: () => OpenBackup | Promise<OpenBackup>): Promise<void> {
+    await work.run(words.fileImport.reading, async (report) => {
+      const backup = await opened();
+      const preview = await previewImport(notebook, backup, report);
+      setChoices(NO_CHOICES);
+      setStep({ name: 'preview', backup, header: backup.header, preview });
+    });
+  }
+
+  async function open(secret: string): Promise<void> {
+    if (step.name !== 'secret') return;
+    setProblem(undefined);
+    await showPreview(() => openBackup(crypto.subtle, step.file, secret)).catch(explain);
+  }
+
+  async function commit(): Promise<void> {
+    if (step.name !== 'preview') return;
+    setProblem(undefined);
+    // Text that is saved after the merge would overwrite what the file brought.
+    if (!(await drafts.flush())) return setProblem(words.fileImport.unsavedText);
+    try {
+      await work.run(words.fileImport.importing, async (report) => {
+        setStep({ name: 'done', result: await applyImport(notebook, { ...step, choices }, words, report) });
+        hold(null);
+      });
+    } catch (error) {
+      if (!(error instanceof OutdatedPreview)) return explain(error);
+      setProblem(words.fileImport.outdated);
+      await showPreview(() => step.backup).catch(explain);
+    }
+  }
+
+  return { step, work, problem, choices, setChoices, pick, open, commit };
+}
