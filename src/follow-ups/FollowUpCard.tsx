@@ -15,7 +15,7 @@ import { FollowUpLine } from './FollowUpLine';
 export const FollowUpCard = memo(function FollowUpCard({ item, now }: { item: ListedFollowUp; now: Date }): ReactNode {
   const words = useWords();
   const { patientId, bed, name, areaName } = item;
-  const spoken = joinFields([name, bed && words.patients.bed(bed), areaName], words.direction, ', ');
+  const spoken = joinFields([bed && words.patients.bed(bed), name, areaName], words.direction, ', ');
   return (
     <View testID="follow-up-card" className={`${CARD} grow justify-between`}>
       <FollowUpLine item={item} now={now} />

@@ -66,7 +66,7 @@ export function Problems({ patient: { diagnosis, problems, carriedOver } }: { pa
   const listed = !isBlank(problems);
   return (
     <Section title={patients.fields.problems}>
-      {!!diagnosis && <Large weight="strong">{diagnosis}</Large>}
+      {!!diagnosis && diagnosis !== problems.trim() && <Large weight="strong">{diagnosis}</Large>}
       {listed && carriedOver.includes('problems') && (
         <Aside tone="warn" weight="strong">
           {patients.fromLastAdmission}

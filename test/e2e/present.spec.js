@@ -47,5 +47,6 @@ test('Present mode follows the list, and keeps its patient through a rotation @t
   await app.page.setViewportSize({ width: 820, height: 1180 });
   await expect(shown(app, 'slide-name')).toHaveText(names[2]);
   await expect.poll(() => app.id('slide').boundingBox()).toMatchObject({ x: 0, width: 820 });
+  await expect.poll(async () => (await app.id('slide').boundingBox()).height).toBeGreaterThan(1000);
   expect(await fontSize(shown(app, 'slide-new-lines').first())).toBeGreaterThanOrEqual(30);
 });

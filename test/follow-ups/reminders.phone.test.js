@@ -4,19 +4,25 @@ import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { withPin } from '@/lock/pin';
 import { changeSettings } from '@/settings/settings-queries';
 import { fullDisk } from '../fakes/database';
+import { quickPorts } from '../lock/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 const shownName = () => within(screen.getByTestId('patient-page')).getByTestId('page-name');
 const unlock = async () => fireEvent.changeText(await screen.findByLabelText('PIN'), '1234');
 const anywhere = { includeHiddenElements: true };
 
 test('a tapped reminder waits for the lock and for a sheet, and a failed save keeps its text', async () => {
-  const { ports, notebook, areaId, ids } = await wardOf([
-    { name: 'Amina Haddad', bed: 'A1' },
-    { name: 'Between Them', bed: 'A2' },
-    { name: 'Ben Okafor', bed: 'A3' },
-  ]);
+  const { ports, notebook, areaId, ids } = await wardOf(
+    [
+      { name: 'Amina Haddad', bed: 'A1' },
+      { name: 'Between Them', bed: 'A2' },
+      { name: 'Ben Okafor', bed: 'A3' },
+    ],
+    quickPorts(),
+  );
   const { reminders, appState, keepAwake } = ports;
   const [hers, , his] = await Promise.all(ids.map((id) => addFollowUp(notebook, id, { text: 'ECG', dueAt: null })));
   await changeSettings(notebook, await withPin(ports.crypto, '1234'));
