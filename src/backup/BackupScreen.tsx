@@ -7,10 +7,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import type { Settings } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
+import { useLastBackup } from '@/settings/use-last-backup';
 import { useSettings } from '@/settings/use-settings';
-import { describeTime } from '@/time/describe-time';
-import { useToday } from '@/time/use-now';
 import { Banner } from '@/ui/Banner';
 import { Header } from '@/ui/Header';
 import { goBack } from '@/ui/navigation';
@@ -19,25 +19,26 @@ import { Screen, ScreenBody } from '@/ui/Screen';
 import { Points } from './create/Points';
 import { useBackupDue } from './create/use-backup-due';
 
+function LastBackup({ settings }: { settings: Settings }): ReactNode {
+  const upToDate = !useBackupDue() && settings.lastBackupAt !== null;
+  return (
+    <Banner
+      tint={upToDate ? 'accent' : 'warn'}
+      icon={upToDate ? ShieldCheck : ShieldAlert}
+      title={useLastBackup(settings)}
+    />
+  );
+}
+
 export function BackupScreen(): ReactNode {
-  const words = useWords();
-  const { title, home, full, share, notKeptHere } = words.backup;
-  const today = useToday();
-  const due = useBackupDue();
+  const { title, home, full, share, notKeptHere } = useWords().backup;
   const settings = useSettings().data;
-  const last = settings?.lastBackupAt;
 
   return (
     <Screen>
       <Header title={title} onBack={() => goBack('/settings')} />
       <ScreenBody>
-        {settings && (
-          <Banner
-            tint={last && !due ? 'accent' : 'warn'}
-            icon={last && !due ? ShieldCheck : ShieldAlert}
-            title={last ? home.last(describeTime(last, today, words)) : home.never}
-          />
-        )}
+        {settings && <LastBackup settings={settings} />}
         <RowGroup title={home.outgoing}>
           <Row
             testID="backup-full"

@@ -8,7 +8,7 @@ import { readHeader } from '@/backup/file/read-backup';
 import { BACKUP_TABLES, fieldsOf } from '@/backup/file/rows';
 import * as schema from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
-import { canonicalRecoveryKey, RECOVERY_VERIFIER_ITEM, storeRecoveryVerifier } from '@/lock/recovery-key';
+import { canonicalRecoveryKey, storeRecoveryVerifier } from '@/lock/recovery-key';
 import { saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { TEXT_FIELDS } from '@/patients/fields';
@@ -102,7 +102,7 @@ describe('a full backup', () => {
 
   test('says so when the recovery key is lost', async () => {
     const { ports, notebook } = await wardOf([], quickPorts());
-    await ports.keyStore.remove(RECOVERY_VERIFIER_ITEM);
+    ports.keyStore.items.clear();
     await expect(makeFullBackup(ports, notebook, SECRET)).rejects.toMatchObject({ problem: 'noRecoveryKey' });
   });
 

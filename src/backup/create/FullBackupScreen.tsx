@@ -7,6 +7,7 @@ import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { changeSettings } from '@/settings/settings-queries';
+import { attempt } from '@/ui/attempt';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
@@ -30,6 +31,7 @@ export function FullBackupScreen(): ReactNode {
     onOffered: (lastBackupAt) => changeSettings(notebook, { lastBackupAt }),
     leaving: { ready: { ...full.leaving, danger: true } },
   });
+  const make = (): Promise<void> => attempt(() => form.submit(outgoing.prepare));
 
   return (
     <Screen aboveKeyboard>
@@ -37,7 +39,12 @@ export function FullBackupScreen(): ReactNode {
       <ScreenBody>
         {outgoing.stage === 'choosing' ? (
           <>
-            <SecretFields control={form.control} editable={!outgoing.work.running} />
+            <SecretFields
+              control={form.control}
+              editable={!outgoing.work.running}
+              onNext={form.focusRepeat}
+              onSubmit={make}
+            />
             <Points
               points={[
                 [KeyRound, full.opensWith],
@@ -50,7 +57,7 @@ export function FullBackupScreen(): ReactNode {
         )}
       </ScreenBody>
       <OutgoingFooter outgoing={outgoing} offerLabel={full.offer}>
-        <Button label={full.make} onPress={() => form.submit(outgoing.prepare)} className="grow" />
+        <Button label={full.make} onPress={make} className="grow" />
       </OutgoingFooter>
     </Screen>
   );

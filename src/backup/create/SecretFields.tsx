@@ -16,7 +16,11 @@ interface Props {
   editable: boolean;
 }
 
-export function SecretFields(form: Props): ReactNode {
+export function SecretFields({
+  onNext,
+  onSubmit,
+  ...form
+}: Props & Record<'onNext' | 'onSubmit', () => void>): ReactNode {
   const { full } = useWords().backup;
   const { value: method, onChange } = useController({ control: form.control, name: 'method' }).field;
   const [shown, setShown] = useState(false);
@@ -36,14 +40,23 @@ export function SecretFields(form: Props): ReactNode {
           <SecretField
             {...form}
             name="passphrase"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={onNext}
             secureTextEntry={!shown}
             placeholder={full.passphraseHint(MIN_PASSPHRASE_LENGTH)}
           />
-          <SecretField {...form} name="repeated" secureTextEntry={!shown} />
+          <SecretField {...form} name="repeated" onSubmitEditing={onSubmit} secureTextEntry={!shown} />
           <Chip icon={Eye} label={full.show} selected={shown} onPress={() => setShown(!shown)} className="self-start" />
         </>
       ) : (
-        <SecretField {...form} name="recoveryKey" autoCapitalize="characters" placeholder={full.recoveryKeyHint} />
+        <SecretField
+          {...form}
+          name="recoveryKey"
+          onSubmitEditing={onSubmit}
+          autoCapitalize="characters"
+          placeholder={full.recoveryKeyHint}
+        />
       )}
     </>
   );

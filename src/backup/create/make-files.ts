@@ -9,7 +9,7 @@ import { startBackup, type Sealing } from '../file/write-backup';
 import type { ReportProgress } from '../progress';
 import { countRows, pagesOf, patientsOnly, WHOLE_NOTEBOOK, type Selection } from './snapshot';
 
-type FilePorts = Pick<Ports, 'clock' | 'crypto' | 'device' | 'files' | 'keyStore'>;
+type FilePorts = Pick<Ports, 'clock' | 'crypto' | 'database' | 'device' | 'files' | 'keyStore'>;
 
 const FILE_NAMES = { full: 'roundbook-backup', share: 'roundbook-share' };
 /** How much of the progress bar goes to writing. The rest is reading back. */

@@ -68,7 +68,8 @@ export function useOutgoingFile({ make, onOffered, leaving }: Recipe): OutgoingF
   async function prepare(secret: string): Promise<void> {
     Keyboard.dismiss();
     setFailure(null);
-    const made = (await requirePin()) && (await write(secret));
+    // The keyboard and the button can both ask, and only the first makes a file.
+    const made = (await requirePin()) && !waiting.current && (await write(secret));
     if (!made) return;
     waiting.current = made;
     setPassphrase(secret);

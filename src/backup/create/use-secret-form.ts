@@ -13,6 +13,7 @@ export interface SecretValues {
 
 export interface SecretForm {
   control: Control<SecretValues>;
+  focusRepeat(): void;
   /** Runs `seal` on the secret, or shows what is wrong beside its field. */
   submit(seal: (secret: string) => Promise<void>): Promise<void>;
 }
@@ -20,7 +21,7 @@ export interface SecretForm {
 export function useSecretForm(): SecretForm {
   const { full } = useWords().backup;
   const ports = usePorts();
-  const { control, getValues, setError, clearErrors } = useForm<SecretValues>({
+  const { control, getValues, setError, clearErrors, setFocus } = useForm<SecretValues>({
     defaultValues: { method: 'passphrase', passphrase: '', repeated: '', recoveryKey: '' },
   });
   const refuse = (field: keyof SecretValues, message: string): void =>
@@ -37,5 +38,5 @@ export function useSecretForm(): SecretForm {
     return repeated === passphrase ? seal(passphrase) : refuse('repeated', full.different);
   };
 
-  return { control, submit };
+  return { control, submit, focusRepeat: () => setFocus('repeated') };
 }

@@ -4,14 +4,12 @@ export const backup = {
   title: 'Backup & transfer',
   notKeptHere: 'A backup isn’t kept on this device. Save the file somewhere that your hospital permits.',
   home: {
-    last: (when: string): string => `Last backup: ${when}`,
-    never: 'No backup yet',
     outgoing: 'From this device',
     incoming: 'To this device',
     import: { label: 'Import a file', detail: 'Restore a backup, or add a colleague’s patients' },
     companion: 'To read, copy or print on a computer, open either kind of file in Roundbook Companion.',
   },
-  nudge: { title: 'No backup for a week or more', action: 'Back up' },
+  nudge: { title: 'No recent backup', action: 'Back up' },
   full: {
     title: 'Full backup',
     summary: 'Every area, patient and note in one encrypted file',

@@ -1,0 +1,61 @@
+import { UserRound } from 'lucide-react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { isBlank } from '@/text/typed-text';
+import type { Contents } from '../contents';
+import { EmptyState } from '../kit/EmptyState';
+import { PatientPane, type PaneChoices } from '../patient/PatientPane';
+import { entriesIn, type View } from './listing';
+import { ListPane } from './ListPane';
+import { Sidebar } from './Sidebar';
+
+const MINUTE_MS = 60_000;
+
+export function BrowseScreen({ contents, onClose }: { contents: Contents; onClose(): void }): ReactNode {
+  const words = useWords();
+  const [area] = contents.areas;
+  const [place, setPlace] = useState<View>(area ? { kind: 'area', area } : { kind: 'followUps' });
+  const [typed, setTyped] = useState('');
+  const [selectedId, select] = useState<string>();
+  // Kept from one patient to the next, for going down the list and copying each one's note.
+  const [choices, setChoices] = useState<PaneChoices>({ tab: 'record' });
+  const [now, setNow] = useState(() => new Date());
+
+  const view = useMemo((): View => (isBlank(typed) ? place : { kind: 'search', typed }), [place, typed]);
+  const entries = useMemo(() => entriesIn(contents, view), [contents, view]);
+  const selected = entries.find(({ id }) => id === selectedId) ?? entries[0];
+
+  const show = useCallback((next: View) => {
+    setPlace(next);
+    setTyped('');
+  }, []);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <div className="md:grid md:h-screen md:grid-cols-1 md:grid-rows-[auto_minmax(0,1fr)] lg:grid-cols-[14.5rem_minmax(0,1fr)] lg:grid-rows-1">
+      <Sidebar contents={contents} view={view === place ? place : null} onView={show} onClose={onClose} />
+      <main className="md:grid md:grid-cols-[22rem_minmax(0,1fr)] md:grid-rows-1">
+        <ListPane
+          {...{ contents, view, entries, selected, typed, now }}
+          onView={show}
+          onType={setTyped}
+          onSelect={select}
+        />
+        {selected ? (
+          <PatientPane
+            key={selected.patient.id}
+            {...{ contents, choices, now }}
+            patient={selected.patient}
+            onChoices={setChoices}
+          />
+        ) : (
+          <EmptyState icon={UserRound} {...words.patients.list.choose} />
+        )}
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,50 @@
+import { memo, type ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { ageAndSex } from '@/patients/describe';
+import { joinFields } from '@/text/direction';
+import { calendarDate } from '@/time/calendar';
+import { classes } from '@/ui/classes';
+import { BedBadge } from '../patient/BedBadge';
+import { DueTag, PatientTags } from '../patient/PatientTags';
+import type { Entry } from './listing';
+
+export const rowId = ({ id }: Entry): string => `row-${id}`;
+
+interface Props {
+  entry: Entry;
+  selected: boolean;
+  now: Date;
+  onSelect(id: string): void;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, selected, now, onSelect }: Props): ReactNode {
+  const words = useWords();
+  const { patient, followUp, inOwnList } = entry;
+  const details = followUp
+    ? [patient.name, patient.areaName]
+    : [ageAndSex(patient, calendarDate(now), words), !inOwnList && patient.areaName, patient.diagnosis];
+  return (
+    <li
+      id={rowId(entry)}
+      role="option"
+      data-testid={followUp ? 'follow-up-row' : 'patient-row'}
+      aria-selected={selected}
+      onClick={() => onSelect(entry.id)}
+      className={classes(
+        'mb-2 flex cursor-pointer items-center gap-2.5 rounded-card border bg-card px-2.5 py-2 [contain-intrinsic-block-size:auto_44px] [content-visibility:auto]',
+        selected ? 'border-accent outline outline-1 group-focus-visible:outline-2' : 'border-line hover:border-outline',
+      )}
+    >
+      <BedBadge patient={patient} testID="patient-bed" filled={selected} />
+      <div className="min-w-0 flex-1">
+        <p className="font-strong text-row">
+          {followUp ? <bdi>{followUp.text}</bdi> : <bdi data-testid="patient-name">{patient.name}</bdi>}
+        </p>
+        <p className="truncate text-caption text-soft">{joinFields(details, words.direction)}</p>
+        <div className="mt-0.5 flex flex-wrap gap-1 empty:hidden">
+          {followUp ? <DueTag followUp={followUp} now={now} /> : <PatientTags patient={patient} />}
+        </div>
+      </div>
+    </li>
+  );
+});

@@ -1,0 +1,55 @@
+import type { BackupRow } from '@/backup/file/rows';
+import { sortByDue } from '@/follow-ups/due';
+import { sortPatients } from '@/patients/order';
+import { matchesSearch, searchTerms } from '@/search/search-key';
+import type { Chart, Contents } from '../contents';
+
+export type View =
+  | { kind: 'area'; area: BackupRow<'area'> }
+  | { kind: 'followUps' }
+  | { kind: 'discharged' }
+  | { kind: 'search'; typed: string };
+
+/** A row of the list: a patient, or one of their follow-ups. */
+export interface Entry {
+  id: string;
+  patient: Chart;
+  followUp?: BackupRow<'followUp'>;
+  /** Anywhere else, the row names the patient's area. */
+  inOwnList?: boolean;
+}
+
+const entryOf = (patient: Chart): Entry => ({ id: patient.id, patient });
+
+function listOf({ patients }: Contents, { id, sort }: BackupRow<'area'>): Chart[] {
+  const here = patients.filter(({ areaId, status }) => areaId === id && status === 'active');
+  return sortPatients(here, sort);
+}
+
+function latestDischargedFirst({ patients }: Contents): Chart[] {
+  const discharged = patients.filter(({ dischargedAt }) => dischargedAt !== null);
+  return discharged.sort((a, b) => (a.dischargedAt! < b.dischargedAt! ? 1 : -1));
+}
+
+export function entriesIn(contents: Contents, view: View): Entry[] {
+  switch (view.kind) {
+    case 'area':
+      return listOf(contents, view.area).map((patient) => ({ ...entryOf(patient), inOwnList: true }));
+    case 'discharged':
+      return latestDischargedFirst(contents).map(entryOf);
+    case 'followUps': {
+      const all = contents.patients.flatMap((patient) =>
+        patient.followUps.map((followUp) => ({ id: followUp.id, dueAt: followUp.dueAt, patient, followUp })),
+      );
+      return sortByDue(all.filter(({ followUp }) => followUp.status === 'open'));
+    }
+    case 'search': {
+      const terms = searchTerms(view.typed);
+      const everyone = [
+        ...contents.areas.flatMap((area) => listOf(contents, area)),
+        ...latestDischargedFirst(contents),
+      ];
+      return everyone.filter(({ searchKey }) => matchesSearch(searchKey, terms)).map(entryOf);
+    }
+  }
+}

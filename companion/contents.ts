@@ -1,0 +1,81 @@
+import type { BackupHeader } from '@/backup/file/header';
+import type { OpenBackup } from '@/backup/file/read-backup';
+import { BACKUP_TABLES, type BackupRow, type BackupTable } from '@/backup/file/rows';
+import type { ReportProgress } from '@/backup/progress';
+import type { Patient } from '@/db/schema';
+import { NO_BED } from '@/patients/order';
+import { derivedKeys } from '@/patients/patient-row';
+import type { LOOKALIKES } from '@/patients/roster';
+import { isBlank } from '@/text/typed-text';
+
+type Lookalike = (typeof LOOKALIKES)[number];
+type Tables = { [Table in BackupTable]: BackupRow<Table>[] };
+
+/** A patient with all that belongs to them. */
+export interface Chart extends Patient {
+  areaName: string;
+  /** Newest first. */
+  notes: BackupRow<'note'>[];
+  followUps: BackupRow<'followUp'>[];
+  lookalikes: Lookalike[];
+}
+
+/** An opened file. It exists only in the page's memory. */
+export interface Contents {
+  header: BackupHeader;
+  areas: BackupRow<'area'>[];
+  patients: Chart[];
+  followUps: BackupRow<'followUp'>[];
+  handovers: BackupRow<'handover'>[];
+  templates: BackupRow<'template'>[];
+}
+
+const TELLING_KEYS: Record<Lookalike, (patient: Patient) => string | null> = {
+  sameName: ({ nameNormalized }) => nameNormalized,
+  sameBed: ({ areaId, bedSortKey }) => (bedSortKey === NO_BED ? null : `${areaId} ${bedSortKey}`),
+  sameMrn: ({ mrnKey }) => mrnKey,
+};
+
+/** Gives nothing unless the whole file is sound. */
+export async function readContents({ header, chunks }: OpenBackup, report?: ReportProgress): Promise<Contents> {
+  const tables = Object.fromEntries<unknown[]>(BACKUP_TABLES.map((table) => [table, []]));
+  for await (const { lines, fraction } of chunks()) {
+    for (const { table, row } of lines) tables[table]!.push(row);
+    await report?.(fraction);
+  }
+  const rows = tables as Tables;
+  return {
+    header,
+    areas: rows.area.sort((a, b) => a.position - b.position),
+    patients: chartsOf(rows),
+    followUps: rows.followUp,
+    handovers: rows.handover,
+    templates: rows.template,
+  };
+}
+
+function chartsOf(rows: Tables): Chart[] {
+  const areaNames = new Map(rows.area.map(({ id, name }) => [id, name]));
+  const charts = rows.patient.map((patient): Chart => ({
+    ...patient,
+    ...derivedKeys(patient),
+    areaName: areaNames.get(patient.areaId)!,
+    notes: [],
+    followUps: [],
+    lookalikes: [],
+  }));
+  const byId = new Map(charts.map((chart) => [chart.id, chart]));
+  for (const followUp of rows.followUp) byId.get(followUp.patientId)!.followUps.push(followUp);
+  for (const note of rows.note) if (!isBlank(note.body)) byId.get(note.patientId)!.notes.push(note);
+  for (const { notes } of charts) notes.reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  markLookalikes(charts.filter(({ status }) => status === 'active'));
+  return charts;
+}
+
+function markLookalikes(active: Chart[]): void {
+  for (const [kind, keyOf] of Object.entries(TELLING_KEYS)) {
+    const holders = new Map<string | null, number>();
+    for (const key of active.map(keyOf)) if (key) holders.set(key, (holders.get(key) ?? 0) + 1);
+    for (const chart of active) if ((holders.get(keyOf(chart)) ?? 0) > 1) chart.lookalikes.push(kind as Lookalike);
+  }
+}

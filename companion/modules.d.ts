@@ -1,0 +1,6 @@
+/// <reference lib="dom.iterable" />
+
+declare module '*.svg' {
+  const url: string;
+  export default url;
+}

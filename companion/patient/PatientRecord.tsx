@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { safetyFacts, sectionText } from '@/documents/record-text';
+import { sortByDue } from '@/follow-ups/due';
+import { useWords } from '@/i18n/use-words';
+import { noteHeading, passagesOf } from '@/notes/note-reading';
+import { TEXT_FIELDS } from '@/patients/fields';
+import { calendarDate, noonOn } from '@/time/calendar';
+import type { Chart } from '../contents';
+import { Paragraphs } from '../kit/Paragraphs';
+import { DueTag } from './PatientTags';
+
+const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
+const CARD = 'rounded-card border border-line bg-card';
+const COLUMN = 'flex min-w-0 flex-1 basis-[20rem] flex-col gap-2.5';
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <div className="px-card py-3">
+      <h3 className="mb-0.5 font-strong text-label text-soft">{title}</h3>
+      {children}
+    </div>
+  );
+}
+
+/** The record in the phone's order, with every note beside it. */
+export function PatientRecord({ patient, now }: { patient: Chart; now: Date }): ReactNode {
+  const words = useWords();
+  const { details, fields, notRecorded } = words.patients;
+  const { notes, followUps } = patient;
+  const openFirst = ['open', 'done'].flatMap((state) => sortByDue(followUps).filter(({ status }) => status === state));
+
+  const field = (title: string, text: string | null): ReactNode => (
+    <Section key={title} title={title}>
+      {text ? <Paragraphs text={text} /> : <p className="text-faint">{notRecorded}</p>}
+    </Section>
+  );
+  const date = (name: 'dob' | 'admittedOn'): ReactNode =>
+    field(details[name], patient[name] && words.dates.date(noonOn(patient[name])));
+
+  return (
+    <div className="flex flex-wrap items-start gap-2.5">
+      <div className={COLUMN}>
+        <div className={`${CARD} divide-y divide-line`}>
+          {field(details.diagnosis, patient.diagnosis)}
+          <div className="grid grid-cols-2">
+            {safetyFacts(patient, words).map(({ label, text }) => field(label, text))}
+          </div>
+          <div className="grid grid-cols-2">{[date('dob'), date('admittedOn')]}</div>
+        </div>
+        <div className={`${CARD} divide-y divide-line`}>
+          {SECTIONS.map((name) => field(fields[name], sectionText(patient, name, words)))}
+        </div>
+      </div>
+      <div className={COLUMN}>
+        {followUps.length > 0 && (
+          <div className={CARD}>
+            <Section title={words.followUps.title}>
+              <ul className="flex flex-col gap-1.5">
+                {openFirst.map((followUp) => (
+                  <li key={followUp.id} className="flex flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+                    <bdi>{followUp.text}</bdi>
+                    <DueTag followUp={followUp} now={now} />
+                  </li>
+                ))}
+              </ul>
+            </Section>
+          </div>
+        )}
+        {notes.map((note) => (
+          <div key={note.id} data-testid="note" className={CARD}>
+            <Section title={noteHeading(note, calendarDate(now), words)}>
+              {passagesOf(note, notes).map(({ text, carried }, index) => (
+                <Paragraphs key={index} text={text} className={carried ? 'text-faint' : undefined} />
+              ))}
+            </Section>
+          </div>
+        ))}
+        {notes.length === 0 && <p className={`${CARD} p-card text-soft`}>{words.companion.page.noNotes}</p>}
+      </div>
+    </div>
+  );
+}

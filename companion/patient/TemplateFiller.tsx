@@ -1,0 +1,102 @@
+import { Check, CircleAlert, Copy, Printer } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { noteHtml } from '@/documents/note-html';
+import { useWords } from '@/i18n/use-words';
+import type { Words } from '@/i18n/words';
+import { noteHeading } from '@/notes/note-reading';
+import { bedAndName } from '@/patients/describe';
+import { DEFAULT_TEMPLATES, inLanguage } from '@/templates/default-templates';
+import { fillTemplate, templateValues } from '@/templates/fill-template';
+import { calendarDate } from '@/time/calendar';
+import type { Chart, Contents } from '../contents';
+import { Button } from '../kit/Button';
+import { Choices } from '../kit/Choices';
+import { Notice } from '../kit/Notice';
+import { Paragraphs } from '../kit/Paragraphs';
+import { usePrint } from '../use-print';
+import { useShortcut } from '../use-shortcut';
+
+interface Props {
+  contents: Contents;
+  patient: Chart;
+  now: Date;
+  templateId: string | undefined;
+  onTemplate(id: string): void;
+}
+
+/** A share file has no templates, so the defaults stand in. */
+function templatesIn({ templates }: Contents, words: Words): { id: string; name: string; body: string }[] {
+  return templates.length > 0
+    ? templates.map((template) => inLanguage(template, words))
+    : DEFAULT_TEMPLATES.map(({ id, kind }) => ({ id, ...words.templates.defaults[kind] }));
+}
+
+export function TemplateFiller({ contents, patient, now, templateId, onTemplate }: Props): ReactNode {
+  const words = useWords();
+  const labels = words.templates.export;
+  const print = usePrint(contents);
+  const [noteId, setNoteId] = useState(patient.notes[0]?.id ?? '');
+  const [lastCopy, setLastCopy] = useState<{ text: string; worked: boolean }>();
+
+  const templates = templatesIn(contents, words);
+  const template = templates.find(({ id }) => id === templateId) ?? templates[0]!;
+  const note = patient.notes.find(({ id }) => id === noteId) ?? null;
+  const text = fillTemplate(template.body, templateValues({ ...patient, patient, note }, now, words), words);
+  const filled = { patient, areaName: patient.areaName, templateName: template.name, text };
+
+  const copy = (): Promise<void> =>
+    navigator.clipboard.writeText(text).then(
+      () => setLastCopy({ text, worked: true }),
+      () => setLastCopy({ text, worked: false }),
+    );
+  useShortcut(({ key, ctrlKey, metaKey }) => key === 'Enter' && (ctrlKey || metaKey), copy);
+
+  return (
+    <div className="flex max-w-wide flex-col gap-2.5">
+      <Choices
+        label={labels.template}
+        options={templates.map(({ id, name }) => ({ value: id, label: name.trim() || words.templates.untitled }))}
+        value={template.id}
+        onChange={onTemplate}
+      />
+      <div className="flex flex-wrap gap-2">
+        <select
+          aria-label={labels.note}
+          autoComplete="off"
+          value={noteId}
+          onChange={({ target }) => setNoteId(target.value)}
+          className="min-h-11 min-w-0 flex-1 basis-48 rounded-chip border border-line bg-raised px-3"
+        >
+          {patient.notes.map((each) => (
+            <option key={each.id} value={each.id}>
+              {noteHeading(each, calendarDate(now), words)}
+            </option>
+          ))}
+          <option value="">{labels.noNote}</option>
+        </select>
+        <Button
+          icon={Printer}
+          label={words.companion.print.text}
+          onClick={() => print((context) => noteHtml(filled, context))}
+        />
+        <Button
+          look="primary"
+          icon={Copy}
+          label={labels.copy}
+          title={words.companion.page.copyShortcut}
+          aria-keyshortcuts="Control+Enter Meta+Enter"
+          onClick={copy}
+        />
+      </div>
+      {lastCopy?.text === text &&
+        (lastCopy.worked ? (
+          <Notice tint="accent" icon={Check} text={words.companion.page.copied(bedAndName(patient, words))} />
+        ) : (
+          <Notice tint="danger" icon={CircleAlert} text={words.companion.page.notCopied} />
+        ))}
+      <div data-testid="template-preview" className="rounded-card border border-line bg-card p-card">
+        <Paragraphs text={text} />
+      </div>
+    </div>
+  );
+}

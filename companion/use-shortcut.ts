@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** Runs `action` for a matching key press anywhere on the page. */
+export function useShortcut(matches: (event: KeyboardEvent) => boolean, action: () => unknown): void {
+  const handle = useEffectEvent((event: KeyboardEvent) => {
+    if (!matches(event)) return;
+    event.preventDefault();
+    action();
+  });
+  useEffect(() => {
+    window.addEventListener('keydown', handle);
+    return () => window.removeEventListener('keydown', handle);
+  }, []);
+}
