@@ -1,0 +1,13 @@
+import { createStore } from 'zustand/vanilla';
+import type { Notebook, Undo } from '@/db/notebook';
+import type { Tally } from './plan/plan-import';
+
+export interface UndoableImport {
+  notebook: Notebook;
+  areaId: string;
+  tally: Tally;
+  undo: Undo;
+}
+
+/** The latest import, for as long as it can be undone. */
+export const lastImport = createStore<UndoableImport | null>(() => null);

@@ -1,0 +1,103 @@
+import { countsFromOne } from '../read/cell-values';
+import { ListRefusal, requireWithin } from '../refusal';
+import { namesSomeone, valuesIn, type Row, type Table } from '../table';
+import { columnsUnder, headingScore, roleOfHeading, TITLE_ROWS } from './headings';
+import { inferRoles } from './infer-roles';
+
+/** Direction marks and zero-width spaces. The joiners stay, since Persian spelling needs them. */
+const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
+
+/** A terminal's colours and its end-of-file mark. */
+const TERMINAL_CODES = /\x1b\[[\d;]*m|\x1a/g;
+
+export function plainText(text: string): string {
+  return text
+    .replace(/\r\r?\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(INVISIBLE, '')
+    .replace(TERMINAL_CODES, '')
+    .replace(/[\u00a0\u2007\u2009\u202f]/g, ' ');
+}
+
+/** False for an empty row, and for a rule drawn with dashes. */
+export function saysSomething(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
+
+const widthOf = (rows: readonly Row[]): number =>
+  Math.max(0, ...rows.map(({ cells }) => cells.findLastIndex(Boolean) + 1));
+
+const hasDigits = ({ cells }: Row): boolean => cells.some((cell) => /\p{N}/u.test(cell));
+
+const headsPatients = ({ cells }: Row): boolean =>
+  headingScore(cells) > 1 && cells.some((cell) => namesSomeone(roleOfHeading(cell)));
+
+function withoutHeadings(rows: Row[]): Table {
+  const [first, ...others] = rows.filter(({ cells }) => cells.filter(Boolean).length > 1);
+  // Words above numbers are headings, even in a language that isn't known here.
+  const header = first && others.length > 0 && !hasDigits(first) && others.every(hasDigits) ? first : undefined;
+  const body = header || !first ? others : [first, ...others];
+  const roles = inferRoles(Array.from({ length: widthOf(rows) }, (_, column) => valuesIn(first ? body : rows, column)));
+  return {
+    columns: roles.map((role, index) => ({ role, heading: header?.cells[index] ?? '' })),
+    rows: rows.filter((row) => row !== header),
+    inferred: true,
+  };
+}
+
+/** Where each column of a later row of headings belongs. Headings that are new join `headings`. */
+function placesAmong(headings: string[], later: readonly string[], secondTier: boolean): number[] {
+  const meaning = (heading: string): string => roleOfHeading(heading) ?? heading;
+  const meanings = headings.map(meaning);
+  const places: number[] = [];
+  for (const [index, heading] of later.entries()) {
+    const wanted = meaning(heading);
+    const alike = [headings.indexOf(heading), ...meanings.flatMap((each, at) => (each === wanted ? at : []))];
+    const candidates = secondTier && !heading ? [index] : alike;
+    places.push(candidates.find((at) => at in meanings && !places.includes(at)) ?? headings.push(heading) - 1);
+  }
+  requireWithin('columns', headings.length);
+  return places;
+}
+
+function underHeadings(rows: Row[], at: number): Table {
+  const width = widthOf(rows.slice(at));
+  const padded = ({ cells }: Row): string[] => Array.from({ length: width }, (_, index) => cells[index] ?? '');
+  const headings = padded(rows[at]!);
+  let places: number[] | undefined;
+
+  // A list pasted together from several may order its columns differently under each row of headings.
+  const body = rows.slice(at + 1).map((row, below): Row => {
+    if (!row.cells.some((cell) => /^\p{N}/u.test(cell)) && headsPatients(row)) {
+      places = placesAmong(headings, padded(row), below === 0);
+      return { ...row, skip: 'headings' };
+    }
+    if (!places) return row;
+    const cells = headings.map(() => '');
+    for (const [index, place] of places.entries()) cells[place] = row.cells[index] ?? '';
+    return { ...row, cells };
+  });
+
+  const columns = columnsUnder(headings).map((column, index) =>
+    /^id$/i.test(column.heading) && countsFromOne(valuesIn(body, index)) ? { ...column, role: null } : column,
+  );
+  return { columns, rows: [...rows.slice(0, at).map((row): Row => ({ ...row, skip: 'title' })), ...body] };
+}
+
+/** Finds the headings in a grid of cells, and what each column holds. */
+export function findTable(grid: readonly Row[]): Table {
+  const rows = grid
+    .filter(({ cells }) => cells.some(saysSomething))
+    .map((row) => ({ ...row, cells: row.cells.map((cell) => cell.trim()) }));
+  requireWithin('rows', rows.length - TITLE_ROWS);
+  requireWithin('columns', widthOf(rows));
+
+  const top = rows.slice(0, TITLE_ROWS);
+  let at = top.findIndex(headsPatients);
+  if (at < 0) {
+    if (headingScore(top.map(({ cells }) => cells[0] ?? '')) > 2) throw new ListRefusal('sideways');
+    at = top.findIndex(({ cells }) => headingScore(cells) > 0);
+  }
+  const table = at < 0 ? withoutHeadings(rows) : underHeadings(rows, at);
+  requireWithin('rows', table.rows.filter(({ skip }) => !skip).length);
+  return table;
+}

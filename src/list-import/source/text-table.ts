@@ -1,0 +1,90 @@
+import Papa from 'papaparse';
+import { ListRefusal, MEGABYTE, requireWithin } from '../refusal';
+import type { Row, Table } from '../table';
+import { alignedPieces, alignedRows } from './aligned-rows';
+import { findTable, plainText, saysSomething } from './find-table';
+import { headingScore, TITLE_ROWS } from './headings';
+import { LONGEST_LINE, looksLikeMessage, messageTable } from './message-table';
+
+/** Nobody types these within a cell, so lists that use them seldom quote anything. */
+const RULED = ['\t', '|', '│'];
+const SEPARATORS = [...RULED, ';', ',', '؛', '،'];
+const LINES_A_ROW = 50;
+
+/** Splits delimited text into rows that know their line. */
+export function splitRows(text: string, delimiter: string, quotesAreText = false): Row[] {
+  const ruled = RULED.includes(delimiter);
+  // Papa takes a quote as text if a space comes before it.
+  const input = ruled ? text : text.replace(/(^|[,;،؛]) *("[^"]*(?:""[^"]*)*")/gm, '$1$2');
+  const rows: Row[] = [];
+  let line = 1;
+  let broken = false;
+  Papa.parse<string[]>(input, {
+    delimiter,
+    newline: '\n',
+    fastMode: quotesAreText,
+    step({ data: cells, errors }, parser) {
+      // Two ditto marks read as one quoted cell, which would swallow the patient between them.
+      broken = errors.length > 0 || (ruled && cells.some((cell) => cell.includes('\n') && cell.includes(delimiter)));
+      if (broken) return parser.abort();
+      if (cells.some(saysSomething)) rows.push({ line, cells });
+      requireWithin('rows', rows.length - TITLE_ROWS);
+      line += cells.join('').split('\n').length;
+    },
+  });
+  if (!broken) return rows;
+  if (ruled) return splitRows(text, delimiter, true);
+  throw new ListRefusal('brokenQuote', line);
+}
+
+function delimitedTable(text: string, delimiter: string, width: number): Table {
+  const rows = splitRows(text, delimiter);
+  if (delimiter === '\t') return findTable(rows);
+  // A separator typed within a cell pushes the rest of its row under the wrong headings.
+  const padded = rows.filter(({ cells }) => cells.length > width && !cells.at(-1)).length > rows.length / 3;
+  const overflows = ({ cells }: Row): boolean =>
+    cells.length > width && (!padded || cells.slice(width).some(saysSomething));
+  return findTable(rows.map((row) => (overflows(row) ? { ...row, doubt: 'shifted' } : row)));
+}
+
+/** The number of cells in most lines, if most agree. */
+function usualWidth(lines: readonly string[][]): number {
+  const widths = lines.map((cells) => cells.length);
+  return widths.find((width) => widths.filter((each) => each === width).length > widths.length / 2) ?? 0;
+}
+
+/** Reads pasted or decoded text as whichever it is: a delimited table, aligned columns or a message. */
+export function textTable(written: string): Table {
+  requireWithin('megabytes', written.length / MEGABYTE);
+  // Excel's "sep=" line is left empty, so that lines keep their numbers.
+  const text = plainText(written).replace(/^"?sep=.*/i, '');
+  if (text.includes('\0')) throw new ListRefusal('encoding');
+  if (/^(%PDF|\{\\rtf|<[!?a-z]|(\[\s*)?\{\s*")/i.test(text.trimStart())) throw new ListRefusal('notAList');
+
+  const lines = text.split('\n');
+  requireWithin('rows', lines.length / LINES_A_ROW);
+  const top = lines
+    .filter(saysSomething)
+    .slice(0, TITLE_ROWS)
+    .map((line) => line.slice(0, LONGEST_LINE));
+  if (top.length === 0) throw new ListRefusal('empty');
+
+  // Titles and prose mislead a count of separators, so the one that reveals the most headings wins.
+  const trials = SEPARATORS.map((delimiter) => ({
+    delimiter,
+    rows: top.map((line) => Papa.parse<string[]>(line, { delimiter }).data[0] ?? []),
+  }));
+  let best = { score: 0, delimiter: '', line: '', width: 0 };
+  for (const { delimiter, rows } of [...trials, { delimiter: '', rows: top.map(alignedPieces) }]) {
+    for (const [index, cells] of rows.entries()) {
+      const score = cells.length > 1 || delimiter === '\t' ? headingScore(cells) : 0;
+      if (score > best.score) best = { score, delimiter, line: top[index]!, width: cells.length };
+    }
+  }
+  if (best.delimiter) return delimitedTable(text, best.delimiter, best.width);
+  if (best.score > 0) return findTable(alignedRows(lines, best.line));
+
+  const regular = trials.find(({ rows }) => usualWidth(rows) > 1);
+  if (!regular || (regular.delimiter !== '\t' && looksLikeMessage(regular.rows))) return messageTable(lines);
+  return delimitedTable(text, regular.delimiter, usualWidth(regular.rows));
+}
