@@ -33,7 +33,6 @@ th, td { text-align: start; vertical-align: top }
 thead { break-inside: avoid }
 p { white-space: pre-wrap }
 h1 { font-size: 14pt; line-height: 1.25 }
-h2, h3 { break-after: avoid }
 h3, .quiet { font-size: 7.5pt; color: var(--soft) }
 .sheet + .sheet { margin-top: 16pt }
 .masthead { margin-bottom: 6pt; padding-bottom: 4pt; border-bottom: 1.5pt solid }

@@ -20,7 +20,7 @@ const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !=
 const STYLE = `
 main { font-size: 10pt }
 section { margin-top: 9pt }
-h2 { margin-bottom: 2pt; border-bottom: var(--rule); font-size: 9pt }`;
+h2 { margin-bottom: 2pt; border-bottom: var(--rule); font-size: 9pt; break-after: avoid }`;
 
 function section(heading: Content, text: string | null): Content {
   return !!text && !isBlank(text) && markup`<section><h2>${heading}</h2>${paragraphs(text.trimEnd())}</section>`;

@@ -5,7 +5,7 @@ import { calendarDate } from '@/time/calendar';
 import {
   outgoingSeverity,
   outgoingText,
-  WRITTEN_FIELDS,
+ 
   type AreaHandover,
   type Block,
   type WrittenField,
@@ -14,12 +14,9 @@ import { tally, type HandoverContext } from './handover-text';
 
 const COLUMNS = ['summary', 'actionList', 'situationAwareness'] as const;
 
-// A block too long for one page repeats its head, to name its patient again. Chromium breaks such a table wherever
-// the page ends, so the others give up the repeat in order to stay whole.
 const STYLE = `
 article { padding-bottom: 6pt; break-inside: avoid }
 .block { border: var(--rule) }
-.block.whole thead { display: table-row-group }
 .block.unstable { border: 1.5pt solid }
 .block td { padding: 3pt 6pt }
 .block thead td { background: var(--well) }
@@ -29,14 +26,15 @@ article { padding-bottom: 6pt; break-inside: avoid }
 .synthesis { display: flex; align-items: baseline; gap: 8pt }
 .synthesis div { flex: 1 }`;
 
-// Rough measures, which choose a block's layout and never cut its text.
+/** About as much as reads well in a third of the page's width. Longer text takes the full width. */
 const COLUMN = { characters: 34, lines: 14 };
-const PAGE = { characters: 100, lines: 40 };
 
-function lineCount(text: string, characters: number): number {
-  return text.split('\n').reduce((total, line) => total + Math.max(1, Math.ceil(line.length / characters)), 0);
+function fitsColumn(text: string): boolean {
+  const wrapped = text.split('\n').map((line) => Math.max(1, Math.ceil(line.length / COLUMN.characters)));
+  return wrapped.reduce((total, lines) => total + lines) <= COLUMN.lines;
 }
 
+/** A table, so that a block too long for one page names its patient again on the next. */
 function blockHtml(block: Block, { words, now }: PrintContext): Markup {
   const { patient, entries } = block;
   const severity = outgoingSeverity(block);
@@ -46,11 +44,10 @@ function blockHtml(block: Block, { words, now }: PrintContext): Markup {
 <h3>${words.handover.fields[field]}</h3><div>${paragraphs(textOf(field))}</div>
 </div></td>`;
 
-  const fitsColumns = COLUMNS.every((field) => lineCount(textOf(field), COLUMN.characters) <= COLUMN.lines);
+  const fitsColumns = COLUMNS.every((field) => fitsColumn(textOf(field)));
   const rows = fitsColumns ? [COLUMNS.map((field) => cell(field, 1))] : COLUMNS.map((field) => cell(field, 3));
-  const fitsPage = lineCount(WRITTEN_FIELDS.map(textOf).join('\n'), PAGE.characters) <= PAGE.lines;
   const facts = identityFacts(patient, calendarDate(now), words);
-  return markup`<table class="block ${severity} ${fitsPage && 'whole'}">
+  return markup`<table class="block ${severity}">
 <thead><tr><td colspan="3">
 <div class="spread">
 <div><h2>${fields([bedText(patient, words), patient.name])}</h2> ${fields(facts)}</div>
