@@ -15,7 +15,7 @@ export interface WholeRecord {
   notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
 }
 
-const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
+export const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
 
 const STYLE = `
 main { font-size: 10pt }
