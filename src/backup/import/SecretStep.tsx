@@ -62,7 +62,13 @@ export function SecretStep({ flow, file, header: { kind, createdAt } }: Props): 
           onChangeText={setTyped}
           onSubmitEditing={open}
         />
-        <Chip icon={Eye} label={secret.show} selected={shown} onPress={() => setShown(!shown)} className="self-start" />
+        <Chip
+          icon={Eye}
+          label={words.backup.full.show}
+          selected={shown}
+          onPress={() => setShown(!shown)}
+          className="self-start"
+        />
       </ScreenBody>
       <ScreenFooter>
         <LongWorkView work={flow.work} />

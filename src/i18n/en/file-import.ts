@@ -16,7 +16,6 @@ export const fileImport = {
       share: 'Type the six words that your colleague gave you.',
     },
     changeFile: 'Change',
-    show: 'Show what I type',
     open: 'Open file',
   },
   reading: 'Checking the file',
