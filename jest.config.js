@@ -16,7 +16,12 @@ const ESM_PACKAGES = [
 
 const shared = {
   roots: ['<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/test/support/no-styles.js' },
+  moduleNameMapper: {
+    // Metro reads this library's source, and its CommonJS build doesn't run under Reanimated.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '\\.css$': '<rootDir>/test/support/no-styles.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
     '/react-native-(reanimated|worklets)/plugin/',

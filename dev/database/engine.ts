@@ -23,7 +23,9 @@ export function wasmDatabase(module: WasmModule, files: FileSystem): DatabasePor
     return {
       async execute(sql, params = []) {
         const rows: SqlValue[][] = [];
+        let statements = 0;
         for await (const statement of sqlite.statements(handle, sql)) {
+          if (++statements > 1) throw new Error("A phone's SQLite silently skips all but the first statement");
           sqlite.bind_collection(statement, params);
           while ((await sqlite.step(statement)) === SQLITE_ROW) rows.push(sqlite.row(statement) as SqlValue[]);
         }
@@ -44,9 +46,8 @@ export function wasmDatabase(module: WasmModule, files: FileSystem): DatabasePor
         await sqlite.open_v2(name, SQLITE_OPEN_READWRITE | (create ? SQLITE_OPEN_CREATE : 0)),
       );
       // These file systems have no shared memory, which a write-ahead log does without only under an exclusive lock.
-      await connection.execute(
-        `PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"; PRAGMA locking_mode = EXCLUSIVE`,
-      );
+      const pragmas = ["cipher = 'sqlcipher'", 'legacy = 4', `key = "x'${keyHex}'"`, 'locking_mode = EXCLUSIVE'];
+      for (const pragma of pragmas) await connection.execute(`PRAGMA ${pragma}`);
       return connection;
     },
     async remove(name) {

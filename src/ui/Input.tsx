@@ -1,5 +1,14 @@
-import { useContext, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { hasArabic } from '@/text/direction';
@@ -40,6 +49,12 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
     return () => cancelAnimationFrame(frame);
   }, [autoFocus, concealed]);
 
+  // A phone puts `defaultValue` back whenever the text's colour, font or size changes, so it must catch up then.
+  const { fontScale } = useWindowDimensions();
+  const typed = useRef<string>(undefined);
+  const [kept, keep] = useState<string>();
+  useLayoutEffect(() => keep(typed.current), [palette, direction, fontScale]);
+
   return (
     <Control
       // Autofill and form restore would copy patient text out of the encrypted database.
@@ -51,7 +66,9 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
       aria-invalid={invalid}
       {...input}
       ref={control}
+      defaultValue={input.defaultValue && (kept ?? input.defaultValue)}
       onChangeText={(text) => {
+        typed.current = text;
         noteTyping?.();
         onChangeText?.(text);
       }}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
 import { useBottomClearance } from './layout';
 
 const WIDTHS = { column: 'max-w-column', wide: 'max-w-wide', full: '' };
 const FILL = { flex: 1 };
+const GROW = { flexGrow: 1 };
+const FOOTER_CLEARANCE = 96;
 
 interface ScreenProps {
   /** How far the content may spread on a tablet. */
@@ -35,11 +37,15 @@ export function Screen({ width = 'column', aboveKeyboard, children }: ScreenProp
 export function ScreenBody({ underTabs, children }: { underTabs?: boolean; children: ReactNode }): ReactNode {
   const paddingBottom = useBottomClearance(underTabs);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <KeyboardAwareScrollView
+      bottomOffset={FOOTER_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={GROW}
+    >
       <View className="grow gap-4 px-gutter pt-2" style={{ paddingBottom }}>
         {children}
       </View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

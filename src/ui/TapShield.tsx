@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { create } from 'zustand';
 
 export const DOUBLE_TAP_MS = 300;
@@ -18,6 +18,12 @@ export function shieldSpot(x: number, y: number): void {
 export function TapShield(): ReactNode {
   const { spot } = useShield();
   if (!spot) return null;
-  const square = { left: spot.x - RADIUS, top: spot.y - RADIUS, width: RADIUS * 2, height: RADIUS * 2 };
+  // A touch is measured from the true left, which React Native calls right on a right-to-left phone.
+  const square = {
+    [I18nManager.isRTL ? 'right' : 'left']: spot.x - RADIUS,
+    top: spot.y - RADIUS,
+    width: RADIUS * 2,
+    height: RADIUS * 2,
+  };
   return <View testID="tap-shield" aria-hidden collapsable={false} className="absolute" style={square} />;
 }

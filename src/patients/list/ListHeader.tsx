@@ -4,14 +4,17 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Presentation from 'lucide-react-native/icons/presentation';
+import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactNode } from 'react';
 import type { Area } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
+import { useHandoverCommands } from '@/handover/use-handover-commands';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/Button';
 import { Header } from '@/ui/Header';
 import { openMenu } from '@/ui/menu';
+import { goBack } from '@/ui/navigation';
 import { showToast } from '@/ui/toast';
 import { startNewRound } from '../seen';
 
@@ -26,12 +29,14 @@ export const ListHeader = memo(function ListHeader({ area, patients, seen, onReo
   const words = useWords();
   const { list, form, discharge } = words.patients;
   const notebook = useNotebook();
+  const { printList } = useHandoverCommands({ areaIds: [area.id], flaggedOnly: false });
 
   const showOptions = (): Promise<void> =>
     openMenu({
       title: area.name,
       actions: [
         patients > 0 && { label: list.present, icon: Presentation, run: () => router.push(`/area/${area.id}/present`) },
+        patients > 0 && { label: words.documents.list.print, icon: Printer, run: printList },
         patients > 1 && { label: list.reorder, icon: ArrowUpDown, run: onReorder },
         patients > 0 && {
           label: list.newRound,
@@ -46,7 +51,7 @@ export const ListHeader = memo(function ListHeader({ area, patients, seen, onReo
     <Header
       title={area.name}
       eyebrow={patients > 0 ? list.progress(seen, patients) : words.areas.patients(0)}
-      onBack={() => router.dismissTo('/')}
+      onBack={goBack}
       actions={
         <>
           <IconButton icon={Ellipsis} label={list.options} onPress={showOptions} />

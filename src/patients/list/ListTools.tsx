@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { setAreaSort } from '@/areas/area-queries';
@@ -39,7 +38,6 @@ export const ListTools = memo(function ListTools({ area, unseenOnly, onUnseenOnl
           onChange={(sort) => setAreaSort(notebook, area.id, sort)}
         />
         <Chip
-          icon={ListFilter}
           label={list.unseen}
           aria-label={list.unseenOnly}
           selected={unseenOnly}

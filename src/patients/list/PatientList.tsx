@@ -1,6 +1,7 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { setAreaSort } from '@/areas/area-queries';
 import { useNotebook } from '@/db/use-notebook';
+import { ImportUndoBanner } from '@/list-import/ImportUndoBanner';
 import { attempt } from '@/ui/attempt';
 import type { Roster } from '../roster';
 import { EmptyList } from './EmptyList';
@@ -26,6 +27,7 @@ export const PatientList = memo(function PatientList({
   return (
     <>
       <ListHeader area={area} patients={entries.length} seen={rows.seenIds.size} onReorder={reorder} />
+      <ImportUndoBanner areaId={area.id} />
       {entries.length === 0 ? (
         <EmptyList areaId={area.id} />
       ) : (
