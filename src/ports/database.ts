@@ -1,7 +1,7 @@
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
-  /** Runs one statement. A failure rejects with an error whose `code` is SQLite's primary result code. */
+  /** Runs one statement; a phone skips any that follow. A failure's `code` is SQLite's primary result code. */
   execute(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
   close(): Promise<void>;
 }

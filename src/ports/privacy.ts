@@ -1,4 +1,4 @@
 export interface PrivacyPort {
-  /** Blocks screenshots and recording and hides the app in the switcher, for the rest of this launch. */
+  /** Blocks screenshots and recording and hides the app in the switcher. Call it each time the app's root mounts. */
   blockCapture(): Promise<void>;
 }

@@ -18,6 +18,7 @@ export interface RemindersPort {
   scheduled(): Promise<Reminder[]>;
   /** Replaces any reminder with the same id. */
   schedule(reminder: Reminder, channelName: string): Promise<void>;
+  /** Also clears it if it is already shown. An unknown id is no error. */
   cancel(id: string): Promise<void>;
   /** Cancels every pending reminder and clears those already shown. */
   clear(): Promise<void>;

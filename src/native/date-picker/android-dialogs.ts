@@ -4,7 +4,8 @@ import { appState } from '../app-state';
 
 function showDialog(mode: 'date' | 'time', value: Date, startOnYearSelection = false): Promise<Date | null> {
   // A dialog is a window above the app, where the lock can't cover it, so it closes when the user leaves.
-  const unsubscribe = appState.subscribe(() => void DateTimePickerAndroid.dismiss(mode));
+  // Android refuses that once the app has stopped, and then it closes on the return.
+  const unsubscribe = appState.subscribe(() => DateTimePickerAndroid.dismiss(mode).catch(() => undefined));
   return new Promise<Date | null>((resolve, reject) =>
     DateTimePickerAndroid.open({
       mode,
