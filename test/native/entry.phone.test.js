@@ -1,0 +1,131 @@
+import { changeAppState } from './libraries';
+import './compiled-styles';
+import path from 'node:path';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import { router } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { devicePorts } from '@/native';
+import { DateField, TextField } from '@/ui/Field';
+import { PALETTES } from '@/ui/palette';
+import { openSheet } from '@/ui/sheet';
+import { useAppearance } from '@/ui/theme';
+import { wardOf } from '../support/notebook';
+import '../support/render-app';
+import { openDialogs } from './date-dialogs';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+/** Metro gives each module a `require.context`. Under Jest they inherit one while the entry loads. */
+function loadEntry() {
+  const inherited = Object.getPrototypeOf(require);
+  inherited.context = (folder, ...rest) => requireContext(path.resolve('src/shell', folder), ...rest);
+  require('../../index');
+  delete inherited.context;
+  return registerRootComponent.mock.calls[0][0];
+}
+
+const ANDROID = Platform.OS === 'android';
+const PhoneApp = loadEntry();
+const button = (name) => screen.findByRole('button', { name });
+
+async function press(name) {
+  const target = await button(name);
+  await act(async () => fireEvent.press(target));
+}
+
+async function launch() {
+  render(<PhoneApp />);
+  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
+}
+
+async function pick(label, text, dialogs) {
+  const moment = new Date(text);
+  await press(label);
+  if (!ANDROID) {
+    fireEvent(await screen.findByTestId('date-wheels'), 'change', { nativeEvent: { timestamp: moment.getTime() } });
+    return press('Done');
+  }
+  for (const mode of dialogs) {
+    expect([...openDialogs.keys()]).toEqual([mode]);
+    await act(async () => openDialogs.get(mode)({ action: `${mode}SetAction`, timestamp: moment.getTime() }));
+  }
+}
+
+function Picker({ mode, onChange }) {
+  const [value, setValue] = useState(null);
+  function change(next) {
+    setValue(next);
+    onChange(next);
+  }
+  return <DateField mode={mode} label={mode} value={value} onChange={change} />;
+}
+
+test('the first launch opens on setup, sweeps the cache and makes no database', async () => {
+  const leftover = new File(Paths.cache, 'Print', 'old.pdf');
+  leftover.create({ intermediates: true });
+  await launch();
+  expect(screen.queryByTestId('area-row')).toBeNull();
+  expect(leftover.exists).toBe(false);
+  expect(await devicePorts.database.exists('notebook-1.db')).toBe(false);
+});
+
+describe('with a notebook', () => {
+  let ward;
+  beforeAll(async () => {
+    ward = await wardOf([], devicePorts);
+    await ward.notebook.close();
+  });
+
+  test('a patient is added with a picked date of birth', async () => {
+    await launch();
+    await screen.findByTestId('area-row');
+    act(() => router.push(`/area/${ward.areaId}`));
+    act(() => router.push(`/area/${ward.areaId}/new-patient`));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Amina Haddad');
+    await pick('Date of birth', '1960-03-04T23:30', ['date']);
+    expect(await button('Date of birth')).toHaveTextContent('4 Mar 1960');
+    await press('Save');
+    expect(await screen.findByTestId('patient-name')).toHaveTextContent('Amina Haddad');
+  });
+
+  test('in a sheet, times are picked and cleared, and no dialog outlasts leaving the app', async () => {
+    await launch();
+    const onChange = jest.fn();
+    const pickers = ['datetime', 'time'].map((mode) => <Picker key={mode} mode={mode} onChange={onChange} />);
+    act(() => void openSheet({ title: 'When', render: () => pickers }));
+    await pick('datetime', '2027-01-08T14:05', ['date', 'time']);
+    expect(await button('datetime')).toHaveTextContent('8 Jan 2027, 14:05');
+    expect(onChange).toHaveBeenLastCalledWith('2027-01-08T14:05');
+    await press('Clear');
+    expect(onChange).toHaveBeenLastCalledWith(null);
+    await pick('time', '2027-01-08T08:00', ['time']);
+
+    await press('datetime');
+    expect(openDialogs.size).toBe(ANDROID ? 1 : 0);
+    await act(async () => changeAppState('background'));
+    await act(async () => changeAppState('active'));
+    expect(openDialogs.size).toBe(0);
+    expect(onChange).toHaveBeenLastCalledWith('08:00');
+  });
+
+  test("a sheet's input gets its classes as native styles, through focus and dark mode", async () => {
+    await launch();
+    act(() => void openSheet({ title: 'Flag', render: () => <TextField label="Reason" /> }));
+    const input = await screen.findByLabelText('Reason');
+    const { light, dark } = PALETTES;
+    expect(input).toHaveStyle({
+      fontFamily: 'Manrope_500Medium',
+      fontSize: 15,
+      color: light.ink,
+      borderColor: light.line,
+    });
+    fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
+    expect(input).toHaveStyle({ borderColor: light.accent });
+    act(() => useAppearance.setState({ appearance: 'dark' }));
+    await waitFor(() => expect(input).toHaveStyle({ color: dark.ink, backgroundColor: dark.card }));
+  });
+});
