@@ -2,6 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDrafts } from '@/autosave/use-drafts';
+import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
@@ -34,7 +35,13 @@ export const BlockCard = memo(function BlockCard({ listed, wide }: Props): React
   return (
     // A block that is loading holds about its own height. Otherwise the list would mount dozens to fill the screen.
     <View testID="handover-block" className={classes(CARD, 'mb-2.5 overflow-hidden', query.isPending && 'h-[400px]')}>
-      <Loaded query={query}>{(block) => <BlockFields block={block} listed={listed} wide={wide} />}</Loaded>
+      <Loaded query={query}>
+        {(block) => (
+          <EarlierVersionsOf patient={listed}>
+            <BlockFields block={block} listed={listed} wide={wide} />
+          </EarlierVersionsOf>
+        )}
+      </Loaded>
     </View>
   );
 });

@@ -70,7 +70,7 @@ function AreaHandoverView({ roster }: { roster: Roster }): ReactNode {
             aria-label={handover.textLabel}
             busy={commands.busy === 'text'}
             onPress={commands.shareText}
-            className="ms-auto max-w-48 flex-1"
+            className="ms-auto max-w-[220px] flex-1"
           />
           <Button
             icon={FileText}
@@ -78,7 +78,7 @@ function AreaHandoverView({ roster }: { roster: Roster }): ReactNode {
             aria-label={handover.pdfLabel}
             busy={commands.busy === 'pdf'}
             onPress={commands.sharePdf}
-            className="max-w-48 flex-1"
+            className="max-w-[220px] flex-1"
           />
         </ScreenFooter>
       )}

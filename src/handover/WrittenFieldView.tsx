@@ -2,6 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import { useLatestText } from '@/autosave/use-drafts';
+import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { isBlank } from '@/text/typed-text';
@@ -54,6 +55,7 @@ export const WrittenFieldView = memo(function WrittenFieldView({ entry }: { entr
           )}
         </Touchable>
       )}
+      <EarlierVersionsButton patientId={entry.patientId} fields={[entry.field]} />
     </FieldFrame>
   );
 });

@@ -2,14 +2,7 @@ import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
 import { bedText, identityFacts } from '@/documents/record-text';
 import { calendarDate } from '@/time/calendar';
-import {
-  outgoingSeverity,
-  outgoingText,
- 
-  type AreaHandover,
-  type Block,
-  type WrittenField,
-} from './blocks';
+import { outgoingSeverity, outgoingText, type AreaHandover, type Block, type WrittenField } from './blocks';
 import { tally, type HandoverContext } from './handover-text';
 
 const COLUMNS = ['summary', 'actionList', 'situationAwareness'] as const;

@@ -68,7 +68,14 @@ function TemplateEditor({ template }: { template: Template }): ReactNode {
   return (
     <>
       <Header title={editor.title} onBack={() => goBack('/templates')} />
-      <PreviewPanes preview={<Preview label={editor.preview} text={fillTemplate(body, example, words)} />}>
+      <PreviewPanes
+        preview={
+          <>
+            {unknown.length > 0 && <Banner tint="warn" title={editor.unknown(unknown)} />}
+            <Preview label={editor.preview} text={fillTemplate(body, example, words)} />
+          </>
+        }
+      >
         <Field label={editor.name}>
           <AutosaveInput
             aria-label={editor.name}
@@ -82,7 +89,6 @@ function TemplateEditor({ template }: { template: Template }): ReactNode {
           </View>
         </Field>
         <TemplateBodyField target={bodyTarget} body={body} onChange={setBody} />
-        {unknown.length > 0 && <Banner tint="warn" title={editor.unknown(unknown)} />}
       </PreviewPanes>
     </>
   );

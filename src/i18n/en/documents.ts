@@ -21,7 +21,7 @@ export const documents = {
   unsaved: 'Your latest text isn’t saved yet, so nothing was shared. Try again once it is.',
   failed: {
     copy: 'It couldn’t be copied. Try again.',
-    text: 'The share sheet couldn’t be opened. Try again.',
+    text: 'The share sheet couldn’t be opened. Try again, or share a PDF.',
     pdf: 'The PDF couldn’t be made or shared. Check free storage and try again.',
   },
 };
