@@ -1,0 +1,175 @@
+import { addArea, setAreaSort } from '@/areas/area-queries';
+import { handover } from '@/db/schema';
+import { addFollowUp, completeFollowUp } from '@/follow-ups/follow-up-queries';
+import { entriesOf } from '@/handover/blocks';
+import { affirmEdit, regenerate, saveEdit, settleHandover } from '@/handover/edits';
+import { readBlock, readHandover } from '@/handover/handover-queries';
+import { handoverText } from '@/handover/handover-text';
+import { en } from '@/i18n/en';
+import { deletePatient } from '@/patients/delete-patients';
+import { dischargePatient } from '@/patients/discharge';
+import { readmitPatient } from '@/patients/readmit';
+import { clearFlag, raiseFlag, saveField } from '@/patients/record';
+import { rightToLeft } from '../documents/plain-rows';
+import { wardOf } from '../support/notebook';
+
+const AMINA = { name: 'Amina Haddad', bed: 'A1', mrn: '00123', ageYears: '67', sex: 'F', diagnosis: 'Pneumonia' };
+const TWO_PM = new Date('2027-01-07T14:00').toISOString();
+
+async function handoverOf(patients = [{ ...AMINA, admittedOn: '2027-01-04' }]) {
+  const ward = await wardOf(patients);
+  const { notebook, ports, areaId, ids } = ward;
+  const scope = { areaIds: [areaId], flaggedOnly: false };
+  const block = (id = ids[0], words = en) => notebook.read((reader) => readBlock(reader, id, words));
+  const entry = async (field, id) => (await block(id)).entries[field];
+  const areas = (changes) => notebook.read((reader) => readHandover(reader, { ...scope, ...changes }, en));
+  return {
+    ...ward,
+    id: ids[0],
+    block,
+    entry,
+    areas,
+    edit: async (field, value, id) => saveEdit(notebook, await entry(field, id), value),
+    settle: (ask) => settleHandover(notebook, scope, en, ask),
+    text: async () => handoverText(await areas(), { words: en, now: ports.clock.now() }),
+  };
+}
+
+test('a block is generated from the flags, diagnosis, problems and open follow-ups', async () => {
+  const { notebook, id, entry, text } = await handoverOf();
+  expect((await entry('illnessSeverity')).value).toBe('stable');
+  await raiseFlag(notebook, id, 'followFlag', 'K 5.9');
+  expect((await entry('illnessSeverity')).value).toBe('watcher');
+  await raiseFlag(notebook, id, 'unstable', 'Hypotension');
+  await saveField(notebook, id, 'problems', 'AKI');
+  await saveField(notebook, id, 'allergies', 'Penicillin\nLatex');
+  await addFollowUp(notebook, id, { text: 'Call the son', dueAt: null });
+  await addFollowUp(notebook, id, { text: 'Repeat K', dueAt: TWO_PM });
+  await completeFollowUp(notebook, {
+    id: await addFollowUp(notebook, id, { text: 'ECG', dueAt: null }),
+    patientId: id,
+  });
+
+  expect((await text()).split('\n')).toEqual([
+    'I-PASS handover · Ward 5',
+    'Records as of 7 Jan 2027, 09:00 · 1 patient · 1 unstable',
+    '',
+    '----------',
+    'Bed A1 · Amina Haddad · MRN 00123 · 67F · Day 4',
+    'Allergies: Penicillin · Latex',
+    'Resuscitation: Not recorded',
+    'Illness severity: UNSTABLE',
+    ...['Patient summary:', 'Pneumonia', 'AKI'],
+    ...['Action list:', 'Repeat K · due 7 Jan 2027, 14:00', 'Call the son'],
+    ...['Situation awareness:', 'Hypotension', 'K 5.9'],
+    '',
+    '==========',
+    en.documents.confidential,
+  ]);
+});
+
+test('unedited fields follow the record, and an edit is outdated only by its own source', async () => {
+  const { notebook, id, entry, edit } = await handoverOf();
+  await edit('summary', 'Pneumonia, improving');
+  await addFollowUp(notebook, id, { text: 'Call the son', dueAt: null });
+  expect(await entry('actionList')).toMatchObject({ value: 'Call the son', state: 'generated' });
+  expect((await entry('summary')).state).toBe('edited');
+
+  await saveField(notebook, id, 'problems', 'AKI');
+  expect(await entry('summary')).toMatchObject({ value: 'Pneumonia, improving', state: 'outdated' });
+  await edit('summary', 'Pneumonia, improving.');
+  expect((await entry('summary')).state).toBe('outdated');
+
+  await regenerate(notebook, [await entry('summary')]);
+  expect(await entry('summary')).toMatchObject({ value: 'Pneumonia\nAKI', state: 'generated' });
+});
+
+test('emptying a field is an edit, and typing the generated text back is not', async () => {
+  const { notebook, id, entry, edit } = await handoverOf();
+  await edit('summary', '');
+  expect(await entry('summary')).toMatchObject({ value: '', state: 'edited' });
+  await edit('summary', 'Pneumonia');
+  await saveField(notebook, id, 'problems', 'AKI');
+  expect(await entry('summary')).toMatchObject({ value: 'Pneumonia\nAKI', state: 'generated' });
+});
+
+test('a save that lands late is judged against the record that was on screen', async () => {
+  const { notebook, id, entry, rows } = await handoverOf();
+  const shown = await entry('summary');
+  await saveField(notebook, id, 'problems', 'AKI');
+  await saveEdit(notebook, shown, 'Well');
+  expect((await entry('summary')).state).toBe('outdated');
+
+  await deletePatient(notebook, id);
+  await saveEdit(notebook, shown, 'Later still');
+  expect(await rows(handover)).toEqual([]);
+});
+
+test("yesterday's stable never goes out unasked over today's Unstable flag", async () => {
+  const { notebook, ports, id, entry, settle, text } = await handoverOf();
+  await raiseFlag(notebook, id, 'unstable', 'Hypotension');
+  await affirmEdit(notebook, await entry('illnessSeverity'), 'stable');
+  expect(await text()).toContain('Illness severity: STABLE');
+  await clearFlag(notebook, id, 'unstable');
+  ports.clock.set('2027-01-08T09:00');
+  await raiseFlag(notebook, id, 'unstable', 'Hypotension');
+
+  expect(await text()).toContain('Illness severity: UNSTABLE');
+  expect(await settle(async () => undefined)).toBeNull();
+  const [{ blocks }] = await settle(async () => 'regenerate');
+  expect(blocks[0].entries.illnessSeverity).toMatchObject({ value: 'unstable', state: 'generated' });
+});
+
+test('Keep holds until the record changes again, and an unsettled edit is printed with the record', async () => {
+  const { notebook, id, edit, settle, text } = await handoverOf();
+  const ask = jest.fn(async () => 'keep');
+  await edit('summary', 'Improving');
+  await edit('synthesis', 'Read back');
+  await saveField(notebook, id, 'problems', 'AKI');
+  expect(await text()).toContain(`Improving\n${en.handover.outdated.since}\nPneumonia\nAKI`);
+
+  await settle(ask);
+  await settle(ask);
+  expect(ask.mock.calls).toMatchObject([[{ entry: { field: 'summary' }, position: 1, all: 1 }]]);
+  expect(await text()).toContain('Patient summary: Improving\nSynthesis by receiver: Read back');
+  await saveField(notebook, id, 'problems', 'AKI, worse');
+  await settle(ask);
+  expect(ask).toHaveBeenCalledTimes(2);
+});
+
+test('readmission clears edits and marks old text, and a change of language outdates nothing', async () => {
+  const { notebook, areaId, id, block, edit, text } = await handoverOf();
+  await saveField(notebook, id, 'problems', 'AKI');
+  await saveField(notebook, id, 'resusStatus', 'DNACPR');
+  await edit('summary', 'Home today');
+  await dischargePatient(notebook, id);
+  await readmitPatient(notebook, id, { areaId });
+  expect(await text()).toContain('Resuscitation: DNACPR (From the last admission)');
+  expect(await text()).toContain('Patient summary:\nPneumonia\n(From the last admission)\nAKI');
+
+  await addFollowUp(notebook, id, { text: 'Repeat K', dueAt: TWO_PM });
+  await edit('summary', 'Back again');
+  await edit('actionList', 'Repeat K and gas');
+  const states = entriesOf(await block(id, rightToLeft)).map(({ state }) => state);
+  expect(states).toEqual(['generated', 'edited', 'edited', 'generated', 'generated']);
+});
+
+test("a handover follows each list's order, and its filter keeps anyone marked unstable by hand", async () => {
+  const beds = ['B10', 'B2', 'C1', 'A1'].map((bed) => ({ name: bed, bed }));
+  const { notebook, areaId, ids, add, edit, areas } = await handoverOf(beds);
+  const otherId = await addArea(notebook, 'ICU');
+  await add({ name: 'Z1', areaId: otherId });
+  await setAreaSort(notebook, areaId, 'bed');
+  await raiseFlag(notebook, ids[2], 'followFlag', 'Echo');
+  await dischargePatient(notebook, ids[3]);
+  await edit('illnessSeverity', 'unstable', ids[0]);
+  await edit('summary', 'Well', ids[1]);
+
+  const names = async (scope) =>
+    (await areas(scope)).map(({ areaName, blocks }) => [areaName, ...blocks.map(({ patient }) => patient.name)]);
+  expect(await names({ areaIds: [areaId, otherId] })).toEqual([
+    ['Ward 5', 'C1', 'B2', 'B10'],
+    ['ICU', 'Z1'],
+  ]);
+  expect(await names({ flaggedOnly: true })).toEqual([['Ward 5', 'C1', 'B10']]);
+});
