@@ -13,6 +13,11 @@
     scrollbar-width: thin;
   }
 
+  ::-webkit-search-cancel-button {
+    cursor: pointer;
+    filter: grayscale(1);
+  }
+
   :focus-visible {
     outline: 2px solid var(--accent);
     outline-offset: 2px;

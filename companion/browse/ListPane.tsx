@@ -2,6 +2,7 @@ import { Archive, Hospital, ListChecks, SearchX } from 'lucide-react';
 import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
+import { MAX_HITS } from '@/search/search-patients';
 import type { Contents } from '../contents';
 import { EmptyState, type EmptyStateProps } from '../kit/EmptyState';
 import { AreaPrinting, AreaSort } from './AreaTools';
@@ -80,6 +81,9 @@ export function ListPane({
         <EntryList ref={list} label={title} entries={entries} selected={selected} now={now} onSelect={onSelect} />
       ) : (
         <EmptyState {...empty} />
+      )}
+      {view.kind === 'search' && entries.length === MAX_HITS && (
+        <p className="border-t border-line px-gutter py-3 text-caption text-soft">{words.search.more(MAX_HITS)}</p>
       )}
       {view.kind === 'area' && selected && <AreaPrinting contents={contents} area={view.area} />}
     </div>

@@ -2,6 +2,7 @@ import type { BackupRow } from '@/backup/file/rows';
 import { sortByDue } from '@/follow-ups/due';
 import { sortPatients } from '@/patients/order';
 import { matchesSearch, searchTerms } from '@/search/search-key';
+import { MAX_HITS } from '@/search/search-patients';
 import type { Chart, Contents } from '../contents';
 
 export type View =
@@ -49,7 +50,10 @@ export function entriesIn(contents: Contents, view: View): Entry[] {
         ...contents.areas.flatMap((area) => listOf(contents, area)),
         ...latestDischargedFirst(contents),
       ];
-      return everyone.filter(({ searchKey }) => matchesSearch(searchKey, terms)).map(entryOf);
+      return everyone
+        .filter(({ searchKey }) => matchesSearch(searchKey, terms))
+        .slice(0, MAX_HITS)
+        .map(entryOf);
     }
   }
 }

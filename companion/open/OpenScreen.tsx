@@ -7,6 +7,7 @@ import type { Contents } from '../contents';
 import { Brand } from '../kit/Brand';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
+import { Progress } from '../kit/Progress';
 import { IDLE_MINUTES } from '../use-idle-limit';
 import { FileDrop } from './FileDrop';
 import { SecretField } from './SecretField';
@@ -84,10 +85,7 @@ export function OpenScreen({ file, wasIdle, onChoose, onOpen }: Props): ReactNod
           <Button large type="submit" look="primary" data-testid="backup-open" label={text.action} />
         ) : (
           <div className="flex min-h-button items-center gap-4">
-            <label className="flex flex-1 flex-col gap-1 font-strong text-label text-soft">
-              {text.working}
-              <progress value={fraction} className="w-full [accent-color:var(--accent)] [border:revert]" />
-            </label>
+            <Progress label={text.working} fraction={fraction} />
             <Button label={words.common.cancel} onClick={cancel} />
           </div>
         )}

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
+import { SECTIONS } from '@/documents/record-html';
 import { safetyFacts, sectionText } from '@/documents/record-text';
 import { sortByDue } from '@/follow-ups/due';
 import { useWords } from '@/i18n/use-words';
 import { noteHeading, passagesOf } from '@/notes/note-reading';
-import { TEXT_FIELDS } from '@/patients/fields';
 import { calendarDate, noonOn } from '@/time/calendar';
 import type { Chart } from '../contents';
 import { Paragraphs } from '../kit/Paragraphs';
 import { DueTag } from './PatientTags';
 
-const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
 const CARD = 'rounded-card border border-line bg-card';
 const COLUMN = 'flex min-w-0 flex-1 basis-[20rem] flex-col gap-2.5';
+const PAIR = 'grid grid-cols-2 *:border-line first:*:border-e';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
@@ -42,10 +42,8 @@ export function PatientRecord({ patient, now }: { patient: Chart; now: Date }): 
       <div className={COLUMN}>
         <div className={`${CARD} divide-y divide-line`}>
           {field(details.diagnosis, patient.diagnosis)}
-          <div className="grid grid-cols-2">
-            {safetyFacts(patient, words).map(({ label, text }) => field(label, text))}
-          </div>
-          <div className="grid grid-cols-2">{[date('dob'), date('admittedOn')]}</div>
+          <div className={PAIR}>{safetyFacts(patient, words).map(({ label, text }) => field(label, text))}</div>
+          <div className={PAIR}>{[date('dob'), date('admittedOn')]}</div>
         </div>
         <div className={`${CARD} divide-y divide-line`}>
           {SECTIONS.map((name) => field(fields[name], sectionText(patient, name, words)))}

@@ -32,7 +32,7 @@ export const companion = {
   noneDischarged: 'No discharged patients',
   page: {
     show: 'Show',
-    tabs: { record: 'Record and notes', template: 'Fill a template' },
+    tabs: { record: 'Record', template: 'Fill a template' },
     noNotes: 'This file has no notes for this patient.',
     copyShortcut: 'Ctrl+Enter',
     copied: (patient: string): string => `Copied for ${patient}`,
