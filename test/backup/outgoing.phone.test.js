@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { en } from '@/i18n/en';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
@@ -6,10 +6,7 @@ import { linesOf } from './file-support';
 
 const { full, problems, notOffered, offerAgain } = en.backup;
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a backup survives typing slips, a full disk, a cancel and a failed share sheet', async () => {
   const { ports, notebook } = await wardOf(['Amina Haddad']);

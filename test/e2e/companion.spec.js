@@ -1,4 +1,3 @@
-/* global document, window */
 const { pathToFileURL } = require('node:url');
 const axe = require('axe-core');
 const { makeBackup, offeredFile, openTransfer } = require('./backup-steps');
