@@ -1,5 +1,12 @@
 import { addArea, deleteArea } from '@/areas/area-queries';
-import { fateOf, followsForAll, needsChecking, NO_CHOICES } from '@/backup/import/rules/choices';
+import {
+  fateOf,
+  followsForAll,
+  needsChecking,
+  NO_CHOICES,
+  unconfirmedByName,
+  withChoice,
+} from '@/backup/import/rules/choices';
 import { groupOf } from '@/backup/import/rules/preview';
 import { OutdatedPreview } from '@/backup/import/store/outdated-preview';
 import { note } from '@/db/schema';
@@ -35,6 +42,8 @@ test('Merge is preselected, a match by name is shown for confirmation, and one t
     ['David', 'matched', undefined, true, false],
     ['Elif', 'new', 'add', false, false],
   ]);
+  expect(unconfirmedByName(arrivals, NO_CHOICES)).toMatchObject([{ theirs: { name: 'Clara' } }]);
+  expect(unconfirmedByName(arrivals, withChoice(NO_CHOICES, arrivals, { way: 'merge' }))).toEqual([]);
 });
 
 test('Replace takes the file’s record, and deletes as many notes as it said', async () => {

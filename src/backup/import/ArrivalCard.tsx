@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
@@ -14,14 +14,19 @@ import type { Arrival, Brief } from './rules/preview';
 import { TickRow } from './TickRow';
 import type { ImportFlow } from './use-import';
 
-interface Props {
-  flow: ImportFlow;
+interface Props extends Pick<ImportFlow, 'choices' | 'setChoices'> {
   arrival: Arrival;
   otherArea: string | undefined;
   today: string;
 }
 
-export function ArrivalCard({ flow: { choices, setChoices }, arrival, otherArea, today }: Props): ReactNode {
+export const ArrivalCard = memo(function ArrivalCard({
+  choices,
+  setChoices,
+  arrival,
+  otherArea,
+  today,
+}: Props): ReactNode {
   const words = useWords().fileImport.match;
   const { theirs, match, deleted } = arrival;
   const [choice, fate] = [choiceFor(arrival, choices), fateOf(arrival, choices)];
@@ -58,7 +63,7 @@ export function ArrivalCard({ flow: { choices, setChoices }, arrival, otherArea,
       )}
     </View>
   );
-}
+});
 
 function Person({ person, side, today }: { person: Brief; side: string | undefined; today: string }): ReactNode {
   const words = useWords();

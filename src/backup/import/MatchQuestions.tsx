@@ -43,7 +43,11 @@ export function MatchQuestions({ otherArea, ...props }: Props & { otherArea: str
           onChange={(chosen) => chosen && onChange({ way: chosen })}
         />
         {way === 'replace' && (
-          <Text variant="caption" weight="strong" tone="danger">
+          <Text
+            variant="caption"
+            weight="strong"
+            tone={match.onlyHere.note + match.onlyHere.followUp > 0 ? 'danger' : 'soft'}
+          >
             {words.replaceLoss(match.onlyHere.note, match.onlyHere.followUp)}
           </Text>
         )}

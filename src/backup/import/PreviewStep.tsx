@@ -16,13 +16,22 @@ import { Text } from '@/ui/Text';
 import { LongWorkView } from '../LongWorkView';
 import { ArrivalCard } from './ArrivalCard';
 import { PreviewSummary } from './PreviewSummary';
-import { chosenArea, fateOf, followsForAll, replacementLoss, WAYS, withChoice } from './rules/choices';
+import {
+  chosenArea,
+  fateOf,
+  followsForAll,
+  replacementLoss,
+  unconfirmedByName,
+  WAYS,
+  withChoice,
+} from './rules/choices';
 import type { Arrival, Preview } from './rules/preview';
 import { previewItems } from './rules/preview-items';
 import type { ImportFlow } from './use-import';
 
 export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Preview }): ReactNode {
-  const { preview: words, match } = useWords().fileImport;
+  const { fileImport, direction } = useWords();
+  const { preview: words, match } = fileImport;
   const today = useToday();
   const areas = useAreas().data ?? [];
   const { choices, setChoices, work, problem } = flow;
@@ -44,6 +53,11 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
   }
 
   async function commit(): Promise<void> {
+    // Their cards may never have been scrolled to, and two people's records can't be pulled apart again.
+    const names = unconfirmedByName(arrivals, choices).map(({ theirs }) => theirs.name);
+    const samePeople = { title: match.byNameQuestion(names.length), message: joinFields(names, direction) };
+    if (names.length > 0 && !(await confirm({ ...samePeople, confirm: match.ways.merge }))) return;
+
     const { patients, note, followUp } = replacementLoss(arrivals, choices);
     const question = { title: match.replaceQuestion(patients), message: match.replaceLoss(note, followUp) };
     if (note + followUp > 0 && !(await confirm({ ...question, confirm: match.ways.replace, danger: true }))) return;
@@ -65,7 +79,13 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
                 )}
               </View>
             ) : (
-              <ArrivalCard flow={flow} arrival={item.arrival} otherArea={otherArea(item.arrival)} today={today} />
+              <ArrivalCard
+                choices={choices}
+                setChoices={setChoices}
+                arrival={item.arrival}
+                otherArea={otherArea(item.arrival)}
+                today={today}
+              />
             )
           }
         />

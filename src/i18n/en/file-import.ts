@@ -45,6 +45,7 @@ export const fileImport = {
     sides: { mine: 'On this device', theirs: 'In the file' },
     bothAllergies: 'Both are right',
     byNameOnly: 'Matched by name only',
+    byNameQuestion: (patients: number): string => `Merge ${count(patients, 'patient')} matched by name only?`,
     differs: 'Name or date of birth differs',
     wayFor: (patient: string): string => `What to do with ${patient}`,
     ways: { merge: 'Merge', replace: 'Replace', keepBoth: 'Keep both' },

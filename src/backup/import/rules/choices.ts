@@ -67,6 +67,14 @@ export function followsForAll(arrival: Arrival): boolean {
   return groupOf(arrival) === 'matched' && !isDoubtful(arrival);
 }
 
+/** Matches by name that would merge only because Merge is preselected. */
+export function unconfirmedByName(arrivals: readonly Arrival[], choices: Choices): Arrival[] {
+  return arrivals.filter(
+    (each) =>
+      each.match?.by === 'name' && fateOf(each, choices) === 'merge' && !choices.patients.get(each.theirs.id)?.way,
+  );
+}
+
 export function withChoice(choices: Choices, arrivals: readonly Arrival[], change: PatientChoice): Choices {
   const patients = new Map(choices.patients);
   for (const { theirs } of arrivals) patients.set(theirs.id, { ...patients.get(theirs.id), ...change });
