@@ -34,7 +34,7 @@ export function usePinGuard(stored: StoredPin): GuardedPin {
       }, TICK_MS);
       return () => clearInterval(timer);
     },
-    [guard, attempts, clock],
+    [attempts, clock],
   );
   const waitSeconds = useSyncExternalStore(countDown, () => Math.ceil(waitLeftMs(attempts, clock.elapsed()) / 1000));
 

@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { withPin } from '@/lock/pin';
+import { isRecoveryKey } from '@/lock/recovery-key';
+import { StepScreen } from '@/lock/StepScreen';
+import { closePrompt, openPrompt } from '@/lock/use-prompt';
+import { changeSettings } from '@/settings/settings-queries';
+import { TextField } from '@/ui/Field';
+import { redirectSystemPath } from '../../app/+native-intent';
+import { wardOf } from '../support/notebook';
+import { renderApp } from '../support/render-app';
+import { quickPorts } from './quick-ports';
+
+const MOUNTED = { includeHiddenElements: true };
+
+async function press(...labels) {
+  for (const label of labels) fireEvent.press(await screen.findByText(label));
+}
+
+/** Android asks its newest listener first, until one takes the press. */
+function backButton() {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => act(async () => void [...listeners].reverse().some((listener) => listener()));
+}
+
+afterEach(() => act(closePrompt));
+
+test('nothing reaches beneath the lock: not a screen reader, focus, the back button or a link', async () => {
+  const { ports, notebook } = await wardOf([], quickPorts());
+  await changeSettings(notebook, { ...(await withPin(ports.crypto, '1234')), biometricEnabled: true });
+  await notebook.close();
+  ports.biometrics.recognises = false;
+  const pressBack = backButton();
+  await renderApp(ports);
+
+  await screen.findByLabelText('Use face unlock');
+  expect(screen.queryAllByText('Ward 5', MOUNTED)).toEqual([]);
+  await press(...'1234');
+  // The route is compiled on first use.
+  await screen.findByText('Ward 5', {}, { timeout: 90_000 });
+
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await act(async () => ports.appState.set('background'));
+  expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(ports.biometrics.prompts).toBe(1);
+  await act(async () => ports.appState.set('active'));
+  expect(ports.biometrics.prompts).toBe(2);
+  expect(screen.queryAllByText('Ward 5')).toEqual([]);
+  expect(screen.queryAllByText('Ward 5', MOUNTED)).not.toEqual([]);
+
+  // Work that ends while the app is locked, such as picking a file, can open a step with a field.
+  const focused = () => TextInput.prototype.focus.mock.contexts.map(({ props }) => props['aria-label']);
+  const lateStep = (_, cancel) => (
+    <StepScreen title="Open" message="The picked file" onBack={cancel}>
+      <TextField autoFocus label="Passphrase" />
+    </StepScreen>
+  );
+  await act(async () => void openPrompt(lateStep));
+  const followLink = jest.fn();
+  void redirectSystemPath({ path: '/discharged', initial: false }).then(followLink);
+  if (Platform.OS === 'android') await pressBack();
+  await act(() => new Promise(requestAnimationFrame));
+  expect(focused()).not.toContain('Passphrase');
+  expect(followLink).not.toHaveBeenCalled();
+
+  ports.biometrics.recognises = true;
+  fireEvent.press(screen.getByLabelText('Use face unlock'));
+  expect(await screen.findByLabelText('Passphrase')).toBeOnTheScreen();
+  await waitFor(() => expect(focused()).toContain('Passphrase'));
+  expect(followLink).toHaveBeenCalledWith('/discharged');
+  expect(ports.privacy.calls).toBe(1);
+});
+
+test('a key store that fails is explained at launch, in setup and at the lock, and each can be tried again', async () => {
+  const ports = quickPorts();
+  const outage = (on) => void (ports.keyStore.unavailable = on);
+  outage(true);
+  await renderApp(ports);
+  expect(screen.getByText('The notebook can’t be opened just now')).toBeOnTheScreen();
+  expect(screen.queryByText('Start empty')).toBeNull();
+  outage(false);
+  await act(async () => ports.appState.set('active'));
+
+  await press('I understand and accept', 'Continue', 'Set a PIN', ...'1234');
+  await act(async () => fireEvent.press(screen.getByLabelText('Continue')));
+  await press(...'1234', 'Continue', 'I have copied it or written it down');
+  const key = screen.getByTestId('recovery-key').props.children;
+  outage(true);
+  await press('Open my notebook');
+  await screen.findByText(/^That didn’t work/);
+  outage(false);
+  await press('Open my notebook');
+
+  fireEvent.press(await screen.findByLabelText('Lock now'));
+  outage(true);
+  await press(...'1234');
+  await screen.findByText(/^That didn’t work/);
+  outage(false);
+  await press(...'1234');
+  await screen.findByText('Add your first ward or unit');
+  expect(await isRecoveryKey(ports, key)).toBe(true);
+});
