@@ -18,13 +18,13 @@ export type Details = Pick<
 export type TypedDetails = Pick<Details, 'areaId' | 'name'> &
   Partial<Omit<Details, 'ageYears'>> & { ageYears?: string | null };
 
-export function acceptDetails(typed: TypedDetails, now: Date): Details {
-  const earliest = String(now.getFullYear() - MAX_AGE);
+function rulesOn(today: string): z.ZodMiniType<Details> {
+  const earliest = String(Number(today.slice(0, 4)) - MAX_AGE);
   const pastDate = z._default(
     z.nullable(
       z.iso.date('notADate').check(
         z.refine((date) => date >= earliest, 'notADate'),
-        z.refine((date) => date <= calendarDate(now), 'inTheFuture'),
+        z.refine((date) => date <= today, 'inTheFuture'),
       ),
     ),
     null,
@@ -38,7 +38,7 @@ export function acceptDetails(typed: TypedDetails, now: Date): Details {
     ),
     z.transform((text) => (text === null ? null : Number(westernDigits(text)))),
   );
-  const rules = z
+  return z
     .object({
       areaId: z.string().check(z.minLength(1, 'required')),
       name: requiredText(LIMITS.patientName),
@@ -51,12 +51,20 @@ export function acceptDetails(typed: TypedDetails, now: Date): Details {
       diagnosis: optionalText(LIMITS.diagnosis),
     })
     .check(
-      z.refine(({ dob, admittedOn }) => !dob || !admittedOn || dob <= admittedOn || dob > calendarDate(now), {
+      z.refine(({ dob, admittedOn }) => !dob || !admittedOn || dob <= admittedOn || dob > today, {
         path: ['admittedOn'],
         error: 'beforeBirth',
       }),
     );
-  const details = accept(rules, { mrn: null, bed: null, ageYears: null, diagnosis: null, ...typed });
+}
+
+/** Building the rules costs more than applying them, and an imported list applies them to every row. */
+let latest: { today: string; rules: z.ZodMiniType<Details> } | undefined;
+
+export function acceptDetails(typed: TypedDetails, now: Date): Details {
+  const today = calendarDate(now);
+  if (latest?.today !== today) latest = { today, rules: rulesOn(today) };
+  const details = accept(latest.rules, { mrn: null, bed: null, ageYears: null, diagnosis: null, ...typed });
   // A date of birth gives the age, and keeps giving the right one.
   return details.dob ? { ...details, ageYears: null } : details;
 }
