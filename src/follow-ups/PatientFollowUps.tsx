@@ -1,6 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -11,7 +10,6 @@ import { useMinute, usePatientFollowUps } from './use-follow-ups';
 
 /** More would push the history and today's notes off the screen. */
 const SHOWN_AT_FIRST = 4;
-const MERGED_FIELDS = ['text'];
 
 function OpenItems({ items }: { items: OpenFollowUp[] }): ReactNode {
   const { followUps } = useWords();
@@ -23,10 +21,7 @@ function OpenItems({ items }: { items: OpenFollowUp[] }): ReactNode {
     <View className="mt-2">
       <RowGroup title={followUps.title}>
         {shown.map((item) => (
-          <View key={item.id}>
-            <FollowUpLine item={item} now={now} />
-            <EarlierVersionsButton patientId={item.patientId} ownerId={item.id} fields={MERGED_FIELDS} />
-          </View>
+          <FollowUpLine key={item.id} item={item} now={now} />
         ))}
         {shown !== items && (
           <Button small look="plain" label={followUps.showAll(items.length)} onPress={() => setExpanded(true)} />
