@@ -10,6 +10,7 @@ export type RefusalReason =
   | 'oldWorkbook'
   | 'damagedWorkbook'
   | 'brokenQuote'
+  | 'sideBySide'
   | 'sideways';
 
 /** Why a whole list can't be read. `figure` is the limit that it passes, or the line at fault. */

@@ -30,7 +30,7 @@ export type SkipReason =
   'title' | 'headings' | 'ward' | 'footer' | 'emptyBed' | 'noName' | 'notAPatient' | 'garbled' | 'tooLong' | 'repeat';
 
 /** A reason to leave a row out until the user ticks it. */
-export type Doubt = 'hidden' | 'struck' | 'shifted' | 'unclear' | 'sharedMrn';
+export type Doubt = 'hidden' | 'struck' | 'gone' | 'shifted' | 'unclear' | 'sharedMrn';
 
 export interface Row {
   /** Its line in the text, or its row in the sheet. */

@@ -89,6 +89,22 @@ describe('tables', () => {
     expect(refusal).toMatchObject({ reason: 'brokenQuote', figure: 4 });
   });
 
+  test('two lists side by side are refused, and patients who have left wait for a tick', () => {
+    expect(tableOf('Name,Dx,Name,Dx', 'Ana Ruiz,Gout,Ben Osei,Fall').refusal.reason).toBe('sideBySide');
+    const { doubts } = read(
+      'Bed,Name,Status',
+      '1,Ana Ruiz,',
+      '2,Ben Osei,Discharged',
+      'Discharged today',
+      '3,Cy Dunn,',
+    );
+    expect(doubts).toEqual([undefined, 'gone', 'gone']);
+  });
+
+  test.each(['Patient’s name,Provisional diagnosis', 'اسم المريض رباعي,التشخيص المبدئي'])('%s', (headings) => {
+    expect(read(headings, 'Ana Ruiz,Gout').values).toEqual([{ name: 'Ana Ruiz', diagnosis: 'Gout' }]);
+  });
+
   test('quoted cells come back as they were written', () => {
     const cell = fc.string({ unit: fc.constantFrom('a', ' ', ',', ';', '"', '\n', 'ع') }).map((text) => `${text}x`);
     fc.assert(
@@ -171,6 +187,8 @@ describe('messages', () => {
     ['2) Bed C3: Ana Ruiz (45 y/o female) – B12 deficiency', { diagnosis: 'B12 deficiency' }],
     ['[07/01/2027, 08:16] Dr Lin: *C3* - Ana Ruiz, F, 45 - CAP (left)', { diagnosis: 'CAP (left)' }],
     ['1/7/27, 8:16 AM - Lin: • Ana Ruiz 45/F, bed C3, MRN 0041, NKDA', { mrn: '0041', allergies: 'NKDA' }],
+    ['Side room 2 - Ana Ruiz ♀ 45', { bed: 'Side room 2' }],
+    ['12/A Ana Ruiz 45F', { bed: '12/A' }],
     ['C3 RUIZ, Ana 45F', { name: 'RUIZ, Ana' }],
     ['4F Ana Ruiz 45F - fever 39F', { bed: '4F', diagnosis: 'fever 39F' }],
     ['Name: Ana Ruiz, Age: 45, Sex: F, Bed: C3', {}],
@@ -186,6 +204,13 @@ describe('messages', () => {
     expect(patients.filter(({ doubt }) => !doubt)).toMatchObject([{ values: ana }]);
     expect(patients.length + skipped.length).toBe(lines.length);
   });
+
+  test.each(['B9 70M Pneumonia', 'Isolation room 2 - Ben Osei 80M - Gout', '~B9 Ben Osei 70M~'])(
+    '%s waits for a tick',
+    (line) => {
+      expect(read(line).doubts).toEqual([expect.any(String)]);
+    },
+  );
 
   test('labelled lines go to the patient directly above them, and to nobody else', () => {
     const { patients, skips } = read(

@@ -38,6 +38,7 @@ export const listImport = {
     damagedWorkbook: (): string => 'It is damaged, or isn’t an xlsx workbook. Save it again as xlsx or CSV UTF-8.',
     brokenQuote: (line: number): string =>
       `A quotation mark on line ${line} isn’t closed properly, so rows could run together. Close or remove it.`,
+    sideBySide: (): string => 'It has two lists side by side. Copy and paste one at a time.',
     sideways: (): string => 'Its headings run down the side. Give each patient one row, under a row of headings.',
   },
   noHeadings: { title: 'No headings were recognised', message: 'Check what each column holds. Tap one to change it.' },
@@ -123,6 +124,7 @@ export const listImport = {
   doubts: {
     hidden: 'This row is hidden in the workbook.',
     struck: 'Some or all of this row is struck through.',
+    gone: 'The list seems to say that this patient has left.',
     shifted: 'This row’s cells don’t line up with the columns, so some may be misplaced or unused.',
     unclear: 'This may not be a patient, or the name may hold other words.',
     sharedMrn: 'Another row gives this MRN to someone else.',

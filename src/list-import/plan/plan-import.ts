@@ -146,7 +146,7 @@ export function planImport(preview: Preview, thisAreaId: string, decisions: Deci
   });
 
   const crossedOff = ({ included, listed: { doubt } }: Entry): boolean =>
-    !included.on && (doubt === 'struck' || doubt === 'hidden');
+    !included.on && (doubt === 'struck' || doubt === 'hidden' || doubt === 'gone');
   const listedIds = new Set(entries.map((entry) => !crossedOff(entry) && entry.record?.id));
   const areaIds = new Set([...destinations.values()].map(({ areaId }) => areaId));
   const unlisted = active

@@ -38,6 +38,8 @@ const lookUp = <Value>(words: [Value, RegExp][], word = ''): Value | undefined =
 /** Reads "67", "67M", "F/78", "67 y.o. male", "8 months" or "2y 3m". `statedSex` comes from a column of its own. */
 export function readAgeAndSex(text: string, statedSex?: Sex): AgeAndSex | null {
   const plain = fold(text)
+    .replace('♂', ' male ')
+    .replace('♀', ' female ')
     .replace(/\/(12|52|7|365)(?!\d)/, (whole, parts: string, at: number, all: string) =>
       /\d/.test(all.charAt(at - 1)) ? FRACTIONS[parts]! : whole,
     )

@@ -4,7 +4,7 @@ import type { SkipReason, Written } from '../table';
 import { isGarbled } from './cell-values';
 
 const EMPTY_BED =
-  /^[^\p{L}]*((bed )?(empty|vacant|free|available|unoccupied|closed|blocked|reserved|cleaning|no patient|none|nil|n\/a)( bed)?|(سرير )?(فارغ|شاغر|خالي?|فاضي)ه?|لا يوجد( مريض)?)[^\p{L}]*$/u;
+  /^[^\p{L}]*((bed )?(empty|vacant|free|available|unoccupied|closed|blocked|reserved|cleaning|no patient|none|nil|tb[ac]|n\/a)( bed)?|(سرير )?(فارغ|شاغر|خالي?|فاضي)ه?|لا يوجد( مريض)?)[^\p{L}]*$/u;
 const FOOTER =
   /^\W*((grand |sub)?totals?\b|(count|census|patients|average|sum)\W*(\d|$)|(number|no\.?) of p|\d+ (patients?|pts|rows?|records?)\b|page \d+( of|\/|$)|(printed|generated|exported|last updated|confidential)\b|(prepared|updated) (by|on|at)\b|end of |(source|notes?):)/;
 const ARABIC_FOOTER = /^((ال)?(مجموع|اجمالي|عدد)|صفحه)( |:|$)/;
@@ -33,6 +33,13 @@ export function wardAnnounced(text: string, areaKeys: ReadonlySet<string>, mayBe
   return known || WARD.test(plain) || (!mayBeName && /. ward$/.test(plain)) ? name : null;
 }
 
+/** Whether a heading or a status cell says that its patients have left. */
+export function saysGone(text: string): boolean {
+  return /^[ *]*(discharged|discharges|transferred out|deceased|died|خروج|الخروج)( (patients|today|yesterday))?[ :*]*$/i.test(
+    text,
+  );
+}
+
 /** Why a row is no patient, if it isn't. */
 export function reasonToSkip(name: string, firstCell: string, written: Written): SkipReason | null {
   if (name.length > LIMITS.patientName) return 'tooLong';
@@ -40,6 +47,7 @@ export function reasonToSkip(name: string, firstCell: string, written: Written):
   const plain = fold(name);
   const opening = fold(firstCell.slice(0, LIMITS.patientName));
   if (!written.dob && !written.sex && (isFooter(plain) || isFooter(opening))) return 'footer';
+  if (saysGone(name)) return 'notAPatient';
   if (isGarbled(name)) return 'garbled';
   if (EMPTY_BED.test(plain)) return 'emptyBed';
   if (/\p{L}/u.test(name) && !/^#[A-Z/]+/.test(name)) return null;

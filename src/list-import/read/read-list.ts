@@ -6,10 +6,10 @@ import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 import { readNameCell } from '../source/sentence';
 import { isProse, namesSomeone, type Column, type SkipReason, type Table, type Written } from '../table';
-import { isPlaceholder, wholeName } from './cell-values';
+import { isPlaceholder, looksLikeName, wholeName } from './cell-values';
 import { DateColumns, type DateAnswers, type DateQuestions } from './date-columns';
 import type { ListedField, ListedPatient } from './listed-patient';
-import { reasonToSkip, wardAnnounced, wardKey } from './other-rows';
+import { reasonToSkip, saysGone, wardAnnounced, wardKey } from './other-rows';
 import { readValues } from './read-values';
 
 export interface SkippedRow {
@@ -95,27 +95,30 @@ export function readList(table: Table, { now, areaNames = [], answers = {} }: Se
   const skipped: SkippedRow[] = [];
   const sections: string[] = [];
   let section = '';
+  let amongLeavers = false;
 
   for (const { line, cells, text: message, skip, doubt } of rows) {
     const filled = cells.filter(Boolean);
     const text = message ?? filled.join('\t');
     const written = skip ? {} : writtenIn(cells, columns);
     const name = wholeName(written);
-    const alone = message ? !!skip || filled.length === 1 : filled.length === 1;
+    const alone = filled.length === 1 || (!!message && !name);
     const ward = alone ? wardAnnounced(text, areaKeys, !!name) : null;
     const reason = ward ? 'ward' : (skip ?? reasonToSkip(name, message ?? filled[0] ?? '', written));
     section = ward ?? section;
+    if (ward || saysGone(text)) amongLeavers = !ward;
     if (reason) {
       skipped.push({ line, text, reason });
       continue;
     }
-    const mayBeHeading = !message && alone && !!cells[0] && mostRowsSayMore;
+    const mayBeHeading = !message && alone && mostRowsSayMore && (!!cells[0] || !looksLikeName(name));
+    const gone = amongLeavers || cells.some((cell, index) => !columns[index]?.role && saysGone(cell));
     const read = readValues(name, written, dates, now);
     const unlabelled = !columns.some(({ role, heading }) => role === 'dob' && heading) && !/dob|born|birth/i.test(text);
     if (unlabelled && (read.values.dob ?? '') >= String(now.getFullYear() - 1)) {
       read.remarks.push({ role: 'dob', written: written.dob!, cause: 'maybeAdmission' });
     }
-    patients.push({ ...read, line, text, doubt: doubt ?? (mayBeHeading ? 'unclear' : undefined) });
+    patients.push({ ...read, line, text, doubt: doubt ?? (mayBeHeading ? 'unclear' : gone ? 'gone' : undefined) });
     sections.push(section.length > LIMITS.areaName ? '' : section);
   }
 

@@ -8,6 +8,7 @@ import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { hideToast } from '@/ui/toast';
 import { useDiscardQuestion } from '@/ui/use-discard-question';
 import { importList } from '../plan/import-list';
 import { tallyOf, type Plan } from '../plan/plan-import';
@@ -56,6 +57,7 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
 
   async function confirm(): Promise<void> {
     if (plan && changes) {
+      hideToast();
       setSaving(true);
       try {
         await importList(notebook, areaId, plan);

@@ -28,8 +28,14 @@ const widthOf = (rows: readonly Row[]): number =>
 
 const hasDigits = ({ cells }: Row): boolean => cells.some((cell) => /\p{N}/u.test(cell));
 
-const headsPatients = ({ cells }: Row): boolean =>
+const headsPatients = ({ cells }: Pick<Row, 'cells'>): boolean =>
   headingScore(cells) > 1 && cells.some((cell) => namesSomeone(roleOfHeading(cell)));
+
+/** Two lists that share their rows would give one patient another's diagnosis. */
+function standSideBySide(headings: readonly string[]): boolean {
+  const repeated = headings.filter((heading, index) => headings.indexOf(heading) < index);
+  return headsPatients({ cells: repeated });
+}
 
 function withoutHeadings(rows: Row[]): Table {
   const [first, ...others] = rows.filter(({ cells }) => cells.filter(Boolean).length > 1);
@@ -63,6 +69,7 @@ function underHeadings(rows: Row[], at: number): Table {
   const width = widthOf(rows.slice(at));
   const padded = ({ cells }: Row): string[] => Array.from({ length: width }, (_, index) => cells[index] ?? '');
   const headings = padded(rows[at]!);
+  if (standSideBySide(headings)) throw new ListRefusal('sideBySide');
   let places: number[] | undefined;
 
   // A list pasted together from several may order its columns differently under each row of headings.

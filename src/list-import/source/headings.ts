@@ -7,8 +7,11 @@ const LONGEST_HEADING = 60;
 /** How many rows of titles may stand above the headings. */
 export const TITLE_ROWS = 50;
 
-const QUALIFIERS =
-  /^(patients?|pt|current|known|active|primary|main|working|outstanding|todays|رقم)|(number|list|time|today|مريض)$/g;
+// Words that don't change what a heading means, as they stand in a key.
+const OPENING_WORDS =
+  /^(patients?|pt|current|known|active|primary|main|working|provisional|outstanding|todays|relevant|regular|رقم)+/;
+const CLOSING_WORDS =
+  /(number|list|time|today|onadmission|مريض|رباعي|ثلاثي|مبديي|اولي|رييسي|حاليه?|سابقه?|مطلوبه|دواييه|معروفه)+$/;
 
 const keyOf = (heading: string): string =>
   fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' '))
@@ -31,7 +34,9 @@ function wholeMeaning(heading: string): Meaning | undefined {
   const key = keyOf(heading);
   const numbered = MEANINGS.get(key.replace(/\d$/, ''));
   if (numbered && isProse(numbered.role)) return numbered;
-  return MEANINGS.get(key) ?? MEANINGS.get(key.replace(/^patient/, '')) ?? MEANINGS.get(key.replace(QUALIFIERS, ''));
+  const opened = key.replace(OPENING_WORDS, '');
+  const forms = [key, key.replace(/^patient/, ''), opened, opened.replace(CLOSING_WORDS, '')];
+  return forms.map((form) => MEANINGS.get(form)).find(Boolean);
 }
 
 /** Also reads "Ward/Bed" and "DOB (dd/mm/yyyy)", which rank below any plain heading. */

@@ -55,6 +55,10 @@ export function inferRoles(columns: readonly string[][]): (Role | null)[] {
   give('bed', shaped('bed'));
   give('bed', beforeName);
   give('ageYears', shaped('age'));
+  give(
+    'ageYears',
+    afterName.filter((at) => roles[at + 1] === 'sex'),
+  );
   if (roles.includes('bed')) give('ageYears', afterName);
   return roles;
 }

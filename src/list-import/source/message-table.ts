@@ -5,7 +5,7 @@ import { requireWithin } from '../refusal';
 import { isProse, ROLES, type Role, type Row, type Table, type Written } from '../table';
 import { saysSomething } from './find-table';
 import { roleOfHeading, TITLE_ROWS } from './headings';
-import { readSentence } from './sentence';
+import { readSentence, statesAgeLater } from './sentence';
 
 export const LONGEST_LINE = 5000;
 
@@ -103,6 +103,10 @@ function verdictOn({ text, written, marked }: Item, mostFacts: number): Pick<Row
 
   const oneWord = !name.includes(' ');
   const nameLike = looksLikeName(oneWord ? `${name} ${name}` : name);
+  // "B9 70M pneumonia" names nobody, and an age within the diagnosis means that the name is there too.
+  const followsAge = !!ageYears && text.indexOf(ageYears) < text.indexOf(name) && /\p{L}/u.test(ageYears);
+  if (followsAge && (!nameLike || (oneWord && !written.diagnosis))) return { doubt: 'unclear' };
+  if (!ageYears && statesAgeLater(written.diagnosis ?? '')) return { doubt: 'unclear' };
   // A bare number or date may belong to a title, but "67M" and an MRN belong to patients.
   if (mrn || /\p{L}/u.test(ageYears)) return nameLike || name === name.toLowerCase() ? {} : { doubt: 'unclear' };
 

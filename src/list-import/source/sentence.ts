@@ -8,7 +8,7 @@ const BREAK = raw`(?: ?[,،;؛:|()[\]–—•·\t\n]| [-/]|[-/] | {2})`;
 const WORD_END = raw`(?=$|[\s,،;؛:|()[\]–—/.-])`;
 const CLAUSE_END = raw`(?=\.?$|${BREAK})`;
 
-const SEX = '(?:male|female|ذكر|[أا]نث[ىي])';
+const SEX = '(?:male|female|[♂♀]\ufe0f?|ذكر|[أا]نث[ىي])';
 const SEX_WITH_AGE = `(?:${SEX}|man|woman|boy|girl|[mf])`;
 const NUMBER = raw`\d{1,3}(?:\.\d|/(?:12|52))?`;
 const YEARS = raw`[ -]?(?:y[./]o\.?|years?|yrs?|yo|y|سن[ةه]|سنوات|عاما?ً?)(?:[ -]old)?`;
@@ -16,7 +16,7 @@ const SHORTER = '[ -]?(?:months?|mths?|mos?|weeks?|wks?|days?|شهرا?|[أا]ش
 const AGE = `${NUMBER}(?:${YEARS}|${SHORTER}(?:[ -]old)?)?`;
 const AGE_AND_SEX = `${AGE}(?:m )?[ /,،-]{0,3}${SEX_WITH_AGE}|${SEX_WITH_AGE}[ /,،]{0,3}${AGE}|${NUMBER}${YEARS}`;
 const DATE = raw`\d{1,4}[./-]\d{1,2}[./-]\d{2,4}|\d{1,2}[ -]?(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z]*[ -]?\d{2,4}`;
-const BED = raw`(?:[a-z]{1,4}-?|[أ-ي] ?)?\d{1,4}(?:-?[a-z]|[./-]\d{1,2})?`;
+const BED = raw`(?:[a-z]{1,4}-?|[أ-ي] ?)?\d{1,4}(?:[/-]?[a-z]|[./-]\d{1,2})?`;
 
 type Mark = readonly [Role, RegExp];
 
@@ -29,6 +29,7 @@ const LABELLED = [
   ),
   mark('dob', raw`(?:dob|d\.o\.b|born|مواليد)[ .:]*(${DATE})`),
   mark('admittedOn', raw`(?:admitted(?: on)?|adm|doa)[ .:]*(${DATE}|\d{1,2}/\d{1,2}${CLAUSE_END})`),
+  mark('room', raw`(side room \d{1,3})`),
   mark('room', `(?:room|rm|bay|(?:ال)?غرف[ةه])[ .:#]*(${BED})|bay ([a-z])`),
   mark('bed', raw`(?:bed|cot|(?:ال)?سرير)(?: no| رقم)?[ .:#]*(${BED}|[a-z] \d{1,3})|bed ([a-z])`),
   mark('ageYears', `(?:aged?|العمر|عمرها?)[ :]*(${AGE_AND_SEX}|${AGE})`),
@@ -63,6 +64,10 @@ function find(marks: readonly Mark[], text: string, written: Written): [Role, st
     const value = groups.find(Boolean);
     if (whole && value) return [role, text.slice(whole.length - value.length, whole.length), whole.length];
   }
+}
+
+export function statesAgeLater(text: string): boolean {
+  return LATER_AGE.test(westernDigits(text));
 }
 
 /** Moves marked values from the start of `text` into `written`, and returns what is left. */
@@ -141,7 +146,7 @@ function takeClauses(text: string, written: Written): void {
 export function readSentence(text: string): Written {
   const written: Written = {};
   // "F12" and "4F" are beds, unless the second is the only age that the line gives.
-  const ageMayLead = !/^[mf]\d/i.test(text) && !LATER_AGE.test(westernDigits(text));
+  const ageMayLead = !/^[mf]\d/i.test(text) && !statesAgeLater(text);
   const leading = [...LABELLED, WARD, ...(ageMayLead ? [STATED_AGE] : []), LEADING_BED, BARE_MRN, STATED_AGE];
   let rest = takeMarks(leading, text, written);
   const [before, role, after = ''] = labelIn(rest.split(CLAUSES, 1)[0]!) ?? [];

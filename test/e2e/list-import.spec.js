@@ -1,0 +1,69 @@
+const { test, expect } = require('./support/test');
+
+async function openImport(app, text) {
+  await app.id('list-import').tap();
+  await app.id('list-import-text').fill(text);
+}
+
+async function pickFile(app, name, buffer) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.id('list-import-file').tap();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+test('a list goes in with three taps, and the next day’s updates it', async ({ app, page }) => {
+  const monday = 'Bed\tName\tMRN\tAllergies\n1\tAna Ruiz\t01\tLatex\n2\tليلى حسن\t02\t';
+  await app.openList('empty');
+  await page.evaluate((text) => navigator.clipboard.writeText(text), monday);
+  await app.id('list-import').tap();
+  await app.button('Paste').tap();
+  await app.button('Add 2 patients').tap();
+  await expect(app.id('patient-name')).toHaveText(['Ana Ruiz', 'ليلى حسن']);
+
+  await openImport(app, monday);
+  await app.button('Nothing to change').tap();
+
+  await openImport(app, 'Bed,Name,MRN,Allergies,Nurse\n7,Ana Ruiz,01,Nuts,Jo\n8,Ben Osei,03,,\n9,Cy Dunn,04,,\n10,,,,');
+  await expect(app.text(/^Not used.*Nurse/)).toBeVisible();
+  await expect(app.text('From 1 to 7')).toBeVisible();
+  await expect(app.text('Allergies differ for 1 patient.')).toBeVisible();
+  await expect(app.id('list-import-skipped')).toContainText('Line 5: An empty bed');
+  await app.role('checkbox', /^Allergies/).tap();
+  await app.role('checkbox', 'Include Cy Dunn').tap();
+  await app.role('checkbox', 'Discharge ليلى حسن').tap();
+  await app.button('Add 1, update 1, discharge 1').tap();
+  await expect(app.id('patient-bed')).toHaveText(['7', '8']);
+
+  await app.button('Undo').tap();
+  await expect(app.id('patient-bed')).toHaveText(['1', '2']);
+});
+
+test('files: a refusal, a workbook, a date question and a reassigned column @tablet', async ({ app, page }) => {
+  const scripts = [];
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.url()));
+  const parserLoaded = async () => {
+    const sources = await Promise.all(scripts.map(async (url) => (await page.request.get(url)).text()));
+    return sources.some((source) => source.includes('MissingQuotes'));
+  };
+  await app.openList('empty');
+  expect(await parserLoaded()).toBe(false);
+  await openImport(app, '');
+  expect(await parserLoaded()).toBe(true);
+
+  await pickFile(app, 'old.csv', Buffer.from('Bed,Name\n1,Inès Ruiz', 'latin1'));
+  await expect(app.text(/isn’t UTF-8/)).toBeVisible();
+
+  const { writeXlsx } = await import('hucre/xlsx');
+  const rows = [
+    ['Spot', 'Name', 'DOB'],
+    ['C3', 'Inès Ruiz', '04/05/1961'],
+  ];
+  await pickFile(app, 'ward.xlsx', Buffer.from(await writeXlsx({ sheets: [{ name: 'Ward', rows }] })));
+  await expect(app.id('list-import-confirm')).toBeDisabled();
+  await app.role('radio', 'Month first: 5 Apr 1961').tap();
+  await expect(app.id('list-import-patient')).toContainText('5 Apr 1961');
+  await app.id('list-import-column').first().tap();
+  await app.role('radio', 'Bed').tap();
+  await app.id('list-import-confirm').tap();
+  await expect(app.row('Inès Ruiz').getByTestId('patient-bed')).toHaveText('C3');
+});

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fullDisk } from '../fakes/database';
+import { wardOf } from '../support/notebook';
+import { renderApp } from '../support/render-app';
+
+test('a failed picker or a full disk keeps the pasted list for another try', async () => {
+  const { ports, notebook } = await wardOf();
+  await notebook.close();
+  ports.clipboard.text = 'C3 Ana Ruiz 45F';
+  ports.files.pick = () => Promise.reject(new Error('No picker'));
+  await renderApp(ports);
+  fireEvent.press(await screen.findByTestId('area-row'));
+  fireEvent.press(await screen.findByTestId('list-import'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Paste' }, { timeout: 30_000 }));
+  await screen.findByText('Ana Ruiz');
+
+  fireEvent.press(screen.getByTestId('list-import-file'));
+  await screen.findByText(/didn’t work/);
+
+  ports.database.fault = jest.fn(fullDisk);
+  fireEvent.press(screen.getByTestId('list-import-confirm'));
+  await waitFor(() => expect(ports.database.fault).toHaveBeenCalledWith('ROLLBACK'));
+  await waitFor(() => expect(screen.getByTestId('list-import-confirm')).toBeEnabled());
+
+  ports.database.fault = () => false;
+  await act(async () => fireEvent.press(screen.getByTestId('list-import-confirm')));
+  expect(await screen.findByTestId('patient-name')).toHaveTextContent('Ana Ruiz');
+});
