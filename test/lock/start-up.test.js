@@ -165,6 +165,7 @@ test('Delete all data leaves nothing, wherever it is interrupted', async () => {
     for (const item of [databaseKeyItem(3), recoveryVerifierItem(3), PIN_ATTEMPTS_ITEM])
       await ports.keyStore.set(item, '{}');
     await storeDisplay(ports.keyStore, { appearance: 'dark' });
+    await ports.reminders.requestPermission();
     await ports.reminders.schedule({ id: 'reminder' });
     await ports.files.create('handover.pdf');
 
