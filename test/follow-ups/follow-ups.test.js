@@ -11,12 +11,13 @@ import {
 } from '@/follow-ups/follow-up-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
+import { quickPorts } from '../lock/quick-ports';
 import { wardOf } from '../support/notebook';
 
 const at = (time) => new Date(`2027-01-07T${time}`).toISOString();
 
 async function wardWithItem() {
-  const ward = await wardOf([{ name: 'Amina Haddad', bed: 'A1' }]);
+  const ward = await wardOf([{ name: 'Amina Haddad', bed: 'A1' }], quickPorts());
   const { notebook } = ward;
   const [patientId] = ward.ids;
   await addFollowUp(notebook, patientId, { text: ' Repeat K\ufffc ', dueAt: at('10:00') });

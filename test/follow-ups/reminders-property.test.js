@@ -5,6 +5,7 @@ import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/f
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
+import { quickPorts } from '../lock/quick-ports';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 
@@ -78,7 +79,10 @@ test('after any mix of changes, the scheduled reminders are exactly the nearest 
   const sizesMet = new Set();
   await fc.assert(
     fc.asyncProperty(restored, fc.array(step, { minLength: 4, maxLength: 16 }), async (dueTimes, steps) => {
-      const { notebook, ports, areaId, ids } = await wardOf(BEDS.map((bed, index) => ({ name: `P${index}`, bed })));
+      const { notebook, ports, areaId, ids } = await wardOf(
+        BEDS.map((bed, index) => ({ name: `P${index}`, bed })),
+        quickPorts(),
+      );
       ports.reminders.state = 'granted';
       const world = { notebook, ports, areaId, undos: [], ...launchReminders(notebook, ports) };
 

@@ -5,11 +5,12 @@ import { saveNote } from '@/notes/note-queries';
 import { editDetails } from '@/patients/details';
 import { raiseFlag, saveField } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
+import { quickPorts } from '../lock/quick-ports';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 
 async function remindedWard(permission = 'granted') {
-  const ward = await wardOf([{ name: 'Amina Haddad', bed: 'A1' }]);
+  const ward = await wardOf([{ name: 'Amina Haddad', bed: 'A1' }], quickPorts());
   const { notebook, ports, areaId } = ward;
   const [patientId] = ward.ids;
   ports.reminders.state = permission;
