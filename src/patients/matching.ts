@@ -94,8 +94,10 @@ export function matchPatients(
   const matches: (Match | null)[] = incoming.map(() => null);
   const taken = new Set<string>();
   for (const [by, candidatesFor] of rules) {
+    // A patient whom the file holds under their own id can't also be someone else in it.
+    const isFree = ({ id }: KnownPatient): boolean => !taken.has(id) && (by === 'id' || !incomingIds.has(id));
     for (const [index, person] of activeFirst) {
-      const found = matches[index] ? undefined : candidatesFor(person).find(({ id }) => !taken.has(id));
+      const found = matches[index] ? undefined : candidatesFor(person).find(isFree);
       if (!found) continue;
       taken.add(found.id);
       const otherBirth = Boolean(found.dob && person.dob && found.dob !== person.dob);

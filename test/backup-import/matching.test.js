@@ -24,6 +24,11 @@ test('a remembered id leads to its patient, unless they are gone or are in the f
   expect(matchedIds([original, copy], [original, copy], aliases)).toEqual(['original', 'copy']);
 });
 
+test('a patient whom the file holds under their own id is not matched to another of its patients', () => {
+  const [original, copy, other] = ['original', 'copy', 'other'].map((id) => known(id, { mrn: '1' }));
+  expect(matchedIds([original, other], [original, copy], { original: 'copy' })).toEqual(['copy', undefined]);
+});
+
 test('an MRN finds the active patient first, then the last discharged', () => {
   const discharged = [left('old', '2025-03-01', { mrn: '7' }), left('recent', '2026-12-01', { mrn: '7' })];
   expect(match({ mrn: '7' }, [...discharged, known('active', { mrn: '7', name: 'Ben' })]).id).toBe('active');

@@ -25,6 +25,14 @@ test('a full backup keeps its areas, their names and their order of patients', a
   expect(await tablet.names(icu)).toEqual(['Clara', 'Amina']);
 });
 
+test('importing one’s own backup keeps the area last chosen for a share file', async () => {
+  const [ana] = await doctors(['Amina']);
+  const [sent, icu] = [await ana.share(), await addArea(ana.notebook, 'ICU')];
+  await ana.receive(sent, { area: icu });
+  await ana.receive(await ana.backUp());
+  expect((await ana.preview(sent)).areas).toMatchObject([{ suggested: icu }]);
+});
+
 test('a deleted area comes back only with a patient who is brought back', async () => {
   const [ana] = await doctors(['Amina']);
   const backup = await ana.backUp();

@@ -9,7 +9,7 @@ import {
 } from '@/backup/import/rules/choices';
 import { groupOf } from '@/backup/import/rules/preview';
 import { OutdatedPreview } from '@/backup/import/store/outdated-preview';
-import { note } from '@/db/schema';
+import { handover, note } from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
@@ -84,6 +84,20 @@ test('Keep both makes a marked, editable copy with new ids, which later files go
   await ana.receive(await ben.share([copy.id]));
   expect(await ana.column('note', 'body')).toEqual(['Day 1', 'Day 2', 'Day 3']);
   expect(await ana.listed()).toMatchObject([{ id: ana.id, bed: '4' }]);
+});
+
+test('a patient keeps one handover, even when a file gives its id to another', async () => {
+  const [ana, ben] = await doctors(['Amina', { name: 'Clara', mrn: '1' }], [{ name: 'Clara', mrn: '1' }]);
+  for (const doctor of [ana, ben]) {
+    await doctor.handOver(doctor.id, 'summary', 'Settled');
+    await doctor.notebook.write(({ execute }) => execute(`UPDATE handover SET id = 'shared'`));
+  }
+  await ana.handOver(ana.ids[1], 'summary', 'Febrile');
+  await ben.receive(await ana.share());
+  expect(await ben.rows(handover)).toMatchObject([
+    { patientId: ben.id, summary: 'Febrile' },
+    { patientId: ana.id, summary: 'Settled' },
+  ]);
 });
 
 test('a note never changes patient, even when a file gives its id to another', async () => {

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAreas } from '@/areas/use-areas';
 import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

@@ -50,11 +50,13 @@ export async function placeAreas(writer: Writer, { areas, arrivals }: Preview, c
     const mine = stored.find(({ id }) => id === chosen);
     if (chosen && !mine) throw new OutdatedPreview();
     const areaId = chosen ?? (stored.some(({ id }) => id === theirs.id) ? writer.newId() : theirs.id);
+    // A backup that meets its own area leaves alone what was last chosen for a colleague's file.
+    const itself = !choosable && mine?.id === theirs.id;
 
-    if (mine) await remember(theirs.id, areaId);
-    else unmade.set(areaId, theirs);
+    if (!mine) unmade.set(areaId, theirs);
+    else if (!itself) await remember(theirs.id, areaId);
     if (!choosable) await prepare([areaId]);
-    if (!choosable && mine?.id === theirs.id && theirs.updatedAt > mine.updatedAt) {
+    if (itself && theirs.updatedAt > mine.updatedAt) {
       await insertRows(writer, area, [{ ...mine, name: theirs.name, updatedAt: theirs.updatedAt }], 'overwrite');
     }
 

@@ -62,7 +62,7 @@ export async function planEntries(
     reader,
     name,
     strangers.map(({ theirs }) => theirs),
-    stored,
+    new Set(incoming.map(({ theirs }) => counterpart(theirs)?.id)),
   );
 
   return incoming.map(({ landing, theirs }): EntryPlan => {
@@ -88,7 +88,7 @@ async function readTwins(
   { db }: Reader,
   name: EntryTable,
   entries: readonly Entry[],
-  claimed: ReadonlyMap<string, Entry>,
+  claimed: ReadonlySet<string | undefined>,
 ): Promise<(entry: Entry) => Entry | undefined> {
   if (entries.length === 0) return () => undefined;
   const [table, { likeness }] = [TABLES[name], ENTRY_RULES[name] as EntryRule<Entry>];
