@@ -1,17 +1,19 @@
 import './import-meta';
 import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm';
-import { AccessHandlePoolVFS } from '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js';
 import type { SqlConnection } from '@/ports/database';
+import { BrowserFiles } from './browser-files';
 import { wasmDatabase } from './engine';
 import type { WorkerCalls, WorkerReply, WorkerRequest } from './messages';
 
 const FILES_PER_DATABASE = 3;
 
 /** After a reload the old page's worker holds the files for a moment. */
-async function acquireFiles(module: unknown, triesLeft = 60): ReturnType<typeof AccessHandlePoolVFS.create> {
+async function acquireFiles(module: unknown, triesLeft = 60): Promise<BrowserFiles> {
   try {
-    return await AccessHandlePoolVFS.create('roundbook', module);
+    const files = new BrowserFiles('roundbook', module);
+    await files.isReady();
+    return files;
   } catch (error) {
     if (triesLeft === 0 || (error as Error).name !== 'NoModificationAllowedError') throw error;
     await new Promise((resolve) => setTimeout(resolve, 50));

@@ -62,6 +62,8 @@ export async function fillGenerated(writer: Writer, { active, discharged, notes,
       { length: count },
       () => `${LINES[below(LINES.length)]} HR ${60 + below(50)}, BP ${100 + below(50)}/${60 + below(30)}.`,
     ).join('\n');
+  // Holding the pages until the commit writes each one once, in order.
+  await writer.execute('PRAGMA cache_spill = 20000');
   const areaId = await insertArea(writer, 'Ward 5');
   await insertArea(writer, 'Outliers');
 

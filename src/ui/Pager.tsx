@@ -36,6 +36,8 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
   const index = Math.max(pages.indexOf(currentId), 0);
   const offset = useSharedValue(-index * step);
   const [firstIndex] = useState(index);
+  // Unless it is told its height, the carousel keeps each page at the one that it first measured.
+  const [height, setHeight] = useState<number>();
   const [restingId, setRestingId] = useState<string | null>(null);
   const restingIndex = restingId === null ? NaN : pages.indexOf(restingId);
 
@@ -100,7 +102,8 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
       renderWindowSize={2}
       itemSize={step}
       itemAnimation={place}
-      style={{ width, flex: 1 }}
+      style={{ width, height, flex: 1 }}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       scrollOffsetValue={offset}
       onConfigurePanGesture={configurePan}
       renderItem={({ item: id, index: position }) => (

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { usePatientFollowUps } from '@/follow-ups/use-follow-ups';
 import { useNotes } from '@/notes/use-notes';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -7,6 +8,8 @@ import { usePatient } from '../use-patient';
 import { RoundScreen } from './RoundScreen';
 
 export function PatientScreen({ patientId }: { patientId: string }): ReactNode {
+  // Asked for first, so that nothing moves once the page shows.
+  usePatientFollowUps(patientId);
   const query = usePatient(patientId);
   // Read now, beside the record, so that the page arrives whole.
   useNotes(patientId);
