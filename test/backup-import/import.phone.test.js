@@ -4,8 +4,12 @@ import { fullDisk } from '../fakes/database';
 import { renderApp } from '../support/render-app';
 import { doctors } from './doctors';
 
-const press = async (name) => fireEvent.press(await screen.findByText(name));
 const shown = (text) => screen.findByText(text);
+
+async function press(label) {
+  const button = await shown(label);
+  await act(async () => fireEvent.press(button));
+}
 
 test('each failure is explained and can be retried, and the picked copy is always removed', async () => {
   const [ana, { ports, notebook }] = await doctors(['Amina Haddad'], []);

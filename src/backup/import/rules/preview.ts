@@ -1,20 +1,37 @@
 import type { Area } from '@/db/schema';
-import type { Match } from '@/patients/matching';
+import type { Identity, Match } from '@/patients/matching';
 import type { BackupKind } from '../../file/header';
 import type { BackupRow } from '../../file/rows';
 import { VITALS, type PatientRow, type Vital } from './merge-patient';
 
-const BRIEF_FIELDS = [
-  ...(['id', 'areaId', 'name', 'mrn', 'bed', 'dob', 'ageYears', 'sex'] as const),
-  ...(['roundPosition', 'status', 'dischargedAt', 'carriedOver', ...VITALS] as const),
-];
-
 /** As much of a patient as the preview needs, so that a large file's records aren't all held at once. */
-export type Brief = Pick<PatientRow, (typeof BRIEF_FIELDS)[number]> & { neverRecorded: Vital[] };
+export type Brief = Identity &
+  Pick<
+    PatientRow,
+    'id' | 'areaId' | 'roundPosition' | 'bed' | 'sex' | 'status' | 'dischargedAt' | 'carriedOver' | Vital
+  > & { neverRecorded: Vital[] };
 
 export function briefOf(row: PatientRow): Brief {
+  const { id, areaId, roundPosition, name, mrn, bed, dob, ageYears, sex, status, dischargedAt } = row;
+  const { carriedOver, allergies, resusStatus } = row;
   const neverRecorded = VITALS.filter((vital) => !row[vital] && !row.editTimes[vital]);
-  return { ...Object.fromEntries(BRIEF_FIELDS.map((field) => [field, row[field]])), neverRecorded } as Brief;
+  return {
+    id,
+    areaId,
+    roundPosition,
+    name,
+    mrn,
+    bed,
+    dob,
+    ageYears,
+    sex,
+    status,
+    dischargedAt,
+    carriedOver,
+    allergies,
+    resusStatus,
+    neverRecorded,
+  };
 }
 
 export type EntryCounts = Record<'note' | 'followUp', number>;

@@ -64,7 +64,7 @@ export async function writePatients(
       if (!same(row, mine)) updated.push({ ...row, ...derivedKeys(row) });
     }
     const { id, areaId, status } = row;
-    return [{ ...arrival, id, areaId, status, fate, undelete: choice.undelete }];
+    return [{ id, areaId, status, fate, theirs: arrival.theirs, match: arrival.match, undelete: choice.undelete }];
   });
 
   const aliases = landings.filter(hasOtherId).map(({ id, theirs }) => ({ foreignId: theirs.id, localId: id }));
