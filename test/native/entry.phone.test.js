@@ -112,9 +112,9 @@ describe('with a notebook', () => {
     expect(onChange).toHaveBeenLastCalledWith('08:00');
   });
 
-  test("a sheet's input gets its classes as native styles, through focus and dark mode", async () => {
+  test("a sheet's input gets its classes as native styles, and keeps its text when dark mode starts", async () => {
     await launch();
-    act(() => void openSheet({ title: 'Flag', render: () => <TextField label="Reason" /> }));
+    act(() => void openSheet({ title: 'Flag', render: () => <TextField label="Reason" defaultValue="K" /> }));
     const input = await screen.findByLabelText('Reason');
     const { light, dark } = PALETTES;
     expect(input).toHaveStyle({
@@ -125,7 +125,13 @@ describe('with a notebook', () => {
     });
     fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
     expect(input).toHaveStyle({ borderColor: light.accent });
+    fireEvent.changeText(input, 'K 5.9');
+    // Echoing each change would end dictation.
+    expect(input).toHaveProp('defaultValue', 'K');
+
     act(() => useAppearance.setState({ appearance: 'dark' }));
     await waitFor(() => expect(input).toHaveStyle({ color: dark.ink, backgroundColor: dark.card }));
+    // A phone shows this again whenever the text's colour changes.
+    expect(input).toHaveProp('defaultValue', 'K 5.9');
   });
 });

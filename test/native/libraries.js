@@ -12,8 +12,6 @@ jest.mock('../../modules/roundbook-device', () => ({
   },
 }));
 
-// Metro bundles the source, whose worklets differ from those of the CommonJS build.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('@op-engineering/op-sqlite', () => require('./op-sqlite'));
 jest.mock('react-native-nitro-modules', () => require('./nitro-crypto'));
 jest.mock('react-native-quick-base64', () => require('base64-js'));

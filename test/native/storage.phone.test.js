@@ -1,5 +1,6 @@
 import './libraries';
 import { pbkdf2Sync, webcrypto } from 'node:crypto';
+import fs from 'node:fs';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -105,6 +106,19 @@ describe("quick-crypto's subtle", () => {
       return [...new Uint8Array(await subtle.encrypt(parameters, key, pool.subarray(60, 90)))];
     }
     expect(await seal(deviceCrypto.subtle)).toEqual(await seal(webcrypto.subtle));
+  });
+
+  test('reads a version 1 backup as WebCrypto does', async () => {
+    const file = await files.create('backup.bin');
+    await file.append(new Uint8Array(fs.readFileSync('test/fixtures/backup-v1.bin')));
+    async function linesRead(subtle) {
+      const all = [];
+      for await (const { lines } of (await openBackup(subtle, file, 'correct horse')).chunks()) all.push(...lines);
+      return all;
+    }
+    const lines = await linesRead(deviceCrypto.subtle);
+    expect(lines).not.toEqual([]);
+    expect(lines).toEqual(await linesRead(webcrypto.subtle));
   });
 
   test('writes a backup that it and WebCrypto both open, with the right passphrase only', async () => {
