@@ -4,11 +4,32 @@ const rem = (px) => `${px / 16}rem`;
 const size = (px, line, letterSpacing = '0px') => [rem(px), { lineHeight: rem(line), letterSpacing }];
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48];
 
+const forPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+const BORDER_SIDES = { t: ['top'], b: ['bottom'], x: ['left', 'right'], y: ['top', 'bottom'] };
+
+/** Tailwind's own `border-s` and `border-e` reach a phone as left and right, whichever way the app runs. */
+function borderWidths({ matchUtilities, theme }) {
+  const onSides = (sides) => (width) => Object.fromEntries(sides.map((side) => [`border-${side}-width`, width]));
+  const onEdge = (edge) => (width) => ({ [`${forPhone ? '-rn-border' : 'border-inline'}-${edge}-width`]: width });
+  const widths = { values: theme('borderWidth'), type: ['line-width', 'length'] };
+  matchUtilities({ border: (width) => ({ 'border-width': width }) }, widths);
+  for (const [name, sides] of Object.entries(BORDER_SIDES))
+    matchUtilities({ [`border-${name}`]: onSides(sides) }, widths);
+  matchUtilities({ 'border-s': onEdge('start'), 'border-e': onEdge('end') }, widths);
+}
+
+/** IBM Plex Sans Arabic is 1.5 em tall, and a phone cuts off the dots and vowel marks that leave a shorter line. */
+function arabicLines({ addUtilities }) {
+  addUtilities({ '.font-arabic-regular': { lineHeight: '1.5' }, '.font-arabic-strong': { lineHeight: '1.5' } });
+}
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: { borderWidth: false },
+  plugins: [borderWidths, arabicLines],
   theme: {
     colors: {
       transparent: 'transparent',

@@ -43,3 +43,18 @@ svg {
 .touch-pan-y * {
   touch-action: pan-y;
 }
+
+/* React Native reads a text's left and right as start and end. */
+[dir='rtl'] .text-left {
+  text-align: right;
+}
+
+[dir='rtl'] .text-right {
+  text-align: left;
+}
+
+/* An empty input runs the way of the layout. */
+[dir='rtl'] :placeholder-shown {
+  direction: rtl;
+  unicode-bidi: isolate;
+}

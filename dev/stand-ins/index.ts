@@ -9,6 +9,7 @@ import { database } from './database';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { keyStore } from './key-store';
+import { LayoutRoot } from './LayoutRoot';
 import { print } from './print';
 import { reminders } from './reminders';
 import { share } from './share';
@@ -35,6 +36,7 @@ export const browserPorts: Ports = {
     },
   },
   keyStore,
+  layout: { Root: LayoutRoot },
   print,
   // A page has no way to stop screenshots.
   privacy: { blockCapture: async () => undefined },

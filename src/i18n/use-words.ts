@@ -1,14 +1,23 @@
 import { create } from 'zustand';
-import { en } from './en';
+import { DICTIONARIES, type Language } from './languages';
 import type { Words } from './words';
 
-const useDictionary = create<{ words: Words }>(() => ({ words: en }));
+const useShown = create<{ language: Language | null }>(() => ({ language: null }));
+
+/** Null until start-up has chosen one. */
+export function useLanguage(): Language | null {
+  return useShown().language;
+}
+
+export function showLanguage(language: Language): void {
+  if (language !== useShown.getState().language) useShown.setState({ language });
+}
 
 export function useWords(): Words {
-  return useDictionary(({ words }) => words);
+  return DICTIONARIES[useLanguage() ?? 'en'];
 }
 
 /** For event handlers outside components. */
 export function currentWords(): Words {
-  return useDictionary.getState().words;
+  return DICTIONARIES[useShown.getState().language ?? 'en'];
 }

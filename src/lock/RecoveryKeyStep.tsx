@@ -48,7 +48,12 @@ export function RecoveryKeyStep({ recoveryKey, eyebrow, confirmLabel, onConfirm,
       actions={actions}
     >
       <Card className="items-center gap-3">
-        <Text testID="recovery-key" variant="large" align="center" style={{ letterSpacing: 1.5 }}>
+        <Text
+          testID="recovery-key"
+          variant="large"
+          align="center"
+          style={{ letterSpacing: 1.5, writingDirection: 'ltr' }}
+        >
           {`${groups.slice(0, 3).join('  ')}\n${groups.slice(3).join('  ')}`}
         </Text>
         <Button

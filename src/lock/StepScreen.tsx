@@ -21,13 +21,15 @@ interface Props {
   /** Centres the heading over a PIN pad. */
   centred?: boolean;
   onBack?(): unknown;
+  /** Stands across from the back button. */
+  corner?: ReactNode;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** One step of setup, recovery or unlocking: what is asked, then how to answer. On a tablet they sit side by side. */
 export function StepScreen(props: Props): ReactNode {
-  const { icon, tint = 'accent', eyebrow, title, message, onBack, actions, children } = props;
+  const { icon, tint = 'accent', eyebrow, title, message, onBack, corner, actions, children } = props;
   const wide = useIsWide();
   const tall = useWindowDimensions().height >= TALL_PHONE;
   useHardwareBack(!!onBack, () => onBack?.());
@@ -60,7 +62,10 @@ export function StepScreen(props: Props): ReactNode {
   // Both layouts are one tree, so rotating keeps what is typed.
   return (
     <Screen aboveKeyboard width={wide ? 'wide' : 'column'}>
-      <View className="px-gutter py-2">{onBack && <BackButton onPress={onBack} />}</View>
+      <View className="flex-row items-center justify-between gap-2 px-gutter py-2">
+        <View>{onBack && <BackButton onPress={onBack} />}</View>
+        {corner}
+      </View>
       <ScreenBody>
         <View className={wide ? 'grow flex-row items-center justify-center gap-16' : 'grow gap-5'}>
           {heading}

@@ -10,6 +10,7 @@ import { device } from './device';
 import { files } from './files';
 import { keepAwake } from './keep-awake';
 import { keyStore } from './key-store';
+import { LayoutRoot } from './LayoutRoot';
 import { print } from './print';
 import { privacy } from './privacy';
 import { reminders } from './reminders';
@@ -28,6 +29,7 @@ export const devicePorts: Ports = {
   files,
   keepAwake,
   keyStore,
+  layout: { Root: LayoutRoot },
   print,
   privacy,
   reminders,

@@ -9,6 +9,7 @@ import type { DevicePort } from './device';
 import type { FilesPort } from './files';
 import type { KeepAwakePort } from './keep-awake';
 import type { KeyStorePort } from './key-store';
+import type { LayoutPort } from './layout';
 import type { PrintPort } from './print';
 import type { PrivacyPort } from './privacy';
 import type { RemindersPort } from './reminders';
@@ -27,6 +28,7 @@ export interface Ports {
   files: FilesPort;
   keepAwake: KeepAwakePort;
   keyStore: KeyStorePort;
+  layout: LayoutPort;
   print: PrintPort;
   privacy: PrivacyPort;
   reminders: RemindersPort;

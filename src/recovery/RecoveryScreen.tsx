@@ -10,6 +10,7 @@ import type { OpenProblem } from '@/db/open-notebook';
 import { useWords } from '@/i18n/use-words';
 import { StepScreen } from '@/lock/StepScreen';
 import { usePorts } from '@/ports/use-ports';
+import { LanguageSwitch } from '@/settings/LanguageSwitch';
 import { PointList } from '@/setup/PointList';
 import { SetupScreen, type SetupPurpose } from '@/setup/SetupScreen';
 import { useSession } from '@/shell/session';
@@ -56,7 +57,14 @@ function Problem({ problem }: { problem: OpenProblem }): ReactNode {
     <Button label={common.retry} onPress={restart} />
   );
   return (
-    <StepScreen icon={ICONS[problem]} tint="warn" title={title} message={message} actions={actions}>
+    <StepScreen
+      icon={ICONS[problem]}
+      tint="warn"
+      title={title}
+      message={message}
+      corner={lost && <LanguageSwitch />}
+      actions={actions}
+    >
       <PointList points={lost ? [advice, { icon: Archive, ...recovery.setAside }] : [advice]} />
     </StepScreen>
   );

@@ -1,14 +1,17 @@
+import Languages from 'lucide-react-native/icons/languages';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
 import type { Settings } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
+import { useLanguageChoice, type LanguageChoice } from '@/i18n/LanguageRoot';
+import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useWords } from '@/i18n/use-words';
 import { setSeenResetTime } from '@/patients/seen';
 import { usePorts } from '@/ports/use-ports';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/Field';
-import { choose } from '@/ui/menu';
+import { choose, type Option } from '@/ui/menu';
 import { Row, RowGroup } from '@/ui/Rows';
 import { openSheet } from '@/ui/sheet';
 import { useAppearance, type Appearance } from '@/ui/theme';
@@ -48,8 +51,24 @@ export function PreferenceRows({ settings: { seenResetTime } }: { settings: Sett
         detail={words.appearance[appearance]}
         onPress={chooseAppearance}
       />
+      <LanguageRow />
     </RowGroup>
   );
+}
+
+function LanguageRow(): ReactNode {
+  const { label, system } = useWords().settings.language;
+  const { keyStore } = usePorts();
+  const { choice } = useLanguageChoice();
+  const options: Option<LanguageChoice>[] = [{ value: 'system', label: system }, ...LANGUAGE_OPTIONS];
+
+  async function chooseLanguage(): Promise<void> {
+    const language = await choose({ title: label, options, selected: choice });
+    if (language) await changeDisplay(keyStore, { language });
+  }
+
+  const detail = options.find(({ value }) => value === choice)?.label;
+  return <Row icon={Languages} label={label} detail={detail} onPress={chooseLanguage} />;
 }
 
 function ResetTimeForm({ initial, onSaved }: { initial: string; onSaved(): void }): ReactNode {

@@ -1,9 +1,11 @@
 import { colorScheme } from 'nativewind';
+import { useLanguageChoice } from '@/i18n/LanguageRoot';
 import type { KeyStorePort } from '@/ports/key-store';
 import { useAppearance } from '@/ui/theme';
 import { readDisplay, storeDisplay, USUAL_DISPLAY, type DisplayPreferences } from './display-preferences';
 
-function apply({ appearance }: DisplayPreferences): void {
+function apply({ appearance, language }: DisplayPreferences): void {
+  useLanguageChoice.setState({ choice: language });
   useAppearance.setState({ appearance });
   // The keyboard and the system's pickers follow this.
   colorScheme.set(appearance);

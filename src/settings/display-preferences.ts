@@ -1,14 +1,16 @@
+import type { LanguageChoice } from '@/i18n/LanguageRoot';
 import type { KeyStorePort } from '@/ports/key-store';
 import type { Appearance } from '@/ui/theme';
 
 /** These apply to setup and recovery too, when no notebook is open, so the key store holds them. */
 export interface DisplayPreferences {
   appearance: Appearance;
+  language: LanguageChoice;
 }
 
 export const DISPLAY_ITEM = 'display-preferences';
 
-export const USUAL_DISPLAY: DisplayPreferences = { appearance: 'system' };
+export const USUAL_DISPLAY: DisplayPreferences = { appearance: 'system', language: 'system' };
 
 export async function readDisplay(keyStore: KeyStorePort): Promise<DisplayPreferences> {
   return {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { Agreement } from '@/lock/Agreement';
 import { StepScreen } from '@/lock/StepScreen';
+import { LanguageSwitch } from '@/settings/LanguageSwitch';
 import { Button } from '@/ui/Button';
 import { useIsWide } from '@/ui/layout';
 import { Notice } from './Notice';
@@ -25,7 +26,13 @@ export function NoticeStep({ onContinue, onRestore, ...step }: Props): ReactNode
     </>
   );
   return (
-    <StepScreen {...step} {...setup.welcome} icon={useIsWide() ? NotebookPen : undefined} actions={actions}>
+    <StepScreen
+      {...step}
+      {...setup.welcome}
+      icon={useIsWide() ? NotebookPen : undefined}
+      corner={<LanguageSwitch />}
+      actions={actions}
+    >
       <Notice />
     </StepScreen>
   );

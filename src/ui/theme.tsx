@@ -3,6 +3,7 @@ import { vars } from 'nativewind';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { create } from 'zustand';
+import { LanguageRoot } from '@/i18n/LanguageRoot';
 import { PALETTES, type Palette } from './palette';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -20,7 +21,7 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
     <PaletteContext value={PALETTES[mode]}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
       <View className="flex-1 overflow-hidden bg-page" style={VARIABLES[mode]}>
-        {children}
+        <LanguageRoot>{children}</LanguageRoot>
       </View>
     </PaletteContext>
   );

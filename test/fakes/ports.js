@@ -103,6 +103,7 @@ export function fakePorts(overrides = {}) {
     files,
     keepAwake,
     keyStore: fakeKeyStore(),
+    layout: { Root: ({ children }) => children },
     print,
     privacy,
     reminders: fakeReminders(),

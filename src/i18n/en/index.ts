@@ -22,6 +22,8 @@ import { templates } from './templates';
 export const en = {
   language: 'en',
   direction: 'ltr' as Direction,
+  /** What the language's speakers call it, which is how a switch names it in any language. */
+  ownName: 'English',
   areas,
   backup,
   common,

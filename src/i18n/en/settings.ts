@@ -40,6 +40,7 @@ export const settings = {
     field: 'Clear ticks at',
   },
   appearance: { label: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  language: { label: 'Language', system: 'Same as the device' },
   notice: { label: 'Responsibility notice', accepted: (date: string): string => `Accepted on ${date}` },
   about: {
     label: 'About Roundbook',

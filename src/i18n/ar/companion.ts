@@ -1,0 +1,44 @@
+import type { Words } from '../words';
+import { genitive } from './count';
+import { MINUTE } from './nouns';
+
+export const companion: Words['companion'] = {
+  name: 'راوندبوك للحاسوب',
+  edition: 'للحاسوب',
+  kinds: { full: 'نسخة احتياطية كاملة', share: 'ملف مشاركة مرضى' },
+  open: {
+    title: 'جولتك على شاشة أكبر',
+    lead: 'افتح نسخة احتياطية أو ملف مشاركة من راوندبوك للقراءة، ونسخ الملاحظات إلى سجل المستشفى، والطباعة.',
+    promises: {
+      offline: 'لا يتصل بأي شبكة.',
+      readOnly: 'يقرأ فقط، ولا يحفظ شيئًا على هذا الحاسوب.',
+      forgets: (minutes) => `ينسى الملف عند الإغلاق، أو بعد ${genitive(minutes, MINUTE)} دون استخدام.`,
+    },
+    file: 'نسخة احتياطية أو ملف مشاركة',
+    drop: 'أفلت هنا نسخة احتياطية أو ملف مشاركة',
+    choose: 'أو انقر لاختيار ملف',
+    chooseAnother: 'انقر لاختيار ملف آخر',
+    noFile: 'اختر ملفًا أولًا.',
+    secrets: { full: 'عبارة المرور أو مفتاح الاسترداد', share: 'الكلمات الست' },
+    action: 'فتح',
+    working: 'جارٍ الفتح',
+  },
+  idle: {
+    soon: 'سيُغلق الملف في أقل من دقيقة. حرّك الفأرة أو اضغط أي زر لإبقائه مفتوحًا.',
+    closed: (minutes) => `أُغلق الملف بعد ${genitive(minutes, MINUTE)} دون استخدام.`,
+  },
+  lists: 'القوائم',
+  readOnly: { full: 'نسخة احتياطية للقراءة فقط', share: 'ملف مشاركة للقراءة فقط' },
+  madeAt: (time) => `تاريخ الإنشاء: ${time}`,
+  emptyList: 'اختر قائمة أخرى، أو ابحث في الملف كله.',
+  noneDischarged: 'لم يتم تخريج أحد',
+  page: {
+    show: 'إظهار',
+    tabs: { record: 'السجل', template: 'تعبئة قالب' },
+    noNotes: 'ليس في الملف ملاحظات لهذا السجل.',
+    copyShortcut: 'Ctrl+Enter',
+    copied: (patient) => `تم النسخ من سجل ${patient}`,
+    notCopied: 'لم يتم النسخ، وما زال في الحافظة محتواها السابق. حدّد النص وانسخه يدويًا.',
+  },
+  print: { handover: 'طباعة التسليم', list: 'طباعة القائمة', patient: 'طباعة السجل', text: 'طباعة' },
+};

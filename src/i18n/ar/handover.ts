@@ -1,0 +1,63 @@
+import type { Words } from '../words';
+import { count, genitive, type Noun } from './count';
+import { AREA, EDITED_FIELD } from './nouns';
+
+const UNSTABLE_CASE: Noun = [
+  'حالة غير مستقرة',
+  'حالتان غير مستقرتين',
+  'حالات غير مستقرة',
+  'حالة غير مستقرة',
+  'حالة غير مستقرة',
+];
+const CASE: Noun = ['حالة', 'حالتان', 'حالات', 'حالة', 'حالة'];
+
+export const handover: Words['handover'] = {
+  title: 'تسليم المناوبة I-PASS',
+  options: 'خيارات التسليم',
+  fields: {
+    illnessSeverity: 'شدة الحالة',
+    summary: 'ملخص الحالة',
+    actionList: 'قائمة المهام',
+    situationAwareness: 'التوقعات والاحتياطات',
+    synthesis: 'تلخيص المستلم',
+  },
+  hints: {
+    summary: 'سبب الدخول، وما جرى، والخطة',
+    actionList: 'ما المطلوب، ومتى، ومن يتولاه',
+    situationAwareness: 'ما يجب مراقبته: إن حدث كذا فافعل كذا',
+    synthesis: 'ما أعاده المستلم للتأكيد، وأسئلته',
+  },
+  severities: { stable: 'مستقرة', watcher: 'تحت المراقبة', unstable: 'غير مستقرة' },
+  tally: {
+    unstable: (patients) => count(patients, UNSTABLE_CASE),
+    watcher: (patients) => `${count(patients, CASE)} تحت المراقبة`,
+  },
+  flagged: 'بعلامة',
+  flaggedOnly: 'الحالات ذات العلامات فقط',
+  areas: (areas) => count(areas, AREA),
+  includeAreas: 'ضم أقسام أخرى',
+  edited: 'تم التعديل',
+  text: 'نص',
+  textLabel: 'مشاركة بصيغة نص',
+  pdf: 'PDF',
+  pdfLabel: 'مشاركة بصيغة PDF',
+  empty: { title: 'لا مرضى للتسليم', message: 'أضف مرضى إلى هذه القائمة، أو ضم قسمًا آخر.' },
+  noneFlagged: { title: 'لا علامة على أي حالة', message: 'أوقف التصفية لتسليم القائمة كاملة.' },
+  outdated: {
+    title: 'تغيّر السجل بعد هذا التعديل',
+    yours: 'تعديلك',
+    record: 'ما في السجل الآن',
+    since: 'تغيّر السجل منذ كتابة هذا النص، وفيه الآن:',
+    nothing: 'لا شيء',
+    keep: 'إبقاء',
+  },
+  regenerate: {
+    action: 'تحديث من السجل',
+    all: 'تحديث الكل من السجلات',
+    onePatient: (patient) => `تحديث من السجل: ${patient}`,
+    question: (fields) => `استبدال ${genitive(fields, EDITED_FIELD)}؟`,
+    warning: 'سيحل ما في السجل الآن محل ما كتبته في التسليم.',
+    done: 'تم التحديث من السجل',
+    nothingEdited: 'لا تعديلات هنا، فهذا التسليم مطابق للسجلات.',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Words } from '../words';
+import { areas } from './areas';
+import { backup } from './backup';
+import { common } from './common';
+import { companion } from './companion';
+import { dates } from './dates';
+import { documents } from './documents';
+import { fileImport } from './file-import';
+import { followUps } from './follow-ups';
+import { handover } from './handover';
+import { listImport } from './list-import';
+import { lock } from './lock';
+import { notes } from './notes';
+import { patients } from './patients';
+import { present } from './present';
+import { recovery } from './recovery';
+import { search } from './search';
+import { settings } from './settings';
+import { setup } from './setup';
+import { templates } from './templates';
+
+export const ar: Words = {
+  language: 'ar',
+  direction: 'rtl',
+  ownName: 'العربية',
+  areas,
+  backup,
+  common,
+  companion,
+  dates,
+  documents,
+  fileImport,
+  followUps,
+  handover,
+  listImport,
+  lock,
+  notes,
+  patients,
+  present,
+  recovery,
+  search,
+  settings,
+  setup,
+  templates,
+};

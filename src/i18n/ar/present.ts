@@ -1,0 +1,11 @@
+import type { Words } from '../words';
+
+export const present: Words['present'] = {
+  latestNote: 'آخر ملاحظة',
+  unchanged: 'دون تغيير عن الملاحظة السابقة',
+  followUps: 'المتابعات المفتوحة',
+  noProblems: 'لم تُسجَّل مشكلات',
+  noNote: 'لا ملاحظات بعد',
+  noFollowUps: 'لا توجد',
+  empty: { title: 'لا حالات للعرض', message: 'أضف مرضى إلى هذه القائمة أولًا.' },
+};
