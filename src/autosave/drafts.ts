@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { LIMITS } from '@/text/limits';
+import { isTooLong } from '@/db/text-size';
 import { withoutDictationMark } from '@/text/typed-text';
 
 const PAUSE_MS = 800;
@@ -36,7 +36,7 @@ export class Drafts {
     clearTimeout(draft.pause);
     draft.pause = setTimeout(() => this.settle(draft), PAUSE_MS);
     draft.beat ??= setInterval(() => this.write(draft), WHILE_TYPING_MS);
-    if (isTooLong(draft)) this.report(target.key, 'tooLong');
+    if (isRefused(draft)) this.report(target.key, 'tooLong');
     else if (this.statuses.getState()[target.key] !== 'failed') this.report(target.key, 'saving');
   }
 
@@ -73,7 +73,7 @@ export class Drafts {
   }
 
   private write(draft: Draft): Promise<boolean> {
-    if (isTooLong(draft)) return Promise.resolve(false);
+    if (isRefused(draft)) return Promise.resolve(false);
     if (draft.writing?.revision === draft.revision) return draft.writing.done;
     const { target, text, revision, writing: previous } = draft;
     const saved = previous ? previous.done.then(() => target.save(text)) : target.save(text);
@@ -100,7 +100,7 @@ export class Drafts {
       stopTimers(draft);
       this.drafts.delete(key);
       this.report(key, 'saved');
-    } else if (!isTooLong(draft)) {
+    } else if (!isRefused(draft)) {
       this.report(key, 'saving');
     }
     return committed;
@@ -112,8 +112,8 @@ export class Drafts {
   }
 }
 
-function isTooLong({ text, target }: Draft): boolean {
-  return text.length > (target.limit ?? LIMITS.longText);
+function isRefused({ text, target }: Draft): boolean {
+  return isTooLong(text, target.limit);
 }
 
 function stopTimers(draft: Draft): void {

@@ -1,8 +1,11 @@
 import { insertRows, isAmong } from './batches';
+import { emptyLog } from './erasure';
 import type { Notebook, Reader, Writer } from './notebook';
 import { deletedId } from './schema';
 
+/** Every deletion calls this: the rows' ids are kept, and nothing else of them. */
 export function rememberDeleted(writer: Writer, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) writer.eraseAfterwards();
   const rows = ids.map((id) => ({ id, deletedAt: writer.at }));
   return insertRows(writer, deletedId, rows, 'skip');
 }
@@ -17,8 +20,6 @@ export async function readDeleted({ db }: Reader, ids: readonly string[]): Promi
   return new Set(rows.map(({ id }) => id));
 }
 
-/** `secure_delete` clears the database file, but the write-ahead log keeps older copies of pages until emptied. */
-export async function purgeLog(notebook: Notebook): Promise<void> {
-  // The deletion itself is committed, so a failure here must not be reported as if it weren't.
-  await notebook.read(({ execute }) => execute('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
+export function purgeLog(notebook: Notebook): Promise<void> {
+  return notebook.read(({ execute }) => emptyLog(execute));
 }

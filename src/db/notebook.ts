@@ -2,6 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { StoragePorts } from '@/ports';
 import type { SqlConnection } from '@/ports/database';
 import { DatabaseError, withoutParameters } from './database-error';
+import { eraseTraces } from './erasure';
 import type { Topic } from './topics';
 
 export interface Reader {
@@ -14,6 +15,8 @@ export interface Writer extends Reader {
   /** `now` as it is stored. */
   at: string;
   newId(): string;
+  /** Has every trace of deleted rows erased from the files, next after this write and its listeners. */
+  eraseAfterwards(): void;
 }
 
 export type ChangeListener = (topics: readonly Topic[] | undefined) => void | Promise<unknown>;
@@ -27,12 +30,17 @@ export interface Notebook {
   /** One transaction. Resolves once it is committed and the listeners have caught up with it. */
   write<Result>(work: (writer: Writer) => PromiseLike<Result>, topics?: readonly Topic[]): Promise<Result>;
   onChange(listener: ChangeListener): () => void;
+  /** Finishes the work that is waiting, and refuses any more. */
   close(): Promise<void>;
+  /** Resolves when `close` is called, for whatever holds patient text in memory. */
+  closing: Promise<void>;
 }
 
 export function notebookOver(connection: SqlConnection, { clock, crypto }: StoragePorts): Notebook {
   const listeners = new Set<ChangeListener>();
   let queueEnd: Promise<unknown> = Promise.resolve();
+  let closed: Promise<void> | undefined;
+  let announceClosing: () => void;
 
   const execute: Reader['execute'] = (sql, params) =>
     connection.execute(sql, params).catch((failure: unknown) => Promise.reject(new DatabaseError(failure)));
@@ -44,16 +52,21 @@ export function notebookOver(connection: SqlConnection, { clock, crypto }: Stora
 
   // On one connection a stray statement would join whatever transaction is open, and roll back with it.
   function enqueue<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    // A closed connection's handle may since have been given to another notebook.
+    if (closed) return Promise.reject(new Error('The notebook is closed'));
     const result = queueEnd.then(work).catch((error: unknown) => Promise.reject(withoutParameters(error)));
     queueEnd = result.catch(() => undefined);
     return result;
   }
 
-  async function transact<Result>(work: (writer: Writer) => PromiseLike<Result>): Promise<Result> {
+  async function transact<Result>(
+    work: (writer: Writer) => PromiseLike<Result>,
+    eraseAfterwards: () => void,
+  ): Promise<Result> {
     const now = clock.now();
     try {
       await execute('BEGIN IMMEDIATE');
-      const result = await work({ db, execute, now, at: now.toISOString(), newId: crypto.newId });
+      const result = await work({ db, execute, now, at: now.toISOString(), newId: crypto.newId, eraseAfterwards });
       await execute('COMMIT');
       return result;
     } catch (error) {
@@ -66,14 +79,20 @@ export function notebookOver(connection: SqlConnection, { clock, crypto }: Stora
   return {
     read: (work) => enqueue(() => work({ db, execute, now: clock.now() })),
     async write(work, topics) {
-      const result = await enqueue(() => transact(work));
+      let erase = false;
+      const result = await enqueue(() => transact(work, () => (erase = true)));
       await Promise.allSettled([...listeners].map(async (listener) => listener(topics)));
+      if (erase && !closed) void enqueue(() => eraseTraces(execute));
       return result;
     },
     onChange(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => enqueue(() => connection.close()),
+    close() {
+      announceClosing();
+      return (closed ??= enqueue(() => connection.close()));
+    },
+    closing: new Promise((resolve) => (announceClosing = resolve)),
   };
 }

@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 import type { StoragePorts } from '@/ports';
-import { migrate, SCHEMA_VERSION, schemaVersion } from './migrations';
+import { purgeLog } from './deletion';
+import { migrate, MIGRATIONS, schemaVersion } from './migrations';
 import { notebookOver, type Notebook, type Writer } from './notebook';
 import { databaseKeyItem, databaseName, lastSlot, slotItems, UNFINISHED_SLOT_ITEM } from './slots';
 
@@ -22,7 +23,7 @@ const SQLITE_NOTADB = 26;
 const recovery = (problem: OpenProblem): Opening => ({ phase: 'recovery', problem });
 
 /** Finds out what this device holds. It never creates a database or a key, and never removes stored data. */
-export async function openNotebook(ports: StoragePorts): Promise<Opening> {
+export async function openNotebook(ports: StoragePorts, migrations: string[][] = MIGRATIONS): Promise<Opening> {
   try {
     const slot = await lastSlot(ports.database);
     if (slot === 0) return { phase: 'first-run' };
@@ -30,17 +31,20 @@ export async function openNotebook(ports: StoragePorts): Promise<Opening> {
     if (!keyHex) return recovery('missing-key');
 
     const { notebook, version } = await connect(ports, slot, { keyHex, create: false });
-    if (version > 0 && version <= SCHEMA_VERSION) {
-      if (version < SCHEMA_VERSION) await orClose(notebook, notebook.write(migrate));
+    if (version > 0 && version <= migrations.length) {
+      const upgrade = (writer: Writer): Promise<void> => migrate(writer, migrations);
+      if (version < migrations.length) await orClose(notebook, notebook.write(upgrade));
+      // The app may have been ended between a deletion and its erasure.
+      await purgeLog(notebook);
       return { phase: 'ready', notebook };
     }
     await notebook.close();
-    if (version > SCHEMA_VERSION) return recovery('newer-version');
+    if (version > migrations.length) return recovery('newer-version');
 
     // A file with no schema accepts any key. Unless setup was cut short, it has lost its contents.
     if ((await ports.keyStore.get(UNFINISHED_SLOT_ITEM)) !== String(slot)) return recovery('unreadable');
     await abandonSetup(ports, slot);
-    return await openNotebook(ports);
+    return await openNotebook(ports, migrations);
   } catch (error) {
     return recoveryFrom(error);
   }
@@ -63,11 +67,12 @@ export async function createNotebook(
   try {
     await ports.keyStore.set(databaseKeyItem(slot), keyHex);
     const { notebook } = await connect(ports, slot, { keyHex, create: true });
-    const filled = notebook.write((writer) => migrate(writer).then(() => seed(writer, slot)));
+    const filled = notebook.write((writer) => migrate(writer, MIGRATIONS).then(() => seed(writer, slot)));
     await orClose(
       notebook,
       filled.then(() => ports.keyStore.remove(UNFINISHED_SLOT_ITEM)),
     );
+    await purgeLog(notebook);
     return notebook;
   } catch (error) {
     await abandonSetup(ports, slot);

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm/sql';
 import * as z from 'zod/mini';
 import { insertRows } from '@/db/batches';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import { editTime, editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
 import type { Topic } from '@/db/topics';
@@ -62,7 +63,10 @@ export function editFollowUp(notebook: Notebook, before: OpenFollowUp, typed: Fo
     const { text, dueAt } = acceptContent(typed, at, before.dueAt);
     // Saving without a change must not make this copy the newer one in a merge.
     if (text === before.text && dueAt === before.dueAt) return;
-    await db.update(followUp).set({ text, dueAt, updatedAt: at }).where(eq(followUp.id, before.id));
+    await db
+      .update(followUp)
+      .set({ text, dueAt, updatedAt: editTimeOver(followUp.updatedAt, at) })
+      .where(eq(followUp.id, before.id));
   }, topicsFor(before.patientId));
 }
 
@@ -71,7 +75,7 @@ export async function completeFollowUp(notebook: Notebook, { id, patientId }: Su
     ({ db, at }) =>
       db
         .update(followUp)
-        .set({ status: 'done', doneAt: at, updatedAt: at })
+        .set({ status: 'done', doneAt: at, updatedAt: editTimeOver(followUp.updatedAt, at) })
         .where(and(eq(followUp.id, id), IS_OPEN)),
     topicsFor(patientId),
   );
@@ -81,7 +85,7 @@ export async function completeFollowUp(notebook: Notebook, { id, patientId }: Su
       if ((await readPatient(writer, patientId))?.status !== 'active') return;
       await writer.db
         .update(followUp)
-        .set({ status: 'open', doneAt: null, updatedAt: writer.at })
+        .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
         .where(eq(followUp.id, id));
     }, topicsFor(patientId));
 }
@@ -98,7 +102,7 @@ export function deleteFollowUp(notebook: Notebook, { id, patientId }: Subject): 
       notebook.write(async (undoing) => {
         const owner = await readPatient(undoing, patientId);
         if (!row || !owner) return;
-        const closed = { status: 'done', doneAt: undoing.at, updatedAt: undoing.at } as const;
+        const closed = { status: 'done', doneAt: undoing.at, updatedAt: editTime(undoing.at, row.updatedAt) } as const;
         await insertRows(undoing, followUp, [owner.status === 'active' ? row : { ...row, ...closed }]);
         await insertRows(undoing, earlierVersion, versions);
         await forgetDeleted(undoing, [id]);

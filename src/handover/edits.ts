@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm/sql';
+import { editTime } from '@/db/edit-time';
 import type { Notebook, Writer } from '@/db/notebook';
 import { handover, patient, type Handover } from '@/db/schema';
 import type { PlainPatient } from '@/documents/record-text';
@@ -27,7 +28,7 @@ async function reviseEntry({ db, at, newId }: Writer, { patientId, field }: Entr
   const changes = {
     [field]: edit?.value ?? UNEDITED[field],
     editedFrom: { ...row.editedFrom, [field]: edit?.source },
-    editTimes: { ...row.editTimes, [field]: at },
+    editTimes: { ...row.editTimes, [field]: editTime(at, row.editTimes[field]) },
     editedAt: at,
   };
   await db

@@ -11,3 +11,9 @@ export interface UndoableImport {
 
 /** The latest import, for as long as it can be undone. */
 export const lastImport = createStore<UndoableImport | null>(() => null);
+
+/** Undo holds the records as they were, so the offer ends with its notebook. */
+export function offerUndo(offer: UndoableImport): void {
+  lastImport.setState(offer, true);
+  void offer.notebook.closing.then(() => lastImport.setState(null, true));
+}

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm/sql';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import { editTime } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { template, TEMPLATE_KINDS, type Template } from '@/db/schema';
 import { templates as english } from '@/i18n/en/templates';
@@ -65,9 +66,10 @@ export function saveTemplate(
       const [before] = await db.select().from(template).where(eq(template.id, id));
       if (!before) return;
       const { name, body } = { ...inLanguage(before, words), ...changes };
+      const updatedAt = editTime(at, before.updatedAt);
       await db
         .update(template)
-        .set({ name: isBlank(name) ? words.templates.untitled : name.trim(), body, edited: true, updatedAt: at })
+        .set({ name: isBlank(name) ? words.templates.untitled : name.trim(), body, edited: true, updatedAt })
         .where(eq(template.id, id));
     },
     ['templates'],

@@ -3,7 +3,7 @@ import { insertArea } from '@/areas/area-queries';
 import { lostTexts, type LostText } from '@/backup/import/rules/lost-text';
 import { keepLostTexts } from '@/backup/import/store/earlier-versions';
 import { insertRows, isAmong } from '@/db/batches';
-import { forgetDeleted } from '@/db/deletion';
+import { forgetDeleted, rememberDeleted } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, handover, patient, type FollowUp, type Patient } from '@/db/schema';
 import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
@@ -108,5 +108,6 @@ export async function applyPlan(writer: Writer, plan: Plan): Promise<Reversal> {
     await undoer.db.delete(patient).where(isAmong(patient.id, idsOf(added)));
     await restore(undoer);
     await undoer.db.delete(area).where(isAmong(area.id, [...places.newAreas.values()]));
+    await rememberDeleted(undoer, [...idsOf(jobs), ...idsOf(added), ...places.newAreas.values()]);
   };
 }

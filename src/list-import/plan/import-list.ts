@@ -1,30 +1,37 @@
-import { purgeLog } from '@/db/deletion';
 import type { Notebook } from '@/db/notebook';
-import { lastImport, type UndoableImport } from '../last-import';
+import { lastImport, offerUndo, type UndoableImport } from '../last-import';
 import { applyPlan } from './apply-plan';
 import { tallyOf, type Plan } from './plan-import';
 
 /** Writes a plan in one transaction, and offers to undo it until the next edit, which undoing could wipe out. */
 export async function importList(notebook: Notebook, areaId: string, plan: Plan): Promise<void> {
-  const reverse = await notebook.write((writer) => applyPlan(writer, plan));
-  const stands = (): boolean => lastImport.getState() === offer;
-  const offer: UndoableImport = {
-    notebook,
-    areaId,
-    tally: tallyOf(plan),
-    async undo() {
-      await notebook.write(async (writer) => {
-        if (!stands()) throw new Error('The notebook has been edited since the import');
+  let offer: UndoableImport | undefined;
+  /** Since the import began, its own included. */
+  let writes = -Infinity;
+  const edited = (): boolean => writes > 1;
+
+  // Watching starts first, because an edit can land while the screens are still catching up with the import.
+  const stopWatching = notebook.onChange((topics) => {
+    if (!topics?.every((topic) => topic === 'settings' || topic === 'templates')) writes += 1;
+    if (!edited()) return;
+    stopWatching();
+    if (lastImport.getState() === offer) lastImport.setState(null, true);
+  });
+
+  try {
+    const reverse = await notebook.write((writer) => {
+      writes = 0;
+      return applyPlan(writer, plan);
+    });
+    const undo = (): Promise<void> =>
+      notebook.write(async (writer) => {
+        if (edited()) throw new Error('The notebook has been edited since the import');
         await reverse(writer);
       });
-      await purgeLog(notebook);
-    },
-  };
-  lastImport.setState(offer, true);
-
-  const stopWatching = notebook.onChange((topics) => {
-    if (topics?.every((topic) => topic === 'settings' || topic === 'templates')) return;
+    offer = { notebook, areaId, tally: tallyOf(plan), undo };
+    if (!edited()) offerUndo(offer);
+  } catch (error) {
     stopWatching();
-    if (stands()) lastImport.setState(null, true);
-  });
+    throw error;
+  }
 }

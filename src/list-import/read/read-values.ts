@@ -1,3 +1,4 @@
+import { isTooLong } from '@/db/text-size';
 import { ageOf } from '@/patients/describe';
 import { acceptDetails, type TypedDetails } from '@/patients/details';
 import { TEXT_FIELDS } from '@/patients/fields';
@@ -63,7 +64,7 @@ export function readValues(
 
   const written: Written = {};
   for (const [role, text] of Object.entries(row) as [Role, string][]) {
-    if (text.length > (role === 'ward' ? LIMITS.areaName : LIMITS.longText)) report(role, 'tooLong');
+    if (isTooLong(text, role === 'ward' ? LIMITS.areaName : LIMITS.longText)) report(role, 'tooLong');
     else if (STAND_IN.test(text) || text.includes('\ufffd')) report(role, 'unreadable');
     else if (role === 'mrn' && SCIENTIFIC.test(text)) report(role, 'rounded');
     // A spreadsheet turns bed 3-2 into a date.

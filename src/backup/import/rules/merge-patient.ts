@@ -1,3 +1,4 @@
+import { isTooLong } from '@/db/text-size';
 import { FLAG_REASONS, TEXT_FIELDS, type TextField } from '@/patients/fields';
 import { isBlank } from '@/text/typed-text';
 import type { BackupKind } from '../../file/header';
@@ -91,7 +92,9 @@ export function mergePatient(
   return { merged, lost: lostTexts({ patientId: mine.id, ownerId: mine.id }, texts) };
 }
 
+/** Where the two together would pass the limit, theirs is left to become an earlier version. */
 function joined(mine: string, theirs: string): string {
   if (contains(mine, theirs)) return mine;
-  return contains(theirs, mine) ? theirs : `${mine.trim()}\n${theirs.trim()}`;
+  const both = contains(theirs, mine) ? theirs : `${mine.trim()}\n${theirs.trim()}`;
+  return isTooLong(both) ? mine : both;
 }
