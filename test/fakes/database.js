@@ -8,12 +8,23 @@ import { wasmDatabase } from '../../dev/database/engine';
 
 const OK = SQLite.SQLITE_OK;
 
+/**
+ * Set `beforeChange` to hear of each 'write', 'truncate' and 'delete' before it happens. A write also passes a function
+ * that writes only its first half, and is refused if the answer is 'full'.
+ */
+export const disk = { beforeChange: null };
+
 class NodeFiles extends FacadeVFS {
   mxPathname = 512;
   descriptors = new Map();
 
   hasAsyncMethod() {
     return false;
+  }
+
+  /** As on a phone. Without it SQLite pads the log after each commit. */
+  jDeviceCharacteristics() {
+    return SQLite.SQLITE_IOCAP_POWERSAFE_OVERWRITE;
   }
 
   jOpen(name, id, flags, outFlags) {
@@ -35,11 +46,14 @@ class NodeFiles extends FacadeVFS {
   }
 
   jWrite(id, bytes, offset) {
-    fs.writeSync(this.descriptors.get(id), bytes.subarray(), 0, bytes.byteLength, offset);
+    const write = (length) => fs.writeSync(this.descriptors.get(id), bytes.subarray(), 0, length, offset);
+    if (disk.beforeChange?.('write', () => write(bytes.byteLength >> 1)) === 'full') return SQLite.SQLITE_FULL;
+    write(bytes.byteLength);
     return OK;
   }
 
   jTruncate(id, size) {
+    disk.beforeChange?.('truncate');
     fs.ftruncateSync(this.descriptors.get(id), size);
     return OK;
   }
@@ -55,6 +69,7 @@ class NodeFiles extends FacadeVFS {
   }
 
   jDelete(name) {
+    disk.beforeChange?.('delete');
     fs.rmSync(name, { force: true });
     return OK;
   }
@@ -94,6 +109,13 @@ export function fileDatabase(folder = temporaryFolder()) {
     },
   };
   return port;
+}
+
+/** A copy of the files as they stand, which is what a killed app leaves. */
+export function afterKill({ folder }) {
+  const copy = fileDatabase();
+  fs.cpSync(folder, copy.folder, { recursive: true });
+  return copy;
 }
 
 export const fullDisk = (sql) => sql === 'COMMIT' && SQLite.SQLITE_FULL;

@@ -1,0 +1,61 @@
+import { deleteArea } from '@/areas/area-queries';
+import { openNotebook } from '@/db/open-notebook';
+import { addFollowUp, deleteFollowUp } from '@/follow-ups/follow-up-queries';
+import { saveEdit } from '@/handover/edits';
+import { deleteNote, saveNote } from '@/notes/note-queries';
+import { deletePatient } from '@/patients/delete-patients';
+import { saveField } from '@/patients/record';
+import { afterKill } from '../fakes/database';
+import { quickPorts } from '../lock/quick-ports';
+import { wardOf } from '../support/notebook';
+import { decryptedFiles } from './decrypt';
+
+const noteOf = (id, patientId, body) => ({ id, patientId, body, kind: 'round', title: null, copiedFromId: null });
+
+async function isInFiles({ notebook, ports }, text) {
+  return (await notebook.read(async () => decryptedFiles(ports))).includes(text);
+}
+
+async function expectErased(ward, text, remove) {
+  expect(await isInFiles(ward, text)).toBe(true);
+  await remove();
+  expect(await isInFiles(ward, text)).toBe(false);
+}
+
+test('a deleted patient is in no page or frame, however often their rows have moved between pages', async () => {
+  const marks = Array.from({ length: 40 }, (_, index) => `xq${index}qx`);
+  const ward = await wardOf(marks, quickPorts());
+  const { notebook, ids } = ward;
+  let state = 5;
+  const below = (limit) => (state = (state * 48_271) % 2_147_483_647) % limit;
+  for (let edit = 0; edit < 300; edit += 1) {
+    const index = below(ids.length);
+    await saveNote(notebook, noteOf(`${index}-${below(3)}`, ids[index], `${marks[index]} note `.repeat(below(90))));
+  }
+  await saveField(notebook, ids[0], 'pmh', marks[0].repeat(3000));
+  await addFollowUp(notebook, ids[0], { text: marks[0], dueAt: null });
+  await saveEdit(notebook, { patientId: ids[0], field: 'summary', source: marks[0] }, marks[0]);
+
+  for (const [index, id] of ids.entries()) await expectErased(ward, marks[index], () => deletePatient(notebook, id));
+});
+
+test('so is a deleted note with its earlier saves, a deleted follow-up, and a deleted area’s patient', async () => {
+  const ward = await wardOf(['Amina Haddad'], quickPorts());
+  const { notebook, areaId } = ward;
+  const [patientId] = ward.ids;
+  for (const length of [1, 900, 20]) await saveNote(notebook, noteOf('n', patientId, 'مريض مستقر '.repeat(length)));
+  await expectErased(ward, 'مريض مستقر', () => deleteNote(notebook, { id: 'n', patientId }));
+  const id = await addFollowUp(notebook, patientId, { text: 'Repeat lactate', dueAt: null });
+  await expectErased(ward, 'lactate', () => deleteFollowUp(notebook, { id, patientId }));
+  await expectErased(ward, 'addad', () => deleteArea(notebook, areaId, null));
+});
+
+test('a deletion stands if its erasure fails, and the next launch empties the log', async () => {
+  const ward = await wardOf(['Amina Haddad'], quickPorts());
+  ward.ports.database.fault = (sql) => /VACUUM|checkpoint/.test(sql) && 13;
+  await deletePatient(ward.notebook, ward.ids[0]);
+  expect([await ward.names(), await isInFiles(ward, 'addad')]).toEqual([[], true]);
+
+  const ports = { ...ward.ports, database: afterKill(ward.ports.database) };
+  expect(await isInFiles({ ports, ...(await openNotebook(ports)) }, 'addad')).toBe(false);
+});
