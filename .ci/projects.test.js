@@ -47,7 +47,7 @@ const libraries = {};
 let manifest, application, info;
 
 before(async () => {
-  for (const name of ['package.json', 'app.json', 'app.config.ts', 'assets', 'modules', 'plugins']) {
+  for (const name of ['package.json', 'app.json', 'app.config.ts', 'assets', 'locales', 'modules', 'plugins']) {
     fs.cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'));
@@ -133,6 +133,13 @@ test('iOS: the app runs on tablets and in both orientations', () => {
   for (const turn of ['Portrait', 'LandscapeLeft', 'LandscapeRight']) {
     assert.ok(info.UISupportedInterfaceOrientations.includes(`UIInterfaceOrientation${turn}`));
   }
+});
+
+test('the name and the Face ID text are in Arabic too', () => {
+  assert.deepEqual(info.CFBundleLocalizations, ['en', 'ar']);
+  const texts = read('ios/Roundbook/Supporting/ar.lproj/InfoPlist.strings');
+  assert.match(texts, /CFBundleDisplayName = "راوندبوك";\nNSFaceIDUsageDescription = "يستخدم/);
+  assert.match(read('android/app/src/main/res/values-b+ar/strings.xml'), /"app_name">"راوندبوك"/);
 });
 
 test('a development build is a separate app, which may reach its bundler', () => {

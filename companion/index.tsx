@@ -1,8 +1,12 @@
 import { createRoot } from 'react-dom/client';
+import { bestLanguage } from '@/i18n/languages';
+import { currentWords, showLanguage } from '@/i18n/use-words';
 import { FONTS } from '@/shell/fonts';
 import { Companion } from './Companion';
 
-const CLOSED_WHEN_IDLE = '#idle';
+// The page stores nothing, so what must outlast its reload travels in the address.
+const carried = new URLSearchParams(location.hash.slice(1));
+showLanguage(bestLanguage([...carried.getAll('language'), ...navigator.languages]));
 
 for (const [family, url] of Object.entries(FONTS)) document.fonts.add(new FontFace(family, `url(${url})`));
 
@@ -14,7 +18,9 @@ const root = createRoot(document.getElementById('root')!);
 /** Clears the screen at once. The reload then drops all that the page held in memory. */
 function forget(wasIdle: boolean): void {
   root.unmount();
-  history.replaceState(null, '', wasIdle ? CLOSED_WHEN_IDLE : '#');
+  const { language } = currentWords();
+  const toCarry = [wasIdle && 'idle', language !== bestLanguage(navigator.languages) && `language=${language}`];
+  history.replaceState(null, '', `#${toCarry.filter(Boolean).join('&')}`);
   location.reload();
 }
 
@@ -22,4 +28,4 @@ function forget(wasIdle: boolean): void {
 window.addEventListener('pagehide', () => root.unmount());
 window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
-root.render(<Companion wasIdle={location.hash === CLOSED_WHEN_IDLE} forget={forget} />);
+root.render(<Companion wasIdle={carried.has('idle')} forget={forget} />);

@@ -13,6 +13,12 @@
     scrollbar-width: thin;
   }
 
+  /* Arabic letters join, so they take no tracking, and their marks need a taller line. */
+  html:lang(ar) * {
+    letter-spacing: 0;
+    line-height: 1.5;
+  }
+
   ::-webkit-search-cancel-button {
     cursor: pointer;
     filter: grayscale(1);

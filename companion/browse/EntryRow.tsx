@@ -1,7 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { ageAndSex } from '@/patients/describe';
-import { joinFields } from '@/text/direction';
 import { calendarDate } from '@/time/calendar';
 import { classes } from '@/ui/classes';
 import { BedBadge } from '../patient/BedBadge';
@@ -40,7 +39,15 @@ export const EntryRow = memo(function EntryRow({ entry, selected, now, onSelect 
         <p className="font-strong text-row">
           {followUp ? <bdi>{followUp.text}</bdi> : <bdi data-testid="patient-name">{patient.name}</bdi>}
         </p>
-        <p className="truncate text-caption text-soft">{joinFields(details, words.direction)}</p>
+        {/* Each field is cut by itself, so that one in the other script loses its end and never its start. */}
+        <p className="flex gap-1 overflow-hidden text-caption text-soft">
+          {details.filter(Boolean).map((detail, index) => (
+            <Fragment key={index}>
+              {index > 0 && ' · '}
+              <bdi className="max-w-full shrink-0 truncate last:shrink">{detail}</bdi>
+            </Fragment>
+          ))}
+        </p>
         <div className="mt-0.5 flex flex-wrap gap-1 empty:hidden">
           {followUp ? <DueTag followUp={followUp} now={now} /> : <PatientTags patient={patient} />}
         </div>

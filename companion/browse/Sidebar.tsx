@@ -6,6 +6,7 @@ import { classes } from '@/ui/classes';
 import type { Contents } from '../contents';
 import { Brand } from '../kit/Brand';
 import { Button } from '../kit/Button';
+import { LanguageSwitch } from '../kit/LanguageSwitch';
 import { entriesIn, type View } from './listing';
 
 interface Props {
@@ -62,6 +63,9 @@ export const Sidebar = memo(function Sidebar({ contents, view: current, onView, 
       <div className="px-2 text-caption text-soft">
         <p className="font-strong text-ink">{words.companion.readOnly[header.kind]}</p>
         <p>{words.companion.madeAt(fullTime(header.createdAt, words))}</p>
+      </div>
+      <div className="lg:px-1">
+        <LanguageSwitch />
       </div>
       <Button icon={Lock} label={words.common.close} onClick={onClose} className="lg:m-1" />
     </header>

@@ -6,6 +6,7 @@ import { joinFields } from '@/text/direction';
 import type { Contents } from '../contents';
 import { Brand } from '../kit/Brand';
 import { Button } from '../kit/Button';
+import { LanguageSwitch } from '../kit/LanguageSwitch';
 import { Notice } from '../kit/Notice';
 import { Progress } from '../kit/Progress';
 import { IDLE_MINUTES } from '../use-idle-limit';
@@ -56,7 +57,10 @@ export function OpenScreen({ file, wasIdle, onChoose, onOpen }: Props): ReactNod
       className="flex min-h-screen flex-wrap content-center items-center justify-center gap-x-24 gap-y-8 p-gutter"
     >
       <div className="flex w-full max-w-dialog flex-col gap-3">
-        <Brand />
+        <div className="flex flex-wrap items-center justify-between gap-3">
+          <Brand />
+          <LanguageSwitch />
+        </div>
         <h1 className="mt-5 font-heavy text-display">{text.title}</h1>
         <p className="text-row text-soft">{text.lead}</p>
         <ul className="mt-3 flex flex-col gap-3 text-soft">

@@ -12,7 +12,7 @@ export function SecretField({ label, ref }: { label: string; ref: Ref<HTMLInputE
       <label htmlFor={id} className="font-strong text-label text-soft">
         {label}
       </label>
-      <div className="relative">
+      <div dir="ltr" className="relative">
         {/* Masked text and not a password field, which a shared computer's browser would offer to remember. */}
         <input
           ref={ref}

@@ -4,6 +4,7 @@ import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { changeSettings } from '@/settings/settings-queries';
+import { ALWAYS_LTR } from '@/text/direction';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/Field';
 import { useIsWide } from '@/ui/layout';
@@ -62,6 +63,7 @@ function RecoveryKeyEntry({ onPassed, onBack }: Props): ReactNode {
         autoFocus
         label={lock.recoveryKey.label}
         error={task.failed ? lock.failed : refusal}
+        style={ALWAYS_LTR}
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}

@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
+import { ALWAYS_LTR } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -48,12 +49,7 @@ export function RecoveryKeyStep({ recoveryKey, eyebrow, confirmLabel, onConfirm,
       actions={actions}
     >
       <Card className="items-center gap-3">
-        <Text
-          testID="recovery-key"
-          variant="large"
-          align="center"
-          style={{ letterSpacing: 1.5, writingDirection: 'ltr' }}
-        >
+        <Text testID="recovery-key" variant="large" align="center" style={{ ...ALWAYS_LTR, letterSpacing: 1.5 }}>
           {`${groups.slice(0, 3).join('  ')}\n${groups.slice(3).join('  ')}`}
         </Text>
         <Button

@@ -1,5 +1,10 @@
 export type Direction = 'ltr' | 'rtl';
 
+/** The style of an MRN, a bed or a key, whose groups of digits keep their order in every language. */
+export const ALWAYS_LTR = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
+export type Fields = readonly (string | null | undefined | false)[];
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const ARABIC = /[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/;
 
@@ -20,11 +25,7 @@ export function isolate(field: string, surrounding: Direction = 'ltr'): string {
 }
 
 /** One line of fields that stay in the order given, whatever their scripts. Blank fields are left out. */
-export function joinFields(
-  fields: readonly (string | null | undefined | false)[],
-  direction: Direction,
-  separator = ' · ',
-): string {
+export function joinFields(fields: Fields, direction: Direction, separator = ' · '): string {
   return anchored(fields.flatMap((field) => (field ? [isolate(field, direction)] : [])).join(separator), direction);
 }
 
