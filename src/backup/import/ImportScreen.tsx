@@ -18,10 +18,14 @@ import { useImport } from './use-import';
 export function ImportScreen(): ReactNode {
   const { title, kinds, pick, done } = useWords().fileImport;
   const flow = useImport();
-  const { step, problem } = flow;
+  const { step, problem, work } = flow;
   return (
     <Screen aboveKeyboard>
-      <Header title={title} eyebrow={'header' in step ? kinds[step.header.kind] : undefined} onBack={goBack} />
+      <Header
+        title={title}
+        eyebrow={'header' in step ? kinds[step.header.kind] : undefined}
+        onBack={work.running ? work.cancel : goBack}
+      />
       {step.name === 'pick' && (
         <>
           <ScreenBody>
