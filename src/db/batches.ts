@@ -7,6 +7,7 @@ import type { Writer } from './notebook';
 
 // Keeps the widest table under SQLite's limit of 32,766 parameters a statement.
 const BATCH_SIZE = 500;
+const LARGE_CACHE_KIB = 48 * 1024;
 
 export function batches<Item>(items: readonly Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
@@ -42,5 +43,16 @@ export async function insertRows<Table extends SQLiteTable>(
     }
     const values = batch.map(() => slots);
     await execute(`INSERT INTO "${getTableName(table)}" (${names}) VALUES ${values} ${ending[ifPresent]}`, params);
+  }
+}
+
+/** Random ids touch every page of an index, so a large write would otherwise encrypt and decrypt each many times. */
+export async function withLargeCache<Result>({ execute }: Writer, work: () => Promise<Result>): Promise<Result> {
+  const [usual] = await execute('PRAGMA cache_size');
+  await execute(`PRAGMA cache_size = -${LARGE_CACHE_KIB}`);
+  try {
+    return await work();
+  } finally {
+    await execute(`PRAGMA cache_size = ${Number(usual?.[0])}`);
   }
 }

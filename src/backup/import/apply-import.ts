@@ -1,4 +1,4 @@
-import { insertRows } from '@/db/batches';
+import { insertRows, withLargeCache } from '@/db/batches';
 import { forgetDeleted, purgeLog, readDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
 import { earlierVersion, idAlias, patient, settings, template } from '@/db/schema';
@@ -50,7 +50,7 @@ export async function applyImport(
   try {
     return await notebook.write(async (writer) => {
       await writeTemplates(writer, settled, words);
-      return writeRecords(writer, settled, report);
+      return withLargeCache(writer, () => writeRecords(writer, settled, report));
     });
   } finally {
     // The log has grown as large as the import, and holds whatever was replaced or rolled back.
