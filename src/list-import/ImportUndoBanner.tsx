@@ -7,6 +7,7 @@ import { useWords } from '@/i18n/use-words';
 import { Button, IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { lastImport } from './last-import';
 
 /** Stays above the list until the next edit, since a wrong import may take more than a toast's few seconds to spot. */
@@ -14,7 +15,9 @@ export function ImportUndoBanner({ areaId }: { areaId: string }): ReactNode {
   const { common, listImport } = useWords();
   const notebook = useNotebook();
   const offer = useStore(lastImport);
-  if (offer?.notebook !== notebook || offer.areaId !== areaId) return null;
+  const summary = offer?.notebook === notebook && offer.areaId === areaId && listImport.done(offer.tally);
+  useAnnouncement(summary);
+  if (!summary) return null;
 
   async function undo(): Promise<void> {
     await offer?.undo();
@@ -24,7 +27,7 @@ export function ImportUndoBanner({ areaId }: { areaId: string }): ReactNode {
   return (
     <View role="status" className="mx-gutter mb-2 flex-row items-center rounded-card bg-accent-tint ps-4">
       <Text variant="label" tone="soft" className="flex-1 py-2">
-        {listImport.done(offer.tally)}
+        {summary}
       </Text>
       <Button small look="plain" label={common.undo} onPress={undo} />
       <IconButton look="quiet" icon={X} label={listImport.keep} onPress={() => lastImport.setState(null, true)} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
@@ -65,7 +65,6 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
         setSaving(false);
         throw error;
       }
-      AccessibilityInfo.announceForAccessibility(listImport.done(tally));
     }
     liftGuard();
     goBack(`/area/${areaId}`);
