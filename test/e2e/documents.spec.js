@@ -118,7 +118,7 @@ test('a new template takes placeholders at the caret, and exports a note three w
   const body = app.field('Template text');
   await body.pressSequentially(`Re  ${MARKUP}`);
   await body.press('Home');
-  for (const _ of 'Re ') await body.press('ArrowRight');
+  for (let place = 0; place < 'Re '.length; place += 1) await body.press('ArrowRight');
   await app.button('Insert Name').tap();
   await expect(body).toHaveValue(`Re {name} ${MARKUP}`);
   await expect(body).toBeFocused();
