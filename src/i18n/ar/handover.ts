@@ -3,13 +3,13 @@ import { count, genitive, type Noun } from './count';
 import { AREA, EDITED_FIELD } from './nouns';
 
 const UNSTABLE_CASE: Noun = [
-  'حالة غير مستقرة',
+  'حالة واحدة غير مستقرة',
   'حالتان غير مستقرتين',
   'حالات غير مستقرة',
   'حالة غير مستقرة',
   'حالة غير مستقرة',
 ];
-const CASE: Noun = ['حالة', 'حالتان', 'حالات', 'حالة', 'حالة'];
+const CASE: Noun = ['حالة واحدة', 'حالتان', 'حالات', 'حالة', 'حالة'];
 
 export const handover: Words['handover'] = {
   title: 'تسليم المناوبة I-PASS',

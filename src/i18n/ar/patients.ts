@@ -8,10 +8,10 @@ const SEXES = { M: 'ذكر', F: 'أنثى', other: 'جنس آخر', unknown: '' 
 // Nothing here agrees with the patient's sex: actions are verbal nouns, and adjectives describe الحالة.
 export const patients: Words['patients'] = {
   ageAndSex: (known, sex) => [SEXES[sex], known && age(known)].filter(Boolean).join('، '),
-  day: (day) => `اليوم ${day}`,
+  day: (day) => `اليوم\u00a0${day}`,
   bed: (bed) => `سرير ${bed}`,
   noBed: 'دون سرير',
-  mrn: (mrn) => `الرقم الطبي ${mrn}`,
+  mrn: (mrn) => `رقم طبي ${mrn}`,
   notRecorded: 'لم تُسجَّل',
   fromLastAdmission: 'من التنويم السابق',
   seen: 'عاينتُ',

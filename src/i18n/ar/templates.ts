@@ -25,7 +25,8 @@ ${IDENTITY}
 المتابعات المفتوحة:
 {followups}`;
 
-const BRIEF = `السرير: {bed} · ${IDENTITY}
+const BRIEF = `السرير: {bed}
+${IDENTITY}
 التشخيص: {diagnosis}
 الحساسية: {allergies}
 
