@@ -25,6 +25,24 @@ textarea:focus {
   outline-offset: -2px;
 }
 
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
+/* A browser ignores maxFontSizeMultiplier, so these repeat the limits that the kit sets with it. */
+.text-large {
+  zoom: min(1, 1.5 * 16px / 1rem);
+}
+
+.text-title,
+.text-display {
+  zoom: min(1, 1.3 * 16px / 1rem);
+}
+
+:is([role='tab'], [data-testid='swipe-action']) .text-caption {
+  zoom: min(1, 1.1 * 16px / 1rem);
+}
+
 svg {
   flex-shrink: 0;
 }

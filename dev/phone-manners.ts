@@ -45,3 +45,17 @@ addEventListener(
   },
   true,
 );
+
+// On a phone's keyboard, Space presses any control and Escape closes the topmost sheet or dialog.
+addEventListener(
+  'keydown',
+  (event) => {
+    const target = event.target as HTMLElement;
+    if (event.key === ' ' && target.matches('[role=checkbox], [role=radio], [role=switch], [role=tab]')) {
+      event.preventDefault();
+      if (!event.repeat) target.click();
+    }
+    if (event.key === 'Escape') document.querySelector<HTMLElement>('[data-testid=dismiss]:not([inert] *)')?.click();
+  },
+  true,
+);

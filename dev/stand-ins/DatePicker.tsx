@@ -15,7 +15,7 @@ export function DatePicker({ mode, label, value, onChange, testID }: DatePickerP
       data-testid={testID}
       value={value ?? ''}
       onChange={(event) => onChange(event.target.value || null)}
-      className={`${INPUT_BOX} date-picker border-line font-regular text-body focus:border-accent ${value ? 'text-ink' : 'text-faint'}`}
+      className={`${INPUT_BOX} date-picker border-outline font-regular text-body focus:border-accent ${value ? 'text-ink' : 'text-faint'}`}
       style={{ colorScheme: usePalette() === PALETTES.dark ? 'dark' : 'light' }}
     />
   );

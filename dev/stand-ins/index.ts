@@ -41,5 +41,11 @@ export const browserPorts: Ports = {
   // A page has no way to stop screenshots.
   privacy: { blockCapture: async () => undefined },
   reminders,
+  // A page can't tell whether a screen reader is on, and its alerts and statuses are spoken unasked.
+  screenReader: {
+    isOn: async () => false,
+    announce: () => undefined,
+    focus: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
+  },
   share,
 };

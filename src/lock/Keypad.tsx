@@ -40,7 +40,7 @@ export function Keypad({ onDigit, onDelete, disabled, corner }: Props): ReactNod
       onPress={() => onDigit(digit)}
       className={classes(key, 'border-line bg-card')}
     >
-      <Text variant="large" weight="strong" maxFontSizeMultiplier={1.4}>
+      <Text variant="large" weight="strong">
         {digit}
       </Text>
     </Touchable>

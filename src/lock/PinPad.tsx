@@ -6,6 +6,7 @@ import { westernDigits } from '@/text/fold';
 import { classes } from '@/ui/classes';
 import { Input } from '@/ui/Input';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { Keypad, type CornerKey } from './Keypad';
 import { PIN_DIGITS } from './pin';
 import { useTask } from './use-task';
@@ -52,6 +53,10 @@ export function PinPad({ length, corner, error, wait, onSubmit }: Props): ReactN
   }
 
   const problem = task.failed ? words.lock.failed : error;
+  // The wait counts down each second, and is spoken only as it begins.
+  const [waitAtStart, setWaitAtStart] = useState(wait);
+  if (!wait !== !waitAtStart) setWaitAtStart(wait);
+  useAnnouncement(waitAtStart ?? (!shown && problem));
   const submitKey = {
     label: words.common.continue,
     icon: Check,

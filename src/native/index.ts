@@ -14,6 +14,7 @@ import { LayoutRoot } from './LayoutRoot';
 import { print } from './print';
 import { privacy } from './privacy';
 import { reminders } from './reminders';
+import { screenReader } from './screen-reader';
 import { share } from './share';
 import { SheetTextInput } from './SheetTextInput';
 
@@ -33,5 +34,6 @@ export const devicePorts: Ports = {
   print,
   privacy,
   reminders,
+  screenReader,
   share,
 };

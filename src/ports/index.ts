@@ -13,6 +13,7 @@ import type { LayoutPort } from './layout';
 import type { PrintPort } from './print';
 import type { PrivacyPort } from './privacy';
 import type { RemindersPort } from './reminders';
+import type { ScreenReaderPort } from './screen-reader';
 import type { SharePort } from './share';
 
 /** Everything that the app needs from the device. An entry point hands it in. */
@@ -32,6 +33,7 @@ export interface Ports {
   print: PrintPort;
   privacy: PrivacyPort;
   reminders: RemindersPort;
+  screenReader: ScreenReaderPort;
   share: SharePort;
 }
 

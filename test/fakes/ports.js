@@ -80,6 +80,14 @@ export function fakePorts(overrides = {}) {
     },
   };
   const privacy = { calls: 0, blockCapture: async () => void (privacy.calls += 1) };
+  const screenReader = {
+    on: false,
+    spoken: [],
+    focused: null,
+    isOn: async () => screenReader.on,
+    announce: (message) => void screenReader.spoken.push(message),
+    focus: (view) => void (screenReader.focused = view),
+  };
   const share = {
     sent: [],
     text: async (text) => void share.sent.push({ text }),
@@ -107,6 +115,7 @@ export function fakePorts(overrides = {}) {
     print,
     privacy,
     reminders: fakeReminders(),
+    screenReader,
     share,
     ...overrides,
   };

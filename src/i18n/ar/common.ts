@@ -11,6 +11,7 @@ export const common: Words['common'] = {
   close: 'إغلاق',
   continue: 'استمرار',
   delete: 'حذف',
+  dismiss: 'إخفاء',
   done: 'تم',
   edit: 'تعديل',
   loading: 'جارٍ التحميل',

@@ -106,6 +106,7 @@ export const patients: Words['patients'] = {
     when: (day) => `التخريج: ${day}`,
     listTitle: 'من تم تخريجهم',
     empty: { title: 'لم يتم تخريج أحد', message: 'تبقى هنا سجلات من تم تخريجهم حتى تحذفها.' },
+    undo: 'التراجع عن التخريج',
     readmit: 'إعادة الإدخال',
     readmitted: (patient) => `تمت إعادة إدخال ${patient}`,
     deleteOld: (days) => `حذف كل ما هو أقدم من ${genitive(days, DAY)}`,

@@ -9,6 +9,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',

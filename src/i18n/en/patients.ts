@@ -112,6 +112,7 @@ export const patients = {
     when: (day: string): string => `Discharged: ${day}`,
     listTitle: 'Discharged patients',
     empty: { title: 'No one has been discharged', message: 'Discharged patients stay here until you delete them.' },
+    undo: 'Undo discharge',
     readmit: 'Readmit',
     readmitted: (patient: string): string => `Readmitted ${patient}`,
     deleteOld: (days: number): string => `Delete all older than ${days} days`,

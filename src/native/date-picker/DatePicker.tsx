@@ -56,7 +56,7 @@ export function DatePicker({ mode, label, value, onChange, testID }: DatePickerP
           aria-label={label}
           aria-valuetext={text}
           onPress={open}
-          className={classes(INPUT_BOX, 'flex-row items-center gap-1', expanded ? 'border-accent' : 'border-line')}
+          className={classes(INPUT_BOX, 'flex-row items-center gap-1', expanded ? 'border-accent' : 'border-outline')}
         >
           <Text tone={value ? 'ink' : 'faint'} className="flex-1">
             {text}
