@@ -18,6 +18,7 @@ export const common: Words['common'] = {
   retry: 'إعادة المحاولة',
   save: 'حفظ',
   undo: 'تراجع',
+  undoNext: 'زر التراجع هو العنصر التالي.',
   optional: 'اختياري',
   clearSearch: 'مسح البحث',
   optionsFor: (subject) => `خيارات ${subject}`,

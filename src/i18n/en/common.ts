@@ -16,6 +16,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  undoNext: 'Undo is the next control.',
   optional: 'Optional',
   clearSearch: 'Clear search',
   optionsFor: (subject: string): string => `Options for ${subject}`,
