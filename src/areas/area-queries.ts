@@ -1,5 +1,6 @@
 import { and, count, eq, max, sql } from 'drizzle-orm/sql';
-import { purgeLog, rememberDeleted } from '@/db/deletion';
+import { rememberDeleted } from '@/db/deletion';
+import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Writer } from '@/db/notebook';
 import { area, patient, type Area } from '@/db/schema';
 import { removePatients } from '@/patients/delete-patients';
@@ -57,7 +58,12 @@ export function addArea(notebook: Notebook, typedName: string): Promise<string> 
 
 export async function renameArea(notebook: Notebook, id: string, typedName: string): Promise<void> {
   const name = acceptName(typedName);
-  await notebook.write(({ db, at }) => db.update(area).set({ name, updatedAt: at }).where(eq(area.id, id)));
+  await notebook.write(({ db, at }) =>
+    db
+      .update(area)
+      .set({ name, updatedAt: editTimeOver(area.updatedAt, at) })
+      .where(eq(area.id, id)),
+  );
 }
 
 export async function setAreaSort(notebook: Notebook, id: string, sort: Area['sort']): Promise<void> {
@@ -85,5 +91,4 @@ export async function deleteArea(notebook: Notebook, id: string, moveTo: string 
     await writer.db.delete(area).where(eq(area.id, id));
     await rememberDeleted(writer, [id]);
   });
-  await purgeLog(notebook);
 }

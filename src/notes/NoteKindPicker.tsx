@@ -29,10 +29,7 @@ export const NoteKindPicker = memo(function NoteKindPicker({ draft }: { draft: N
         autoFocus={kind === 'custom' && !draft.opened.title}
         defaultValue={draft.opened.title ?? ''}
         error={tooLong ? common.input.tooLong(LIMITS.noteTitle) : undefined}
-        onChangeText={(title) => {
-          setTooLong(title.length > LIMITS.noteTitle);
-          if (title.length <= LIMITS.noteTitle) draft.setTitle(title);
-        }}
+        onChangeText={(title) => setTooLong(!draft.setTitle(title))}
         className={kind === 'custom' ? undefined : 'hidden'}
       />
     </View>

@@ -1,6 +1,8 @@
 import type { Drafts, DraftTarget } from '@/autosave/drafts';
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Note } from '@/db/schema';
+import { isTooLong } from '@/db/text-size';
+import { LIMITS } from '@/text/limits';
 import { isBlank, withoutDictationMark } from '@/text/typed-text';
 import { deleteNote, saveNote, type NoteContent } from './note-queries';
 
@@ -14,6 +16,7 @@ export class NoteDraft {
   private content: NoteContent;
   private filed: boolean;
   private confirmed = false;
+  private titleRefused = false;
 
   /** `notes` are the patient's, newest first. An id that isn't among them starts a new note. */
   constructor(
@@ -51,9 +54,13 @@ export class NoteDraft {
     if (this.filed) this.file();
   }
 
-  setTitle(title: string): void {
+  /** False if the title is too long, which also holds up Done. */
+  setTitle(title: string): boolean {
+    this.titleRefused = title.length > LIMITS.noteTitle;
+    if (this.titleRefused) return false;
     this.content = { ...this.content, title: withoutDictationMark(title).trim() || null };
     this.file();
+    return true;
   }
 
   startBlank(): void {
@@ -62,7 +69,8 @@ export class NoteDraft {
   }
 
   /** Done: the only way in which an untouched copy is filed. True once the note is safely stored. */
-  confirm(): Promise<boolean> {
+  async confirm(): Promise<boolean> {
+    if (this.titleRefused) return false;
     this.confirmed = true;
     if (!this.filed && !isBlank(this.content.body)) this.file();
     return this.drafts.flush(this.target.key);
@@ -91,7 +99,7 @@ export class NoteDraft {
     const undo = await deleteNote(this.notebook, this.content);
     this.drafts.discard(this.target.key);
     this.filed = false;
-    return () => undo().then(() => saveNote(this.notebook, restored));
+    return isTooLong(restored.body) ? undo : () => undo().then(() => saveNote(this.notebook, restored));
   }
 
   private file(): void {

@@ -1,6 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm/sql';
 import { insertRows } from '@/db/batches';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { earlierVersion, note, patient, type Note } from '@/db/schema';
 import { isBlank } from '@/text/typed-text';
@@ -23,14 +24,16 @@ export function saveNote(notebook: Notebook, content: NoteContent): Promise<void
   const { id, patientId, kind, title, body, copiedFromId } = content;
   return notebook.write(
     async ({ db, at, now }) => {
-      const changes = { kind, title, body, copiedFromId, updatedAt: at };
+      const changes = { kind, title, body, copiedFromId, updatedAt: editTimeOver(note.updatedAt, at) };
       const own = and(eq(note.id, id), eq(note.patientId, patientId));
       const [updated] = await db.update(note).set(changes).where(own).returning({ id: note.id });
       if (updated) return;
       // A save that was still waiting when its patient was deleted must not fail for ever.
       const [owner] = await db.select({ id: patient.id }).from(patient).where(eq(patient.id, patientId));
       if (owner)
-        await db.insert(note).values({ ...changes, id, patientId, noteDate: calendarDate(now), createdAt: at });
+        await db
+          .insert(note)
+          .values({ ...changes, id, patientId, noteDate: calendarDate(now), createdAt: at, updatedAt: at });
     },
     [`notes:${patientId}`],
   );

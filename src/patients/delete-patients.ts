@@ -1,5 +1,5 @@
 import { and, eq, lt, type SQL } from 'drizzle-orm/sql';
-import { purgeLog, rememberDeleted } from '@/db/deletion';
+import { rememberDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
 import { patient } from '@/db/schema';
 
@@ -12,9 +12,8 @@ export async function removePatients(writer: Writer, which: SQL): Promise<void> 
   );
 }
 
-async function deleteWhere(notebook: Notebook, which: SQL): Promise<void> {
-  await notebook.write((writer) => removePatients(writer, which));
-  await purgeLog(notebook);
+function deleteWhere(notebook: Notebook, which: SQL): Promise<void> {
+  return notebook.write((writer) => removePatients(writer, which));
 }
 
 export function deletePatient(notebook: Notebook, id: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm/sql';
+import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { area, followUp, patient } from '@/db/schema';
 import { revisePatient } from './patient-row';
@@ -27,7 +28,7 @@ export async function markDischarged(writer: Writer, id: string): Promise<string
   await revisePatient(writer, id, ({ dischargedAt }) => ({ status: 'discharged', dischargedAt: dischargedAt ?? at }));
   const closed = await db
     .update(followUp)
-    .set({ status: 'done', doneAt: at, updatedAt: at })
+    .set({ status: 'done', doneAt: at, updatedAt: editTimeOver(followUp.updatedAt, at) })
     .where(openFor(id))
     .returning({ id: followUp.id });
   return closed.map((row) => row.id);
@@ -40,7 +41,7 @@ export async function dischargePatient(notebook: Notebook, id: string): Promise<
       await revisePatient(writer, id, () => ({ status: 'active', dischargedAt: null }));
       await writer.db
         .update(followUp)
-        .set({ status: 'open', doneAt: null, updatedAt: writer.at })
+        .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
         .where(inArray(followUp.id, closedIds));
     });
 }

@@ -1,4 +1,5 @@
 import { and, eq, max, ne } from 'drizzle-orm/sql';
+import { editTime } from '@/db/edit-time';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
 import { searchKeyOf } from '@/search/search-key';
@@ -52,8 +53,8 @@ function differences(before: PatientChanges, changes: PatientChanges): PatientCh
   return Object.fromEntries(Object.entries(changes).filter(differs));
 }
 
-const stamp = (changes: PatientChanges, at: string): EditTimes =>
-  Object.fromEntries(Object.keys(changes).map((field) => [field, at]));
+const stamp = (changes: PatientChanges, at: string, former: EditTimes = {}): EditTimes =>
+  Object.fromEntries(Object.keys(changes).map((field) => [field, editTime(at, former[field])]));
 
 export function newPatientRow(
   { at, newId }: Pick<Writer, 'at' | 'newId'>,
@@ -74,7 +75,7 @@ export async function changePatient({ db, at }: Writer, before: Patient, changes
   const changed = differences(before, changes);
   if (Object.keys(changed).length === 0) return;
   const keys = 'name' in changed || 'mrn' in changed || 'bed' in changed ? derivedKeys({ ...before, ...changed }) : {};
-  const editTimes = { ...before.editTimes, ...stamp(changed, at) };
+  const editTimes = { ...before.editTimes, ...stamp(changed, at, before.editTimes) };
   await db
     .update(patient)
     .set({ ...changed, ...keys, editTimes, updatedAt: at })

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt } from 'drizzle-orm/sql';
+import { and, eq, inArray, ne } from 'drizzle-orm/sql';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { patient, settings } from '@/db/schema';
 import { readSettings } from '@/settings/settings-queries';
@@ -35,10 +35,11 @@ export async function clearOldTicks(notebook: Notebook): Promise<void> {
   await notebook.write(
     async (writer) => {
       const day = await currentRoundDay(writer);
+      // A tick from a later day, made while the clock was ahead, would otherwise come back on that day.
       await writer.db
         .update(patient)
         .set({ seenOn: null })
-        .where(and(eq(patient.status, 'active'), lt(patient.seenOn, day)));
+        .where(and(eq(patient.status, 'active'), ne(patient.seenOn, day)));
       await writer.db.update(settings).set({ lastSeenResetDate: day });
     },
     ['ticks', 'settings'],
@@ -51,7 +52,7 @@ export function setSeenResetTime(notebook: Notebook, seenResetTime: string): Pro
     async (writer) => {
       const { db, now } = writer;
       const [formerDay, day] = [await currentRoundDay(writer), roundDay(now, seenResetTime)];
-      await db.update(patient).set({ seenOn: null }).where(lt(patient.seenOn, formerDay));
+      await db.update(patient).set({ seenOn: null }).where(ne(patient.seenOn, formerDay));
       await db.update(patient).set({ seenOn: day }).where(eq(patient.seenOn, formerDay));
       await db.update(settings).set({ seenResetTime, lastSeenResetDate: day });
     },

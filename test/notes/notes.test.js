@@ -128,3 +128,18 @@ test('lines that were copied and left unchanged are told from new ones', () => {
     { text: 'Chest clear', carried: false },
   ]);
 });
+
+test('a title past its limit holds up Done, so that it is never cut', async () => {
+  const { draft } = await editing('earlier');
+  expect([draft.setTitle('t'.repeat(121)), await draft.confirm()]).toEqual([false, false]);
+  expect([draft.setTitle('t'.repeat(120)), await draft.confirm()]).toEqual([true, true]);
+});
+
+test('Undo after Delete stores no text past the limit', async () => {
+  const { draft, rows } = await editing('earlier');
+  draft.noteTyping('x'.repeat(200_001));
+  await (
+    await draft.delete()
+  )();
+  expect(await rows(note)).toMatchObject([{ body: EARLIER }]);
+});

@@ -44,3 +44,8 @@ test("a new round clears one area's ticks, with Undo", async () => {
   await undo();
   expect(await seen()).toEqual([1, 1]);
 });
+
+test("a tick made while the clock was a day ahead doesn't come back on that day", async () => {
+  const { seenAt } = await tickedAt('2027-01-08T10:00', '00:00');
+  expect([await seenAt('2027-01-07T10:05'), await seenAt('2027-01-08T07:00')]).toEqual([false, false]);
+});
