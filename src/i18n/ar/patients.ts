@@ -12,7 +12,7 @@ export const patients: Words['patients'] = {
   bed: (bed) => `سرير ${bed}`,
   noBed: 'دون سرير',
   mrn: (mrn) => `رقم طبي ${mrn}`,
-  notRecorded: 'لم تُسجَّل',
+  notRecorded: 'غير مسجَّل',
   fromLastAdmission: 'من التنويم السابق',
   seen: 'عاينتُ',
   seenLabel: (name) => `عاينتُ: ${name}`,

@@ -131,7 +131,7 @@ export const templates: Words['templates'] = {
     age: '67 سنة',
     sex: 'ذكر',
     mrn: '000000',
-    bed: '12',
+    bed: '1',
     area: 'جناح الباطنة',
     date: '7 يناير 2027',
     note: 'نام جيدًا. يمشي في الممر.',
