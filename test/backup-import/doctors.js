@@ -16,7 +16,7 @@ import { wardOf } from '../support/notebook';
 export const PASSPHRASE = 'correct horse';
 
 /** The real cipher with one round of key stretching, since these tests pass hundreds of files. */
-const subtle = {
+export const subtle = {
   importKey: (...given) => webcrypto.subtle.importKey(...given),
   encrypt: (...given) => webcrypto.subtle.encrypt(...given),
   decrypt: (...given) => webcrypto.subtle.decrypt(...given),
