@@ -76,3 +76,8 @@ svg {
   direction: rtl;
   unicode-bidi: isolate;
 }
+
+/* Text in a row may be narrower than its longest word. */
+div {
+  min-width: 0;
+}
