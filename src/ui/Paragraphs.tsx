@@ -7,7 +7,7 @@ import { Text, type TextProps } from './Text';
 export function Paragraphs({ children, ...text }: Omit<TextProps, 'children'> & { children: string }): ReactNode {
   const { direction } = useWords();
   return directionRuns(children, direction).map((run, index) => (
-    <Text key={index} align={run.direction === direction ? 'start' : 'end'} {...text}>
+    <Text key={index} {...text} align={text.align ?? (run.direction === direction ? 'start' : 'end')}>
       {/* A blank last line takes no height without something on it. */}
       {/(^|\n)$/.test(run.text) ? `${run.text} ` : run.text}
     </Text>
