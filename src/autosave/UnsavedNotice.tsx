@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/use-words';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { useDrafts } from './use-drafts';
 
 /** Stays above every screen while any text is unsaved, since its editor may have been closed. */
@@ -13,6 +14,7 @@ export function UnsavedNotice(): ReactNode {
   const trouble = useStore(useDrafts().statuses, (statuses) =>
     Object.values(statuses).find((status) => status === 'failed' || status === 'tooLong'),
   );
+  useAnnouncement(trouble && words.notice[trouble]);
   if (!trouble) return null;
   return (
     <View role="alert" className="bg-danger px-gutter pb-2" style={{ paddingTop: top + 8 }}>

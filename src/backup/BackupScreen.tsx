@@ -7,12 +7,14 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Settings } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { useLastBackup } from '@/settings/use-last-backup';
 import { useSettings } from '@/settings/use-settings';
 import { Banner } from '@/ui/Banner';
 import { Header } from '@/ui/Header';
+import { useIsWide } from '@/ui/layout';
 import { goBack } from '@/ui/navigation';
 import { Row, RowGroup } from '@/ui/Rows';
 import { Screen, ScreenBody } from '@/ui/Screen';
@@ -33,31 +35,44 @@ function LastBackup({ settings }: { settings: Settings }): ReactNode {
 export function BackupScreen(): ReactNode {
   const { title, home, full, share, notKeptHere } = useWords().backup;
   const settings = useSettings().data;
+  const wide = useIsWide();
+  const column = wide ? 'flex-1' : undefined;
 
   return (
-    <Screen>
+    <Screen width="wide">
       <Header title={title} onBack={() => goBack('/settings')} />
       <ScreenBody>
         {settings && <LastBackup settings={settings} />}
-        <RowGroup title={home.outgoing}>
-          <Row
-            testID="backup-full"
-            icon={FileLock}
-            label={full.title}
-            detail={full.summary}
-            onPress={() => router.push('/backup/full')}
-          />
-          <Row
-            testID="backup-share"
-            icon={Users}
-            label={share.title}
-            detail={share.summary}
-            onPress={() => router.push('/backup/share')}
-          />
-        </RowGroup>
-        <RowGroup title={home.incoming}>
-          <Row testID="backup-import" icon={FileInput} {...home.import} onPress={() => router.push('/backup/import')} />
-        </RowGroup>
+        <View className={wide ? 'flex-row gap-5' : 'gap-4'}>
+          <View className={column}>
+            <RowGroup title={home.outgoing}>
+              <Row
+                testID="backup-full"
+                icon={FileLock}
+                label={full.title}
+                detail={full.summary}
+                onPress={() => router.push('/backup/full')}
+              />
+              <Row
+                testID="backup-share"
+                icon={Users}
+                label={share.title}
+                detail={share.summary}
+                onPress={() => router.push('/backup/share')}
+              />
+            </RowGroup>
+          </View>
+          <View className={column}>
+            <RowGroup title={home.incoming}>
+              <Row
+                testID="backup-import"
+                icon={FileInput}
+                {...home.import}
+                onPress={() => router.push('/backup/import')}
+              />
+            </RowGroup>
+          </View>
+        </View>
         <Points
           points={[
             [HardDrive, notKeptHere],

@@ -6,12 +6,14 @@ import { Card } from '@/ui/Card';
 import { useHardwareBack } from '@/ui/navigation';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
 import type { LongWork } from './use-long-work';
 
 /** A card with the work's progress and Cancel, or nothing while no work is running. */
 export function LongWorkView({ work: { running, cancel } }: { work: LongWork }): ReactNode {
   const words = useWords();
   useHardwareBack(!!running, cancel);
+  useAnnouncement(running?.label);
   if (!running) return null;
   return (
     <Card className="w-full gap-3">

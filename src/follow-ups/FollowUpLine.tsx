@@ -28,7 +28,9 @@ export function FollowUpLine({ item, now }: { item: OpenFollowUp; now: Date }): 
       >
         <Tick checked={false} />
         <View className="flex-1 items-start">
-          <Paragraphs weight="strong">{item.text}</Paragraphs>
+          <Paragraphs weight="strong" className="max-w-full">
+            {item.text}
+          </Paragraphs>
           {due && (
             <Text variant="caption" weight={overdue ? 'strong' : 'regular'} tone={overdue ? 'danger' : 'soft'}>
               {due}

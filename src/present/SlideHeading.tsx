@@ -11,8 +11,6 @@ import { useStage } from './use-stage';
 /** Past these lengths the type steps down, so that the heading leaves room for the rest. */
 const LONG_NAME = 36;
 const LONG_BED = 4;
-/** The type is large already, and this part doesn't scroll. */
-const MAX_TEXT_SCALE = 1.3;
 
 export function SlideHeading({ patient }: { patient: PatientRecord }): ReactNode {
   const words = useWords();
@@ -31,23 +29,17 @@ export function SlideHeading({ patient }: { patient: PatientRecord }): ReactNode
             variant={bed.length > LONG_BED ? type.label : type.name}
             tone="on-accent"
             align="center"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {bed}
           </Text>
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <Text
-          testID="slide-name"
-          level={1}
-          variant={name.length > LONG_NAME ? type.text : type.name}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
+        <Text testID="slide-name" level={1} numberOfLines={4} variant={name.length > LONG_NAME ? type.text : type.name}>
           {name}
         </Text>
         {!!facts && (
-          <Text variant={type.text} weight="regular" tone="soft" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant={type.text} weight="regular" tone="soft">
             {facts}
           </Text>
         )}

@@ -22,7 +22,7 @@ import { useStage } from './use-stage';
 type Wording = Pick<TextProps, 'tone' | 'weight' | 'testID'> & { children: string };
 
 function Large(text: Wording): ReactNode {
-  return <Paragraphs variant={useStage().type.text} weight="regular" {...text} />;
+  return <Paragraphs variant={useStage().type.text} weight="regular" className="max-w-full" {...text} />;
 }
 
 function Aside(text: Wording): ReactNode {

@@ -3,12 +3,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
+import { bedAndName } from '@/patients/describe';
 import { sortPatients } from '@/patients/order';
 import type { Roster } from '@/patients/roster';
 import { followList, type RoundPlace } from '@/patients/round/round-place';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Pager } from '@/ui/Pager';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { Slide } from './Slide';
 import { RAIL_WIDTH, SlideControls } from './SlideControls';
 import { useStage } from './use-stage';
@@ -33,10 +35,12 @@ export function Slides({ roster: { area, entries }, firstId, onClose }: Props): 
     return currentId ? { sort: area.sort, order: listed, currentId } : null;
   });
   const place = useMemo(() => turnedTo && followList(turnedTo, area.sort, listed), [turnedTo, area.sort, listed]);
+  const shown = entries.find(({ id }) => id === place?.currentId);
+  useAnnouncement(shown && bedAndName(shown, words));
 
   if (!place) {
     return (
-      <EmptyState icon={Presentation} {...words.present.empty}>
+      <EmptyState alone icon={Presentation} {...words.present.empty}>
         <Button label={words.common.close} onPress={onClose} />
       </EmptyState>
     );

@@ -16,6 +16,7 @@ import { goBack } from '@/ui/navigation';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { fillTemplate } from './fill-template';
 import { NoTemplates } from './NoTemplates';
 import { askForNewTemplate, askToRestoreDefaults, editTemplate, showTemplateOptions } from './template-actions';
 import { useTemplates } from './use-templates';
@@ -66,17 +67,18 @@ export function TemplatesScreen(): ReactNode {
 }
 
 function TemplateCard({ template, lines }: { template: Template; lines: number }): ReactNode {
-  const { templates, common } = useWords();
+  const words = useWords();
+  const { templates, common } = words;
   const notebook = useNotebook();
-  const opening = filledLines(template.body).slice(0, lines);
+  const opening = filledLines(fillTemplate(template.body, templates.example, words)).slice(0, lines);
   return (
     <View testID="template-row" className={`${CARD} grow flex-row`}>
-      <Touchable aria-label={template.name} onPress={() => editTemplate(template.id)} className="flex-1 py-3.5 ps-card">
+      <Touchable onPress={() => editTemplate(template.id)} className="flex-1 py-3.5 ps-card">
         <Text testID="template-name" variant="row" className="mb-1">
           {template.name}
         </Text>
         {(opening.length > 0 ? opening : [templates.noText]).map((line, index) => (
-          <Text key={index} variant="caption" tone="faint" numberOfLines={1}>
+          <Text key={index} aria-hidden variant="caption" tone="faint" numberOfLines={1}>
             {line}
           </Text>
         ))}

@@ -5,6 +5,7 @@ import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
 import { TINTS, type Tint } from './Tag';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ interface Props {
 /** A notice within a screen. A danger one is announced. */
 export function Banner({ title, message, tint = 'neutral', icon, action }: Props): ReactNode {
   const [surface, tone] = TINTS[tint];
+  useAnnouncement(tint === 'danger' && [title, message].filter(Boolean).join('\n'));
   return (
     <View
       role={tint === 'danger' ? 'alert' : undefined}

@@ -43,7 +43,7 @@ export function Button({
       aria-busy={busy}
       {...touchable}
       className={classes(
-        'flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2',
         small ? 'min-h-11' : 'min-h-button',
         surface,
         className,

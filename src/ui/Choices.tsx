@@ -21,7 +21,7 @@ export function Chip({ label, selected, icon, role = 'checkbox', className, ...t
       aria-checked={selected}
       {...touchable}
       className={classes(
-        'min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3',
+        'min-h-11 min-w-14 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3',
         selected ? 'border-accent bg-accent' : 'border-line bg-card',
         className,
       )}
@@ -61,7 +61,7 @@ export function Choices<Value extends string | number | null>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={fill ? 'grow' : 'min-w-14'}
+          className={fill ? 'grow' : undefined}
         />
       ))}
     </View>

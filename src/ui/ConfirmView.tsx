@@ -4,29 +4,35 @@ import { useWords } from '@/i18n/use-words';
 import { Button } from './Button';
 import type { OpenQuestion } from './confirm';
 import { useHardwareBack } from './navigation';
+import { OverlayHeading } from './OverlayHeading';
 import { Paragraphs } from './Paragraphs';
 import { Rise } from './Rise';
-import { Text } from './Text';
 
 export function ConfirmView({ question }: { question: OpenQuestion }): ReactNode {
   const { title, message, confirm, cancel, danger, answer } = question;
   const words = useWords();
   useHardwareBack(true, () => answer(false));
   return (
-    <View role="alertdialog" aria-modal aria-label={title} className="absolute inset-0 bg-scrim">
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={() => answer(false)}
+      className="absolute inset-0 bg-scrim"
+    >
       <ScrollView contentContainerClassName="grow justify-center px-gutter py-16">
         <Rise>
           <View className="w-full max-w-dialog gap-2 self-center rounded-sheet border border-line bg-raised p-gutter">
-            <Text level={2} variant="heading">
-              {title}
-            </Text>
-            {!!message && (
-              <View>
-                <Paragraphs tone="soft">{message}</Paragraphs>
-              </View>
-            )}
+            <OverlayHeading key={title} title={title} className="gap-2">
+              {!!message && (
+                <View>
+                  <Paragraphs tone="soft">{message}</Paragraphs>
+                </View>
+              )}
+            </OverlayHeading>
             <View className="mt-3 flex-row flex-wrap gap-2.5">
               <Button
+                testID="dismiss"
                 look="secondary"
                 label={cancel ?? words.common.cancel}
                 onPress={() => answer(false)}

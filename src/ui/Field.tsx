@@ -5,6 +5,7 @@ import { usePorts } from '@/ports/use-ports';
 import { classes } from './classes';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldProps {
   label: string;
@@ -14,6 +15,7 @@ interface FieldProps {
 
 /** A control with its label above and its error below. */
 export function Field({ label, error, className, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}\n${error}`);
   return (
     <View className={classes('gap-1.5', className)}>
       <Text aria-hidden variant="label" tone="soft">
@@ -32,7 +34,7 @@ export function Field({ label, error, className, children }: FieldProps & { chil
 export function TextField({ label, error, className, ...input }: FieldProps & InputProps): ReactNode {
   return (
     <Field label={label} error={error} className={className}>
-      <Input aria-label={label} invalid={!!error} {...input} />
+      <Input aria-label={label} accessibilityHint={error} invalid={!!error} {...input} />
     </Field>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from './Button';
+import { useIsShort } from './layout';
 import { Text } from './Text';
 
 export function BackButton({ onPress }: { onPress(): unknown }): ReactNode {
@@ -18,8 +19,9 @@ export interface HeaderProps {
 }
 
 export function Header({ title, eyebrow, onBack, actions }: HeaderProps): ReactNode {
+  const compact = useIsShort() || !!onBack;
   return (
-    <View className={`flex-row items-center gap-2 px-gutter ${onBack ? 'py-2' : 'py-4'}`}>
+    <View className={`flex-row items-center gap-2 px-gutter ${compact ? 'py-2' : 'py-4'}`}>
       {onBack && <BackButton onPress={onBack} />}
       <View className={onBack ? 'flex-1 ps-1' : 'flex-1 gap-0.5'}>
         {!!eyebrow && (
@@ -27,7 +29,7 @@ export function Header({ title, eyebrow, onBack, actions }: HeaderProps): ReactN
             {eyebrow}
           </Text>
         )}
-        <Text level={1} variant={onBack ? 'large' : 'title'} numberOfLines={2}>
+        <Text level={1} variant={compact ? 'large' : 'title'} numberOfLines={compact ? 2 : undefined}>
           {title}
         </Text>
       </View>

@@ -66,6 +66,8 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
       aria-invalid={invalid}
       {...input}
       ref={control}
+      // An input's left and right are the true ones, unlike a text's. Paragraphs take their own direction.
+      style={[!input.multiline && { textAlign: direction === 'rtl' ? 'right' : 'left' }, input.style]}
       defaultValue={input.defaultValue && (kept ?? input.defaultValue)}
       onChangeText={(text) => {
         typed.current = text;
@@ -76,7 +78,7 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
         'text-body text-ink',
         direction === 'rtl' || hasArabic(input.defaultValue ?? '') ? 'font-arabic-regular' : 'font-regular',
         bare ? 'p-0' : INPUT_BOX,
-        !bare && (invalid ? 'border-danger focus:border-danger' : 'border-line focus:border-accent'),
+        !bare && (invalid ? 'border-danger focus:border-danger' : 'border-outline focus:border-accent'),
         className,
       )}
     />

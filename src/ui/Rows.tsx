@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { CARD } from './Card';
 import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
@@ -15,12 +15,16 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
   );
 }
 
+interface GroupProps extends Pick<ViewProps, 'role' | 'aria-label' | 'children'> {
+  title?: string;
+}
+
 /** Rows in one card, with a hairline between them. */
-export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+export function RowGroup({ title, children, ...group }: GroupProps): ReactNode {
   return (
     <View className="gap-2">
       {!!title && <SectionLabel>{title}</SectionLabel>}
-      <View className={classes(CARD, 'overflow-hidden')}>
+      <View {...group} className={classes(CARD, 'overflow-hidden')}>
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (
@@ -42,12 +46,21 @@ export interface RowProps extends TouchableProps {
   trailing?: ReactNode;
 }
 
+/** A disabled row's detail says why, so it must stay legible. */
+const UNDIMMED = { opacity: 1 };
+
 export function Row({ label, detail, icon, danger, trailing, ...touchable }: RowProps): ReactNode {
+  const { disabled } = touchable;
+  const tone = disabled ? 'faint' : danger ? 'danger' : undefined;
   return (
-    <Touchable {...touchable} className="min-h-button flex-row items-center gap-3.5 px-card py-2.5">
-      {icon && <Icon glyph={icon} tone={danger ? 'danger' : 'accent'} />}
+    <Touchable
+      {...touchable}
+      style={disabled && UNDIMMED}
+      className="min-h-button flex-row items-center gap-3.5 px-card py-2.5"
+    >
+      {icon && <Icon glyph={icon} tone={tone ?? 'accent'} />}
       <View className="flex-1">
-        <Text weight="strong" tone={danger ? 'danger' : 'ink'}>
+        <Text weight="strong" tone={tone}>
           {label}
         </Text>
         {!!detail && (
@@ -71,6 +84,7 @@ export function SwitchRow({
       className={classes(
         'h-7 w-12 justify-center rounded-full px-1',
         value ? 'items-end bg-accent' : 'items-start bg-outline',
+        row.disabled && 'opacity-40',
       )}
     >
       <View className="h-5 w-5 rounded-full bg-on-accent" />

@@ -38,6 +38,8 @@ export function ScreenBody({ underTabs, children }: { underTabs?: boolean; child
   const paddingBottom = useBottomClearance(underTabs);
   return (
     <KeyboardAwareScrollView
+      // A keyboard can then scroll a body that holds only text.
+      tabIndex={0}
       bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={GROW}
@@ -49,15 +51,16 @@ export function ScreenBody({ underTabs, children }: { underTabs?: boolean; child
   );
 }
 
-/** The screen's main actions, under the thumb. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+/** The screen's main actions, under the thumb. `atEnd` keeps them from stretching across a wide screen. */
+export function ScreenFooter({ atEnd, children }: { atEnd?: boolean; children: ReactNode }): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
   return (
-    <View
-      className="flex-row flex-wrap items-center gap-2 border-t border-line bg-page px-gutter pt-2.5"
-      style={{ paddingBottom }}
-    >
-      {children}
+    <View className="border-t border-line bg-page pt-2.5" style={{ paddingBottom }}>
+      <View
+        className={classes('w-full flex-row flex-wrap items-center gap-2 px-gutter', atEnd && 'max-w-column self-end')}
+      >
+        {children}
+      </View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useWords } from '@/i18n/use-words';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
 import { useHardwareBack } from './navigation';
+import { OverlayHeading } from './OverlayHeading';
 import { SheetTypingContext, type OpenSheet } from './sheet';
 import { Text } from './Text';
 
@@ -63,13 +64,16 @@ export function SheetView({ sheet }: { sheet: OpenSheet }): ReactNode {
           <BottomSheetScrollView keyboardShouldPersistTaps="handled" bounces={false}>
             <View className="gap-4 border-x border-line bg-raised px-gutter" style={{ paddingBottom: bottom + 20 }}>
               <View className="flex-row items-center gap-2">
-                <View className="flex-1">
-                  <Text level={2} variant="heading">
-                    {sheet.title}
-                  </Text>
+                <OverlayHeading title={sheet.title} className="flex-1">
                   {!!sheet.subtitle && <Text tone="soft">{sheet.subtitle}</Text>}
-                </View>
-                <IconButton icon={X} label={words.common.close} onPress={dismiss} />
+                </OverlayHeading>
+                <IconButton
+                  testID="dismiss"
+                  icon={X}
+                  label={words.common.close}
+                  onPress={dismiss}
+                  className="self-start"
+                />
               </View>
               <SheetTypingContext value={noteTyping}>{sheet.render()}</SheetTypingContext>
             </View>

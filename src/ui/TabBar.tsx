@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
+import { useIsShort } from './layout';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { Touchable } from './Touchable';
+
+/** As in the system's own tab bars, four labels must fit at any text size. */
+const MOST_GROWTH = 1.1;
 
 export interface Tab {
   name: string;
@@ -23,7 +28,8 @@ export function TabBar({
   current?: string;
   onSelect(name: string): void;
 }): ReactNode {
-  const bottom = Math.max(useSafeAreaInsets().bottom, 16);
+  const short = useIsShort();
+  const bottom = Math.max(useSafeAreaInsets().bottom, short ? 8 : 16);
   const boxShadow = `0px 6px 20px ${usePalette().shadow}`;
   return (
     <View
@@ -34,7 +40,7 @@ export function TabBar({
     >
       <View
         role="tablist"
-        className="w-full max-w-dialog flex-row rounded-full border border-line bg-raised px-3"
+        className={classes('flex-row rounded-full border border-line bg-raised', !short && 'w-full max-w-dialog px-1')}
         style={{ boxShadow }}
       >
         {tabs.map(({ name, label, icon, badge }) => {
@@ -47,29 +53,44 @@ export function TabBar({
               aria-selected={selected}
               aria-label={badge ? `${label}, ${badge.spoken}` : label}
               onPress={() => onSelect(name)}
-              className="flex-1 items-center gap-0.5 py-2"
+              className={short ? 'flex-row items-center gap-2 py-1.5 pe-4 ps-1.5' : 'flex-1 items-center gap-0.5 py-2'}
             >
               <View
-                className={`h-11 w-11 items-center justify-center rounded-full ${selected ? 'bg-accent' : 'border border-line bg-page'}`}
+                className={classes(
+                  'items-center justify-center rounded-full',
+                  short ? 'h-9 w-9' : 'h-11 w-11',
+                  selected ? 'bg-accent' : 'border border-line bg-page',
+                )}
               >
                 <Icon glyph={icon} tone={selected ? 'on-accent' : 'faint'} />
-                {badge && (
-                  <View className="absolute -end-1.5 -top-1 min-w-5 rounded-full bg-danger px-1 py-px">
-                    <Text variant="caption" weight="strong" tone="on-danger" align="center" maxFontSizeMultiplier={1.2}>
-                      {badge.count}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text
                 variant="caption"
                 weight={selected ? 'strong' : 'regular'}
                 tone={selected ? 'accent-ink' : 'faint'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={MOST_GROWTH}
               >
                 {label}
               </Text>
+              {badge && (
+                <View
+                  className={classes(
+                    'absolute min-w-5 rounded-full bg-danger px-1 py-px',
+                    short ? '-top-1 start-7' : 'start-1/2 top-1 ms-2',
+                  )}
+                >
+                  <Text
+                    variant="caption"
+                    weight="strong"
+                    tone="on-danger"
+                    align="center"
+                    maxFontSizeMultiplier={MOST_GROWTH}
+                  >
+                    {badge.count}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}

@@ -1,44 +1,101 @@
-import type { ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { useIsConcealed } from './Concealable';
+import { Icon } from './Icon';
 import { useBottomClearance } from './layout';
 import { Text } from './Text';
 import { hideToast, type ToastOptions } from './toast';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
 
-function Message({ text1, props: { undo, failure } }: ToastConfigParams<ToastOptions>): ReactNode {
+const SHOWN_MS = { passing: 2500, lasting: 8000, underScreenReader: 60_000 };
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+function Message({ message, undo, failure }: ToastOptions & { message?: string }): ReactNode {
   const words = useWords();
-  useAnnouncement(text1);
+  const { screenReader } = usePorts();
+  const concealed = useIsConcealed();
+  const text = useRef<View>(null);
+  const [listening, setListening] = useState<boolean>();
+  const lasting = !!undo || !!failure;
+  const tone = failure ? 'on-danger' : 'on-toast';
+  const shownMs = SHOWN_MS[lasting ? (listening ? 'underScreenReader' : 'lasting') : 'passing'];
+
+  useEffect(() => void screenReader.isOn().then(setListening), [screenReader]);
+  useEffect(() => {
+    const timer = setTimeout(hideToast, shownMs);
+    return () => clearTimeout(timer);
+  }, [shownMs]);
+
+  // Taking the focus speaks the message too, and leaves Undo one swipe away.
+  const takesFocus = !!undo && listening;
+  useAnnouncement(takesFocus === false && message);
+  useEffect(() => {
+    if (takesFocus && !concealed && text.current) screenReader.focus(text.current);
+  }, [screenReader, takesFocus, concealed]);
+
   return (
-    <View
-      role={failure ? 'alert' : 'status'}
-      className={`mx-gutter min-h-12 max-w-dialog flex-row items-center rounded-card ${failure ? 'bg-danger' : 'bg-toast'}`}
-    >
-      <Text variant="label" tone={failure ? 'on-danger' : 'on-toast'} className="shrink px-card py-3">
-        {text1}
-      </Text>
-      {undo && (
-        <Touchable
-          className="min-h-12 justify-center pe-card ps-2"
-          onPress={() => {
-            hideToast();
-            return undo();
-          }}
+    <View pointerEvents={lasting ? 'box-none' : 'none'} className="w-full max-w-column items-center px-gutter">
+      <View
+        role={failure ? 'alert' : 'status'}
+        className={`min-h-12 max-w-full flex-row items-center rounded-card ${failure ? 'bg-danger' : 'bg-toast'}`}
+      >
+        <View
+          ref={text}
+          accessible
+          accessibilityHint={undo && words.common.undoNext}
+          className={`shrink py-3 ps-card ${lasting ? 'pe-1' : 'pe-card'}`}
         >
-          <Text weight="strong" tone="toast-action">
-            {words.common.undo}
+          <Text variant="label" tone={tone}>
+            {message}
           </Text>
-        </Touchable>
-      )}
+        </View>
+        {undo && (
+          <Touchable
+            className="min-h-12 justify-center px-2.5"
+            onPress={() => {
+              hideToast();
+              return undo();
+            }}
+          >
+            <Text weight="strong" tone="toast-action">
+              {words.common.undo}
+            </Text>
+          </Touchable>
+        )}
+        {lasting && (
+          <Touchable
+            aria-label={words.common.dismiss}
+            onPress={hideToast}
+            className="h-12 w-11 items-center justify-center"
+          >
+            <Icon glyph={X} tone={tone} size={16} />
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
 
 // The library parks its last toast off screen, where a name could still be read and Undo still reached.
-const CONFIG: ToastConfig = { message: (params) => params.isVisible && <Message {...params} /> };
+const CONFIG: ToastConfig = {
+  message: ({ isVisible, text1, props: { id, ...options } }) =>
+    isVisible && <Message key={id} message={text1} {...options} />,
+};
 
 export function ToastHost(): ReactNode {
-  return <Toast config={CONFIG} position="bottom" bottomOffset={useBottomClearance(true) - 8} />;
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      autoHide={false}
+      bottomOffset={useBottomClearance(true) - 8}
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const TWO_PANE_WIDTH = 740;
-const SHORT_HEIGHT = 480;
+const PHONE_SIDES = { short: 480, long: 600 };
 const TAB_BAR_CLEARANCE = 116;
 
 /** Whether there is room for two panes. */
@@ -10,9 +10,10 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= TWO_PANE_WIDTH;
 }
 
-/** Whether height is scarce, as on a phone on its side. */
+/** Whether this is a phone on its side, with width to spare and no height. */
 export function useIsShort(): boolean {
-  return useWindowDimensions().height < SHORT_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  return height < PHONE_SIDES.short && width > PHONE_SIDES.long;
 }
 
 /** The space to leave below scrolling content, so that its end clears the home bar and the floating tab bar. */

@@ -20,7 +20,7 @@ export function choose<Value>(
   return openSheet<Value>({
     ...heading,
     render: (close) => (
-      <RowGroup>
+      <RowGroup {...(selected !== undefined && { role: 'radiogroup', 'aria-label': heading.title })}>
         {options.map(({ value, ...entry }, index) => (
           <Row
             key={index}

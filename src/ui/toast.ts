@@ -5,13 +5,10 @@ export interface ToastOptions {
   failure?: boolean;
 }
 
+let lastId = 0;
+
 export function showToast(message: string, options: ToastOptions = {}): void {
-  Toast.show({
-    type: 'message',
-    text1: message,
-    props: options,
-    visibilityTime: options.undo || options.failure ? 8000 : 2500,
-  });
+  Toast.show({ type: 'message', text1: message, props: { ...options, id: ++lastId } });
 }
 
 export function hideToast(): void {

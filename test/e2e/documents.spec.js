@@ -125,7 +125,7 @@ test('a new template takes placeholders at the caret, and exports a note three w
   await page.keyboard.type(': {note}');
   await expect(app.id('template-preview')).toContainText('Re Alex Example: Slept well.');
   await app.button('Back').tap();
-  await expect(app.id('template-row').last()).toContainText(`Re {name}: {note} ${MARKUP}`);
+  await expect(app.id('template-row').last()).toContainText('Re Alex Example: Slept well.');
   await app.button('Back').tap();
 
   await app.button('Daily progress Template').tap();

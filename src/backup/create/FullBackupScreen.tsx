@@ -13,6 +13,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { goBack } from '@/ui/navigation';
 import { Screen, ScreenBody } from '@/ui/Screen';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { makeFullBackup } from './make-files';
 import { OutgoingFooter } from './OutgoingFooter';
 import { Points } from './Points';
@@ -32,6 +33,7 @@ export function FullBackupScreen(): ReactNode {
     leaving: { ready: { ...full.leaving, danger: true } },
   });
   const make = (): Promise<void> => attempt(() => form.submit(outgoing.prepare));
+  useAnnouncement(outgoing.stage !== 'choosing' && full[outgoing.stage].title);
 
   return (
     <Screen aboveKeyboard>

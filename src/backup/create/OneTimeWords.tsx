@@ -4,6 +4,7 @@ import Split from 'lucide-react-native/icons/split';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { ALWAYS_LTR } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { ScreenBody } from '@/ui/Screen';
@@ -23,12 +24,12 @@ export function OneTimeWords({ passphrase, patients }: { passphrase: string; pat
             {share.opens(patients)}
           </Text>
         </View>
-        <View role="list" className="flex-row flex-wrap justify-between gap-y-2">
+        <View role="list" style={ALWAYS_LTR} className="flex-row flex-wrap gap-2">
           {passphrase.split(' ').map((word, index) => (
             <View
               key={index}
               role="listitem"
-              className="min-w-[49%] flex-row items-center gap-2.5 rounded-chip bg-accent-tint p-3"
+              className="min-w-[48%] grow flex-row items-center gap-2.5 rounded-chip bg-accent-tint p-3"
             >
               <Text variant="caption" tone="accent-ink">
                 {index + 1}

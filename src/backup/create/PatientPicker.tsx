@@ -53,7 +53,6 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
             label={area.name}
             selected={entries.every(({ id }) => chosen.has(id))}
             onPress={() => toggle(entries)}
-            className="min-w-14"
           />
         ))}
       </View>
@@ -74,10 +73,8 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
       >
         <BedBadge bed={item.bed} />
         <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Text variant="caption" tone="soft" numberOfLines={1}>
+          <Text variant="row">{item.name}</Text>
+          <Text variant="caption" tone="soft">
             {joinFields([ageAndSex(item, today, words), mrn, item.area.name], words.direction)}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
+import { ALWAYS_LTR } from '@/text/direction';
 import { Chip, Choices } from '@/ui/Choices';
 import { Field, TextField } from '@/ui/Field';
 import type { InputProps } from '@/ui/Input';
@@ -53,6 +54,7 @@ export function SecretFields({
         <SecretField
           {...form}
           name="recoveryKey"
+          style={ALWAYS_LTR}
           onSubmitEditing={onSubmit}
           autoCapitalize="characters"
           placeholder={full.recoveryKeyHint}

@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { goBack } from '@/ui/navigation';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { PreviewStep } from './PreviewStep';
 import { SecretStep } from './SecretStep';
 import { useImport } from './use-import';
@@ -19,6 +20,7 @@ export function ImportScreen(): ReactNode {
   const { title, kinds, pick, done } = useWords().fileImport;
   const flow = useImport();
   const { step, problem, work } = flow;
+  useAnnouncement(step.name === 'done' && done.title);
   return (
     <Screen aboveKeyboard>
       <Header

@@ -14,6 +14,7 @@ import { choose } from '@/ui/menu';
 import { SectionLabel } from '@/ui/Rows';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { LongWorkView } from '../LongWorkView';
 import { ArrivalCard } from './ArrivalCard';
 import { PreviewSummary } from './PreviewSummary';
@@ -39,6 +40,7 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
   const { arrivals } = preview;
   const items = useMemo(() => previewItems(arrivals), [arrivals]);
   const unsettled = useMemo(() => arrivals.filter((each) => !fateOf(each, choices)).length, [arrivals, choices]);
+  useAnnouncement(unsettled > 0 && words.unsettled(unsettled));
 
   /** The name of the area that the file would move a patient to, if they aren't there already. */
   function otherArea({ theirs, match: pairing }: Arrival): string | undefined {

@@ -54,7 +54,7 @@ export function PreviewSummary({ flow: { choices, setChoices }, preview, areas }
       <Text tone="soft">{words.holds(arrivals.length, entries.note, entries.followUp)}</Text>
       <View className="flex-row flex-wrap gap-2">
         {COUNTED.map((group) => (
-          <View key={group} accessible testID={`import-${group}`} className={`${CARD} min-w-24 grow px-3 py-3`}>
+          <View key={group} accessible testID={`import-${group}`} className={`${CARD} min-w-[31%] grow px-3 py-3`}>
             <Text variant="large" tone={counts[group] > 0 ? 'accent-ink' : 'faint'} align="center">
               {words.amount(counts[group])}
             </Text>

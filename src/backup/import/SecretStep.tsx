@@ -3,6 +3,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import type { TemporaryFile } from '@/ports/files';
+import { ALWAYS_LTR } from '@/text/direction';
 import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
@@ -51,6 +52,7 @@ export function SecretStep({ flow, file, header: { kind, createdAt } }: Props): 
         <Text tone="soft">{secret.hints[kind]}</Text>
         <TextField
           testID="import-secret"
+          style={ALWAYS_LTR}
           label={secret.labels[kind]}
           error={flow.problem}
           autoFocus

@@ -93,7 +93,7 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
             </View>
           </View>
           {tally && data.patients.length > 0 && (
-            <ScreenFooter>
+            <ScreenFooter atEnd>
               <Reminders plan={plan} />
               <Button
                 testID="list-import-confirm"
@@ -101,7 +101,7 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
                 disabled={unanswered || stale || saving}
                 busy={saving}
                 onPress={confirm}
-                className={wide ? 'ms-auto w-2/5' : 'w-full'}
+                className={wide ? 'grow' : 'w-full'}
               />
             </ScreenFooter>
           )}

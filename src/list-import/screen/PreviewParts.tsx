@@ -44,11 +44,11 @@ export function CardHead({ bed, name, details, muted, tick, onTick }: HeadProps)
 
 export function Value({ label, tone, children }: { label: string; tone?: Tone; children: string }): ReactNode {
   return (
-    <View className="flex-row gap-2 px-1">
-      <Text variant="caption" tone={tone ?? 'soft'} className="w-24">
+    <View className="flex-row flex-wrap gap-x-2 px-1">
+      <Text variant="caption" tone={tone ?? 'soft'} className="min-w-24 max-w-full">
         {label}
       </Text>
-      <View className="flex-1">
+      <View className="min-w-40 flex-1">
         <Paragraphs variant="caption" weight="strong" tone={tone}>
           {children}
         </Paragraphs>

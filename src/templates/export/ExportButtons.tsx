@@ -32,7 +32,7 @@ export function ExportButtons({ patientId, noteChoice }: { patientId: string; no
   }
 
   return (
-    <ScreenFooter>
+    <ScreenFooter atEnd>
       <Button
         look="secondary"
         icon={Printer}
@@ -40,16 +40,16 @@ export function ExportButtons({ patientId, noteChoice }: { patientId: string; no
         aria-label={labels.pdfLabel}
         busy={busy === 'pdf'}
         onPress={() => sendNote('pdf', (note) => sharePdf(ports, 'note', words, (context) => noteHtml(note, context)))}
-        className="ms-auto max-w-40 grow"
+        className="grow"
       />
       <Button
         look="secondary"
         icon={Share}
         label={labels.share}
         onPress={() => sendNote('text', ({ text }) => ports.share.text(text))}
-        className="max-w-40 grow"
+        className="grow"
       />
-      <Button icon={Copy} label={labels.copy} onPress={() => sendNote('copy', copy)} className="max-w-40 grow" />
+      <Button icon={Copy} label={labels.copy} onPress={() => sendNote('copy', copy)} className="grow" />
     </ScreenFooter>
   );
 }

@@ -26,7 +26,7 @@ export function PickerRow<Value>({ icon, onChange, ...request }: Picker<Value>):
 /** For a tablet: every option in view. */
 export function PickerList<Value>({ title, options, selected, onChange }: Picker<Value>): ReactNode {
   return (
-    <RowGroup title={title}>
+    <RowGroup role="radiogroup" aria-label={title} title={title}>
       {options.map(({ value, label }) => (
         <Row
           key={String(value)}
