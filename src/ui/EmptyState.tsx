@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, alone, children }: Props): Re
   const short = useIsShort();
   return (
     <View
-      className={`w-full max-w-dialog grow items-center justify-center gap-2 self-center px-4 ${short ? 'py-2' : 'py-10'}`}
+      className={`w-full max-w-dialog grow items-center justify-center gap-2 self-center px-gutter ${short ? 'py-2' : 'py-10'}`}
     >
       {!short && (
         <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-accent-tint">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
+import { useFooterMeasure } from './footer-heights';
 import { useBottomClearance } from './layout';
 
 const WIDTHS = { column: 'max-w-column', wide: 'max-w-wide', full: '' };
@@ -55,7 +56,7 @@ export function ScreenBody({ underTabs, children }: { underTabs?: boolean; child
 export function ScreenFooter({ atEnd, children }: { atEnd?: boolean; children: ReactNode }): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
   return (
-    <View className="border-t border-line bg-page pt-2.5" style={{ paddingBottom }}>
+    <View className="border-t border-line bg-page pt-2.5" style={{ paddingBottom }} onLayout={useFooterMeasure()}>
       <View
         className={classes('w-full flex-row flex-wrap items-center gap-2 px-gutter', atEnd && 'max-w-column self-end')}
       >

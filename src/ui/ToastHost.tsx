@@ -6,6 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { useIsConcealed } from './Concealable';
+import { useTallestFooter } from './footer-heights';
 import { Icon } from './Icon';
 import { useBottomClearance } from './layout';
 import { Text } from './Text';
@@ -94,7 +95,7 @@ export function ToastHost(): ReactNode {
       config={CONFIG}
       position="bottom"
       autoHide={false}
-      bottomOffset={useBottomClearance(true) - 8}
+      bottomOffset={Math.max(useBottomClearance(true) - 8, useTallestFooter() + 8)}
       animationConfig={useReducedMotion() ? AT_ONCE : undefined}
     />
   );
