@@ -21,6 +21,7 @@ export const common: Words['common'] = {
   undoNext: 'زر التراجع هو العنصر التالي.',
   optional: 'اختياري',
   clearSearch: 'مسح البحث',
+  hideKeyboard: 'إخفاء لوحة المفاتيح',
   optionsFor: (subject) => `خيارات ${subject}`,
   tabs: { areas: 'الأقسام', followUps: 'المتابعات', search: 'البحث', settings: 'الإعدادات' },
   actionFailed: 'لم ينجح ذلك، ولم يُفقد شيء. حاول مرة أخرى.',

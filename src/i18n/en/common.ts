@@ -19,6 +19,7 @@ export const common = {
   undoNext: 'Undo is the next control.',
   optional: 'Optional',
   clearSearch: 'Clear search',
+  hideKeyboard: 'Hide the keyboard',
   optionsFor: (subject: string): string => `Options for ${subject}`,
   tabs: { areas: 'Areas', followUps: 'Follow-ups', search: 'Search', settings: 'Settings' },
   actionFailed: 'That didn’t work, and nothing was lost. Try again.',
