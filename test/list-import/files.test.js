@@ -83,6 +83,16 @@ test('a workbook is read as it looks', async () => {
   ]);
 });
 
+test('a column far past the limit refuses its sheet alone, and isn’t dropped', async () => {
+  const wide = { name: 'Wide', rows: [['Name', ...Array(250).fill(null), 'Allergies'], ['Ana Ruiz']] };
+  const tables = await pick(await writeXlsx({ sheets: [wide, { name: 'Ward', rows: [['Name'], ['Ben Osei']] }] }));
+  expect(tables.map(({ refusal }) => refusal?.reason)).toEqual(['columns', undefined]);
+});
+
+test('the lines under one patient count towards the limit on rows', () => {
+  expect(tableOf('1 - Ana Ruiz 65F - Sepsis', 'Plan: bloods\n'.repeat(2001)).refusal.reason).toBe('rows');
+});
+
 test('no bytes crash the reader', async () => {
   const whole = await workbook();
   const damaged = fc.tuple(fc.nat(whole.length - 1), fc.nat(255)).map(([at, byte]) => whole.with(at, byte));

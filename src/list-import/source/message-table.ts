@@ -81,7 +81,11 @@ function itemsOf(lines: readonly string[]): Item[] {
     const continues = label || fed || (hasIdentity(written) && !written.name && !written.bed && !written.diagnosis);
 
     if (open && continues && roles.every((role) => isProse(role) || !open?.written[role])) {
-      for (const role of roles) open.written[role] = [open.written[role], written[role]].filter(Boolean).join('\n');
+      requireWithin('rows', index + 1 - open.line);
+      for (const role of roles) {
+        const [before = '', more = ''] = [open.written[role], written[role]];
+        open.written[role] = before && more ? `${before}\n${more}` : before + more;
+      }
       open.text += `\n${text}`;
       open.marked ||= label === 'name';
     } else {

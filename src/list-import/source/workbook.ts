@@ -1,8 +1,9 @@
 import { unzipSync } from 'fflate/browser';
 import type { Sheet } from 'hucre/xlsx';
 import { LIST_LIMITS, ListRefusal, MEGABYTE, requireWithin } from '../refusal';
-import { tableOrRefusal, type Row, type Table } from '../table';
+import { refusedTable, tableOrRefusal, type Row, type Table } from '../table';
 import { findTable, plainText } from './find-table';
+import { TITLE_ROWS } from './headings';
 
 const LAST_SHEET_ROW = 1_048_576;
 const GREATEST_DEFLATE_RATIO = 1032;
@@ -50,16 +51,25 @@ export async function workbookTables(bytes: Uint8Array): Promise<Table[]> {
   const { colToLetter, readXlsx } = await import('hucre/xlsx');
   // One column past the limit shows that a sheet passes it.
   const range = `A1:${colToLetter(LIST_LIMITS.columns)}${LAST_SHEET_ROW}`;
+  // The reader fills in every empty cell, so further out only the rows that can hold headings are read.
+  const farHeadings = { range: `${colToLetter(LIST_LIMITS.columns)}1:XFD${TITLE_ROWS}`, maxRows: TITLE_ROWS };
   let sheets: { sheet: string; rows: Row[] }[];
+  let tooWide: Sheet[];
   try {
     requireWithin('unpackedMegabytes', unpackedSize(bytes) / MEGABYTE);
     sheets = (await readXlsx(bytes, { readStyles: true, range })).sheets
       .filter(({ hidden, veryHidden }) => !hidden && !veryHidden)
       .map((sheet) => ({ sheet: sheet.name, rows: rowsOf(sheet) }))
       .filter(({ rows }) => rows.length > 0);
+    tooWide = (await readXlsx(bytes, farHeadings)).sheets.filter(({ rows }) => rows.some((row) => row.some(Boolean)));
   } catch (error) {
     throw error instanceof ListRefusal ? error : new ListRefusal('damagedWorkbook');
   }
   if (sheets.length === 0) throw new ListRefusal('empty');
-  return sheets.map(({ sheet, rows }) => ({ ...tableOrRefusal(() => findTable(rows)), sheet }));
+  return sheets.map(({ sheet, rows }) => ({
+    ...(tooWide.some(({ name }) => name === sheet)
+      ? refusedTable(new ListRefusal('columns', LIST_LIMITS.columns))
+      : tableOrRefusal(() => findTable(rows))),
+    sheet,
+  }));
 }
