@@ -1,4 +1,5 @@
-import { insertRows, withLargeCache } from '@/db/batches';
+import { and, not } from 'drizzle-orm/sql';
+import { insertRows, isAmong, withLargeCache } from '@/db/batches';
 import { forgetDeleted, purgeLog, readDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
 import { earlierVersion, idAlias, patient, settings, template } from '@/db/schema';
@@ -132,5 +133,10 @@ async function restoreRows(writer: Writer, tables: FileTables, landings: Landing
   await insertRows(writer, TABLES.handover, handovers);
   await insertRows(writer, earlierVersion, tables.earlierVersion);
   await insertRows(writer, idAlias, tables.idAlias, 'skip');
+  // Setup has just seeded the default templates, also those that the user had deleted.
+  const deletedIds = tables.deletedId.map(({ id }) => id);
+  if (deletedIds.length > 0) {
+    await writer.db.delete(template).where(and(not(template.edited), isAmong(template.id, deletedIds)));
+  }
   for (const preferences of tables.settings) await writer.db.update(settings).set(preferences);
 }
