@@ -1,11 +1,11 @@
-import '@expo/metro-runtime';
-import { browserPorts } from './stand-ins';
+import './runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { lastSlot } from '@/db/slots';
 import { App } from '@/shell/App';
 import { DevPanel } from './panel/DevPanel';
 import './phone-manners';
+import { browserPorts } from './stand-ins';
 
 /** `/?sample=NAME` fills a browser that has no notebook yet. */
 async function loadRequestedSample(): Promise<void> {

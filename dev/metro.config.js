@@ -6,6 +6,9 @@ const repository = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repository];
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, {
   input: path.join(repository, 'global.css'),

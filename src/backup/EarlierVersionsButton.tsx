@@ -1,13 +1,11 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { createContext, useContext, type ReactNode } from 'react';
 import type { EarlierVersion, Patient } from '@/db/schema';
-import { useLiveQuery } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
 import { Button } from '@/ui/Button';
 import { openSheet } from '@/ui/sheet';
 import { EarlierVersionList } from './import/EarlierVersionList';
-import { readEarlierVersions } from './import/store/earlier-versions';
 
 interface Kept {
   patient: Pick<Patient, 'id' | 'name' | 'bed'>;
@@ -16,15 +14,9 @@ interface Kept {
 
 const KeptContext = createContext<Kept | null>(null);
 
-/** One read for all the buttons on a page. With nothing kept, its result redraws none of them. */
-export function EarlierVersionsOf({ patient, children }: Pick<Kept, 'patient'> & { children: ReactNode }): ReactNode {
-  const { data: versions } = useLiveQuery({
-    key: ['earlier-versions', patient.id],
-    read: (reader) => readEarlierVersions(reader, [patient.id]),
-    // Only an import or a deletion changes them, and those refresh every read.
-    topics: [],
-  });
-  return <KeptContext value={versions?.length ? { patient, versions } : null}>{children}</KeptContext>;
+/** Serves all the buttons on a page. With nothing kept, it never redraws them. */
+export function EarlierVersionsOf({ patient, versions, children }: Kept & { children: ReactNode }): ReactNode {
+  return <KeptContext value={versions.length > 0 ? { patient, versions } : null}>{children}</KeptContext>;
 }
 
 interface Props {

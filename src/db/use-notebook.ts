@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, useCallback, useContext } from 'react';
 import type { Notebook, Reader } from './notebook';
 import type { Topic } from './topics';
 
@@ -11,7 +11,7 @@ export function useNotebook(): Notebook {
   return notebook;
 }
 
-interface LiveQuery<Data, Selected> {
+export interface LiveQuery<Data, Selected = Data> {
   key: readonly unknown[];
   read(reader: Reader): PromiseLike<Data>;
   topics?: readonly Topic[];
@@ -21,15 +21,24 @@ interface LiveQuery<Data, Selected> {
   keepPrevious?: boolean;
 }
 
+function cacheEntry<Data>(notebook: Notebook, { key, read, topics }: Omit<LiveQuery<Data>, 'select'>) {
+  return { queryKey: key, queryFn: () => notebook.read(read), meta: { topics } };
+}
+
 /** A cached read that is refreshed by each write that concerns it. */
 export function useLiveQuery<Data, Selected = Data>(query: LiveQuery<Data, Selected>): UseQueryResult<Selected> {
   const notebook = useNotebook();
   return useQuery({
-    queryKey: query.key,
-    queryFn: () => notebook.read(query.read),
-    meta: { topics: query.topics },
+    ...cacheEntry(notebook, query),
     enabled: query.enabled,
     select: query.select,
     placeholderData: query.keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+/** Fills the cache with a read that is likely to be wanted next. */
+export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
+  const notebook = useNotebook();
+  const cache = useQueryClient();
+  return useCallback((query) => cache.prefetchQuery(cacheEntry(notebook, query)), [notebook, cache]);
 }

@@ -1,17 +1,16 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Rows';
 import type { OpenFollowUp } from './follow-up-queries';
 import { FollowUpLine } from './FollowUpLine';
-import { useMinute, usePatientFollowUps } from './use-follow-ups';
+import { useMinute } from './use-follow-ups';
 
 /** More would push the history and today's notes off the screen. */
 const SHOWN_AT_FIRST = 4;
 
-function OpenItems({ items }: { items: OpenFollowUp[] }): ReactNode {
+export const PatientFollowUps = memo(function PatientFollowUps({ items }: { items: OpenFollowUp[] }): ReactNode {
   const { followUps } = useWords();
   const now = useMinute();
   const [expanded, setExpanded] = useState(false);
@@ -29,14 +28,4 @@ function OpenItems({ items }: { items: OpenFollowUp[] }): ReactNode {
       </RowGroup>
     </View>
   );
-}
-
-/** The page asks for these before its record, so they are there when it first draws. */
-export const PatientFollowUps = memo(function PatientFollowUps({ patientId }: { patientId: string }): ReactNode {
-  const { followUps, common } = useWords();
-  const { data: items, isError, refetch } = usePatientFollowUps(patientId);
-  if (isError) {
-    return <Banner tint="danger" title={followUps.unreadable} action={{ label: common.retry, onPress: refetch }} />;
-  }
-  return items?.length ? <OpenItems items={items} /> : null;
 });

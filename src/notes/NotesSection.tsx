@@ -7,27 +7,22 @@ import { useWords } from '@/i18n/use-words';
 import { useClockValue, useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { CARD } from '@/ui/Card';
-import { Loaded } from '@/ui/Loaded';
 import { SectionLabel } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useStartNote } from './NewNoteButton';
 import { isRecent } from './note-reading';
 import { NoteCard } from './NoteCard';
-import { useNotes } from './use-notes';
 
 const EARLIER_STEP = 10;
 
-export const NotesSection = memo(function NotesSection({ patientId }: { patientId: string }): ReactNode {
-  return (
-    <View className="my-2 gap-2">
-      <SectionLabel>{useWords().notes.today}</SectionLabel>
-      <Loaded query={useNotes(patientId)}>{(notes) => <NoteList patientId={patientId} notes={notes} />}</Loaded>
-    </View>
-  );
-});
-
-function NoteList({ patientId, notes }: { patientId: string; notes: Note[] }): ReactNode {
+export const NotesSection = memo(function NotesSection({
+  patientId,
+  notes,
+}: {
+  patientId: string;
+  notes: Note[];
+}): ReactNode {
   const words = useWords().notes;
   const today = useToday();
   const startNote = useStartNote(patientId);
@@ -38,7 +33,8 @@ function NoteList({ patientId, notes }: { patientId: string; notes: Note[] }): R
     notes.slice(from, to).map((note) => <NoteCard key={note.id} note={note} notes={notes} today={today} />);
 
   return (
-    <>
+    <View className="my-2 gap-2">
+      <SectionLabel>{words.today}</SectionLabel>
       {recent === 0 && (
         <Touchable onPress={startNote} className={`${CARD} px-card py-3.5`}>
           <Text tone="faint">{words.none}</Text>
@@ -64,6 +60,6 @@ function NoteList({ patientId, notes }: { patientId: string; notes: Note[] }): R
           onPress={() => setEarlierShown(earlierShown + EARLIER_STEP)}
         />
       )}
-    </>
+    </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useBottomClearance } from './layout';
 
@@ -13,12 +13,15 @@ interface Props<Item> extends FlatListProps<Item> {
 /** A screen's scrolling list. It mounts only the rows near the screen, and never reuses one for another item. */
 export function List<Item extends { id: string }>({ underTabs, ...list }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance(underTabs);
+  // Until it is scrolled it holds one screenful, which keeps narrowing it by search cheap.
+  const [scrolled, setScrolled] = useState(false);
   return (
     <FlatList
       keyExtractor={idOf}
       initialNumToRender={10}
       maxToRenderPerBatch={6}
-      windowSize={3}
+      windowSize={scrolled ? 5 : 1}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom }}
       {...list}

@@ -4,11 +4,13 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useWords } from '@/i18n/use-words';
+import { useAfterPaint } from './after-paint';
 import { Concealable } from './Concealable';
 
 const TURN = { duration: 200 };
 const FLICK_SPEED = 300;
 const LONG_DRAG_SHARE = 0.3;
+const EDGE_WIDTH = 16;
 /** The neighbours wait this long, so that opening a page never pays for three. */
 const NEIGHBOUR_DELAY_MS = 250;
 
@@ -16,8 +18,11 @@ interface Props {
   ids: readonly string[];
   currentId: string;
   onTurn(id: string): void;
+  /** Takes a swipe that begins at the screen's starting edge, as iOS's swipe-back would. */
+  onSwipeBack?(): void;
   width: number;
-  renderPage(id: string, current: boolean): ReactNode;
+  /** A page that is `opening` is drawn for one frame, and may leave out what that frame can't show. */
+  renderPage(id: string, current: boolean, opening?: boolean): ReactNode;
 }
 
 /** Swipes between pages and mounts three at most. `currentId` alone decides which one shows. */
@@ -26,24 +31,28 @@ export function Pager(props: Props): ReactNode {
   // counting in the old width, and is replaced at the next turn.
   const [lastTurn, setLastTurn] = useState({ id: props.currentId, width: props.width });
   if (lastTurn.id !== props.currentId) setLastTurn({ id: props.currentId, width: props.width });
+  // The carousel takes longer to mount than a page does, so the page is shown first.
+  if (!useAfterPaint()) return props.renderPage(props.currentId, true, true);
   return <Pages key={lastTurn.width} step={lastTurn.width} {...props} />;
 }
 
-function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { step: number }): ReactNode {
+function Pages({ ids, currentId, onTurn, onSwipeBack, width, step, renderPage }: Props & { step: number }): ReactNode {
   // The carousel follows only the system's direction, which the app's language may differ from.
-  const reversed = (useWords().direction === 'rtl') !== Boolean(I18nManager.isRTL);
+  const rtl = useWords().direction === 'rtl';
+  const reversed = rtl !== Boolean(I18nManager.isRTL);
   const pages = useMemo(() => (reversed ? [...ids].reverse() : [...ids]), [ids, reversed]);
   const index = Math.max(pages.indexOf(currentId), 0);
   const offset = useSharedValue(-index * step);
+  const touchX = useSharedValue(0);
   const [firstIndex] = useState(index);
   // Unless it is told its height, the carousel keeps each page at the one that it first measured.
   const [height, setHeight] = useState<number>();
   const [restingId, setRestingId] = useState<string | null>(null);
   const restingIndex = restingId === null ? NaN : pages.indexOf(restingId);
 
-  const latest = useRef({ pages, index, width, onTurn });
+  const latest = useRef({ pages, index, width, onTurn, onSwipeBack });
   useLayoutEffect(() => {
-    latest.current.onTurn = onTurn;
+    latest.current = { ...latest.current, onTurn, onSwipeBack };
   });
   useEffect(() => {
     const former = latest.current;
@@ -56,16 +65,17 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
 
   // The carousel turns only on a flick, and reports it late. Deciding here also serves a slow, long drag.
   const release = useCallback(
-    (distance: number, speed: number): void => {
+    (distance: number, speed: number, startX: number): void => {
       const at = latest.current;
       const flicked = Math.abs(speed) > FLICK_SPEED;
       const turns = flicked ? speed * distance > 0 : Math.abs(distance) > at.width * LONG_DRAG_SHARE;
+      if (turns && at.onSwipeBack && (rtl ? at.width - startX : startX) < EDGE_WIDTH) return at.onSwipeBack();
       const next = turns ? at.pages[at.index + Math.sign(distance) * (I18nManager.isRTL ? 1 : -1)] : undefined;
       if (next === undefined) return offset.set(withTiming(-at.index * step, TURN));
       Keyboard.dismiss();
       at.onTurn(next);
     },
-    [offset, step],
+    [offset, step, rtl],
   );
 
   const configurePan = useCallback(
@@ -73,12 +83,16 @@ function Pages({ ids, currentId, onTurn, width, step, renderPage }: Props & { st
       pan
         .activeOffsetX([-12, 12])
         .failOffsetY([-12, 12])
+        .onBegin(({ x }) => {
+          'worklet';
+          touchX.set(x);
+        })
         .onEnd(({ translationX, velocityX }, completed) => {
           'worklet';
-          scheduleOnRN(release, completed ? translationX : 0, velocityX);
+          scheduleOnRN(release, completed ? translationX : 0, velocityX, touchX.get());
         });
     },
-    [release],
+    [release, touchX],
   );
 
   const pitch = I18nManager.isRTL ? -width : width;

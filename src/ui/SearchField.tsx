@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, startTransition, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from './Button';
@@ -20,7 +20,7 @@ export const SearchField = memo(function SearchField({ onSearch, testID, ref }: 
   useImperativeHandle(ref, () => input.current!, []);
 
   function search(query: string): void {
-    setFilled(query !== '');
+    startTransition(() => setFilled(query !== ''));
     onSearch(query);
   }
 

@@ -1,9 +1,10 @@
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { createContext, memo, useContext, useMemo, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/use-words';
+import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
 import { ACTIONS_WIDTH, RowSwipe } from './row-swipe';
 import { Text } from './Text';
@@ -25,7 +26,11 @@ export function SwipeArea({ children }: { children: ReactNode }): ReactNode {
   return (
     <RowSwipeContext value={swipe}>
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <View collapsable={false} className="flex-1" onStartShouldSetResponderCapture={() => swipe.noteTouch(null)}>
+        <View
+          collapsable={false}
+          className="flex-1 touch-pan-y"
+          onStartShouldSetResponderCapture={() => swipe.noteTouch(null)}
+        >
           {children}
         </View>
       </GestureDetector>
@@ -40,44 +45,57 @@ export interface SwipeAction {
   run(): unknown;
 }
 
-export function SwipeRow({
-  id,
-  actions,
-  children,
-}: {
-  id: string;
+interface RowProps extends ViewProps {
+  rowId: string;
   actions: SwipeAction[];
-  children: ReactNode;
-}): ReactNode {
+}
+
+/** A list cell's only content. Its actions are drawn behind it, against the cell's end. */
+export function SwipeRow({ rowId, actions, className, ...row }: RowProps): ReactNode {
   const swipe = useRowSwipe();
-  const open = useStore(swipe.store, ({ openId }) => openId === id);
+  const shift = useStore(swipe.store, (state) => (state.openId === rowId ? state.shift : 0));
   return (
-    <View
-      className="mb-1.5 touch-pan-y overflow-hidden rounded-card"
-      onStartShouldSetResponderCapture={() => swipe.noteTouch(id)}
-    >
-      {open && (
-        <View className="absolute inset-y-0 end-0 flex-row gap-1.5 ps-1.5" style={{ width: ACTIONS_WIDTH }}>
-          {actions.map(({ label, icon, danger, run }) => (
-            <Touchable
-              key={label}
-              className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
-              onPress={() => {
-                swipe.close();
-                return run();
-              }}
-            >
-              <Icon glyph={icon} tone={danger ? 'on-danger' : 'on-accent'} size={18} />
-              <Text variant="caption" weight="strong" tone={danger ? 'on-danger' : 'on-accent'} numberOfLines={1}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
+    <>
+      {shift !== 0 && (
+        <View className="absolute bottom-1.5 end-0 top-0 items-end overflow-hidden" style={{ width: Math.abs(shift) }}>
+          <Actions actions={actions} />
         </View>
       )}
-      <Animated.View style={open ? { transform: [{ translateX: swipe.shift }] } : undefined}>
-        <View className="rounded-card bg-page">{children}</View>
-      </Animated.View>
-    </View>
+      <View
+        {...row}
+        className={classes('mb-1.5', className)}
+        style={shift !== 0 && { transform: [{ translateX: shift }] }}
+        onStartShouldSetResponderCapture={() => swipe.noteTouch(rowId)}
+      />
+    </>
   );
 }
+
+const Actions = memo(function Actions({ actions }: Pick<RowProps, 'actions'>): ReactNode {
+  const swipe = useRowSwipe();
+  return (
+    <View className="flex-1 flex-row gap-1.5 ps-1.5" style={{ width: ACTIONS_WIDTH }}>
+      {actions.map(({ label, icon, danger, run }) => (
+        <Touchable
+          key={label}
+          className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
+          onPress={() => {
+            swipe.close();
+            return run();
+          }}
+        >
+          <Icon glyph={icon} tone={danger ? 'on-danger' : 'on-accent'} size={18} />
+          <Text
+            variant="caption"
+            weight="strong"
+            tone={danger ? 'on-danger' : 'on-accent'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});

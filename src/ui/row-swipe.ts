@@ -7,9 +7,9 @@ export const ACTIONS_WIDTH = 172;
 
 /** Slides one row of a list towards its start, uncovering the actions at its end. */
 export class RowSwipe {
-  readonly store = createStore<{ openId: string | null }>(() => ({ openId: null }));
-  readonly shift = new Animated.Value(0);
+  readonly store = createStore<{ openId: string | null; shift: number }>(() => ({ openId: null, shift: 0 }));
   readonly gesture: PanGesture;
+  private readonly shift = new Animated.Value(0);
   private touchedId: string | null = null;
   private dragged = false;
   private readonly sign: number;
@@ -19,6 +19,7 @@ export class RowSwipe {
     private readonly still: boolean,
   ) {
     this.sign = direction === 'rtl' ? 1 : -1;
+    this.shift.addListener(({ value }) => this.store.setState({ shift: value }));
     let uncoveredAtStart = 0;
     const uncovered = (distance: number): number => uncoveredAtStart + distance * this.sign;
     // Built in steps: Reanimated's Babel plugin would turn callbacks in one chain into worklets.

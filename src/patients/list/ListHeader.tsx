@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -14,7 +14,6 @@ import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/Button';
 import { Header } from '@/ui/Header';
 import { openMenu } from '@/ui/menu';
-import { goBack } from '@/ui/navigation';
 import { showToast } from '@/ui/toast';
 import { startNewRound } from '../seen';
 
@@ -28,6 +27,7 @@ interface Props {
 export const ListHeader = memo(function ListHeader({ area, patients, seen, onReorder }: Props): ReactNode {
   const words = useWords();
   const { list, form, discharge } = words.patients;
+  const navigation = useNavigation();
   const notebook = useNotebook();
   const { printList } = useHandoverCommands({ areaIds: [area.id], flaggedOnly: false });
 
@@ -51,7 +51,8 @@ export const ListHeader = memo(function ListHeader({ area, patients, seen, onReo
     <Header
       title={area.name}
       eyebrow={patients > 0 ? list.progress(seen, patients) : words.areas.patients(0)}
-      onBack={goBack}
+      // This screen's own Back, since the router's would only close the page beside the list.
+      onBack={() => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'))}
       actions={
         <>
           <IconButton icon={Ellipsis} label={list.options} onPress={showOptions} />

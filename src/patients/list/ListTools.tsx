@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import { setAreaSort } from '@/areas/area-queries';
 import type { Area } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
@@ -12,21 +13,26 @@ import { SearchField } from '@/ui/SearchField';
 
 const SORTS = ['round', 'bed'] as const;
 
-interface Props {
-  area: Area;
+export interface ListFilter {
+  query: string;
   unseenOnly: boolean;
-  onUnseenOnly(unseenOnly: boolean): void;
-  onSearch(query: string): void;
 }
 
-export const ListTools = memo(function ListTools({ area, unseenOnly, onUnseenOnly, onSearch }: Props): ReactNode {
+export const ListTools = memo(function ListTools({
+  area,
+  filter,
+}: {
+  area: Area;
+  filter: StoreApi<ListFilter>;
+}): ReactNode {
+  const unseenOnly = useStore(filter, (state) => state.unseenOnly);
   const { list } = useWords().patients;
   const notebook = useNotebook();
   return (
     <View className="gap-1.5 px-gutter pb-2">
       <View className="flex-row flex-wrap items-center gap-1.5">
         <View className="min-w-48 flex-1">
-          <SearchField testID="list-search" onSearch={onSearch} />
+          <SearchField testID="list-search" onSearch={(query) => filter.setState({ query })} />
         </View>
         <Button small look="tinted" label={list.handover} onPress={() => router.push(`/area/${area.id}/handover`)} />
       </View>
@@ -41,7 +47,7 @@ export const ListTools = memo(function ListTools({ area, unseenOnly, onUnseenOnl
           label={list.unseen}
           aria-label={list.unseenOnly}
           selected={unseenOnly}
-          onPress={() => onUnseenOnly(!unseenOnly)}
+          onPress={() => filter.setState({ unseenOnly: !unseenOnly })}
           className="ms-auto"
         />
         <IconButton

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { attempt } from '@/ui/attempt';
@@ -32,30 +31,30 @@ export const PatientRow = memo(function PatientRow({
   const swipe = useRowSwipe();
   const actions = leavingActions(notebook, patient);
   return (
-    <SwipeRow id={patient.id} actions={actions}>
-      <View
-        testID="patient-row"
-        className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
-      >
-        <PatientLink
-          patient={patient}
-          today={today}
-          details={[patient.diagnosis]}
-          muted={seen}
-          aria-current={selected}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
-          }
-          onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
-          onLongPress={() => swipe.absorbsPress() || onReorder()}
-        />
-        <Checkbox
-          label={words.patients.seenLabel(patient.name)}
-          checked={seen}
-          onChange={(checked) => setSeen(notebook, patient.id, checked)}
-        />
-      </View>
+    <SwipeRow
+      rowId={patient.id}
+      actions={actions}
+      testID="patient-row"
+      className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
+    >
+      <PatientLink
+        patient={patient}
+        today={today}
+        details={[patient.diagnosis]}
+        muted={seen}
+        aria-current={selected}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
+        }
+        onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
+        onLongPress={() => swipe.absorbsPress() || onReorder()}
+      />
+      <Checkbox
+        label={words.patients.seenLabel(patient.name)}
+        checked={seen}
+        onChange={(checked) => setSeen(notebook, patient.id, checked)}
+      />
     </SwipeRow>
   );
 });

@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import { PatientFollowUps } from '@/follow-ups/PatientFollowUps';
@@ -12,9 +12,9 @@ import { RowGroup } from '@/ui/Rows';
 import { Tag } from '@/ui/Tag';
 import type { TextField } from '../fields';
 import { LOOKALIKES, type RosterEntry } from '../roster';
-import type { PatientRecord } from '../use-patient';
 import { FlagToggles } from './FlagToggles';
 import { RecordField } from './RecordField';
+import type { PageContent } from './use-page-content';
 
 const LATER_SECTIONS = [
   'problems',
@@ -44,20 +44,21 @@ const CARET_CLEARANCE = 56;
 
 export const PageSections = memo(function PageSections({
   patient,
+  notes,
+  followUps,
   entry,
-}: {
-  patient: PatientRecord;
-  entry?: RosterEntry;
-}): ReactNode {
+  opening,
+}: Omit<PageContent, 'versions'> & { entry?: RosterEntry; opening?: boolean }): ReactNode {
   const words = useWords().patients;
   const { id, diagnosis, carriedOver, status } = patient;
   const lookalikes = LOOKALIKES.filter((kind) => entry?.[kind]);
   const field = (name: TextField): ReactNode => (
     <RecordField key={name} patientId={id} field={name} stored={patient[name]} carried={carriedOver.includes(name)} />
   );
+  const Scroller = opening ? ScrollView : KeyboardAwareScrollView;
 
   return (
-    <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
+    <Scroller bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
       <View className="gap-2.5 px-gutter pb-6">
         {lookalikes.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5">
@@ -77,20 +78,21 @@ export const PageSections = memo(function PageSections({
           <View className="flex-1 border-e border-line">{field('allergies')}</View>
           <View className="flex-1">{field('resusStatus')}</View>
         </View>
-        <PatientFollowUps patientId={id} />
+        {followUps.length > 0 && <PatientFollowUps items={followUps} />}
         <View className="mt-2">
           <RowGroup title={words.page.history}>
             {field('pmh')}
             {field('psh')}
           </RowGroup>
         </View>
-        <NotesSection patientId={id} />
-        {LATER_SECTIONS.map((name) => (
-          <View key={name} className={`${CARD} overflow-hidden`}>
-            {field(name)}
-          </View>
-        ))}
+        <NotesSection patientId={id} notes={notes} />
+        {!opening &&
+          LATER_SECTIONS.map((name) => (
+            <View key={name} className={`${CARD} overflow-hidden`}>
+              {field(name)}
+            </View>
+          ))}
       </View>
-    </KeyboardAwareScrollView>
+    </Scroller>
   );
 });

@@ -1,12 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
-import { usePatientFollowUps } from '@/follow-ups/use-follow-ups';
 import { Loaded } from '@/ui/Loaded';
 import type { RosterEntry } from '../roster';
-import { usePatient } from '../use-patient';
 import { PageSections } from './PageSections';
 import { PatientHeading } from './PatientHeading';
+import { usePageContent } from './use-page-content';
 
 interface Props {
   patientId: string;
@@ -14,20 +13,25 @@ interface Props {
   entry?: RosterEntry;
   seen?: boolean;
   current?: boolean;
+  opening?: boolean;
 }
 
 /** The name and the text beneath it come from one record and move together, so they can't be mismatched. */
-export const PatientPage = memo(function PatientPage({ patientId, entry, seen, current = true }: Props): ReactNode {
-  // Asked for first, so that nothing moves once the page shows.
-  usePatientFollowUps(patientId);
-  const query = usePatient(patientId);
+export const PatientPage = memo(function PatientPage({
+  patientId,
+  entry,
+  seen,
+  current = true,
+  opening,
+}: Props): ReactNode {
+  const query = usePageContent(patientId);
   return (
     <Loaded query={query}>
-      {(patient) => (
+      {({ patient, versions, ...content }) => (
         <View testID={current ? 'patient-page' : 'neighbour-page'} className="flex-1">
           <PatientHeading patient={patient} seen={seen} />
-          <EarlierVersionsOf patient={patient}>
-            <PageSections patient={patient} entry={entry} />
+          <EarlierVersionsOf patient={patient} versions={versions}>
+            <PageSections {...content} patient={patient} entry={entry} opening={opening} />
           </EarlierVersionsOf>
         </View>
       )}

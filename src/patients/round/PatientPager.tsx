@@ -54,7 +54,7 @@ export function PatientPager({
   }
 
   return (
-    <View style={{ width }}>
+    <>
       <PageBar patient={current} onBack={onClose} onLeft={order.length === 1 ? onClose : undefined}>
         <IconButton
           repeatable
@@ -87,9 +87,16 @@ export function PatientPager({
         ids={order}
         currentId={currentId}
         onTurn={onTurn}
+        onSwipeBack={onClose}
         width={width}
-        renderPage={(id, shown) => (
-          <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
+        renderPage={(id, shown, opening) => (
+          <PatientPage
+            patientId={id}
+            entry={entries.get(id)}
+            seen={seenIds.has(id)}
+            current={shown}
+            opening={opening}
+          />
         )}
       />
       <ScreenFooter>
@@ -103,6 +110,6 @@ export function PatientPager({
           className="grow-[3]"
         />
       </ScreenFooter>
-    </View>
+    </>
   );
 }

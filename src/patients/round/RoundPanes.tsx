@@ -1,15 +1,18 @@
-import { router, useIsFocused } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
+import { useAfterPaint } from '@/ui/after-paint';
+import { classes } from '@/ui/classes';
+import { Concealable } from '@/ui/Concealable';
 import { EmptyState } from '@/ui/EmptyState';
 import { useIsWide } from '@/ui/layout';
-import { goBack, useHardwareBack } from '@/ui/navigation';
+import { goBack } from '@/ui/navigation';
 import { PatientList } from '../list/PatientList';
 import { sortPatients } from '../order';
 import type { Roster } from '../roster';
+import { PageHistory } from './PageHistory';
 import { PatientPager } from './PatientPager';
 import { followList, type RoundPlace } from './round-place';
 
@@ -39,49 +42,60 @@ export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
   if (place !== held) setHeld(place);
 
   // Read through a ref, so that a change to the list doesn't hand every row a new callback.
-  const latest = useRef({ wide, sort, listed });
+  const latest = useRef({ sort, order: listed });
   useLayoutEffect(() => {
-    latest.current = { wide, sort, listed };
+    latest.current = { sort, order: listed };
   });
   const open = useCallback((currentId: string) => {
     Keyboard.dismiss();
-    const now = latest.current;
-    if (now.wide) setHeld({ sort: now.sort, order: now.listed, currentId });
-    else router.push(`/patient/${currentId}`);
+    setHeld({ ...latest.current, currentId });
+  }, []);
+  const arrive = useCallback((currentId: string) => {
+    const linked = latest.current.order.includes(currentId) ? { ...latest.current, currentId } : null;
+    setHeld((former) => former ?? linked);
   }, []);
   const turnTo = useCallback((currentId: string) => setHeld((former) => former && { ...former, currentId }), []);
+  const close = useCallback(() => setHeld(null), []);
+  const goToList = useCallback(() => goBack(`/area/${areaId}`), [areaId]);
 
-  const closePage = (): void => (openedId ? goBack(`/area/${areaId}`) : setHeld(null));
-  useHardwareBack(useIsFocused() && !wide && !openedId && place !== null, closePage);
+  const covered = !wide && place !== null;
+  const listAway = useAfterPaint(covered);
 
   return (
     <View className="flex-1 flex-row">
-      {(wide || !place) && (
-        <View className={wide ? 'border-e border-line' : 'flex-1'} style={wide && { width: LIST_PANE_WIDTH }}>
+      {!(covered && openedId) && (
+        <Concealable
+          concealed={listAway}
+          className={classes(wide ? 'border-e border-line' : 'flex-1', listAway && 'invisible')}
+          style={wide && { width: LIST_PANE_WIDTH }}
+        >
           <PatientList
             roster={roster}
             sorted={sorted}
             seenIds={seenIds}
-            selectedId={place?.currentId ?? null}
+            selectedId={(wide && place?.currentId) || null}
             onOpen={open}
           />
+        </Concealable>
+      )}
+      {(wide || place) && (
+        <View className={wide ? 'flex-1' : 'absolute inset-0 bg-page'}>
+          {place ? (
+            <PatientPager
+              roster={roster}
+              place={place}
+              seenIds={seenIds}
+              width={pageWidth}
+              onTurn={turnTo}
+              onClose={wide ? undefined : goToList}
+            />
+          ) : (
+            <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
+          )}
         </View>
       )}
-      {place ? (
-        <PatientPager
-          roster={roster}
-          place={place}
-          seenIds={seenIds}
-          width={pageWidth}
-          onTurn={turnTo}
-          onClose={wide ? undefined : closePage}
-        />
-      ) : (
-        wide && (
-          <View className="flex-1">
-            <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
-          </View>
-        )
+      {!openedId && (
+        <PageHistory areaId={areaId} coveringId={covered ? place.currentId : null} onEnter={arrive} onLeave={close} />
       )}
     </View>
   );

@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent, useMemo, useRef, type Ref } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
+import { useReadPagesAhead } from '../page/use-page-content';
 import type { RosterEntry } from '../roster';
 
 type Following = Partial<FlatListProps<RosterEntry>> & { ref: Ref<FlatList<RosterEntry>> };
 
-/** Props that scroll the list along when the page beside it turns to a patient whose row is out of sight. */
-export function useSelectionInView(rows: RosterEntry[], selectedId: string | null): Following {
+/** List props that keep the selected row in sight, and read the pages of the rows in sight before they are tapped. */
+export function useRowsInSight(rows: RosterEntry[], selectedId: string | null): Following {
   const list = useRef<FlatList<RosterEntry>>(null);
   const inSight = useRef<string[]>([]);
+  const readPagesAhead = useReadPagesAhead();
 
   const reveal = useEffectEvent((id: string) => {
     const index = rows.findIndex((row) => row.id === id);
@@ -21,13 +23,14 @@ export function useSelectionInView(rows: RosterEntry[], selectedId: string | nul
   return useMemo(
     () => ({
       ref: list,
-      viewabilityConfig: { itemVisiblePercentThreshold: 80 },
+      viewabilityConfig: { itemVisiblePercentThreshold: 80, minimumViewTime: 100 },
       onViewableItemsChanged: ({ viewableItems }) => {
         inSight.current = viewableItems.map(({ key }) => key);
+        void readPagesAhead(inSight.current);
       },
       onScrollToIndexFailed: ({ index, averageItemLength }) =>
         list.current?.scrollToOffset({ offset: (index - 2) * averageItemLength, animated: false }),
     }),
-    [],
+    [readPagesAhead],
   );
 }

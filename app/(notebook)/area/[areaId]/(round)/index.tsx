@@ -1,0 +1,4 @@
+/** The layout draws the list. */
+export default function ListRoute(): null {
+  return null;
+}

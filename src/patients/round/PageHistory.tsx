@@ -1,0 +1,70 @@
+import { router, Slot, useIsFocused, useNavigation } from 'expo-router';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { afterPaint } from '@/ui/after-paint';
+
+const EntryContext = createContext<((patientId: string) => () => void) | null>(null);
+
+/** For the route that stands for an open page: arriving at it opens the page, and leaving it closes it. */
+export function usePageEntry(patientId: string): void {
+  const enter = useContext(EntryContext);
+  useLayoutEffect(() => enter?.(patientId), [enter, patientId]);
+}
+
+interface Props {
+  areaId: string;
+  /** The patient whose page covers the list. */
+  coveringId: string | null;
+  onEnter(patientId: string): void;
+  onLeave(): void;
+}
+
+/**
+ * A page opens over its list without waiting for the router, which takes longer than drawing it. This gives it an
+ * entry in the history afterwards, so that every kind of Back closes it.
+ */
+export function PageHistory({ areaId, coveringId, onEnter, onLeave }: Props): ReactNode {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const [entered, setEntered] = useState(false);
+  const covering = coveringId !== null;
+
+  const addEntry = useEffectEvent(() => router.push(`/area/${areaId}/patient/${coveringId}`));
+  useEffect(
+    () => (covering && focused && !entered ? afterPaint(() => addEntry()) : undefined),
+    [covering, focused, entered],
+  );
+
+  // iOS's swipe-back would take the list away with the page, so the pager answers that swipe itself.
+  useEffect(() => {
+    if (!entered || !covering) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, entered, covering]);
+
+  const enter = useCallback(
+    (patientId: string) => {
+      setEntered(true);
+      onEnter(patientId);
+      return () => {
+        setEntered(false);
+        onLeave();
+      };
+    },
+    [onEnter, onLeave],
+  );
+
+  return (
+    <EntryContext value={enter}>
+      <Slot />
+    </EntryContext>
+  );
+}
