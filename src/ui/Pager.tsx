@@ -1,5 +1,14 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { I18nManager, Keyboard, type ViewStyle } from 'react-native';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { I18nManager, Keyboard, View, type ViewStyle } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -29,14 +38,23 @@ interface Props {
 export function Pager(props: Props): ReactNode {
   // A carousel that is resized unmounts its pages for a moment, caret and all. So after a rotation it goes on
   // counting in the old width, and is replaced at the next turn.
-  const [lastTurn, setLastTurn] = useState({ id: props.currentId, width: props.width });
-  if (lastTurn.id !== props.currentId) setLastTurn({ id: props.currentId, width: props.width });
+  const [lastTurn, setLastTurn] = useState({ fromId: props.currentId, id: props.currentId, width: props.width });
+  if (lastTurn.id !== props.currentId) setLastTurn({ fromId: lastTurn.id, id: props.currentId, width: props.width });
   // The carousel takes longer to mount than a page does, so the page is shown first.
   if (!useAfterPaint()) return props.renderPage(props.currentId, true, true);
-  return <Pages key={lastTurn.width} step={lastTurn.width} {...props} />;
+  return <Pages key={lastTurn.width} step={lastTurn.width} leavingId={lastTurn.fromId} {...props} />;
 }
 
-function Pages({ ids, currentId, onTurn, onSwipeBack, width, step, renderPage }: Props & { step: number }): ReactNode {
+function Pages({
+  ids,
+  currentId,
+  onTurn,
+  onSwipeBack,
+  width,
+  step,
+  leavingId,
+  renderPage,
+}: Props & { step: number; leavingId: string }): ReactNode {
   // The carousel follows only the system's direction, which the app's language may differ from.
   const rtl = useWords().direction === 'rtl';
   const reversed = rtl !== Boolean(I18nManager.isRTL);
@@ -59,7 +77,7 @@ function Pages({ ids, currentId, onTurn, onSwipeBack, width, step, renderPage }:
     const slides = former.pages === pages && Math.abs(former.index - index) === 1;
     latest.current = { ...former, pages, index, width };
     offset.set(slides ? withTiming(-index * step, TURN) : -index * step);
-    const timer = setTimeout(() => setRestingId(pages[index] ?? null), NEIGHBOUR_DELAY_MS);
+    const timer = setTimeout(() => startTransition(() => setRestingId(pages[index] ?? null)), NEIGHBOUR_DELAY_MS);
     return () => clearTimeout(timer);
   }, [offset, pages, index, width, step]);
 
@@ -105,26 +123,28 @@ function Pages({ ids, currentId, onTurn, onSwipeBack, width, step, renderPage }:
   );
 
   return (
-    <Carousel
-      testID="pager"
-      data={pages}
-      keyExtractor={(id) => id}
-      loop={false}
-      overscrollEnabled={false}
-      defaultIndex={Math.min(firstIndex, pages.length - 1)}
-      // Without looping, a window of two is the page and one to each side.
-      renderWindowSize={2}
-      itemSize={step}
-      itemAnimation={place}
-      style={{ width, height, flex: 1 }}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
-      scrollOffsetValue={offset}
-      onConfigurePanGesture={configurePan}
-      renderItem={({ item: id, index: position }) => (
-        <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y" style={{ width }}>
-          {(id === currentId || Math.abs(position - restingIndex) <= 1) && renderPage(id, id === currentId)}
-        </Concealable>
-      )}
-    />
+    <View testID="pager" className="flex-1 touch-pan-y">
+      <Carousel
+        data={pages}
+        keyExtractor={(id) => id}
+        loop={false}
+        overscrollEnabled={false}
+        defaultIndex={Math.min(firstIndex, pages.length - 1)}
+        // Without looping, a window of two is the page and one to each side.
+        renderWindowSize={2}
+        itemSize={step}
+        itemAnimation={place}
+        style={{ width, height, flex: 1 }}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+        scrollOffsetValue={offset}
+        onConfigurePanGesture={configurePan}
+        renderItem={({ item: id, index: position }) => (
+          <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y" style={{ width }}>
+            {(id === currentId || id === leavingId || Math.abs(position - restingIndex) <= 1) &&
+              renderPage(id, id === currentId)}
+          </Concealable>
+        )}
+      />
+    </View>
   );
 }

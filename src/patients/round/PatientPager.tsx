@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
@@ -13,6 +13,7 @@ import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
+import { useReadPagesAhead } from '../page/use-page-content';
 import type { Roster } from '../roster';
 import { setSeen } from '../seen';
 import { showEndOfRound } from './round-actions';
@@ -44,6 +45,12 @@ export function PatientPager({
   const [previousId, nextId] = [order[index - 1], order[index + 1]];
   const lastUnseen = !seenIds.has(currentId) && seenIds.size === order.length - 1;
   const onwardId = lastUnseen ? undefined : nextId;
+
+  const readPagesAhead = useReadPagesAhead();
+  useEffect(
+    () => void readPagesAhead([nextId, previousId].filter((id) => id !== undefined)),
+    [readPagesAhead, nextId, previousId],
+  );
 
   async function tickAndTurn(): Promise<void> {
     if (onwardId) onTurn(onwardId);
