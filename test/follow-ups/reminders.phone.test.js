@@ -58,3 +58,18 @@ test('a tapped reminder waits for the lock and for a sheet, and a failed save ke
   await unlock();
   await waitFor(() => expect(keepAwake.holds).toBe(1));
 });
+
+test('when the system sets no reminders, the list says so, keeps its items and tries again', async () => {
+  const { ports, notebook, ids } = await wardOf(['Amina Haddad'], quickPorts());
+  await addFollowUp(notebook, ids[0], { text: 'Repeat potassium', dueAt: '2027-01-08T12:00:00.000Z' });
+  await notebook.close();
+  Object.assign(ports.reminders, { state: 'granted', refuses: () => true });
+  await renderApp(ports, '/follow-ups');
+  await screen.findByText('Reminders couldn’t be set');
+  await screen.findByText('Repeat potassium');
+
+  ports.reminders.refuses = () => false;
+  fireEvent.press(screen.getByText('Try again'));
+  await waitFor(() => expect(screen.queryAllByText('Reminders couldn’t be set').length).toBe(0));
+  expect(ports.reminders.pending.size).toBe(1);
+});

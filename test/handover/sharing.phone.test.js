@@ -35,3 +35,24 @@ test('an edit outlasts a full disk and a failing printer or share sheet, and not
   expect(ports.share.sent).toHaveLength(1);
   expect(Buffer.from(ports.share.sent[0].bytes).toString()).toContain('Worse since noon');
 });
+
+test('an export that the clipboard or the share sheet refuses says so, and works the next time', async () => {
+  const { ports, notebook, ids } = await wardOf(['Amina Haddad']);
+  await notebook.close();
+  await renderApp(ports, `/patient/${ids[0]}/export`);
+  await screen.findByTestId('template-preview');
+  const { copy, copied, pdfLabel } = en.templates.export;
+
+  jest.spyOn(ports.share, 'file').mockRejectedValueOnce(new Error('No activity'));
+  press(pdfLabel);
+  await screen.findByText(en.documents.failed.pdf);
+  jest.spyOn(ports.clipboard, 'write').mockRejectedValueOnce(new Error('Refused'));
+  press(copy);
+  await screen.findByText(en.documents.failed.copy);
+
+  press(copy);
+  await screen.findByText(copied);
+  expect(ports.clipboard.text).toContain('Amina Haddad');
+  press(pdfLabel);
+  await waitFor(() => expect(ports.share.sent).toHaveLength(1));
+});
