@@ -11,7 +11,7 @@ export function NoteEditorScreen({ patientId, noteId }: { patientId: string; not
   const wide = useIsWide();
   return (
     <Screen aboveKeyboard width="wide">
-      <Loaded query={usePageContent(patientId)}>
+      <Loaded alone query={usePageContent(patientId)}>
         {({ patient, notes }) => (
           <View className="flex-1 flex-row">
             <View className="flex-[5]">

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
+import { useWords } from '@/i18n/use-words';
+import { ALWAYS_LTR } from '@/text/direction';
 import { classes } from '@/ui/classes';
 import { Text } from '@/ui/Text';
 
 export function BedBadge({ bed, muted, testID }: { bed: string | null; muted?: boolean; testID?: string }): ReactNode {
+  const words = useWords().patients;
   const quiet = muted || !bed;
   const long = !!bed && bed.length > 4;
   return (
     <Text
       testID={testID}
+      aria-label={bed ? words.bed(bed) : words.noBed}
+ style={ALWAYS_LTR}
       variant={long ? 'caption' : 'row'}
       weight="heavy"
       tone={quiet ? 'soft' : 'accent-ink'}

@@ -23,6 +23,7 @@ export function FoundPatientRow({ patient, today, testID, children }: Props): Re
   return (
     <View testID={testID} className={`${CARD} mb-2 flex-row items-center pe-2`}>
       <PatientLink
+        wholeDetails
         patient={patient}
         today={today}
         details={[areaName, mrn && words.patients.mrn(isolate(mrn, words.direction))]}

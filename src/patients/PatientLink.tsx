@@ -17,43 +17,34 @@ interface Props extends TouchableProps {
   today: string;
   /** Follows age and sex on the second line. */
   details: (string | null)[];
+  /** Details that tell patients apart wrap, where a diagnosis is cut short. */
+  wholeDetails?: boolean;
   /** A further tag, such as the day of discharge. */
   status?: string | null;
   muted?: boolean;
 }
 
 /** A patient as every list shows them: bed, name, a line of details and their tags. It reads as one sentence. */
-export function PatientLink({ patient, today, details, status, muted, ...touchable }: Props): ReactNode {
+export function PatientLink({ patient, today, details, wholeDetails, status, muted, ...touchable }: Props): ReactNode {
   const words = useWords();
   const { bed, name, openFollowUps = 0 } = patient;
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, words);
   const markers = LOOKALIKES.filter((kind) => patient[kind]).map((kind) => words.patients.lookalikes[kind]);
-  const spoken = [
-    bed ? words.patients.bed(bed) : words.patients.noBed,
-    name,
-    ...line,
-    ...flags.map(({ text }) => text),
-    ...markers,
-    openFollowUps > 0 && words.patients.openFollowUps(openFollowUps),
-    status,
-  ];
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      {...touchable}
-      className="flex-1 flex-row items-center gap-2.5 py-2 ps-2.5"
-    >
+    <Touchable {...touchable} className="flex-1 flex-row items-center gap-2.5 py-2 ps-2.5">
       <BedBadge testID="patient-bed" bed={bed} muted={muted} />
       <View className="flex-1">
         <View className="flex-row items-start gap-1.5">
           <Text testID="patient-name" variant="row" numberOfLines={2} className="flex-1">
             {name}
           </Text>
-          {openFollowUps > 0 && <Tag icon={ListChecks} label={String(openFollowUps)} />}
+          {openFollowUps > 0 && (
+            <Tag icon={ListChecks} label={String(openFollowUps)} spoken={words.patients.openFollowUps(openFollowUps)} />
+          )}
         </View>
         {line.some(Boolean) && (
-          <Text variant="caption" tone="soft" numberOfLines={1}>
+          <Text variant="caption" tone="soft" numberOfLines={wholeDetails ? undefined : 1}>
             {joinFields(line, words.direction)}
           </Text>
         )}

@@ -25,7 +25,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     const { title, message, action } = currentWords().common.crashed;
     return (
       <Screen>
-        <EmptyState icon={CircleAlert} title={title} message={message}>
+        <EmptyState alone icon={CircleAlert} title={title} message={message}>
           <Button label={action} onPress={() => this.setState({ crashed: false })} />
         </EmptyState>
       </Screen>

@@ -1,5 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Opening } from '@/db/open-notebook';
 import { usePalette } from '@/ui/theme';
 import { useSession } from './session';
@@ -8,11 +9,12 @@ import { useSession } from './session';
 export function Gate({ phase, children }: { phase: Opening['phase']; children?: ReactNode }): ReactNode {
   const { opening, home } = useSession();
   const { page } = usePalette();
+  const animation = useReducedMotion() ? 'none' : 'default';
   if (opening.phase !== phase) return <Redirect href={home} />;
   return (
     <>
       {children}
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }} />
     </>
   );
 }

@@ -7,7 +7,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { goBack } from './navigation';
+import { ScreenBody } from './Screen';
 import { usePalette } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 /** Most reads finish within a frame or two, and a spinner that flashes only distracts. */
 const SPINNER_DELAY_MS = 400;
@@ -30,27 +33,34 @@ export function Loading(): ReactNode {
 export function Gone(): ReactNode {
   const { gone } = useWords().common;
   return (
-    <EmptyState icon={SearchX} title={gone.title} message={gone.message}>
+    <EmptyState alone icon={SearchX} title={gone.title} message={gone.message}>
       <Button label={gone.action} onPress={() => router.dismissTo('/')} />
     </EmptyState>
   );
 }
 
+function Failed({ alone, onRetry }: { alone?: boolean; onRetry(): unknown }): ReactNode {
+  const { common } = useWords();
+  useAnnouncement(common.loadFailed.title);
+  const notice = (
+    <EmptyState alone={alone} icon={CircleAlert} {...common.loadFailed}>
+      <Button label={common.retry} onPress={onRetry} />
+      {alone && <Button look="secondary" label={common.back} onPress={goBack} />}
+    </EmptyState>
+  );
+  return alone ? <ScreenBody>{notice}</ScreenBody> : notice;
+}
+
 interface Props<Data> {
   query: UseQueryResult<Data | null>;
+  /** Set where the screen has no header until this has loaded, so that a failure still offers a way back. */
+  alone?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Tells a read that is loading, has failed or has found nothing (null) from one that has its data. */
-export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  const { common } = useWords();
-  if (query.isError) {
-    return (
-      <EmptyState icon={CircleAlert} {...common.loadFailed}>
-        <Button label={common.retry} onPress={() => query.refetch()} />
-      </EmptyState>
-    );
-  }
+export function Loaded<Data>({ query, alone, children }: Props<Data>): ReactNode {
+  if (query.isError) return <Failed alone={alone} onRetry={() => query.refetch()} />;
   if (query.data === undefined) return <Loading />;
   return query.data === null ? <Gone /> : children(query.data);
 }

@@ -77,7 +77,7 @@ const Actions = memo(function Actions({ actions }: Pick<RowProps, 'actions'>): R
     <View className="flex-1 flex-row gap-1.5 ps-1.5" style={{ width: ACTIONS_WIDTH }}>
       {actions.map(({ label, icon, danger, run }) => (
         <Touchable
-          key={label}
+          key={label} testID="swipe-action"
           className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
           onPress={() => {
             swipe.close();
@@ -90,7 +90,7 @@ const Actions = memo(function Actions({ actions }: Pick<RowProps, 'actions'>): R
             weight="strong"
             tone={danger ? 'on-danger' : 'on-accent'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
           >
             {label}
           </Text>

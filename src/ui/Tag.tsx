@@ -14,8 +14,16 @@ export const TINTS = {
 
 export type Tint = keyof typeof TINTS;
 
+interface Props {
+  label: string;
+  /** For a label that means little without its icon. */
+  spoken?: string;
+  tint?: Tint;
+  icon?: Glyph;
+}
+
 /** A small label that can't be pressed. */
-export function Tag({ label, tint = 'neutral', icon }: { label: string; tint?: Tint; icon?: Glyph }): ReactNode {
+export function Tag({ label, spoken, tint = 'neutral', icon }: Props): ReactNode {
   const [surface, tone] = TINTS[tint];
   return (
     <View className={classes('max-w-full shrink flex-row items-center gap-1 rounded-chip px-2 py-0.5', surface)}>
@@ -24,7 +32,7 @@ export function Tag({ label, tint = 'neutral', icon }: { label: string; tint?: T
           <Icon glyph={icon} tone={tone} size={13} />
         </View>
       )}
-      <Text variant="caption" weight="strong" tone={tone} numberOfLines={2} className="shrink">
+      <Text aria-label={spoken} variant="caption" weight="strong" tone={tone} numberOfLines={3} className="shrink">
         {label}
       </Text>
     </View>

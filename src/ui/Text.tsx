@@ -14,6 +14,9 @@ const VARIANTS = {
   caption: ['text-caption', 'regular'],
 } as const;
 
+/** Type that is large already grows less with the system's text size, as it does in the system's own apps. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1.3, title: 1.3, large: 1.5 };
+
 const LATIN_FONTS = { regular: 'font-regular', strong: 'font-strong', heavy: 'font-heavy' };
 // Manrope has no Arabic, and a phone takes no list of fallback fonts.
 const ARABIC_FONTS = { regular: 'font-arabic-regular', strong: 'font-arabic-strong', heavy: 'font-arabic-strong' };
@@ -60,6 +63,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...text}
       className={classes(size, font, arabic && 'tracking-normal', TONES[tone], ALIGNMENTS[align], className)}
     />

@@ -1,7 +1,8 @@
-import { useRef, type ReactNode, type Ref } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps, type View, type ViewProps } from 'react-native';
 import { attempt } from './attempt';
 import { classes } from './classes';
+import { notePressed } from './last-pressed';
 import { DOUBLE_TAP_MS, shieldSpot } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
@@ -11,7 +12,6 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   repeatable?: boolean;
   style?: ViewProps['style'];
   children?: ReactNode;
-  ref?: Ref<View>;
 }
 
 export function Touchable({
@@ -21,10 +21,12 @@ export function Touchable({
   className,
   ...pressable
 }: TouchableProps): ReactNode {
+  const view = useRef<View>(null);
   // A ref, because two taps in one frame would both read a state flag as unset.
   const guard = useRef({ busy: false, lastAt: -Infinity });
 
   async function press(event?: GestureResponderEvent): Promise<void> {
+    notePressed(view.current);
     if (repeatable) return attempt(onPress);
     if (guard.current.busy || (event && event.timeStamp - guard.current.lastAt < DOUBLE_TAP_MS)) return;
     guard.current = { busy: true, lastAt: event?.timeStamp ?? -Infinity };
@@ -37,6 +39,7 @@ export function Touchable({
   return (
     <Pressable
       {...pressable}
+      ref={view}
       role={role}
       onPress={(event) => void press(event)}
       className={classes('active:opacity-60', pressable.disabled && 'opacity-40', className)}

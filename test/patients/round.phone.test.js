@@ -15,7 +15,7 @@ async function startNote() {
   await notebook.close();
   await renderApp(ports);
   fireEvent.press(await screen.findByTestId('area-row'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Bed A1, Amina Haddad' }));
+  fireEvent.press(await screen.findByRole('button', { name: /Amina Haddad/ }));
   const newNote = await screen.findByTestId('note-new');
   fireEvent.press(newNote);
   fireEvent.press(newNote);
@@ -65,6 +65,6 @@ test('a screen that fails to draw loses no draft', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Reopen' }));
   act(() => router.navigate('/'));
   fireEvent.press(await screen.findByTestId('area-row'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Bed A1, Amina Haddad' }));
+  fireEvent.press(await screen.findByRole('button', { name: /Amina Haddad/ }));
   expect(await screen.findByText('K 5.9')).toBeOnTheScreen();
 });

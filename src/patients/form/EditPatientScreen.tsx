@@ -30,7 +30,7 @@ export function EditPatientScreen({ patientId }: { patientId: string }): ReactNo
 
   return (
     <Screen aboveKeyboard>
-      <Loaded query={query}>
+      <Loaded alone query={query}>
         {(patient) => (
           <StoredPatientForm
             title={form.edit}

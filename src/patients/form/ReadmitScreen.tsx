@@ -39,7 +39,7 @@ export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
 
   return (
     <Screen aboveKeyboard>
-      <Loaded query={usePatient(patientId)}>
+      <Loaded alone query={usePatient(patientId)}>
         {(patient) => (
           <StoredPatientForm
             title={discharge.readmit}

@@ -41,7 +41,7 @@ export function ReorderPatients({ roster, onDone }: { roster: Roster; onDone(): 
         renderItem={({ bed, name }) => (
           <>
             <BedBadge bed={bed} />
-            <Text weight="strong" numberOfLines={2} className="flex-1">
+            <Text weight="strong" className="flex-1">
               {name}
             </Text>
           </>

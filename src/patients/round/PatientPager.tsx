@@ -11,6 +11,8 @@ import { Button, IconButton } from '@/ui/Button';
 import { Pager } from '@/ui/Pager';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { bedAndName } from '../describe';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
 import { useReadPagesAhead } from '../page/use-page-content';
@@ -37,7 +39,8 @@ export function PatientPager({
   onTurn,
   onClose,
 }: Props): ReactNode {
-  const { page } = useWords().patients;
+  const words = useWords();
+  const { page } = words.patients;
   const notebook = useNotebook();
   const entries = useMemo(() => new Map(roster.entries.map((entry) => [entry.id, entry])), [roster.entries]);
   const current = entries.get(currentId)!;
@@ -45,6 +48,8 @@ export function PatientPager({
   const [previousId, nextId] = [order[index - 1], order[index + 1]];
   const lastUnseen = !seenIds.has(currentId) && seenIds.size === order.length - 1;
   const onwardId = lastUnseen ? undefined : nextId;
+  // Focus stays on the button that turned the page, which says nothing of whose page it now is.
+  useAnnouncement(bedAndName(current, words));
 
   const readPagesAhead = useReadPagesAhead();
   useEffect(

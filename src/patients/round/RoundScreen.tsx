@@ -12,7 +12,9 @@ export function RoundScreen({ areaId, patientId }: { areaId: string; patientId?:
   const query = useRoster(areaId);
   return (
     <Screen width="full">
-      <Loaded query={query}>{(roster) => <RoundPanes roster={roster} seenIds={seenIds} openedId={patientId} />}</Loaded>
+      <Loaded alone query={query}>
+        {(roster) => <RoundPanes roster={roster} seenIds={seenIds} openedId={patientId} />}
+      </Loaded>
     </Screen>
   );
 }
