@@ -100,7 +100,7 @@ export function AreasScreen(): ReactNode {
   ) : (
     <>
       <LockNowButton round />
-      {!!query.data?.length && <IconButton icon={Plus} label={words.areas.add} onPress={add} />}
+      {!!query.data?.length && <IconButton look="primary" icon={Plus} label={words.areas.add} onPress={add} />}
     </>
   );
   return (

@@ -1,6 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import { SaveStatusLabel } from '@/autosave/SaveStatusLabel';
@@ -12,7 +14,6 @@ import { BedBadge } from '@/patients/BedBadge';
 import type { PatientRecord } from '@/patients/use-patient';
 import { useToday } from '@/time/use-now';
 import { attempt } from '@/ui/attempt';
-import { Banner } from '@/ui/Banner';
 import { Button, IconButton } from '@/ui/Button';
 import { BackButton } from '@/ui/Header';
 import { goBack } from '@/ui/navigation';
@@ -23,6 +24,9 @@ import { useDiscardQuestion } from '@/ui/use-discard-question';
 import { NoteDraft } from './note-draft';
 import { noteHeading } from './note-reading';
 import { NoteKindPicker } from './NoteKindPicker';
+
+/** With less height than this above the keyboard, everything but the heading gives way to the text. */
+const CRAMPED_HEIGHT = 280;
 
 export function NoteEditor({
   patient,
@@ -39,6 +43,9 @@ export function NoteEditor({
   const drafts = useDrafts();
   const [draft] = useState(() => new NoteDraft(notebook, drafts, { id: noteId, patientId: patient.id }, notes));
   const [copy, setCopy] = useState<'untouched' | 'edited' | 'dropped'>('untouched');
+  const [cramped, setCramped] = useState(false);
+  const [writing, setWriting] = useState(true);
+  const { fontScale } = useWindowDimensions();
   const { target, source } = draft;
   const stored = notes.find(({ id }) => id === noteId);
   const close = (): void => goBack(`/patient/${patient.id}`);
@@ -67,8 +74,18 @@ export function NoteEditor({
     if (undo) showToast(words.notes.deleted, { undo });
   }
 
+  const copied = !!source && copy === 'untouched';
+  const done = {
+    testID: 'note-done',
+    label: words.common.done,
+    onPress: async () => (await draft.confirm()) && close(),
+  };
+
   return (
-    <>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED_HEIGHT * Math.min(fontScale, 1.8))}
+    >
       <View className="flex-row items-center gap-2.5 px-gutter py-2">
         <BackButton onPress={close} />
         <BedBadge bed={patient.bed} />
@@ -80,10 +97,16 @@ export function NoteEditor({
             {stored ? noteHeading(stored, today, words) : words.notes.newLabel}
           </Text>
         </View>
-        {stored && <IconButton look="caution" icon={Trash} label={words.notes.delete} onPress={remove} />}
+        {stored && !cramped && <IconButton look="caution" icon={Trash} label={words.notes.delete} onPress={remove} />}
+        {cramped && (
+          <IconButton icon={KeyboardOff} label={words.common.hideKeyboard} onPress={() => Keyboard.dismiss()} />
+        )}
+        {cramped && <IconButton look="primary" icon={Check} {...done} />}
       </View>
       <View className="flex-1 gap-2 px-gutter pb-2.5">
-        <NoteKindPicker draft={draft} />
+        <View className={cramped && writing ? 'hidden' : undefined}>
+          <NoteKindPicker draft={draft} />
+        </View>
         <AutosaveInput
           key={String(copy === 'dropped')}
           testID="note-body"
@@ -93,32 +116,39 @@ export function NoteEditor({
           placeholder={words.notes.bodyHint}
           target={target}
           stored={copy === 'dropped' ? '' : draft.opened.body}
+          onFocus={() => setWriting(true)}
+          onBlur={() => setWriting(false)}
           onChangeText={(body) => {
             draft.noteTyping(body);
             if (copy === 'untouched') setCopy('edited');
           }}
           className="flex-1"
         />
-        {source && copy === 'untouched' && (
-          <Banner
-            tint="accent"
-            title={words.notes.copiedFrom(noteHeading(source, today, words))}
-            message={words.notes.copyNotFiled}
-            action={{ label: words.notes.startBlank, onPress: startBlank }}
-          />
+        {copied && (
+          <View className="px-1">
+            <Text variant="label" tone="accent-ink" numberOfLines={cramped ? 1 : undefined}>
+              {words.notes.copiedFrom(noteHeading(source, today, words))}
+            </Text>
+            {!cramped && (
+              <Text variant="caption" tone="soft">
+                {words.notes.copyNotFiled}
+              </Text>
+            )}
+          </View>
         )}
       </View>
-      <ScreenFooter>
-        <View className="flex-1">
-          <SaveStatusLabel draftKey={target.key} />
-        </View>
-        <Button
-          testID="note-done"
-          label={words.common.done}
-          onPress={async () => (await draft.confirm()) && close()}
-          className="flex-1"
-        />
-      </ScreenFooter>
-    </>
+      {!cramped && (
+        <ScreenFooter>
+          {copied ? (
+            <Button look="secondary" label={words.notes.startBlank} onPress={startBlank} className="w-1/2" />
+          ) : (
+            <View className="w-1/2">
+              <SaveStatusLabel draftKey={target.key} />
+            </View>
+          )}
+          <Button {...done} className="flex-1" />
+        </ScreenFooter>
+      )}
+    </View>
   );
 }

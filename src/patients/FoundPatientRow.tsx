@@ -21,7 +21,7 @@ export function FoundPatientRow({ patient, today, testID, children }: Props): Re
   const words = useWords();
   const { id, areaName, mrn, dischargedAt } = patient;
   return (
-    <View testID={testID} className={`${CARD} mb-2 flex-row items-center pe-2`}>
+    <View testID={testID} className={`${CARD} mb-2 grow flex-row items-center pe-2`}>
       <PatientLink
         wholeDetails
         patient={patient}

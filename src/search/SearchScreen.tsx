@@ -12,6 +12,7 @@ import { useToday } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import type { InputHandle } from '@/ui/Input';
+import { useIsWide } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -22,6 +23,7 @@ import { MAX_HITS, searchPatients } from './search-patients';
 export function SearchScreen(): ReactNode {
   const { search } = useWords();
   const today = useToday();
+  const columns = useIsWide() ? 2 : 1;
   const field = useRef<InputHandle>(null);
   const [typed, setTyped] = useState('');
   const query = useLiveQuery({
@@ -40,7 +42,7 @@ export function SearchScreen(): ReactNode {
   );
 
   return (
-    <Screen aboveKeyboard>
+    <Screen aboveKeyboard width="wide">
       <Header eyebrow={search.eyebrow} title={search.title} />
       <View className="px-gutter pb-2.5">
         <SearchField ref={field} testID="global-search" onSearch={setTyped} />
@@ -48,9 +50,15 @@ export function SearchScreen(): ReactNode {
       <Loaded query={query}>
         {({ searched, hits }) => (
           <List
+            key={columns}
             underTabs
+            numColumns={columns}
             data={hits}
-            renderItem={({ item }) => <FoundPatientRow testID="search-result" patient={item} today={today} />}
+            renderItem={({ item, index }) => (
+              <View className={columns === 1 ? undefined : index % 2 ? 'w-1/2 ps-1' : 'w-1/2 pe-1'}>
+                <FoundPatientRow testID="search-result" patient={item} today={today} />
+              </View>
+            )}
             ListEmptyComponent={
               searched ? (
                 <EmptyState icon={SearchX} {...search.noMatch} />

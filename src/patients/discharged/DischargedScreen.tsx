@@ -32,7 +32,7 @@ export function DischargedScreen(): ReactNode {
   const query = useLiveQuery({ key: ['discharged'], read: readDischarged, topics: ['roster'] });
   return (
     <Screen aboveKeyboard>
-      <Header title={discharge.status} eyebrow={areas.patients(query.data?.length ?? 0)} onBack={goBack} />
+      <Header title={discharge.status} eyebrow={query.data && areas.patients(query.data.length)} onBack={goBack} />
       <Loaded query={query}>
         {(patients) =>
           patients.length > 0 ? (

@@ -8,7 +8,7 @@ import { useWords } from '@/i18n/use-words';
 import { NotesSection } from '@/notes/NotesSection';
 import { CARD } from '@/ui/Card';
 import { Paragraphs } from '@/ui/Paragraphs';
-import { RowGroup } from '@/ui/Rows';
+import { SectionLabel } from '@/ui/Rows';
 import { Tag } from '@/ui/Tag';
 import type { TextField } from '../fields';
 import { LOOKALIKES, type RosterEntry } from '../roster';
@@ -39,6 +39,8 @@ const HEADER_FIELDS = [
   'situationAwareness',
   'synthesis',
 ];
+/** Two of these fit side by side on a tablet's page, and one on a phone's. */
+const TABLET_COLUMN = 'min-w-[45%] basis-[290px]';
 /** Keeps a couple of lines between the caret and the keyboard. */
 const CARET_CLEARANCE = 56;
 
@@ -55,6 +57,18 @@ export const PageSections = memo(function PageSections({
   const field = (name: TextField): ReactNode => (
     <RecordField key={name} patientId={id} field={name} stored={patient[name]} carried={carriedOver.includes(name)} />
   );
+  /** Two fields in one card, side by side where they fit. The card clips whichever hairline isn't between them. */
+  const pair = (names: TextField[], width: string): ReactNode => (
+    <View className={`${CARD} overflow-hidden`}>
+      <View className="-ms-px -mt-px flex-row flex-wrap">
+        {names.map((name) => (
+          <View key={name} className={`max-w-full grow border-s border-t border-line ${width}`}>
+            {field(name)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
   const Scroller = opening ? ScrollView : KeyboardAwareScrollView;
 
   return (
@@ -69,29 +83,25 @@ export const PageSections = memo(function PageSections({
         )}
         {!!diagnosis && (
           <View>
-            <Paragraphs weight="strong">{diagnosis}</Paragraphs>
+            <Paragraphs weight="strong" align="start">{diagnosis}</Paragraphs>
           </View>
         )}
         {status === 'active' && <FlagToggles patient={patient} />}
         <EarlierVersionsButton patientId={id} fields={HEADER_FIELDS} />
-        <View className={`${CARD} flex-row overflow-hidden`}>
-          <View className="flex-1 border-e border-line">{field('allergies')}</View>
-          <View className="flex-1">{field('resusStatus')}</View>
-        </View>
+        {pair(['allergies', 'resusStatus'], 'min-w-[45%]')}
         {followUps.length > 0 && <PatientFollowUps items={followUps} />}
-        <View className="mt-2">
-          <RowGroup title={words.page.history}>
-            {field('pmh')}
-            {field('psh')}
-          </RowGroup>
+        <View className="mt-2 gap-2">
+          <SectionLabel>{words.page.history}</SectionLabel>
+          {pair(['pmh', 'psh'], TABLET_COLUMN)}
         </View>
         <NotesSection patientId={id} notes={notes} />
-        {!opening &&
-          LATER_SECTIONS.map((name) => (
-            <View key={name} className={`${CARD} overflow-hidden`}>
+        <View className="flex-row flex-wrap gap-2.5">
+          {!opening && LATER_SECTIONS.map((name) => (
+            <View key={name} className={`${CARD} max-w-full grow overflow-hidden ${TABLET_COLUMN}`}>
               {field(name)}
             </View>
           ))}
+        </View>
       </View>
     </Scroller>
   );

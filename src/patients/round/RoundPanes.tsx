@@ -28,7 +28,7 @@ interface Props {
 export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
   const { id: areaId, sort } = roster.area;
   const words = useWords();
-  const wide = useIsWide();
+  const wide = useIsWide() && roster.entries.length > 0;
   const { left, right } = useSafeAreaInsets();
   const pageWidth = useWindowDimensions().width - 2 * Math.max(left, right) - (wide ? LIST_PANE_WIDTH : 0);
   const sorted = useMemo(() => sortPatients(roster.entries, sort), [roster.entries, sort]);
