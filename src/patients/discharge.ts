@@ -34,16 +34,28 @@ export async function markDischarged(writer: Writer, id: string): Promise<string
   return closed.map((row) => row.id);
 }
 
+async function reinstate(writer: Writer, id: string, closed: SQL | undefined): Promise<void> {
+  await revisePatient(writer, id, () => ({ status: 'active', dischargedAt: null }));
+  await writer.db
+    .update(followUp)
+    .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
+    .where(closed);
+}
+
 export async function dischargePatient(notebook: Notebook, id: string): Promise<Undo> {
   const closedIds = await notebook.write((writer) => markDischarged(writer, id));
-  return () =>
-    notebook.write(async (writer) => {
-      await revisePatient(writer, id, () => ({ status: 'active', dischargedAt: null }));
-      await writer.db
-        .update(followUp)
-        .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
-        .where(inArray(followUp.id, closedIds));
-    });
+  return () => notebook.write((writer) => reinstate(writer, id, inArray(followUp.id, closedIds)));
+}
+
+/** For a mistake that is noticed after the toast has gone. Unlike a readmission, it carries on the same stay. */
+export function undoDischarge(notebook: Notebook, id: string, dischargedAt: string): Promise<void> {
+  const closed = and(eq(followUp.patientId, id), eq(followUp.doneAt, dischargedAt));
+  return notebook.write((writer) => reinstate(writer, id, closed));
+}
+
+/** After a day, a patient who is back has been readmitted. */
+export function canUndoDischarge(dischargedAt: string, now: Date): boolean {
+  return dischargedAt > subDays(now, 1).toISOString();
 }
 
 export type DischargedPatient = PatientSummary & { areaName: string; searchKey: string };

@@ -2,7 +2,14 @@ import { addArea, countOccupants, deleteArea, readAreaProgress } from '@/areas/a
 import { deletedId, followUp, handover, note, patient } from '@/db/schema';
 import { saveNote } from '@/notes/note-queries';
 import { deleteDischargedBefore, deletePatient } from '@/patients/delete-patients';
-import { dischargePatient, readDischarged, readLooseEnds, searchableSince } from '@/patients/discharge';
+import {
+  canUndoDischarge,
+  dischargePatient,
+  readDischarged,
+  readLooseEnds,
+  searchableSince,
+  undoDischarge,
+} from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { confirmField, raiseFlag, saveField } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
@@ -23,21 +30,29 @@ async function busyWard() {
         { ...followUpRow(writer, patientId, 'Bloods', null), status: 'done' },
       ]);
     const texts = { summary: 'Edited', actionList: '', situationAwareness: '', synthesis: '' };
-    await writer.db
-      .insert(handover)
-      .values({
-        id: 'h',
-        areaId,
-        patientId,
-        illnessSeverity: 'stable',
-        ...texts,
-        editedFrom: { summary: '' },
-        editTimes: {},
-        editedAt: writer.at,
-      });
+    await writer.db.insert(handover).values({
+      id: 'h',
+      areaId,
+      patientId,
+      illnessSeverity: 'stable',
+      ...texts,
+      editedFrom: { summary: '' },
+      editTimes: {},
+      editedAt: writer.at,
+    });
   });
   return { ...ward, patientId, looseEnds: () => notebook.read((reader) => readLooseEnds(reader, patientId)) };
 }
+
+test('for a day a discharge can still be undone, with the bed, the place and the follow-ups', async () => {
+  const { notebook, patientId, names, listed, looseEnds } = await busyWard();
+  await dischargePatient(notebook, patientId);
+  const [{ dischargedAt }] = await notebook.read(readDischarged);
+  const after = (hours) => canUndoDischarge(dischargedAt, new Date(Date.parse(dischargedAt) + hours * 3_600_000));
+  expect([after(22), after(26)]).toEqual([true, false]);
+  await undoDischarge(notebook, patientId, dischargedAt);
+  expect([await names(), await looseEnds(), (await listed())[1].bed]).toEqual([['A', 'B', 'C'], ['Chase CT'], '2']);
+});
 
 test('discharge closes follow-ups, and Undo restores the patient, their place and only those follow-ups', async () => {
   const { notebook, patientId, names, listed, looseEnds } = await busyWard();
