@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDrafts } from '@/autosave/use-drafts';
 import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
+import { readEarlierVersions } from '@/backup/import/store/earlier-versions';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
@@ -32,12 +33,18 @@ export const BlockCard = memo(function BlockCard({ listed, wide }: Props): React
     read: (reader) => readBlock(reader, id, words),
     topics: [`record:${id}`, `handover:${id}`],
   });
+  // Only an import or a deletion changes them, and those refresh every read.
+  const { data: versions = [] } = useLiveQuery({
+    key: ['earlier-versions', id],
+    read: (reader) => readEarlierVersions(reader, [id]),
+    topics: [],
+  });
   return (
     // A block that is loading holds about its own height. Otherwise the list would mount dozens to fill the screen.
     <View testID="handover-block" className={classes(CARD, 'mb-2.5 overflow-hidden', query.isPending && 'h-[400px]')}>
       <Loaded query={query}>
         {(block) => (
-          <EarlierVersionsOf patient={listed}>
+          <EarlierVersionsOf patient={listed} versions={versions}>
             <BlockFields block={block} listed={listed} wide={wide} />
           </EarlierVersionsOf>
         )}

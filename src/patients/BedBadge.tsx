@@ -12,7 +12,7 @@ export function BedBadge({ bed, muted, testID }: { bed: string | null; muted?: b
     <Text
       testID={testID}
       aria-label={bed ? words.bed(bed) : words.noBed}
- style={ALWAYS_LTR}
+      style={ALWAYS_LTR}
       variant={long ? 'caption' : 'row'}
       weight="heavy"
       tone={quiet ? 'soft' : 'accent-ink'}

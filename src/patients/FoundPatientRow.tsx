@@ -26,7 +26,7 @@ export function FoundPatientRow({ patient, today, testID, children }: Props): Re
         wholeDetails
         patient={patient}
         today={today}
-        details={[areaName, mrn && words.patients.mrn(isolate(mrn, words.direction))]}
+        details={[mrn && words.patients.mrn(isolate(mrn, words.direction)), areaName]}
         status={dischargedAt && words.patients.discharge.when(describeDay(dischargedAt, today, words))}
         muted={!!dischargedAt}
         onPress={() => router.push(`/patient/${id}`)}

@@ -77,7 +77,8 @@ const Actions = memo(function Actions({ actions }: Pick<RowProps, 'actions'>): R
     <View className="flex-1 flex-row gap-1.5 ps-1.5" style={{ width: ACTIONS_WIDTH }}>
       {actions.map(({ label, icon, danger, run }) => (
         <Touchable
-          key={label} testID="swipe-action"
+          key={label}
+          testID="swipe-action"
           className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
           onPress={() => {
             swipe.close();

@@ -5,6 +5,7 @@ import { useAreas } from '@/areas/use-areas';
 import { SEXES } from '@/db/schema';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
+import { ALWAYS_LTR } from '@/text/direction';
 import type { InputProblem } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
 import { Choices } from '@/ui/Choices';
@@ -12,7 +13,7 @@ import { DateField, Field, TextField } from '@/ui/Field';
 import type { InputProps } from '@/ui/Input';
 import type { FormValues } from './use-details-form';
 
-const CODE: InputProps = { autoCapitalize: 'characters', autoCorrect: false };
+const CODE: InputProps = { autoCapitalize: 'characters', autoCorrect: false, style: ALWAYS_LTR };
 
 const TEXTS = {
   name: { limit: LIMITS.patientName, input: { autoCapitalize: 'words', autoCorrect: false } },

@@ -83,7 +83,9 @@ export const PageSections = memo(function PageSections({
         )}
         {!!diagnosis && (
           <View>
-            <Paragraphs weight="strong" align="start">{diagnosis}</Paragraphs>
+            <Paragraphs weight="strong" align="start">
+              {diagnosis}
+            </Paragraphs>
           </View>
         )}
         {status === 'active' && <FlagToggles patient={patient} />}
@@ -96,11 +98,12 @@ export const PageSections = memo(function PageSections({
         </View>
         <NotesSection patientId={id} notes={notes} />
         <View className="flex-row flex-wrap gap-2.5">
-          {!opening && LATER_SECTIONS.map((name) => (
-            <View key={name} className={`${CARD} max-w-full grow overflow-hidden ${TABLET_COLUMN}`}>
-              {field(name)}
-            </View>
-          ))}
+          {!opening &&
+            LATER_SECTIONS.map((name) => (
+              <View key={name} className={`${CARD} max-w-full grow overflow-hidden ${TABLET_COLUMN}`}>
+                {field(name)}
+              </View>
+            ))}
         </View>
       </View>
     </Scroller>

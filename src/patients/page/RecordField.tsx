@@ -68,7 +68,11 @@ export const RecordField = memo(function RecordField({ patientId, field, stored,
           {isBlank(text) ? (
             <Text tone="faint">{vital ? words.notRecorded : words.page.tapToAdd}</Text>
           ) : (
-            <Paragraphs weight={vital ? 'strong' : 'regular'} tone={carried ? 'soft' : 'ink'}>
+            <Paragraphs
+              align={vital ? 'start' : undefined}
+              weight={vital ? 'strong' : 'regular'}
+              tone={carried ? 'soft' : 'ink'}
+            >
               {text.trimEnd()}
             </Paragraphs>
           )}

@@ -14,7 +14,9 @@ export function PatientScreen({ patientId }: { patientId: string }): ReactNode {
   if (areaId) return <RoundScreen areaId={areaId} patientId={patientId} />;
   return (
     <Screen>
-      <Loaded alone query={query}>{({ patient }) => <DischargedPage patient={patient} />}</Loaded>
+      <Loaded alone query={query}>
+        {({ patient }) => <DischargedPage patient={patient} />}
+      </Loaded>
     </Screen>
   );
 }
