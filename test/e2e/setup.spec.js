@@ -48,6 +48,8 @@ test('acceptance 1: a fresh install is set up offline, and Ward 5 shows 0 patien
     expect(await keyStore(page, 'getAllKeys')).toEqual([]);
   });
 
+  // Chromium would ask for the tab's icon again at each change of address.
+  await page.evaluate(() => document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'));
   await context.setOffline(true);
   await completeSetup(app);
   await expect(app.text('Add your first ward or unit')).toBeVisible();
