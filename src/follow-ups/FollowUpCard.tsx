@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { joinFields } from '@/text/direction';
 import { CARD } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
@@ -15,18 +14,16 @@ import { FollowUpLine } from './FollowUpLine';
 export const FollowUpCard = memo(function FollowUpCard({ item, now }: { item: ListedFollowUp; now: Date }): ReactNode {
   const words = useWords();
   const { patientId, bed, name, areaName } = item;
-  const spoken = joinFields([bed && words.patients.bed(bed), name, areaName], words.direction, ', ');
   return (
     <View testID="follow-up-card" className={`${CARD} grow justify-between`}>
       <FollowUpLine item={item} now={now} />
       <Touchable
-        aria-label={words.followUps.openPatient(spoken)}
         onPress={() => router.push(`/patient/${patientId}`)}
         className="min-h-11 flex-row items-center gap-2 border-t border-line py-1.5 pe-5 ps-3"
       >
         {!!bed && (
           <View className="max-w-24">
-            <Tag tint="accent" label={bed} />
+            <Tag tint="accent" label={bed} spoken={words.patients.bed(bed)} />
           </View>
         )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">

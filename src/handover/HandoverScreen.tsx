@@ -1,6 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileText from 'lucide-react-native/icons/file-text';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
@@ -23,7 +21,9 @@ import { useScopedRosters } from './use-scoped-rosters';
 export function HandoverScreen({ areaId }: { areaId: string }): ReactNode {
   return (
     <Screen width="wide">
-      <Loaded query={useRoster(areaId)}>{(roster) => <AreaHandoverView roster={roster} />}</Loaded>
+      <Loaded alone query={useRoster(areaId)}>
+        {(roster) => <AreaHandoverView roster={roster} />}
+      </Loaded>
     </Screen>
   );
 }
@@ -62,23 +62,19 @@ function AreaHandoverView({ roster }: { roster: Roster }): ReactNode {
         <BlockList rosters={rosters} flaggedOnly={scope.flaggedOnly} />
       )}
       {ready && (
-        <ScreenFooter>
+        <ScreenFooter atEnd>
           <Button
             look="secondary"
-            icon={MessageSquareText}
-            label={handover.text}
-            aria-label={handover.textLabel}
+            label={handover.textLabel}
             busy={commands.busy === 'text'}
             onPress={commands.shareText}
-            className="ms-auto max-w-[220px] flex-1"
+            className="grow"
           />
           <Button
-            icon={FileText}
-            label={handover.pdf}
-            aria-label={handover.pdfLabel}
+            label={handover.pdfLabel}
             busy={commands.busy === 'pdf'}
             onPress={commands.sharePdf}
-            className="max-w-[220px] flex-1"
+            className="grow"
           />
         </ScreenFooter>
       )}

@@ -19,7 +19,7 @@ export function PresentScreen({ areaId, patientId }: { areaId: string; patientId
   return (
     <Screen width="full">
       {inView && <StatusBar hidden />}
-      <Loaded query={query}>
+      <Loaded alone query={query}>
         {(roster) => <Slides roster={roster} firstId={patientId} onClose={() => goBack(`/area/${areaId}`)} />}
       </Loaded>
     </Screen>

@@ -25,7 +25,7 @@ import { useTemplates } from './use-templates';
 export function TemplateEditorScreen({ templateId }: { templateId: string }): ReactNode {
   return (
     <Screen aboveKeyboard width="wide">
-      <Loaded query={useTemplates()}>
+      <Loaded alone query={useTemplates()}>
         {(templates) => {
           const template = templates.find(({ id }) => id === templateId);
           return template ? <TemplateEditor template={template} /> : <Gone />;

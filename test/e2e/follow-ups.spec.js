@@ -74,7 +74,11 @@ test('the tab groups by due time, regroups as time passes, and edits and deletes
   await app.button('Undo').tap();
   await expect(groups.first()).toHaveText('Overdue2');
 
-  await app.id('follow-up-card').filter({ hasText: 'echo report' }).getByRole('button', { name: /^Open/ }).tap();
+  await app
+    .id('follow-up-card')
+    .filter({ hasText: 'echo report' })
+    .getByRole('button', { name: /^Bed A1/ })
+    .tap();
   await expect(app.patientName).toHaveText('Margaret Okafor');
 });
 

@@ -34,7 +34,7 @@ export function ExportScreen({ patientId }: { patientId: string }): ReactNode {
   });
   return (
     <Screen width="wide">
-      <Loaded query={query}>
+      <Loaded alone query={query}>
         {(choices) => (
           <>
             <Header
