@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
 import { FieldLine } from '@/ui/FieldLine';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -43,7 +44,13 @@ export function PatientLink({ patient, today, details, wholeDetails, status, mut
             <Tag icon={ListChecks} label={String(openFollowUps)} spoken={words.patients.openFollowUps(openFollowUps)} />
           )}
         </View>
-        <FieldLine variant="caption" tone="soft" fields={line} />
+        {wholeDetails ? (
+          <Text variant="caption" tone="soft">
+            {joinFields(line, words.direction)}
+          </Text>
+        ) : (
+          <FieldLine variant="caption" tone="soft" fields={line} />
+        )}
         {(flags.length > 0 || markers.length > 0 || !!status) && (
           <View className="mt-0.5 flex-row flex-wrap gap-1">
             {flags.map(({ flag, text }) => (

@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm/sql';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm/sql';
+import { asOneValue, jsonBoolean } from '@/db/as-one-value';
 import type { Notebook, Reader } from '@/db/notebook';
 import { area, patient, type Area, type Patient } from '@/db/schema';
 import { NO_BED } from './order';
@@ -37,31 +38,33 @@ export interface Roster {
   entries: RosterEntry[];
 }
 
-const sharedWithAnother = (column: 'nameNormalized' | 'mrnKey', index: string) =>
-  sql
-    .raw(
+const sharedWithAnother = (column: 'nameNormalized' | 'mrnKey', index: string): SQL =>
+  jsonBoolean(
+    sql.raw(
       `EXISTS (SELECT 1 FROM patient other INDEXED BY ${index}
         WHERE other.${column} = patient.${column} AND other.status = 'active' AND other.rowid <> patient.rowid)`,
-    )
-    .mapWith(Boolean);
+    ),
+  );
 
 /** An area and its active patients, or null if the area is gone. */
 export async function readRoster({ db }: Reader, areaId: string): Promise<Roster | null> {
   const [found] = await db.select().from(area).where(eq(area.id, areaId));
   if (!found) return null;
-  const rows = await db
-    .select({
-      ...SUMMARY_COLUMNS,
-      roundPosition: patient.roundPosition,
-      bedSortKey: patient.bedSortKey,
-      searchKey: patient.searchKey,
-      sameName: sharedWithAnother('nameNormalized', 'patientByName'),
-      sameMrn: sharedWithAnother('mrnKey', 'patientByMrn'),
-      openFollowUps: sql<number>`(SELECT count(*) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open')`,
-    })
+  const entry = asOneValue<Omit<RosterEntry, 'sameBed'>>({
+    ...SUMMARY_COLUMNS,
+    roundPosition: patient.roundPosition,
+    bedSortKey: patient.bedSortKey,
+    searchKey: patient.searchKey,
+    sameName: sharedWithAnother('nameNormalized', 'patientByName'),
+    sameMrn: sharedWithAnother('mrnKey', 'patientByMrn'),
+    openFollowUps: sql<number>`(SELECT count(*) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open')`,
+  });
+  const listed = await db
+    .select({ entry })
     .from(patient)
     .where(and(eq(patient.areaId, areaId), eq(patient.status, 'active')))
     .orderBy(patient.roundPosition);
+  const rows = listed.map((row) => row.entry);
 
   const occupants = new Map<string, number>();
   for (const { bedSortKey } of rows) occupants.set(bedSortKey, (occupants.get(bedSortKey) ?? 0) + 1);

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Patient } from '@/db/schema';
-import { useLiveQuery } from '@/db/use-notebook';
+import { useLiveQuery, type LiveQuery } from '@/db/use-notebook';
 import { readPatient } from './patient-row';
 import { readRoster, type Roster } from './roster';
 
@@ -11,6 +11,10 @@ export function usePatient(id: string): UseQueryResult<PatientRecord | null> {
   return useLiveQuery({ key: ['patient', id], read: (reader) => readPatient(reader, id), topics: [`record:${id}`] });
 }
 
+export function rosterQuery(areaId: string): LiveQuery<Roster | null> {
+  return { key: ['roster', areaId], read: (reader) => readRoster(reader, areaId), topics: ['roster'] };
+}
+
 export function useRoster(areaId: string): UseQueryResult<Roster | null> {
-  return useLiveQuery({ key: ['roster', areaId], read: (reader) => readRoster(reader, areaId), topics: ['roster'] });
+  return useLiveQuery(rosterQuery(areaId));
 }

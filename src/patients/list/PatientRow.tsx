@@ -7,7 +7,7 @@ import { SwipeRow, useRowSwipe } from '@/ui/SwipeRows';
 import { leavingActions } from '../patient-actions';
 import { PatientLink } from '../PatientLink';
 import type { RosterEntry } from '../roster';
-import { setSeen } from '../seen';
+import { useTick } from '../use-seen';
 
 interface Props {
   patient: RosterEntry;
@@ -28,6 +28,7 @@ export const PatientRow = memo(function PatientRow({
 }: Props): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
+  const tick = useTick();
   const swipe = useRowSwipe();
   const actions = leavingActions(notebook, patient);
   return (
@@ -53,7 +54,7 @@ export const PatientRow = memo(function PatientRow({
       <Checkbox
         label={words.patients.seenLabel(patient.name)}
         checked={seen}
-        onChange={(checked) => setSeen(notebook, patient.id, checked)}
+        onChange={(checked) => tick(patient, checked)}
       />
     </SwipeRow>
   );

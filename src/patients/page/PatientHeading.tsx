@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { isolate, joinFields } from '@/text/direction';
 import { useToday } from '@/time/use-now';
@@ -8,15 +7,15 @@ import { Checkbox } from '@/ui/Checkbox';
 import { Text } from '@/ui/Text';
 import { BedBadge } from '../BedBadge';
 import { admissionDay, ageAndSex } from '../describe';
-import { setSeen } from '../seen';
 import type { PatientRecord } from '../use-patient';
+import { useTick } from '../use-seen';
 
 /** Stays above the scrolling sections, so that the name and bed are in view while typing. */
 export function PatientHeading({ patient, seen }: { patient: PatientRecord; seen?: boolean }): ReactNode {
   const words = useWords();
-  const notebook = useNotebook();
+  const tick = useTick();
   const today = useToday();
-  const { id, name, bed, mrn, status } = patient;
+  const { name, bed, mrn, status } = patient;
   const facts = joinFields(
     [
       ageAndSex(patient, today, words),
@@ -39,7 +38,7 @@ export function PatientHeading({ patient, seen }: { patient: PatientRecord; seen
         )}
       </View>
       {seen !== undefined && (
-        <Checkbox label={words.patients.seen} checked={seen} onChange={(checked) => setSeen(notebook, id, checked)} />
+        <Checkbox label={words.patients.seen} checked={seen} onChange={(checked) => tick(patient, checked)} />
       )}
     </View>
   );

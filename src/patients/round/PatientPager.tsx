@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useNotebook } from '@/db/use-notebook';
 import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
 import { useWords } from '@/i18n/use-words';
 import { NewNoteButton } from '@/notes/NewNoteButton';
@@ -17,7 +16,7 @@ import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
 import { useReadPagesAhead } from '../page/use-page-content';
 import type { Roster } from '../roster';
-import { setSeen } from '../seen';
+import { useTick } from '../use-seen';
 import { showEndOfRound } from './round-actions';
 import type { RoundPlace } from './round-place';
 
@@ -41,7 +40,7 @@ export function PatientPager({
 }: Props): ReactNode {
   const words = useWords();
   const { page } = words.patients;
-  const notebook = useNotebook();
+  const tick = useTick();
   const entries = useMemo(() => new Map(roster.entries.map((entry) => [entry.id, entry])), [roster.entries]);
   const current = entries.get(currentId)!;
   const index = order.indexOf(currentId);
@@ -59,7 +58,7 @@ export function PatientPager({
 
   async function tickAndTurn(): Promise<void> {
     if (onwardId) onTurn(onwardId);
-    await setSeen(notebook, currentId, true);
+    await tick(current, true);
     if (onwardId) return;
     const unseen = order.filter((id) => id !== currentId && !seenIds.has(id)).map((id) => entries.get(id)!);
     await showEndOfRound(unseen, onTurn, onClose);
