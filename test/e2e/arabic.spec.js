@@ -68,12 +68,12 @@ test('a round in Arabic, from the list to the handover, with mirrored gestures',
   await expect(app.text('تمت معاينة 3 من 11')).toBeVisible();
 
   await app.button('التسليم').tap();
-  await app.button('مشاركة بصيغة نص').tap();
+  await app.button('مشاركة نص').tap();
   const shared = async () => (await page.evaluate(() => navigator.clipboard.readText())).replace(/\p{Cf}/gu, '');
   await expect.poll(shared).toContain('11 مريضًا · حالة واحدة غير مستقرة');
   expect(await shared()).toMatch(/سرير A2 · أحمد عبد الله[^]*شدة الحالة: غير مستقرة[^]*إعادة تحليل البوتاسيوم/);
 
-  const [printed] = await Promise.all([page.waitForEvent('popup'), app.button('مشاركة بصيغة PDF').tap()]);
+  const [printed] = await Promise.all([page.waitForEvent('popup'), app.button('مشاركة PDF').tap()]);
   await printed.setViewportSize(TABLET);
   await expect(printed.getByRole('article')).toHaveCount(11);
   await expectFromLeft(printed.getByRole('article').nth(1), ['25 سنة', 'Elif', 'Yılmaz', 'B2', 'سرير']);

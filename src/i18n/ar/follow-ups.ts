@@ -11,7 +11,6 @@ export const followUps: Words['followUps'] = {
   empty: { title: 'لا متابعات مفتوحة', message: 'أضف متابعة من صفحة المريض، وحدّد لها موعدًا ليذكّرك راوندبوك.' },
   unreadable: 'تعذّرت قراءة المتابعات',
   showAll: (all) => `إظهار الكل (${all})`,
-  openPatient: (patient) => `فتح صفحة ${patient}`,
   new: 'متابعة',
   newLabel: 'إضافة متابعة',
   editLabel: (text) => `تعديل: ${text}`,

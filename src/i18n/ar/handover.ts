@@ -37,10 +37,8 @@ export const handover: Words['handover'] = {
   areas: (areas) => count(areas, AREA),
   includeAreas: 'ضم أقسام أخرى',
   edited: 'تم التعديل',
-  text: 'نص',
-  textLabel: 'مشاركة بصيغة نص',
-  pdf: 'PDF',
-  pdfLabel: 'مشاركة بصيغة PDF',
+  textLabel: 'مشاركة نص',
+  pdfLabel: 'مشاركة PDF',
   empty: { title: 'لا مرضى للتسليم', message: 'أضف مرضى إلى هذه القائمة، أو ضم قسمًا آخر.' },
   noneFlagged: { title: 'لا علامة على أي حالة', message: 'أوقف التصفية لتسليم القائمة كاملة.' },
   outdated: {

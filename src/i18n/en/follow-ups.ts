@@ -10,7 +10,6 @@ export const followUps = {
   },
   unreadable: 'Follow-ups couldn’t be read',
   showAll: (all: number): string => `Show all ${all}`,
-  openPatient: (patient: string): string => `Open ${patient}`,
   new: 'Follow-up',
   newLabel: 'Add follow-up',
   editLabel: (text: string): string => `Edit: ${text}`,
