@@ -57,8 +57,9 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
 
   return (
     <Control
-      // Autofill and form restore would copy patient text out of the encrypted database.
-      autoComplete="off"
+      // Autofill and form restore would copy patient text out of the encrypted database. A password manager ignores
+      // "off", and saves a secret with the nearest text, such as a searched MRN, as its user name.
+      autoComplete={input.secureTextEntry === undefined ? 'off' : 'one-time-code'}
       importantForAutofill="no"
       placeholderTextColor={palette.faint}
       cursorColor={palette.accent}
