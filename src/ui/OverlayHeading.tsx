@@ -1,9 +1,7 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePorts } from '@/ports/use-ports';
-import { useIsConcealed } from './Concealable';
-import { lastPressed, notePressed } from './last-pressed';
 import { Text } from './Text';
+import { useOverlayFocus } from './use-overlay-focus';
 
 interface Props {
   title: string;
@@ -11,25 +9,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A sheet's or dialog's heading. It takes the focus, and on closing hands it back to the control that opened it. */
+/** A sheet's or dialog's heading, where a screen reader or a keyboard starts. */
 export function OverlayHeading({ title, className, children }: Props): ReactNode {
-  const { screenReader } = usePorts();
-  const concealed = useIsConcealed();
-  const heading = useRef<View>(null);
-  const focus = useEffectEvent((view: View | null) => view && !concealed && screenReader.focus(view));
-
-  useEffect(() => {
-    const opener = lastPressed();
-    focus(heading.current);
-    return () => {
-      // A menu that leads on to a dialog passes its opener along.
-      notePressed(opener);
-      focus(opener);
-    };
-  }, []);
-
   return (
-    <View ref={heading} accessible tabIndex={-1} className={className}>
+    <View ref={useOverlayFocus()} accessible tabIndex={-1} className={className}>
       <Text level={2} variant="heading">
         {title}
       </Text>
