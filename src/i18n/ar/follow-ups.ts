@@ -5,7 +5,7 @@ import { OPEN_FOLLOW_UP } from './nouns';
 export const followUps: Words['followUps'] = {
   title: 'المتابعات',
   scope: (open) => (open === 0 ? 'كل الأقسام' : `${count(open, OPEN_FOLLOW_UP)} في كل الأقسام`),
-  overdue: (overdue) => `المتأخرة: ${overdue}`,
+  overdue: (overdue) => `${overdue} منها متأخرة`,
   groups: { overdue: 'متأخرة', today: 'اليوم', later: 'لاحقًا', undated: 'دون موعد' },
   overdueSince: (time) => `متأخرة · ${time}`,
   empty: { title: 'لا متابعات مفتوحة', message: 'أضف متابعة من صفحة المريض، وحدّد لها موعدًا ليذكّرك راوندبوك.' },
