@@ -66,7 +66,8 @@ export const importActions = {
   /** It undoes no edit and brings nothing back. Done stays done, and an edited template beats a default. */
   async importOlderBackup(world) {
     const { notebook, model } = world;
-    const backup = world.pick(world.backup ? [world.backup] : []);
+    // Into a notebook with no patients it would be a restore, which also takes the backup's preferences.
+    const backup = world.pick(world.backup && model.patients.length > 0 ? [world.backup] : []);
     await receive(world, backup, ANSWERS);
     const jobsIn = ({ patients }) => patients.flatMap(({ followUps }) => followUps);
     for (const job of jobsIn(model)) job.done ||= jobsIn(backup.model).find(({ id }) => id === job.id)?.done;
