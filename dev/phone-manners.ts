@@ -1,16 +1,21 @@
+import './back-button';
 import './phone-manners.css';
 
 const TAP_SLOP = 24;
-let pressed = { x: 0, y: 0, target: null as EventTarget | null };
+const LONG_PRESS_MS = 400;
+let pressed = { x: 0, y: 0, timeStamp: 0, target: null as EventTarget | null };
 const focusedBefore = new WeakSet<EventTarget>();
 
-addEventListener('pointerdown', ({ x, y, target }) => (pressed = { x, y, target }), true);
+addEventListener('pointerdown', ({ x, y, timeStamp, target }) => (pressed = { x, y, timeStamp, target }), true);
 
-// On a phone a swipe cancels the press beneath it. A mouse drag still ends in a click.
+// On a phone a swipe cancels the press beneath it, and lifting the finger doesn't press what a long press has put
+// under it. In a browser both can end in a click.
 addEventListener(
   'click',
   (event) => {
-    if (event.detail > 0 && Math.hypot(event.x - pressed.x, event.y - pressed.y) > TAP_SLOP) event.stopPropagation();
+    const dragged = Math.hypot(event.x - pressed.x, event.y - pressed.y) > TAP_SLOP;
+    const replaced = event.timeStamp - pressed.timeStamp > LONG_PRESS_MS && !document.contains(pressed.target as Node);
+    if (event.detail > 0 && (dragged || replaced)) event.stopPropagation();
   },
   true,
 );
@@ -31,10 +36,12 @@ addEventListener('focusin', ({ target }) => {
   const isText = target instanceof HTMLTextAreaElement || target instanceof HTMLInputElement;
   if (!isText || focusedBefore.has(target)) return;
   focusedBefore.add(target);
-  if (target !== pressed.target && target.selectionEnd === 0) {
+  // Whatever gave the focus may be about to select the text.
+  queueMicrotask(() => {
+    if (target === pressed.target || target.selectionEnd !== 0) return;
     target.setSelectionRange(target.value.length, target.value.length);
     target.scrollTop = target.scrollHeight;
-  }
+  });
 });
 
 // A browser scrolls even a box that only clips, to show a focused field in a sheet that is still rising.
@@ -46,7 +53,7 @@ addEventListener(
   true,
 );
 
-// On a phone's keyboard, Space presses any control and Escape closes the topmost sheet or dialog.
+// On a phone's keyboard, Space presses any control.
 addEventListener(
   'keydown',
   (event) => {
@@ -55,7 +62,6 @@ addEventListener(
       event.preventDefault();
       if (!event.repeat) target.click();
     }
-    if (event.key === 'Escape') document.querySelector<HTMLElement>('[data-testid=dismiss]:not([inert] *)')?.click();
   },
   true,
 );

@@ -111,7 +111,7 @@ test('swipe to discharge with Undo, readmit, and swipe to delete', async ({ app 
   await expect(app.id('field-medications')).not.toContainText('From the last admission');
 });
 
-test('the form puts errors beside their fields, and asks before dropping typed text', async ({ app }) => {
+test('the form puts errors beside their fields, and asks before dropping typed text', async ({ app, page }) => {
   await app.openList();
   await app.button('New patient').tap();
   await app.field('Age').fill('200');
@@ -123,6 +123,8 @@ test('the form puts errors beside their fields, and asks before dropping typed t
   await app.button('Save').tap();
   await expect(app.role('alert')).toHaveText(['Another active patient has this MRN.']);
   await app.button('Back').tap();
+  await app.button('Keep editing').tap();
+  await page.goBack();
   await app.button('Keep editing').tap();
   await app.field('MRN').fill('');
   await app.button('Save').dblclick();
