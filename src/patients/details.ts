@@ -2,9 +2,11 @@ import * as z from 'zod/mini';
 import type { Notebook } from '@/db/notebook';
 import { patient, SEXES, type Patient } from '@/db/schema';
 import { westernDigits } from '@/text/fold';
+import { InputError } from '@/text/input-error';
 import { accept, optionalText, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 import { calendarDate } from '@/time/calendar';
+import { ageOf } from './describe';
 import { mrnKeyOf, newPatientRow, nextRoundPosition, requireFreeMrn, revisePatient } from './patient-row';
 
 export const MAX_AGE = 130;
@@ -69,10 +71,26 @@ export function acceptDetails(typed: TypedDetails, now: Date): Details {
   return details.dob ? { ...details, ageYears: null } : details;
 }
 
+/** The date of birth is what is stored, so an age that was typed against it must not vanish unremarked. */
+function acceptForm(typed: TypedDetails, now: Date): Details {
+  const details = acceptDetails(typed, now);
+  const { ageYears } = acceptDetails({ ...typed, dob: null }, now);
+  if (details.dob && ageYears !== null && ageDisagrees(ageYears, details.dob, now)) {
+    throw new InputError({ ageYears: 'ageDisagrees' });
+  }
+  return details;
+}
+
+/** A year either way is let pass, since ages are often rounded. */
+export function ageDisagrees(years: number, dob: string, now: Date): boolean {
+  const age = ageOf({ dob, ageYears: null }, calendarDate(now));
+  return Math.abs((age?.unit === 'years' ? age.count : 1) - years) > 1;
+}
+
 /** Adds a patient at the end of their area's round, and returns their id. */
 export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<string> {
   return notebook.write(async (writer) => {
-    const details = acceptDetails(typed, writer.now);
+    const details = acceptForm(typed, writer.now);
     await requireFreeMrn(writer, details.mrn);
     const row = newPatientRow(writer, { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) });
     await writer.db.insert(patient).values(row);
@@ -83,7 +101,7 @@ export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<str
 export function editDetails(notebook: Notebook, id: string, typed: TypedDetails): Promise<void> {
   return notebook.write((writer) =>
     revisePatient(writer, id, async (before) => {
-      const details = acceptDetails(typed, writer.now);
+      const details = acceptForm(typed, writer.now);
       // An import may keep two patients with one MRN, and both must stay editable.
       if (before.status === 'active' && mrnKeyOf(details.mrn) !== before.mrnKey) {
         await requireFreeMrn(writer, details.mrn, id);

@@ -1,5 +1,5 @@
 export type InputProblem =
-  'required' | 'tooLong' | 'notADate' | 'inTheFuture' | 'beforeBirth' | 'notAnAge' | 'mrnTaken';
+  'required' | 'tooLong' | 'notADate' | 'inTheFuture' | 'beforeBirth' | 'notAnAge' | 'ageDisagrees' | 'mrnTaken';
 
 /** Refused input, named by field and cause so that a form can put the message beside it. Holds no typed text. */
 export class InputError extends Error {

@@ -33,6 +33,13 @@ test('age ٦٧ is 67, and blank fields are absent', () => {
   });
 });
 
+test('an age that disagrees with the date of birth is refused, not dropped', async () => {
+  const { add } = await wardOf([]);
+  await expect(add({ name: 'A', dob: '1950-01-01', ageYears: '5' })).rejects.toMatchObject({
+    problems: { ageYears: 'ageDisagrees' },
+  });
+});
+
 test('an MRN is text, and unique among active patients', async () => {
   const { notebook, ids, add, record } = await wardOf([
     { name: 'A', mrn: '00123' },

@@ -47,6 +47,7 @@ export const common = {
     inTheFuture: 'This date is in the future.',
     beforeBirth: 'This is before the date of birth.',
     notAnAge: 'Use whole years, 0 to 130.',
+    ageDisagrees: 'This doesn’t fit the date of birth. Change or clear one.',
     mrnTaken: 'Another active patient has this MRN.',
     notSet: 'Not set',
   },

@@ -21,7 +21,7 @@ export function formValues({ areaId, name, mrn, bed, dob, ageYears, sex, admitte
     mrn: mrn ?? '',
     bed: bed ?? '',
     dob,
-    ageYears: String(ageYears ?? ''),
+    ageYears: dob ? '' : String(ageYears ?? ''),
     sex,
     admittedOn,
     diagnosis: diagnosis ?? '',
