@@ -5,7 +5,7 @@ import { handover, type Patient } from '@/db/schema';
 import { isBlank } from '@/text/typed-text';
 import { acceptDetails } from './details';
 import { TEXT_FIELDS } from './fields';
-import { nextRoundPosition, requireFreeMrn, revisePatient } from './patient-row';
+import { nextRoundPosition, readPatient, requireFreeMrn, revisePatient } from './patient-row';
 
 export type Readmission = Pick<Patient, 'areaId'> & Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis'>>;
 
@@ -38,6 +38,9 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
   );
 }
 
+/** Does nothing to a patient who is back already, whose flags and bed belong to the present stay. */
 export function readmitPatient(notebook: Notebook, id: string, typed: Readmission): Promise<void> {
-  return notebook.write((writer) => markReadmitted(writer, id, typed));
+  return notebook.write(async (writer) => {
+    if ((await readPatient(writer, id))?.status === 'discharged') await markReadmitted(writer, id, typed);
+  });
 }

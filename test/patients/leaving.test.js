@@ -87,6 +87,9 @@ test('readmission checks the MRN, clears the last stay and marks its text until 
   await saveField(notebook, patientId, 'problems', 'New');
   await confirmField(notebook, patientId, 'resusStatus');
   expect(await record(patientId)).toMatchObject({ carriedOver: ['medications'], resusStatus: 'Old' });
+
+  await readmitPatient(notebook, patientId, { areaId });
+  expect(await record(patientId)).toMatchObject({ ...stay, carriedOver: ['medications'] });
 });
 
 test('deleting a patient takes their rows and remembers only ids', async () => {

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { useAreas } from '@/areas/use-areas';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { Header } from '@/ui/Header';
+import { Gone } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
@@ -19,6 +21,7 @@ export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
   const blank = { ...BLANK_PATIENT, areaId, name: '', admittedOn: useToday() };
   const form = useDetailsForm(blank);
   const [added, setAdded] = useState(0);
+  const areaGone = useAreas().data?.every(({ id }) => id !== areaId);
 
   async function add(values: FormValues): Promise<void> {
     await addPatient(notebook, values);
@@ -31,6 +34,12 @@ export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
     setAdded(added + 1);
   }
 
+  if (areaGone)
+    return (
+      <Screen>
+        <Gone />
+      </Screen>
+    );
   return (
     <Screen aboveKeyboard>
       <Header title={words.patients.form.newTitle} onBack={() => goBack(`/area/${areaId}`)} />

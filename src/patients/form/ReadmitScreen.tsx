@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
@@ -31,6 +32,11 @@ export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
   } = useWords();
   const notebook = useNotebook();
   const today = useToday();
+  const query = usePatient(patientId);
+  // As it was on opening, since saving this form makes the patient active too.
+  const [status, setStatus] = useState(query.data?.status);
+  if (!status && query.data) setStatus(query.data.status);
+  if (status === 'active' && query.data?.status === 'active') return <Redirect href={`/patient/${patientId}`} />;
 
   async function save({ name, areaId, bed, mrn, admittedOn, diagnosis }: FormValues): Promise<void> {
     await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis });
@@ -39,7 +45,7 @@ export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
 
   return (
     <Screen aboveKeyboard>
-      <Loaded alone query={usePatient(patientId)}>
+      <Loaded alone query={query}>
         {(patient) => (
           <StoredPatientForm
             title={discharge.readmit}
