@@ -57,8 +57,9 @@ export function NoteEditor({
   useEffect(
     () => () =>
       void attempt(async () => {
-        const undo = await draft.leave();
-        if (undo) showToast(currentWords().notes.emptyDiscarded, { undo });
+        const titled = draft.hasTitleAlone();
+        const undo = (await draft.leave()) ?? undefined;
+        if (undo || titled) showToast(currentWords().notes.emptyDiscarded, { undo });
       }),
     [draft],
   );

@@ -63,6 +63,11 @@ export class NoteDraft {
     return true;
   }
 
+  /** True if leaving would discard a title for want of a body. */
+  hasTitleAlone(): boolean {
+    return this.filed && !!this.content.title && isBlank(this.content.body);
+  }
+
   startBlank(): void {
     this.content = { ...this.content, body: '', copiedFromId: null };
     if (this.filed) this.file();
