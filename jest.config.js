@@ -1,18 +1,31 @@
-const ESM_PACKAGES = [
+/** These need Babel, for Flow, worklets or hoisted mocks. */
+const BABEL_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   'expo',
   '@expo',
-  'standard-navigation',
   'nativewind',
-  'lucide-react-native',
   '@gorhom',
-  '@journeyapps',
   '@op-engineering',
+];
+const PLAIN_PACKAGES = [
+  'expo-router',
+  'standard-navigation',
+  'lucide-react-native',
+  '@journeyapps',
   'make-plural',
   '@exodus/bytes',
   'hucre',
+  'react-native-(svg|screens|gesture-handler|toast-message)',
 ];
+
+const transform = (platform) => ({
+  [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]: [
+    '<rootDir>/test/support/quick-transform.js',
+    { platform },
+  ],
+  '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform } }],
+});
 
 const shared = {
   roots: ['<rootDir>/test'],
@@ -23,7 +36,7 @@ const shared = {
     '\\.css$': '<rootDir>/test/support/no-styles.js',
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+    `/node_modules/(?!${[...BABEL_PACKAGES, ...PLAIN_PACKAGES].join('|')})`,
     '/react-native-(reanimated|worklets)/plugin/',
     '/@react-native/babel-preset/',
   ],
@@ -35,7 +48,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.js'],
-  transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transform: transform(platform),
   setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js'],
 });
 
@@ -45,7 +58,7 @@ const rules = {
   displayName: 'rules',
   testEnvironment: 'node',
   testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
-  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }] },
+  transform: transform('ios'),
   setupFiles: ['<rootDir>/test/support/node-setup.js'],
 };
 
