@@ -11,6 +11,7 @@ import { Pager } from '@/ui/Pager';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { useOverlayFocus } from '@/ui/use-overlay-focus';
 import { bedAndName } from '../describe';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
@@ -49,6 +50,7 @@ export function PatientPager({
   const onwardId = lastUnseen ? undefined : nextId;
   // Focus stays on the button that turned the page, which says nothing of whose page it now is.
   useAnnouncement(bedAndName(current, words));
+  const start = useOverlayFocus(!!onClose);
 
   const readPagesAhead = useReadPagesAhead();
   useEffect(
@@ -76,7 +78,7 @@ export function PatientPager({
           disabled={!previousId}
           onPress={() => previousId && onTurn(previousId)}
         />
-        <View className="shrink">
+        <View ref={start} accessible tabIndex={-1} className="shrink">
           <Text variant="label" tone="accent-ink" align="center" numberOfLines={1}>
             {roster.area.name}
           </Text>

@@ -27,4 +27,6 @@ test('a keyboard works every kind of control, and focus enters a sheet and comes
   await expect(focusIn('alertdialog')).toContainText('Delete Elif Yılmaz?');
   await page.keyboard.press('Escape');
   await expect(app.button('Patient options')).toBeFocused();
+  await app.button('Back').press('Enter');
+  await expect(row).toBeFocused();
 });
