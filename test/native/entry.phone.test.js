@@ -32,6 +32,9 @@ const ANDROID = Platform.OS === 'android';
 const PhoneApp = loadEntry();
 const button = (name) => screen.findByRole('button', { name });
 
+// The adapter moves focus on a timer, which would outlive this file and fail whichever ran next.
+jest.spyOn(devicePorts.screenReader, 'focus').mockImplementation(() => {});
+
 async function press(name) {
   const target = await button(name);
   await act(async () => fireEvent.press(target));
@@ -121,7 +124,7 @@ describe('with a notebook', () => {
       fontFamily: 'Manrope_500Medium',
       fontSize: 15,
       color: light.ink,
-      borderColor: light.line,
+      borderColor: light.outline,
     });
     fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
     expect(input).toHaveStyle({ borderColor: light.accent });

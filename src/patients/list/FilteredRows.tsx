@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
@@ -25,7 +25,19 @@ export interface RowsProps {
 
 export function FilteredRows(props: RowsProps): ReactNode {
   // A store, so that a key in the search field redraws the rows and nothing around them.
-  const [filter] = useState(() => createStore<ListFilter>(() => ({ query: '', unseenOnly: false })));
+  const [filter] = useState(() =>
+    createStore<ListFilter>(() => ({ query: '', unseenOnly: false, searchesDropped: 0 })),
+  );
+
+  // A search that is left on would hide whoever has just been added.
+  const listed = props.sorted.length;
+  const listedBefore = useRef(listed);
+  useEffect(() => {
+    const { query, searchesDropped } = filter.getState();
+    if (query && listed > listedBefore.current) filter.setState({ query: '', searchesDropped: searchesDropped + 1 });
+    listedBefore.current = listed;
+  }, [filter, listed]);
+
   return (
     <>
       <ListTools area={props.area} filter={filter} />

@@ -16,6 +16,8 @@ const SORTS = ['round', 'bed'] as const;
 export interface ListFilter {
   query: string;
   unseenOnly: boolean;
+  /** Goes up when the search is dropped from outside its field. */
+  searchesDropped: number;
 }
 
 export const ListTools = memo(function ListTools({
@@ -26,13 +28,14 @@ export const ListTools = memo(function ListTools({
   filter: StoreApi<ListFilter>;
 }): ReactNode {
   const unseenOnly = useStore(filter, (state) => state.unseenOnly);
+  const searchesDropped = useStore(filter, (state) => state.searchesDropped);
   const { list } = useWords().patients;
   const notebook = useNotebook();
   return (
     <View className="gap-1.5 px-gutter pb-2">
       <View className="flex-row flex-wrap items-center gap-1.5">
         <View className="min-w-48 flex-1">
-          <SearchField testID="list-search" onSearch={(query) => filter.setState({ query })} />
+          <SearchField key={searchesDropped} testID="list-search" onSearch={(query) => filter.setState({ query })} />
         </View>
         <Button small look="tinted" label={list.handover} onPress={() => router.push(`/area/${area.id}/handover`)} />
       </View>

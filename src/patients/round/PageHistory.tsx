@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { afterPaint } from '@/ui/after-paint';
+import { goBack } from '@/ui/navigation';
 
 const EntryContext = createContext<((patientId: string) => () => void) | null>(null);
 
@@ -23,6 +24,8 @@ interface Props {
   areaId: string;
   /** The patient whose page covers the list. */
   coveringId: string | null;
+  /** Whether a page shows, over the list or beside it. */
+  open: boolean;
   onEnter(patientId: string): void;
   onLeave(): void;
 }
@@ -31,7 +34,7 @@ interface Props {
  * A page opens over its list without waiting for the router, which takes longer than drawing it. This gives it an
  * entry in the history afterwards, so that every kind of Back closes it.
  */
-export function PageHistory({ areaId, coveringId, onEnter, onLeave }: Props): ReactNode {
+export function PageHistory({ areaId, coveringId, open, onEnter, onLeave }: Props): ReactNode {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const [entered, setEntered] = useState(false);
@@ -42,6 +45,11 @@ export function PageHistory({ areaId, coveringId, onEnter, onLeave }: Props): Re
     () => (covering && focused && !entered ? afterPaint(() => addEntry()) : undefined),
     [covering, focused, entered],
   );
+
+  // The page closes by itself when its list empties. Its entry would then swallow the next Back.
+  useEffect(() => {
+    if (entered && focused && !open) goBack(`/area/${areaId}`);
+  }, [entered, focused, open, areaId]);
 
   // iOS's swipe-back would take the list away with the page, so the pager answers that swipe itself.
   useEffect(() => {

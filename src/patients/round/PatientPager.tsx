@@ -68,7 +68,7 @@ export function PatientPager({
 
   return (
     <>
-      <PageBar patient={current} onBack={onClose} onLeft={order.length === 1 ? onClose : undefined}>
+      <PageBar patient={current} onBack={onClose}>
         <IconButton
           repeatable
           look="quiet"

@@ -95,7 +95,13 @@ export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
         </View>
       )}
       {!openedId && (
-        <PageHistory areaId={areaId} coveringId={covered ? place.currentId : null} onEnter={arrive} onLeave={close} />
+        <PageHistory
+          areaId={areaId}
+          coveringId={covered ? place.currentId : null}
+          open={place !== null}
+          onEnter={arrive}
+          onLeave={close}
+        />
       )}
     </View>
   );
