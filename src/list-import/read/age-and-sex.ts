@@ -44,6 +44,7 @@ export function readAgeAndSex(text: string, statedSex?: Sex): AgeAndSex | null {
       /\d/.test(all.charAt(at - 1)) ? FRACTIONS[parts]! : whole,
     )
     .replace(/y[./]?o(?!l)|y(?=[mf]$)/, ' y ')
+    .replace(/(\d ?)(m|wk?|d)[./]o\b/, (_, count: string, unit: string) => `${count} ${unit === 'm' ? 'mo' : unit} `)
     .replace(/\bold\b/, '')
     .replace(/non.binary/, 'nonbinary');
   if (/^-|[<>+]/.test(plain)) return null;

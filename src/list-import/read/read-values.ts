@@ -1,10 +1,8 @@
 import { isTooLong } from '@/db/text-size';
-import { ageOf } from '@/patients/describe';
-import { acceptDetails, type TypedDetails } from '@/patients/details';
+import { acceptDetails, ageDisagrees, type TypedDetails } from '@/patients/details';
 import { TEXT_FIELDS } from '@/patients/fields';
 import { InputError } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
-import { calendarDate } from '@/time/calendar';
 import type { Role, Written } from '../table';
 import { readAgeAndSex, type AgeAndSex } from './age-and-sex';
 import { plainCode, splitJobs, wholeBed } from './cell-values';
@@ -95,8 +93,7 @@ export function readValues(
   for (const field of TEXT_FIELDS) if (written[field]) values[field] = written[field];
 
   if (years !== undefined && values.dob) {
-    const age = ageOf({ dob: values.dob, ageYears: null }, calendarDate(now));
-    if (Math.abs((age?.unit === 'years' ? age.count : 1) - years) > 1) report('ageYears', 'ageDisagrees');
+    if (ageDisagrees(years, values.dob, now)) report('ageYears', 'ageDisagrees');
   } else if (years !== undefined && years < 2 && !Number.isInteger(years)) {
     report('ageYears', 'infant');
   }

@@ -55,7 +55,8 @@ const AFTER_BREAK = [...AFTER_NAME, WARD, mark('sex', `([mf])${CLAUSE_END}`)];
 const LEADING_BREAKS = /^[\s,،;؛:|()[\]–—•·/.-]+/;
 const STARTS_WITH_BREAK = new RegExp(`^${BREAK}`);
 const LATER_AGE = new RegExp(`[ (,](?:${AGE_AND_SEX})${WORD_END}`, 'i');
-const CLAUSES = /([,،;؛|\n]|\. | [-–—/] )/;
+/** A labelled MRN or date of birth that ends a clause needs only a space before it. */
+const CLAUSES = /([,،;؛|\n]|\. | [-–—/] | (?=(?:mrn|dob)[ .:#]{0,3}[\w/.-]{0,20}\d(?:$|[,;]| mrn| dob)))/i;
 
 function find(marks: readonly Mark[], text: string, written: Written): [Role, string, number] | undefined {
   const western = westernDigits(text);
