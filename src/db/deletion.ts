@@ -1,11 +1,11 @@
 import { insertRows, isAmong } from './batches';
-import { emptyLog } from './erasure';
+import { emptyLog, eraseTraces } from './erasure';
 import type { Notebook, Reader, Writer } from './notebook';
 import { deletedId } from './schema';
 
 /** Every deletion calls this: the rows' ids are kept, and nothing else of them. */
-export function rememberDeleted(writer: Writer, ids: readonly string[]): Promise<void> {
-  if (ids.length > 0) writer.eraseAfterwards();
+export async function rememberDeleted(writer: Writer, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await writer.eraseAfterwards();
   const rows = ids.map((id) => ({ id, deletedAt: writer.at }));
   return insertRows(writer, deletedId, rows, 'skip');
 }
@@ -22,4 +22,9 @@ export async function readDeleted({ db }: Reader, ids: readonly string[]): Promi
 
 export function purgeLog(notebook: Notebook): Promise<void> {
   return notebook.read(({ execute }) => emptyLog(execute));
+}
+
+/** A notebook that has closed meanwhile still owes its rebuild at the next launch. */
+export function finishErasure(notebook: Notebook): Promise<void> {
+  return notebook.read(({ execute }) => eraseTraces(execute, 'inBackground')).catch(() => undefined);
 }

@@ -2,7 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { StoragePorts } from '@/ports';
 import type { SqlConnection } from '@/ports/database';
 import { DatabaseError, withoutParameters } from './database-error';
-import { eraseTraces } from './erasure';
+import { eraseTraces, oweRebuild } from './erasure';
 import type { Topic } from './topics';
 
 export interface Reader {
@@ -15,8 +15,8 @@ export interface Writer extends Reader {
   /** `now` as it is stored. */
   at: string;
   newId(): string;
-  /** Has every trace of deleted rows erased from the files, next after this write and its listeners. */
-  eraseAfterwards(): void;
+  /** Has every trace of deleted rows erased from the files, once this write and its listeners are done. */
+  eraseAfterwards(): Promise<void>;
 }
 
 export type ChangeListener = (topics: readonly Topic[] | undefined) => void | Promise<unknown>;
@@ -61,7 +61,7 @@ export function notebookOver(connection: SqlConnection, { clock, crypto }: Stora
 
   async function transact<Result>(
     work: (writer: Writer) => PromiseLike<Result>,
-    eraseAfterwards: () => void,
+    eraseAfterwards: Writer['eraseAfterwards'],
   ): Promise<Result> {
     const now = clock.now();
     try {
@@ -80,9 +80,13 @@ export function notebookOver(connection: SqlConnection, { clock, crypto }: Stora
     read: (work) => enqueue(() => work({ db, execute, now: clock.now() })),
     async write(work, topics) {
       let erase = false;
-      const result = await enqueue(() => transact(work, () => (erase = true)));
+      function eraseAfterwards(): Promise<void> {
+        erase = true;
+        return oweRebuild(execute);
+      }
+      const result = await enqueue(() => transact(work, eraseAfterwards));
       await Promise.allSettled([...listeners].map(async (listener) => listener(topics)));
-      if (erase && !closed) void enqueue(() => eraseTraces(execute));
+      if (erase && !closed) void enqueue(() => eraseTraces(execute, 'inUse'));
       return result;
     },
     onChange(listener) {

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { UnsavedNotice } from '@/autosave/UnsavedNotice';
 import { ReminderService } from '@/follow-ups/ReminderService';
 import { SeenReset } from '@/patients/SeenReset';
+import { BackgroundErasure } from './BackgroundErasure';
 import { Gate } from './Gate';
 
 export function NotebookLayout(): ReactNode {
   return (
     <Gate phase="ready">
       <SeenReset />
+      <BackgroundErasure />
       <ReminderService />
       <UnsavedNotice />
     </Gate>

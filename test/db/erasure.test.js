@@ -1,4 +1,5 @@
 import { deleteArea } from '@/areas/area-queries';
+import { finishErasure } from '@/db/deletion';
 import { openNotebook } from '@/db/open-notebook';
 import { addFollowUp, deleteFollowUp } from '@/follow-ups/follow-up-queries';
 import { saveEdit } from '@/handover/edits';
@@ -60,4 +61,20 @@ test('a deletion stands if its erasure fails, and the next launch empties the lo
 
   const ports = { ...ward.ports, database: afterKill(ward.ports.database) };
   expect(await isInFiles({ ports, ...(await openNotebook(ports)) }, 'addad')).toBe(false);
+});
+
+test('a large notebook is rebuilt once, in the background, even after a restart', async () => {
+  const { notebook, ports, ids } = await wardOf(['Amina', 'Bilal'], quickPorts());
+  await saveField(notebook, ids[0], 'pmh', 'x'.repeat(4_200_000));
+  const statements = [];
+  const rebuilds = () => statements.filter((sql) => sql === 'VACUUM').length;
+  ports.database.fault = (sql) => void statements.push(sql);
+  await deletePatient(notebook, ids[1]);
+  await notebook.close();
+  const { notebook: relaunched } = await openNotebook(ports);
+  expect(rebuilds()).toBe(0);
+
+  await finishErasure(relaunched);
+  await finishErasure(relaunched);
+  expect(rebuilds()).toBe(1);
 });

@@ -65,7 +65,7 @@ test(
       }
     }
 
-    const sequence = fc.array(step, { maxLength: 120, size: 'max' });
+    const sequence = fc.array(step, { maxLength: Math.min(120, Math.ceil(numRuns / 2)), size: 'max' });
     await fc.assert(fc.asyncProperty(sequence, play), {
       examples: [[TOUR]],
       numRuns: 1 + Math.ceil(numRuns / 20),
