@@ -48,7 +48,7 @@ export function PageHistory({ areaId, coveringId, open, onEnter, onLeave }: Prop
 
   // The page closes by itself when its list empties. Its entry would then swallow the next Back.
   useEffect(() => {
-    if (entered && focused && !open) goBack(`/area/${areaId}`);
+    if (entered && focused && !open) return afterPaint(() => goBack(`/area/${areaId}`));
   }, [entered, focused, open, areaId]);
 
   // iOS's swipe-back would take the list away with the page, so the pager answers that swipe itself.
