@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { bestLanguage } from '@/i18n/languages';
-import { currentWords, showLanguage } from '@/i18n/use-words';
+import { currentWords, showLanguage, WordsProvider } from '@/i18n/use-words';
 import { FONTS } from '@/shell/fonts';
 import { Companion } from './Companion';
 
@@ -28,4 +28,8 @@ function forget(wasIdle: boolean): void {
 window.addEventListener('pagehide', () => root.unmount());
 window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
-root.render(<Companion wasIdle={carried.has('idle')} forget={forget} />);
+root.render(
+  <WordsProvider>
+    <Companion wasIdle={carried.has('idle')} forget={forget} />
+  </WordsProvider>,
+);

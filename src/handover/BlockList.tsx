@@ -7,13 +7,10 @@ import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { EmptyState } from '@/ui/EmptyState';
-import { useIsWide } from '@/ui/layout';
+import { CARET_CLEARANCE, useIsWide } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { SectionLabel } from '@/ui/Rows';
 import { BlockCard } from './BlockCard';
-
-/** Keeps a couple of lines between the caret and the keyboard. */
-const CARET_CLEARANCE = 56;
 
 const scrollAboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
   <KeyboardAwareScrollView {...props} bottomOffset={CARET_CLEARANCE} />

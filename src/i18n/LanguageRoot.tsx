@@ -2,7 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { usePorts } from '@/ports/use-ports';
 import { bestLanguage, DICTIONARIES, type Language } from './languages';
-import { showLanguage, useLanguage } from './use-words';
+import { showLanguage, useLanguage, WordsProvider } from './use-words';
 
 export type LanguageChoice = Language | 'system';
 
@@ -25,7 +25,7 @@ export function LanguageRoot({ children }: { children: ReactNode }): ReactNode {
   return (
     language && (
       <layout.Root language={language} direction={DICTIONARIES[language].direction}>
-        {children}
+        <WordsProvider>{children}</WordsProvider>
       </layout.Root>
     )
   );

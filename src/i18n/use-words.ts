@@ -1,3 +1,4 @@
+import { createContext, createElement, useContext, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { DICTIONARIES, type Language } from './languages';
 import type { Words } from './words';
@@ -13,8 +14,15 @@ export function showLanguage(language: Language): void {
   if (language !== useShown.getState().language) useShown.setState({ language });
 }
 
+// Nearly every component reads words, and a context costs less to mount than a subscription each.
+const WordsContext = createContext<Words>(DICTIONARIES.en);
+
+export function WordsProvider({ children }: { children: ReactNode }): ReactNode {
+  return createElement(WordsContext, { value: DICTIONARIES[useLanguage() ?? 'en'] }, children);
+}
+
 export function useWords(): Words {
-  return DICTIONARIES[useLanguage() ?? 'en'];
+  return useContext(WordsContext);
 }
 
 /** For event handlers outside components. */

@@ -32,18 +32,23 @@ export function PatientLink({ patient, today, details, wholeDetails, status, mut
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, words);
   const markers = LOOKALIKES.filter((kind) => patient[kind]).map((kind) => words.patients.lookalikes[kind]);
+  const title = (
+    <Text testID="patient-name" variant="row" numberOfLines={2} className={openFollowUps > 0 ? 'flex-1' : undefined}>
+      {name}
+    </Text>
+  );
   return (
     <Touchable {...touchable} className="flex-1 flex-row items-center gap-2.5 py-2 ps-2.5">
       <BedBadge testID="patient-bed" bed={bed} muted={muted} />
       <View className="flex-1">
-        <View className="flex-row items-start gap-1.5">
-          <Text testID="patient-name" variant="row" numberOfLines={2} className="flex-1">
-            {name}
-          </Text>
-          {openFollowUps > 0 && (
+        {openFollowUps === 0 ? (
+          title
+        ) : (
+          <View className="flex-row items-start justify-between gap-1.5">
+            {title}
             <Tag icon={ListChecks} label={String(openFollowUps)} spoken={words.patients.openFollowUps(openFollowUps)} />
-          )}
-        </View>
+          </View>
+        )}
         {wholeDetails ? (
           <Text variant="caption" tone="soft">
             {joinFields(line, words.direction)}

@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, startTransition, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -13,14 +14,19 @@ interface Props {
   ref?: Ref<InputHandle>;
 }
 
+/** Keeps its content mounted, so that the first key of a search draws nothing but the results. */
+function ShownWhile({ condition, children }: { condition: StoreApi<boolean>; children: ReactNode }): ReactNode {
+  return <View className={useStore(condition) ? 'flex' : 'hidden'}>{children}</View>;
+}
+
 export const SearchField = memo(function SearchField({ onSearch, testID, ref }: Props): ReactNode {
   const words = useWords();
   const input = useRef<InputHandle>(null);
-  const [filled, setFilled] = useState(false);
+  const [filled] = useState(() => createStore(() => false));
   useImperativeHandle(ref, () => input.current!, []);
 
   function search(query: string): void {
-    startTransition(() => setFilled(query !== ''));
+    filled.setState(query !== '');
     onSearch(query);
   }
 
@@ -45,7 +51,9 @@ export const SearchField = memo(function SearchField({ onSearch, testID, ref }: 
         onChangeText={search}
         className="min-h-11 min-w-0 flex-1"
       />
-      {filled && <IconButton repeatable look="quiet" icon={X} label={words.common.clearSearch} onPress={clear} />}
+      <ShownWhile condition={filled}>
+        <IconButton repeatable look="quiet" icon={X} label={words.common.clearSearch} onPress={clear} />
+      </ShownWhile>
     </View>
   );
 });

@@ -27,11 +27,7 @@ export function Tag({ label, spoken, tint = 'neutral', icon }: Props): ReactNode
   const [surface, tone] = TINTS[tint];
   return (
     <View className={classes('max-w-full shrink flex-row items-center gap-1 rounded-chip px-2 py-0.5', surface)}>
-      {icon && (
-        <View>
-          <Icon glyph={icon} tone={tone} size={13} />
-        </View>
-      )}
+      {icon && <Icon glyph={icon} tone={tone} size={13} />}
       <Text aria-label={spoken} variant="caption" weight="strong" tone={tone} numberOfLines={3} className="shrink">
         {label}
       </Text>

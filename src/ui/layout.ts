@@ -1,6 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+/** Keeps a couple of lines between the caret and the keyboard. */
+export const CARET_CLEARANCE = 56;
+
 const TWO_PANE_WIDTH = 740;
 const PHONE_SIDES = { short: 480, long: 600 };
 const TAB_BAR_CLEARANCE = 116;

@@ -68,3 +68,13 @@ test('a screen that fails to draw loses no draft', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /Amina Haddad/ }));
   expect(await screen.findByText('K 5.9')).toBeOnTheScreen();
 });
+
+test('a text too long to save can be discarded from its notice, wherever it was typed', async () => {
+  const { body } = await startNote();
+  fireEvent.changeText(body, 'x'.repeat(200_001));
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await screen.findByText('Discard what you typed?');
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await screen.findByTestId('note-body');
+  await waitFor(() => expect(screen.queryByText(/too long to save/)).toBeNull());
+});

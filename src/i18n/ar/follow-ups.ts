@@ -9,7 +9,6 @@ export const followUps: Words['followUps'] = {
   groups: { overdue: 'متأخرة', today: 'اليوم', later: 'لاحقًا', undated: 'دون موعد' },
   overdueSince: (time) => `متأخرة · ${time}`,
   empty: { title: 'لا متابعات مفتوحة', message: 'أضف متابعة من صفحة المريض، وحدّد لها موعدًا ليذكّرك راوندبوك.' },
-  unreadable: 'تعذّرت قراءة المتابعات',
   showAll: (all) => `إظهار الكل (${all})`,
   new: 'متابعة',
   newLabel: 'إضافة متابعة',

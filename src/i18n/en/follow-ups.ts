@@ -8,7 +8,6 @@ export const followUps = {
     title: 'No open follow-ups',
     message: 'Add one from a patient’s page. Give it a time, and Roundbook reminds you.',
   },
-  unreadable: 'Follow-ups couldn’t be read',
   showAll: (all: number): string => `Show all ${all}`,
   new: 'Follow-up',
   newLabel: 'Add follow-up',

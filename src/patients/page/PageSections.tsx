@@ -7,6 +7,7 @@ import { PatientFollowUps } from '@/follow-ups/PatientFollowUps';
 import { useWords } from '@/i18n/use-words';
 import { NotesSection } from '@/notes/NotesSection';
 import { CARD } from '@/ui/Card';
+import { CARET_CLEARANCE } from '@/ui/layout';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { SectionLabel } from '@/ui/Rows';
 import { Tag } from '@/ui/Tag';
@@ -41,8 +42,6 @@ const HEADER_FIELDS = [
 ];
 /** Two of these fit side by side on a tablet's page, and one on a phone's. */
 const TABLET_COLUMN = 'min-w-[45%] basis-[290px]';
-/** Keeps a couple of lines between the caret and the keyboard. */
-const CARET_CLEARANCE = 56;
 
 export const PageSections = memo(function PageSections({
   patient,
@@ -96,7 +95,7 @@ export const PageSections = memo(function PageSections({
           <SectionLabel>{words.page.history}</SectionLabel>
           {pair(['pmh', 'psh'], TABLET_COLUMN)}
         </View>
-        <NotesSection patientId={id} notes={notes} />
+        {!opening && <NotesSection patientId={id} notes={notes} />}
         <View className="flex-row flex-wrap gap-2.5">
           {!opening &&
             LATER_SECTIONS.map((name) => (
