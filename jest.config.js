@@ -19,11 +19,9 @@ const PLAIN_PACKAGES = [
   'react-native-(svg|screens|gesture-handler|toast-message)',
 ];
 
+const quickTransform = (platform) => ['<rootDir>/test/support/quick-transform.js', { platform }];
 const transform = (platform) => ({
-  [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]: [
-    '<rootDir>/test/support/quick-transform.js',
-    { platform },
-  ],
+  [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]: quickTransform(platform),
   '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform } }],
 });
 
@@ -58,12 +56,13 @@ const rules = {
   displayName: 'rules',
   testEnvironment: 'node',
   testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
-  transform: transform('ios'),
+  transform: { '\\.(m?js|tsx?)$': quickTransform('ios') },
   setupFiles: ['<rootDir>/test/support/node-setup.js'],
 };
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/global-setup.js',
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [rules, phone('ios'), phone('android')],
 };

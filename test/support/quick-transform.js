@@ -1,6 +1,6 @@
 const { transformSync } = require('esbuild');
 
-/** For libraries that need only their modules and JSX converted, where Babel would take most of a first run. */
+/** For code that needs only its modules and JSX converted, where Babel would take most of a first run. */
 module.exports = {
   process: (source, file, { transformerConfig: { platform } }) =>
     transformSync(source, {
