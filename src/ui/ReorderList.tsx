@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -12,12 +12,16 @@ import { Icon } from './Icon';
 import { useBottomClearance } from './layout';
 import { SectionLabel } from './Rows';
 
+const ROWS_ABOVE_START = 3;
+
 interface Props<Item> {
   /** An item moves only within its group. */
   groups: { key: string; title?: string; items: Item[] }[];
   renderItem(item: Item): ReactNode;
   /** Gets one group's ids in their new order. */
   onReorder(ids: string[]): unknown;
+  /** The item to have in view at first. */
+  startId?: string;
   underTabs?: boolean;
 }
 
@@ -26,11 +30,26 @@ export function ReorderList<Item extends { id: string; name: string }>({
   groups,
   renderItem,
   onReorder,
+  startId,
   underTabs,
 }: Props<Item>): ReactNode {
   const { reorder } = useWords().common;
   const scrollable = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useBottomClearance(underTabs);
+
+  // The rows are measured in several passes, so this follows the list's height until the user takes over.
+  const touched = useRef(false);
+  function showStart(_width: number, height: number): void {
+    const ids = groups.flatMap(({ items }) => items.map(({ id }) => id));
+    const rowsAbove = ids.findIndex((id) => id === startId) - ROWS_ABOVE_START;
+    if (rowsAbove > 0 && !touched.current)
+      scrollable.current?.scrollTo({ y: ((height - paddingBottom) * rowsAbove) / ids.length, animated: false });
+  }
+
+  function noteTouch(): false {
+    touched.current = true;
+    return false;
+  }
 
   function row(item: Item, items: Item[]): ReactNode {
     const index = items.findIndex(({ id }) => id === item.id);
@@ -67,8 +86,8 @@ export function ReorderList<Item extends { id: string; name: string }>({
   }
 
   return (
-    <Animated.ScrollView ref={scrollable}>
-      <View className="gap-4 px-gutter pt-2" style={{ paddingBottom }}>
+    <Animated.ScrollView ref={scrollable} onContentSizeChange={showStart}>
+      <View className="gap-4 px-gutter pt-2" style={{ paddingBottom }} onStartShouldSetResponderCapture={noteTouch}>
         {groups.map(({ key, title, items }) => (
           <View key={key} className="gap-2">
             {!!title && <SectionLabel>{title}</SectionLabel>}

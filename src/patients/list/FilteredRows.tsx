@@ -20,7 +20,7 @@ export interface RowsProps {
   seenIds: ReadonlySet<string>;
   selectedId: string | null;
   onOpen(id: string): void;
-  onReorder(): void;
+  onReorder(id: string): void;
 }
 
 export function FilteredRows(props: RowsProps): ReactNode {

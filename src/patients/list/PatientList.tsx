@@ -15,15 +15,18 @@ export const PatientList = memo(function PatientList({
 }: { roster: Roster } & Omit<RowsProps, 'area' | 'onReorder'>): ReactNode {
   const { area, entries } = roster;
   const notebook = useNotebook();
-  const [reordering, setReordering] = useState(false);
+  const [reordering, setReordering] = useState<{ startId?: string } | null>(null);
 
-  const reorder = useCallback(() => {
-    setReordering(true);
-    // Dragging sets the round order, which a list sorted by bed wouldn't show.
-    if (area.sort === 'bed') void attempt(() => setAreaSort(notebook, area.id, 'round'));
-  }, [notebook, area.id, area.sort]);
+  const reorder = useCallback(
+    (startId?: string) => {
+      setReordering({ startId });
+      // Dragging sets the round order, which a list sorted by bed wouldn't show.
+      if (area.sort === 'bed') void attempt(() => setAreaSort(notebook, area.id, 'round'));
+    },
+    [notebook, area.id, area.sort],
+  );
 
-  if (reordering) return <ReorderPatients roster={roster} onDone={() => setReordering(false)} />;
+  if (reordering) return <ReorderPatients roster={roster} {...reordering} onDone={() => setReordering(null)} />;
   return (
     <>
       <ListHeader area={area} patients={entries.length} seen={rows.seenIds.size} onReorder={reorder} />

@@ -15,7 +15,7 @@ interface Props {
   seen: boolean;
   selected: boolean;
   onOpen(id: string): void;
-  onReorder(): void;
+  onReorder(id: string): void;
 }
 
 export const PatientRow = memo(function PatientRow({
@@ -49,7 +49,7 @@ export const PatientRow = memo(function PatientRow({
           attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
         }
         onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
-        onLongPress={() => swipe.absorbsPress() || onReorder()}
+        onLongPress={() => swipe.absorbsPress() || onReorder(patient.id)}
       />
       <Checkbox
         label={words.patients.seenLabel(patient.name)}

@@ -11,7 +11,15 @@ import { BedBadge } from '../BedBadge';
 import { flagGroup } from '../order';
 import { reorderPatients, type Roster } from '../roster';
 
-export function ReorderPatients({ roster, onDone }: { roster: Roster; onDone(): void }): ReactNode {
+export function ReorderPatients({
+  roster,
+  startId,
+  onDone,
+}: {
+  roster: Roster;
+  startId?: string;
+  onDone(): void;
+}): ReactNode {
   const {
     patients: { flags, list },
     common,
@@ -37,6 +45,7 @@ export function ReorderPatients({ roster, onDone }: { roster: Roster; onDone(): 
       </Text>
       <ReorderList
         groups={groups}
+        startId={startId}
         onReorder={(ids) => reorderPatients(notebook, ids)}
         renderItem={({ bed, name }) => (
           <>
