@@ -36,9 +36,12 @@ export function useLiveQuery<Data, Selected = Data>(query: LiveQuery<Data, Selec
   });
 }
 
-/** Fills the cache with a read that is likely to be wanted next. */
+/** Fills the cache with a read that is likely to be wanted next. It stays until a write outdates it. */
 export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
   const notebook = useNotebook();
   const cache = useQueryClient();
-  return useCallback((query) => cache.prefetchQuery(cacheEntry(notebook, query)), [notebook, cache]);
+  return useCallback(
+    (query) => cache.prefetchQuery({ ...cacheEntry(notebook, query), gcTime: Infinity }),
+    [notebook, cache],
+  );
 }

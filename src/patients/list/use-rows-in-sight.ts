@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef, type Ref } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
+import { afterPaint } from '@/ui/after-paint';
+import { useIsConcealed } from '@/ui/Concealable';
 import { useReadPagesAhead } from '../page/use-page-content';
 import type { RosterEntry } from '../roster';
 
@@ -19,6 +21,12 @@ export function useRowsInSight(rows: RosterEntry[], selectedId: string | null): 
   useEffect(() => {
     if (selectedId) reveal(selectedId);
   }, [selectedId]);
+
+  // Work on a page or in a sheet drops what was read ahead.
+  const concealed = useIsConcealed();
+  useEffect(() => {
+    if (!concealed) return afterPaint(() => void readPagesAhead(inSight.current));
+  }, [concealed, rows, readPagesAhead]);
 
   return useMemo(
     () => ({
