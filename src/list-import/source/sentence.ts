@@ -17,6 +17,7 @@ const AGE = `${NUMBER}(?:${YEARS}|${SHORTER}(?:[ -]old)?)?`;
 const AGE_AND_SEX = `${AGE}(?:m )?[ /,،-]{0,3}${SEX_WITH_AGE}|${SEX_WITH_AGE}[ /,،]{0,3}${AGE}|${NUMBER}${YEARS}`;
 const DATE = raw`\d{1,4}[./-]\d{1,2}[./-]\d{2,4}|\d{1,2}[ -]?(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z]*[ -]?\d{2,4}`;
 const BED = raw`(?:[a-z]{1,4}-?|[أ-ي] ?)?\d{1,4}(?:[/-]?[a-z]|[./-]\d{1,2})?`;
+const BED_PREFIX = 'icu|ccu|hdu|sr';
 
 type Mark = readonly [Role, RegExp];
 
@@ -39,7 +40,7 @@ const WARD = mark('ward', raw`((?:ward|(?:ال)?جناح) \d{1,2}[a-e]?)`);
 const LONG_NUMBER = mark('mrn', raw`#?([a-z]{0,3}-?\d{6,})`);
 const BARE_MRN = mark('mrn', raw`#?([a-z]{0,3}-?\d{5,}|[a-z]{0,3}-?(?!19|20)\d{4}${CLAUSE_END})`);
 const BARE_AGE = mark('ageYears', `(${AGE})${CLAUSE_END}|(${NUMBER}${SHORTER}[ -]old)`);
-const LEADING_BED = mark('bed', raw`#?((?:icu|ccu|hdu|sr|[a-z]) \d{1,2}|${BED})`);
+const LEADING_BED = mark('bed', raw`#?((?:${BED_PREFIX}|[a-z]) \d{1,2}|${BED})`);
 
 /** What is plainly no part of a name, even with only a space before it. */
 const ENDS_A_NAME = [...LABELLED, mark('dob', `(${DATE})`), STATED_AGE, LONG_NUMBER];
@@ -47,7 +48,7 @@ const AFTER_NAME = [
   ...ENDS_A_NAME,
   BARE_MRN,
   BARE_AGE,
-  mark('bed', raw`([a-z]{1,2}\d{1,3}|\d{1,3}[a-e])(?:${CLAUSE_END}|(?= \d))`),
+  mark('bed', raw`([a-z]{1,2}\d{1,3}|\d{1,3}[a-e]|(?:${BED_PREFIX})[ -]?\d{1,2})(?:${CLAUSE_END}|(?= \d))`),
   mark('sex', `(${SEX})`),
 ];
 const AFTER_BREAK = [...AFTER_NAME, WARD, mark('sex', `([mf])${CLAUSE_END}`)];
