@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { identityFacts, safetyFacts, type PlainPatient } from '@/documents/record-text';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
+import { Nameplate } from '@/patients/Nameplate';
 import { LOOKALIKES, type RosterEntry } from '@/patients/roster';
-import { isolate, joinFields } from '@/text/direction';
+import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -20,7 +21,7 @@ interface Props {
 /** Who a block is about. It opens their page, where the record can be put right. */
 export const BlockHeading = memo(function BlockHeading({ patient, listed }: Props): ReactNode {
   const words = useWords();
-  const facts = joinFields(identityFacts(patient, useToday(), words), words.direction);
+  const facts = identityFacts(patient, useToday(), words);
   const lookalikes = LOOKALIKES.filter((kind) => listed[kind]);
   return (
     <Touchable
@@ -29,16 +30,11 @@ export const BlockHeading = memo(function BlockHeading({ patient, listed }: Prop
     >
       <View className="flex-row items-center gap-3 pe-7">
         <BedBadge bed={patient.bed} />
-        <View className="flex-1">
+        <Nameplate facts={facts}>
           <Text testID="handover-name" variant="heading">
             {patient.name}
           </Text>
-          {!!facts && (
-            <Text variant="caption" tone="soft">
-              {facts}
-            </Text>
-          )}
-        </View>
+        </Nameplate>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
         {safetyFacts(patient, words).map(({ label, text }) => (

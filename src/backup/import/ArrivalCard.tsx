@@ -3,8 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
+import { Nameplate } from '@/patients/Nameplate';
 import { ageAndSex } from '@/patients/describe';
-import { isolate, joinFields } from '@/text/direction';
+import { isolate } from '@/text/direction';
 import { noonOn } from '@/time/calendar';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -68,31 +69,23 @@ export const ArrivalCard = memo(function ArrivalCard({
 function Person({ person, side, today }: { person: Brief; side: string | undefined; today: string }): ReactNode {
   const words = useWords();
   const { name, bed, mrn, dob, status } = person;
-  const facts = joinFields(
-    [
-      ageAndSex(person, today, words),
-      dob && words.dates.date(noonOn(dob)),
-      mrn && words.patients.mrn(isolate(mrn, words.direction)),
-      status === 'discharged' && words.patients.discharge.status,
-    ],
-    words.direction,
-  );
+  const facts = [
+    ageAndSex(person, today, words),
+    dob && words.dates.date(noonOn(dob)),
+    mrn && words.patients.mrn(isolate(mrn, words.direction)),
+    status === 'discharged' && words.patients.discharge.status,
+  ];
   return (
     <View className="flex-row items-center gap-3">
       <BedBadge bed={bed} muted={status === 'discharged'} />
-      <View className="flex-1">
+      <Nameplate facts={facts}>
         {!!side && (
           <Text variant="caption" weight="strong" tone="accent-ink">
             {side}
           </Text>
         )}
         <Text variant="row">{name}</Text>
-        {!!facts && (
-          <Text variant="caption" tone="soft">
-            {facts}
-          </Text>
-        )}
-      </View>
+      </Nameplate>
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
-import { isolate, joinFields } from '@/text/direction';
+import { Nameplate } from '@/patients/Nameplate';
+import { isolate } from '@/text/direction';
 import { Checkbox, Tick as TickMark } from '@/ui/Checkbox';
 import { classes } from '@/ui/classes';
 import { Paragraphs } from '@/ui/Paragraphs';
@@ -25,18 +26,12 @@ interface HeadProps {
 }
 
 export function CardHead({ bed, name, details, muted, tick, onTick }: HeadProps): ReactNode {
-  const line = joinFields(details, useWords().direction);
   return (
     <View className="flex-row items-center gap-2.5">
       <BedBadge bed={bed} muted={muted} />
-      <View className="flex-1">
+      <Nameplate facts={details}>
         <Text variant="row">{name}</Text>
-        {!!line && (
-          <Text variant="caption" tone="soft">
-            {line}
-          </Text>
-        )}
-      </View>
+      </Nameplate>
       {tick && <Checkbox label={tick.label} checked={tick.on} onChange={(on) => onTick(tick.key, on)} />}
     </View>
   );

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { isolate, joinFields } from '@/text/direction';
+import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Checkbox } from '@/ui/Checkbox';
 import { Text } from '@/ui/Text';
 import { BedBadge } from '../BedBadge';
+import { Nameplate } from '../Nameplate';
 import { admissionDay, ageAndSex } from '../describe';
 import type { PatientRecord } from '../use-patient';
 import { useTick } from '../use-seen';
@@ -16,27 +17,19 @@ export function PatientHeading({ patient, seen }: { patient: PatientRecord; seen
   const tick = useTick();
   const today = useToday();
   const { name, bed, mrn, status } = patient;
-  const facts = joinFields(
-    [
-      ageAndSex(patient, today, words),
-      mrn && words.patients.mrn(isolate(mrn, words.direction)),
-      status === 'active' && admissionDay(patient, today, words),
-    ],
-    words.direction,
-  );
+  const facts = [
+    ageAndSex(patient, today, words),
+    mrn && words.patients.mrn(isolate(mrn, words.direction)),
+    status === 'active' && admissionDay(patient, today, words),
+  ];
   return (
     <View className="flex-row items-center gap-3 py-2.5 pe-5 ps-gutter">
       <BedBadge testID="page-bed" bed={bed} muted={status !== 'active'} />
-      <View className="flex-1">
+      <Nameplate facts={facts}>
         <Text testID="page-name" level={1} variant={name.length > 36 ? 'heading' : 'large'} numberOfLines={3}>
           {name}
         </Text>
-        {!!facts && (
-          <Text variant="caption" tone="soft">
-            {facts}
-          </Text>
-        )}
-      </View>
+      </Nameplate>
       {seen !== undefined && (
         <Checkbox label={words.patients.seen} checked={seen} onChange={(checked) => tick(patient, checked)} />
       )}
