@@ -155,6 +155,7 @@ test('areas are added, renamed, reordered and deleted', async ({ app }) => {
   await app.field('Area name').press('Enter');
   await choose('Coronary care', 'Delete area');
   await app.button('Move them to ICU').tap();
+  await expect(app.id('area-row')).toHaveCount(3);
   await choose('ICU', 'Reorder areas');
   await app.button('Move ICU up').tap();
   await app.button('Done').tap();
