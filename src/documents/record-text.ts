@@ -1,8 +1,8 @@
 import type { FollowUp, Patient } from '@/db/schema';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
-import { admissionDay, ageAndSex, safetyText } from '@/patients/describe';
-import type { TextField } from '@/patients/fields';
+import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
+import { VITALS, type TextField } from '@/patients/fields';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 
@@ -46,7 +46,7 @@ export function bedText({ bed }: Pick<Patient, 'bed'>, words: Words): string {
 /** MRN, age and sex, and the day of admission, as far as they are known. */
 export function identityFacts(patient: PlainPatient, today: string, words: Words): string[] {
   return [
-    patient.mrn && words.patients.mrn(isolate(patient.mrn, words.direction)),
+    mrnLabel(patient.mrn, words),
     ageAndSex(patient, today, words),
     patient.status === 'active' && admissionDay(patient, today, words),
   ].flatMap((fact) => fact || []);
@@ -54,7 +54,7 @@ export function identityFacts(patient: PlainPatient, today: string, words: Words
 
 /** Allergies and resuscitation status, each on one line. */
 export function safetyFacts(patient: PlainPatient, words: Words): { label: string; text: string }[] {
-  return (['allergies', 'resusStatus'] as const).map((field) => ({
+  return VITALS.map((field) => ({
     label: words.patients.fields[field],
     text: safetyText({ ...patient, [field]: onOneLine(patient[field], words) }, field, words),
   }));

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { TEXT_FIELDS } from '@/patients/fields';
+import { isVital, TEXT_FIELDS } from '@/patients/fields';
 import type { PatientRecord } from '@/patients/use-patient';
 import { isBlank } from '@/text/typed-text';
 import { Paragraphs } from '@/ui/Paragraphs';
@@ -11,9 +11,7 @@ import { Text } from '@/ui/Text';
 /** The patient's record beside the editor on a tablet, to read while writing. */
 export const RecordGlance = memo(function RecordGlance({ patient }: { patient: PatientRecord }): ReactNode {
   const words = useWords().patients;
-  const shown = TEXT_FIELDS.filter(
-    (field) => field === 'allergies' || field === 'resusStatus' || !isBlank(patient[field]),
-  );
+  const shown = TEXT_FIELDS.filter((field) => isVital(field) || !isBlank(patient[field]));
   return (
     <View className="flex-[3] border-s border-line">
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="always" contentContainerClassName="gap-4 p-gutter">

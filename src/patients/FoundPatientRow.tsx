@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { isolate } from '@/text/direction';
 import { describeDay } from '@/time/describe-time';
 import { CARD } from '@/ui/Card';
+import { mrnLabel } from './describe';
 import { PatientLink } from './PatientLink';
 import type { PatientSummary } from './roster';
 
@@ -26,7 +26,7 @@ export function FoundPatientRow({ patient, today, testID, children }: Props): Re
         wholeDetails
         patient={patient}
         today={today}
-        details={[mrn && words.patients.mrn(isolate(mrn, words.direction)), areaName]}
+        details={[mrnLabel(mrn, words), areaName]}
         status={dischargedAt && words.patients.discharge.when(describeDay(dischargedAt, today, words))}
         muted={!!dischargedAt}
         onPress={() => router.push(`/patient/${id}`)}

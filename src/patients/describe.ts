@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import type { Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
-import { joinFields } from '@/text/direction';
+import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
 import { FLAG_REASONS, FLAGS, type Flag } from './fields';
@@ -26,6 +26,11 @@ export function ageOf({ dob, ageYears }: Pick<Patient, 'dob' | 'ageYears'>, toda
 /** "67M", or as much of it as is known. */
 export function ageAndSex(patient: Pick<Patient, 'dob' | 'ageYears' | 'sex'>, today: string, words: Words): string {
   return words.patients.ageAndSex(ageOf(patient, today), patient.sex);
+}
+
+/** "MRN 00123", with the number isolated from the words around it. */
+export function mrnLabel(mrn: string | null | undefined, words: Words): string | null {
+  return mrn ? words.patients.mrn(isolate(mrn, words.direction)) : null;
 }
 
 /** "Day 4", where the day of admission is day 1. */

@@ -14,6 +14,13 @@ export const TEXT_FIELDS = [
 
 export type TextField = (typeof TEXT_FIELDS)[number];
 
+/** The two fields where a blank or a change must never pass unnoticed. */
+export const VITALS = ['allergies', 'resusStatus'] as const;
+
+export function isVital(field: string): boolean {
+  return VITALS.some((vital) => vital === field);
+}
+
 /** Each flag's column, and the column of its reason. */
 export const FLAG_REASONS = { unstable: 'unstableReason', followFlag: 'followReason' } as const;
 

@@ -30,7 +30,7 @@ interface Props {
   /** Takes a swipe that begins at the screen's starting edge, as iOS's swipe-back would. */
   onSwipeBack?(): void;
   width: number;
-  /** A page that is `opening` is drawn for one frame, and may leave out what that frame can't show. */
+  /** A page that is `opening` is drawn for one frame, and may leave its lower part to the next. */
   renderPage(id: string, current: boolean, opening?: boolean): ReactNode;
 }
 
@@ -139,7 +139,7 @@ function Pages({
         scrollOffsetValue={offset}
         onConfigurePanGesture={configurePan}
         renderItem={({ item: id, index: position }) => (
-          <Concealable concealed={id !== currentId} className="flex-1 touch-pan-y" style={{ width }}>
+          <Concealable concealed={id !== currentId} className="flex-1" style={{ width }}>
             {(id === currentId || id === leavingId || Math.abs(position - restingIndex) <= 1) &&
               renderPage(id, id === currentId)}
           </Concealable>

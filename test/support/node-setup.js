@@ -1,6 +1,3 @@
-// Expo's Babel preset rewrites `import.meta` to this global.
-globalThis.__ExpoImportMetaRegistry ??= { url: 'file:///' };
-
 require('fast-check').configureGlobal({
   seed: Number(process.env.SEED ?? 2027),
   numRuns: Number(process.env.RUNS ?? 100),

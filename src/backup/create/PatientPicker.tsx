@@ -3,10 +3,10 @@ import { useMemo, useState, type Dispatch, type ReactElement, type ReactNode, ty
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
-import { ageAndSex } from '@/patients/describe';
+import { ageAndSex, mrnLabel } from '@/patients/describe';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { matchesSearch, searchTerms } from '@/search/search-key';
-import { isolate, joinFields } from '@/text/direction';
+import { joinFields } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { CARD } from '@/ui/Card';
 import { Tick } from '@/ui/Checkbox';
@@ -61,7 +61,7 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
   );
 
   function row({ item }: { item: (typeof shown)[number] }): ReactElement {
-    const mrn = item.mrn && words.patients.mrn(isolate(item.mrn, words.direction));
+    const mrn = mrnLabel(item.mrn, words);
     return (
       <Touchable
         repeatable

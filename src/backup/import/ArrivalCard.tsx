@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
 import { Nameplate } from '@/patients/Nameplate';
-import { ageAndSex } from '@/patients/describe';
-import { isolate } from '@/text/direction';
+import { ageAndSex, mrnLabel } from '@/patients/describe';
 import { noonOn } from '@/time/calendar';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -72,7 +71,7 @@ function Person({ person, side, today }: { person: Brief; side: string | undefin
   const facts = [
     ageAndSex(person, today, words),
     dob && words.dates.date(noonOn(dob)),
-    mrn && words.patients.mrn(isolate(mrn, words.direction)),
+    mrnLabel(mrn, words),
     status === 'discharged' && words.patients.discharge.status,
   ];
   return (

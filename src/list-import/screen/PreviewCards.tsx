@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import type { Area, Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
-import { ageAndSex } from '@/patients/describe';
+import { ageAndSex, mrnLabel } from '@/patients/describe';
 import { BLANK_PATIENT } from '@/patients/patient-row';
 import type { PatientSummary } from '@/patients/roster';
-import { isolate, joinFields } from '@/text/direction';
+import { joinFields } from '@/text/direction';
 import { CARD } from '@/ui/Card';
 import { Choices } from '@/ui/Choices';
 import type { Entry, Plan } from '../plan/plan-import';
@@ -30,7 +30,7 @@ const areaName = (areas: readonly Area[], id: string | null): string | undefined
   areas.find((area) => area.id === id)?.name;
 
 function particulars(values: Partial<Patient>, today: string, words: Words): (string | null | undefined)[] {
-  const mrn = values.mrn && words.patients.mrn(isolate(values.mrn, words.direction));
+  const mrn = mrnLabel(values.mrn, words);
   return [ageAndSex({ ...BLANK_PATIENT, ...values }, today, words), mrn];
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
+import { isVital } from '@/patients/fields';
 import { Nameplate } from '@/patients/Nameplate';
 import { isolate } from '@/text/direction';
 import { Checkbox, Tick as TickMark } from '@/ui/Checkbox';
@@ -71,7 +72,7 @@ interface DifferenceProps {
 export function Difference({ difference: { field, key, on }, record, values, onTick }: DifferenceProps): ReactNode {
   const words = useWords();
   const { difference } = words.listImport;
-  const grave = field === 'allergies' || field === 'resusStatus';
+  const grave = isVital(field);
   const shown = (source: Partial<Patient>): string => isolate(valueText(field, source, words), words.direction);
   return (
     <Touchable

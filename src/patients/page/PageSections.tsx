@@ -11,7 +11,7 @@ import { CARET_CLEARANCE } from '@/ui/layout';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { SectionLabel } from '@/ui/Rows';
 import { Tag } from '@/ui/Tag';
-import type { TextField } from '../fields';
+import { VITALS, type TextField } from '../fields';
 import { LOOKALIKES, type RosterEntry } from '../roster';
 import { FlagToggles } from './FlagToggles';
 import { RecordField } from './RecordField';
@@ -57,7 +57,7 @@ export const PageSections = memo(function PageSections({
     <RecordField key={name} patientId={id} field={name} stored={patient[name]} carried={carriedOver.includes(name)} />
   );
   /** Two fields in one card, side by side where they fit. The card clips whichever hairline isn't between them. */
-  const pair = (names: TextField[], width: string): ReactNode => (
+  const pair = (names: readonly TextField[], width: string): ReactNode => (
     <View className={`${CARD} overflow-hidden`}>
       <View className="-ms-px -mt-px flex-row flex-wrap">
         {names.map((name) => (
@@ -89,7 +89,7 @@ export const PageSections = memo(function PageSections({
         )}
         {status === 'active' && <FlagToggles patient={patient} />}
         <EarlierVersionsButton patientId={id} fields={HEADER_FIELDS} />
-        {pair(['allergies', 'resusStatus'], 'min-w-[45%]')}
+        {pair(VITALS, 'min-w-[45%]')}
         {followUps.length > 0 && <PatientFollowUps items={followUps} />}
         <View className="mt-2 gap-2">
           <SectionLabel>{words.page.history}</SectionLabel>

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Checkbox } from '@/ui/Checkbox';
 import { Text } from '@/ui/Text';
 import { BedBadge } from '../BedBadge';
 import { Nameplate } from '../Nameplate';
-import { admissionDay, ageAndSex } from '../describe';
+import { admissionDay, ageAndSex, mrnLabel } from '../describe';
 import type { PatientRecord } from '../use-patient';
 import { useTick } from '../use-seen';
 
@@ -19,7 +18,7 @@ export function PatientHeading({ patient, seen }: { patient: PatientRecord; seen
   const { name, bed, mrn, status } = patient;
   const facts = [
     ageAndSex(patient, today, words),
-    mrn && words.patients.mrn(isolate(mrn, words.direction)),
+    mrnLabel(mrn, words),
     status === 'active' && admissionDay(patient, today, words),
   ];
   return (

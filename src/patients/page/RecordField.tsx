@@ -13,7 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import type { TextField } from '../fields';
+import { isVital, type TextField } from '../fields';
 import { confirmField, saveField } from '../record';
 
 interface Props {
@@ -34,7 +34,7 @@ export const RecordField = memo(function RecordField({ patientId, field, stored,
   };
   const text = useLatestText(target.key, stored);
   const label = words.fields[field];
-  const vital = field === 'allergies' || field === 'resusStatus';
+  const vital = isVital(field);
 
   const heading = (
     <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-2">

@@ -1,5 +1,5 @@
 import { isTooLong } from '@/db/text-size';
-import { FLAG_REASONS, TEXT_FIELDS, type TextField } from '@/patients/fields';
+import { VITALS, FLAG_REASONS, TEXT_FIELDS, type TextField } from '@/patients/fields';
 import { isBlank } from '@/text/typed-text';
 import type { BackupKind } from '../../file/header';
 import type { BackupRow } from '../../file/rows';
@@ -10,7 +10,6 @@ export type PatientRow = BackupRow<'patient'>;
 type Field = keyof PatientRow;
 
 /** Fields that no edit time may settle. */
-export const VITALS = ['allergies', 'resusStatus'] as const;
 export type Vital = (typeof VITALS)[number];
 
 /** What the user decided about one matched patient. */
