@@ -10,7 +10,7 @@ import { DateField, TextField } from '@/ui/Field';
 import { SheetTypingContext } from '@/ui/sheet';
 import { fromPicked, toPicked } from './due-choices';
 import { DueChoices } from './DueChoices';
-import type { FollowUpContent } from './follow-up-queries';
+import type { FollowUpContent } from './follow-up-content';
 
 interface Props {
   /** Absent for a new item. */

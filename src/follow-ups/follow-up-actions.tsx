@@ -6,14 +6,8 @@ import { readPatient } from '@/patients/patient-row';
 import { Button } from '@/ui/Button';
 import { openSheet } from '@/ui/sheet';
 import { showToast } from '@/ui/toast';
-import {
-  addFollowUp,
-  completeFollowUp,
-  deleteFollowUp,
-  editFollowUp,
-  type FollowUpContent,
-  type OpenFollowUp,
-} from './follow-up-queries';
+import type { FollowUpContent } from './follow-up-content';
+import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp, type OpenFollowUp } from './follow-up-queries';
 import { FollowUpForm } from './FollowUpForm';
 import { useReminders } from './use-reminders';
 

@@ -1,5 +1,4 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm/sql';
-import * as z from 'zod/mini';
 import { insertRows } from '@/db/batches';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
 import { editTime, editTimeOver } from '@/db/edit-time';
@@ -7,11 +6,9 @@ import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
 import type { Topic } from '@/db/topics';
 import { readPatient } from '@/patients/patient-row';
-import { accept, requiredText } from '@/text/input-rules';
-import { LIMITS } from '@/text/limits';
 import { sortByDue } from './due';
+import { acceptContent, type FollowUpContent } from './follow-up-content';
 
-export type FollowUpContent = Pick<FollowUp, 'text' | 'dueAt'>;
 export type OpenFollowUp = FollowUpContent & Pick<FollowUp, 'id' | 'patientId'>;
 export type ListedFollowUp = OpenFollowUp & Pick<Patient, 'name' | 'bed'> & { areaName: string };
 
@@ -40,12 +37,6 @@ export function newFollowUpRow(
     createdAt: at,
     updatedAt: at,
   };
-}
-
-/** A new time must be ahead, or its reminder would never come. An overdue item may keep the time that it has. */
-function acceptContent(typed: FollowUpContent, at: string, formerDueAt: string | null = null): FollowUpContent {
-  const ahead = z.iso.datetime('notADate').check(z.refine((time) => time > at || time === formerDueAt, 'notADate'));
-  return accept(z.object({ text: requiredText(LIMITS.followUp), dueAt: z.nullable(ahead) }), typed);
 }
 
 /** Returns the new item's id. */
