@@ -5,7 +5,7 @@ import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { openBackup } from '@/backup/file/read-backup';
@@ -43,6 +43,14 @@ afterEach(async () => {
 });
 
 describe('the database and its key', () => {
+  test('removing an item fails if the secure store silently keeps it', async () => {
+    await keyStore.set('deleting-slots', '1');
+    deleteItemAsync.mockResolvedValueOnce(undefined);
+    await expect(keyStore.remove('deleting-slots')).rejects.toThrow('kept an item');
+    await keyStore.remove('deleting-slots');
+    expect(await keyStore.get('deleting-slots')).toBeNull();
+  });
+
   test('a notebook is kept under a raw, device-only key in the no-backup folder, and opens with no other', async () => {
     const { notebook, ids, record } = await wardOf([{ name: 'أحمد', mrn: '007' }], ports);
     expect(await record(ids[0])).toMatchObject({ name: 'أحمد', mrn: '007', unstable: false, dob: null });
