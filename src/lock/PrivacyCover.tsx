@@ -13,10 +13,11 @@ export function PrivacyCover(): ReactNode {
   const blocking = useRef(false);
 
   useEffect(() => {
-    // A second call can black out the screen on iOS. If the first fails, this cover still works.
-    if (!blocking.current) privacy.blockCapture().catch(() => undefined);
+    if (blocking.current) return;
     blocking.current = true;
-  }, [privacy]);
+    // Both systems refuse while the app has no window, so a failure is tried again as the app comes and goes.
+    privacy.blockCapture().catch(() => (blocking.current = false));
+  }, [privacy, covered]);
 
   if (!covered) return null;
   return (

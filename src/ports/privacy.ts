@@ -1,4 +1,7 @@
 export interface PrivacyPort {
-  /** Blocks screenshots and recording and hides the app in the switcher. Call it each time the app's root mounts. */
+  /**
+   * Blocks screenshots and recording and hides the app in the switcher. Call it each time the app's root mounts, and
+   * again if it fails.
+   */
   blockCapture(): Promise<void>;
 }

@@ -1,9 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { followPresence } from '@/lock/lock-store';
 import { withPin } from '@/lock/pin';
+import { PrivacyCover } from '@/lock/PrivacyCover';
 import { isRecoveryKey } from '@/lock/recovery-key';
 import { StepScreen } from '@/lock/StepScreen';
 import { closePrompt, openPrompt } from '@/lock/use-prompt';
+import { PortsContext } from '@/ports/use-ports';
 import { changeSettings } from '@/settings/settings-queries';
 import { TextField } from '@/ui/Field';
 import { redirectSystemPath } from '../../app/+native-intent';
@@ -104,4 +107,23 @@ test('a key store that fails is explained at launch, in setup and at the lock, a
   await press(...'1234');
   await screen.findByText('Add your first ward or unit');
   expect(await isRecoveryKey(ports, key)).toBe(true);
+});
+
+test('capture blocking that fails at launch is tried again until it holds, and then never again', async () => {
+  const ports = quickPorts();
+  const blockCapture = jest.spyOn(ports.privacy, 'blockCapture').mockRejectedValueOnce(new Error('No key window'));
+  const stop = followPresence(ports);
+  ports.appState.set('inactive');
+  render(
+    <PortsContext value={ports}>
+      <PrivacyCover />
+    </PortsContext>,
+  );
+  const calls = [];
+  for (const presence of ['inactive', 'active', 'inactive', 'active']) {
+    await act(async () => ports.appState.set(presence));
+    calls.push(blockCapture.mock.calls.length);
+  }
+  stop();
+  expect(calls).toEqual([1, 2, 2, 2]);
 });
