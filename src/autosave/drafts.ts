@@ -92,6 +92,8 @@ export class Drafts {
     const { key } = draft.target;
     if (this.drafts.get(key) !== draft || draft.writing !== writing) return committed;
     draft.writing = undefined;
+    // The text has since outgrown its limit, and no retry would save it.
+    if (isRefused(draft)) return committed;
     if (!committed) {
       stopTimers(draft);
       draft.pause = setTimeout(() => this.settle(draft), RETRY_MS);
@@ -100,7 +102,7 @@ export class Drafts {
       stopTimers(draft);
       this.drafts.delete(key);
       this.report(key, 'saved');
-    } else if (!isRefused(draft)) {
+    } else {
       this.report(key, 'saving');
     }
     return committed;

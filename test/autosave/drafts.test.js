@@ -79,6 +79,15 @@ test('text past the limit is held whole and refused, until it is shortened', asy
   expect(await drafts.flush()).toBe(true);
 });
 
+test('text that outgrows its limit while a write fails is reported as too long, not as being tried again', async () => {
+  const { drafts, target, type, status } = editor();
+  target.save.mockRejectedValueOnce(new Error('full'));
+  type('K 5.9');
+  const flushed = drafts.flush();
+  type('x'.repeat(51));
+  expect([await flushed, status()]).toEqual([false, 'tooLong']);
+});
+
 test("dictation's placeholder is dropped and nothing else is trimmed", async () => {
   const { drafts, type, writes } = editor();
   type(' Plan \ufffc\n');
