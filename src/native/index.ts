@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import type { Ports } from '@/ports';
 import { appState } from './app-state';
 import { biometrics } from './biometrics';
@@ -23,7 +24,8 @@ export const devicePorts: Ports = {
   biometrics,
   clipboard,
   clock,
-  controls: { DatePicker, SheetTextInput },
+  // Wrapped, so that the sheet library loads with the first sheet and not at start-up.
+  controls: { DatePicker, SheetTextInput: (props) => createElement(SheetTextInput, props) },
   crypto: deviceCrypto,
   database,
   device,
