@@ -11,7 +11,7 @@ const EVENINGS = ['18:00', '21:00'];
 /** Until this hour a night shift is still waiting for today's morning. */
 const NIGHT_ENDS = 6;
 
-export type DueChoice = keyof Words['followUps']['form']['choices'];
+type DueChoice = keyof Words['followUps']['form']['choices'];
 
 const onDay = (day: Date, time: string): Date => parseISO(`${calendarDate(day)}T${time}`);
 

@@ -13,7 +13,7 @@ export function isOverdue(dueAt: string | null, now: Date): boolean {
   return dueAt !== null && Date.parse(dueAt) <= now.getTime();
 }
 
-export function dueGroup(dueAt: string | null, now: Date): DueGroup {
+function dueGroup(dueAt: string | null, now: Date): DueGroup {
   if (dueAt === null) return 'undated';
   if (isOverdue(dueAt, now)) return 'overdue';
   return calendarDate(new Date(dueAt)) === calendarDate(now) ? 'today' : 'later';

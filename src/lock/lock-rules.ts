@@ -6,7 +6,7 @@ export const AUTO_LOCK_SECONDS = [0, 60, 300] as const;
 /** Some face prompts pause the app, and answer a moment before it resumes. */
 const FACE_RESUME_MS = 2000;
 
-export type LockPolicy = Pick<Settings, 'lockEnabled' | 'biometricEnabled' | 'autoLockSeconds'>;
+type LockPolicy = Pick<Settings, 'lockEnabled' | 'biometricEnabled' | 'autoLockSeconds'>;
 
 /** Both clocks, in milliseconds. The user can wind the first, and the second may stop while the device sleeps. */
 export interface Moment {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { diffArrays } from 'diff/lib/diff/array.js';
 import type { Note } from '@/db/schema';
 import type { Words } from '@/i18n/words';
@@ -5,7 +6,7 @@ import { joinFields } from '@/text/direction';
 import { calendarDate } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
 
-const STILL_RECENT_MS = 12 * 60 * 60 * 1000;
+const STILL_RECENT_MS = 12 * millisecondsInHour;
 /** Past this many changed lines a note counts as all new, which bounds the time that a diff takes. */
 const MAX_CHANGED_LINES = 500;
 
@@ -23,7 +24,7 @@ export function noteHeading(note: Pick<Note, 'kind' | 'title' | 'createdAt'>, to
   return joinFields([noteTitle(note, words), describeTime(note.createdAt, today, words)], words.direction);
 }
 
-export interface Passage {
+interface Passage {
   text: string;
   /** Copied from the earlier note and left unchanged. */
   carried: boolean;

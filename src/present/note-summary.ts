@@ -2,7 +2,7 @@ import type { Note } from '@/db/schema';
 import { passagesOf } from '@/notes/note-reading';
 import { isBlank } from '@/text/typed-text';
 
-export interface NoteSummary {
+interface NoteSummary {
   note: Note;
   /** The lines written for this note. */
   fresh: string;

@@ -5,7 +5,7 @@ const TABLET_SHORT_SIDE = 600;
 const PHONE_TYPE = { name: 'title', text: 'large', label: 'heading' } as const;
 const TABLET_TYPE = { name: 'display', text: 'title', label: 'large' } as const;
 
-export interface Stage {
+interface Stage {
   tablet: boolean;
   landscape: boolean;
   /** The text variants that can be read at arm's length on this screen. */

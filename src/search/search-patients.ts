@@ -6,7 +6,7 @@ import { SUMMARY_COLUMNS, type PatientSummary } from '@/patients/roster';
 import { LIMITS } from '@/text/limits';
 import { searchTerms } from './search-key';
 
-export type SearchHit = PatientSummary & { areaName: string };
+type SearchHit = PatientSummary & { areaName: string };
 
 export const MAX_HITS = 100;
 

@@ -4,7 +4,7 @@ import { Card } from '@/ui/Card';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
-export interface Point {
+interface Point {
   icon: Glyph;
   title: string;
   message: string;

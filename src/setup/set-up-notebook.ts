@@ -11,7 +11,7 @@ export interface LockChoice {
   faceUnlock: boolean;
 }
 
-export interface SetupChoices {
+interface SetupChoices {
   recoveryKey: string;
   lock?: LockChoice;
 }

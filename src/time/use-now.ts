@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useSyncExternalStore } from 'react';
 import { usePorts } from '@/ports/use-ports';
 import { calendarDate } from './calendar';
-
-const MINUTE_MS = 60_000;
 
 /** A value worked out from the clock each minute and on return to the app. It redraws only when it changes. */
 export function useClockValue<Value extends string | number | boolean | null>(derive: (now: Date) => Value): Value {
@@ -12,7 +11,7 @@ export function useClockValue<Value extends string | number | boolean | null>(de
       let timer: ReturnType<typeof setTimeout> | undefined;
       const tick = (): void => {
         clearTimeout(timer);
-        timer = setTimeout(tick, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
+        timer = setTimeout(tick, millisecondsInMinute - (clock.now().getTime() % millisecondsInMinute));
         notify();
       };
       tick();
