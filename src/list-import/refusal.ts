@@ -9,6 +9,7 @@ export type RefusalReason =
   | 'notAList'
   | 'oldWorkbook'
   | 'damagedWorkbook'
+  | 'hiddenSheet'
   | 'brokenQuote'
   | 'sideBySide'
   | 'sideways';

@@ -2,7 +2,7 @@ import { TEXT_FIELDS } from '@/patients/fields';
 import { ListRefusal } from './refusal';
 
 /** Free text, which several columns may feed. */
-export const PROSE_ROLES = ['diagnosis', 'jobs', ...TEXT_FIELDS] as const;
+const PROSE_ROLES = ['diagnosis', 'jobs', ...TEXT_FIELDS] as const;
 
 /** What a column can hold. */
 export const ROLES = [
@@ -50,6 +50,8 @@ export interface Column {
 /** Every kind of list takes this shape before patients are read from it. */
 export interface Table {
   sheet?: string;
+  /** The sheets beside it that hold something, and aren't read because they are hidden. */
+  hiddenSheets?: string[];
   columns: Column[];
   rows: Row[];
   /** No headings were recognised, so the roles come from the look of the cells. */

@@ -52,6 +52,7 @@ const workbook = () =>
     sheets: [
       { name: 'Old', hidden: true, rows: [['Name'], ['Gone Long']] },
       { name: 'Blank', rows: [] },
+      { name: 'Spare', hidden: true, rows: [] },
       {
         name: 'Today',
         rows: [
@@ -75,12 +76,19 @@ const workbook = () =>
 test('a workbook is read as it looks', async () => {
   const tables = await pick(await workbook());
   expect(tables.map(({ sheet }) => sheet)).toEqual(['Today', 'Rota']);
+  expect(tables.map(({ hiddenSheets }) => hiddenSheets)).toEqual([['Old'], ['Old']]);
   expect(readTable(tables[0]).patients).toMatchObject([
     { ward: 'East', values: { name: 'Ana Ruiz', mrn: '00417', dob: '1961-04-05' } },
     { ward: 'East', values: { mrn: '120000004567' } },
     { ward: '', doubt: 'hidden' },
     { doubt: 'struck' },
   ]);
+});
+
+test.each(['hidden', 'veryHidden'])('a workbook whose only list is %s is refused for that cause', async (state) => {
+  const list = { name: 'Ward', [state]: true, rows: [['Name'], ['Ana Ruiz']] };
+  const tables = await pick(await writeXlsx({ sheets: [{ name: 'Blank', rows: [] }, list] }));
+  expect(tables).toMatchObject([{ refusal: { reason: 'hiddenSheet' } }]);
 });
 
 test('a column far past the limit refuses its sheet alone, and isn’t dropped', async () => {

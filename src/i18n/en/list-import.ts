@@ -21,6 +21,10 @@ export const listImport = {
   emptyClipboard: 'The clipboard has no text. Copy the list first.',
   waiting: { title: 'The preview appears here', message: 'Paste a list or choose a file to see what would change.' },
   sheet: 'Sheet to import',
+  hiddenSheets: {
+    title: (names: string): string => `Hidden sheets aren’t read: ${names}`,
+    message: 'To import one, unhide it, save the workbook and choose it again.',
+  },
 
   refused: 'This list can’t be read',
   refusals: {
@@ -36,6 +40,8 @@ export const listImport = {
     oldWorkbook: (): string =>
       'It is an older Office file, or has a password. Save it as xlsx with no password, or copy its rows and paste them.',
     damagedWorkbook: (): string => 'It is damaged, or isn’t an xlsx workbook. Save it again as xlsx or CSV UTF-8.',
+    hiddenSheet: (): string =>
+      'Every sheet that holds anything is hidden. Unhide the list’s sheet, save the workbook and choose it again.',
     brokenQuote: (line: number): string =>
       `A quotation mark on line ${line} isn’t closed properly, so rows could run together. Close or remove it.`,
     sideBySide: (): string => 'It has two lists side by side. Copy and paste one at a time.',

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { isolate } from '@/text/direction';
+import { isolate, joinFields } from '@/text/direction';
 import { noonOn } from '@/time/calendar';
 import { Banner } from '@/ui/Banner';
 import { Choices } from '@/ui/Choices';
@@ -53,8 +54,9 @@ function Problem({ draft: { table, preview, stale } }: { draft: ListDraft }): Re
 
 /** What stands between a list and its import: which sheet, a refusal, or dates that read two ways. */
 export function ListQuestions({ draft }: { draft: ListDraft }): ReactNode {
-  const { listImport } = useWords();
+  const { listImport, direction } = useWords();
   const { source, setSource, tables, table } = draft;
+  const hiddenSheets = joinFields(table?.hiddenSheets ?? [], direction);
   return (
     <>
       {tables.length > 1 && (
@@ -66,6 +68,14 @@ export function ListQuestions({ draft }: { draft: ListDraft }): ReactNode {
             onChange={(sheet) => setSource(source, sheet)}
           />
         </Field>
+      )}
+      {!!hiddenSheets && (
+        <Banner
+          tint="warn"
+          icon={EyeOff}
+          title={listImport.hiddenSheets.title(hiddenSheets)}
+          message={listImport.hiddenSheets.message}
+        />
       )}
       <Problem draft={draft} />
       <DateQuestion draft={draft} topic="order" />

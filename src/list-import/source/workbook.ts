@@ -27,10 +27,13 @@ function cellText(value: unknown, format = ''): string {
   return plainText(String(value ?? ''));
 }
 
+const isFilled = (values: readonly unknown[]): boolean => values.some((value) => value !== null);
+const isHidden = ({ hidden, veryHidden }: Sheet): boolean => !!(hidden || veryHidden);
+
 function rowsOf(sheet: Sheet): Row[] {
   const rows = new Map<number, Row>();
   for (const [index, values] of sheet.rows.entries()) {
-    if (values.every((value) => value === null)) continue;
+    if (!isFilled(values)) continue;
     const styles = values.map((_, column) => sheet.cells?.get(`${index},${column}`)?.style);
     const cells = values.map((value, column) => cellText(value, styles[column]?.numFmt));
     const struck = cells.some((cell, column) => cell && styles[column]?.font?.strikethrough) ? 'struck' : undefined;
@@ -54,22 +57,25 @@ export async function workbookTables(bytes: Uint8Array): Promise<Table[]> {
   // The reader fills in every empty cell, so further out only the rows that can hold headings are read.
   const farHeadings = { range: `${colToLetter(LIST_LIMITS.columns)}1:XFD${TITLE_ROWS}`, maxRows: TITLE_ROWS };
   let sheets: { sheet: string; rows: Row[] }[];
+  let hiddenSheets: string[];
   let tooWide: Sheet[];
   try {
     requireWithin('unpackedMegabytes', unpackedSize(bytes) / MEGABYTE);
-    sheets = (await readXlsx(bytes, { readStyles: true, range })).sheets
-      .filter(({ hidden, veryHidden }) => !hidden && !veryHidden)
-      .map((sheet) => ({ sheet: sheet.name, rows: rowsOf(sheet) }))
-      .filter(({ rows }) => rows.length > 0);
+    const filled = (await readXlsx(bytes, { readStyles: true, range })).sheets.filter(({ rows }) =>
+      rows.some(isFilled),
+    );
+    sheets = filled.filter((sheet) => !isHidden(sheet)).map((sheet) => ({ sheet: sheet.name, rows: rowsOf(sheet) }));
+    hiddenSheets = filled.filter(isHidden).map(({ name }) => name);
     tooWide = (await readXlsx(bytes, farHeadings)).sheets.filter(({ rows }) => rows.some((row) => row.some(Boolean)));
   } catch (error) {
     throw error instanceof ListRefusal ? error : new ListRefusal('damagedWorkbook');
   }
-  if (sheets.length === 0) throw new ListRefusal('empty');
+  if (sheets.length === 0) throw new ListRefusal(hiddenSheets.length > 0 ? 'hiddenSheet' : 'empty');
   return sheets.map(({ sheet, rows }) => ({
     ...(tooWide.some(({ name }) => name === sheet)
       ? refusedTable(new ListRefusal('columns', LIST_LIMITS.columns))
       : tableOrRefusal(() => findTable(rows))),
     sheet,
+    hiddenSheets,
   }));
 }
