@@ -31,6 +31,8 @@ test.each([
   ['damagedWorkbook', 0, () => zipSync({ 'word/document.xml': Buffer.from('<a/>') })],
   ['rows', 2000, () => Buffer.from(listOf(2001))],
   ['columns', 200, () => Buffer.from(`Bed,Name${',x'.repeat(199)}`)],
+  ['rows', 2000, () => Buffer.from(`Bed,Name${',\r'.repeat(100_000)}`)],
+  ['columns', 200, () => Buffer.from(`Bed,Name\n${','.repeat(4 * MEGABYTE)}`)],
   ['megabytes', 5, () => Buffer.alloc(5 * MEGABYTE + 1, 'a')],
   ['unpackedMegabytes', 25, () => zipSync({ 'xl/workbook.xml': Buffer.alloc(26 * MEGABYTE) }, { level: 1 })],
 ])('a file is refused for its cause: %s', async (reason, figure, bytes) => {
@@ -39,6 +41,12 @@ test.each([
 
 test('2,000 rows are within the limit', () => {
   expect(tableOf(listOf(2000)).rows).toHaveLength(2000);
+});
+
+test('empty cells as far as a sheet’s last column, and commas within quotes, aren’t columns', () => {
+  const pmh = 'a,'.repeat(20_000);
+  const table = tableOf('Name,PMH', `Ana Ruiz${','.repeat(16_383)}`, `Ben Osei,"${pmh}"`);
+  expect(readTable(table).values).toEqual([{ name: 'Ana Ruiz' }, { name: 'Ben Osei', pmh }]);
 });
 
 test('the copy is deleted even if it can’t be read', async () => {

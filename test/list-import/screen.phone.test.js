@@ -3,7 +3,7 @@ import { fullDisk } from '../fakes/database';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 
-test('a failed picker or a full disk keeps the pasted list for another try', async () => {
+test('a long paste that is refused, a failed picker or a full disk keeps the pasted list for another try', async () => {
   const { ports, notebook } = await wardOf();
   await notebook.close();
   ports.clipboard.text = 'C3 Ana Ruiz 45F';
@@ -13,6 +13,10 @@ test('a failed picker or a full disk keeps the pasted list for another try', asy
   fireEvent.press(await screen.findByTestId('list-import'));
   fireEvent.press(await screen.findByRole('button', { name: 'Paste' }, { timeout: 30_000 }));
   await screen.findByText('Ana Ruiz');
+
+  ports.clipboard.text = `Bed,Name\n${','.repeat(100_000)}`;
+  fireEvent.press(screen.getByRole('button', { name: 'Paste' }));
+  await screen.findByText(/more than 200 columns/);
 
   fireEvent.press(screen.getByTestId('list-import-file'));
   await screen.findByText(/didn’t work/);

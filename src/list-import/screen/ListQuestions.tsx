@@ -10,6 +10,7 @@ import { Choices } from '@/ui/Choices';
 import { Field } from '@/ui/Field';
 import { Text } from '@/ui/Text';
 import type { DateAnswers } from '../read/date-columns';
+import { refusalText } from './describe-list';
 import type { ListDraft } from './use-list-draft';
 
 function DateQuestion({ draft, topic }: { draft: ListDraft; topic: keyof DateAnswers }): ReactNode {
@@ -42,9 +43,10 @@ function DateQuestion({ draft, topic }: { draft: ListDraft; topic: keyof DateAns
 }
 
 function Problem({ draft: { table, preview, stale } }: { draft: ListDraft }): ReactNode {
-  const { listImport } = useWords();
+  const words = useWords();
+  const { listImport } = words;
   if (table?.refusal) {
-    const message = listImport.refusals[table.refusal.reason](table.refusal.figure);
+    const message = refusalText(table.refusal, words);
     return <Banner tint="danger" icon={CircleAlert} title={listImport.refused} message={message} />;
   }
   if (table?.inferred) return <Banner tint="warn" icon={CircleAlert} {...listImport.noHeadings} />;

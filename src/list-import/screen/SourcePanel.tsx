@@ -12,13 +12,19 @@ import { Icon } from '@/ui/Icon';
 import { Input } from '@/ui/Input';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast';
-import { LIST_LIMITS, MEGABYTE } from '../refusal';
 import { pickList } from '../source/pick-list';
+import { textTable } from '../source/text-table';
+import { tableOrRefusal } from '../table';
+import { refusalText } from './describe-list';
 import type { ListDraft } from './use-list-draft';
+
+/** In characters. Laying out more than this in the field takes far longer than finding that it can't be read. */
+const LONG_PASTE = 50_000;
 
 /** Where the list comes from: the field, the clipboard or a file. */
 export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean }): ReactNode {
-  const { common, listImport } = useWords();
+  const words = useWords();
+  const { common, listImport } = words;
   const { clipboard, files } = usePorts();
   const { source, setSource, table } = draft;
   // The field is uncontrolled, so text from elsewhere gets in by mounting it afresh.
@@ -33,10 +39,8 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
   async function paste(): Promise<void> {
     const text = await clipboard.read();
     if (isBlank(text)) return showToast(listImport.emptyClipboard, { failure: true });
-    // Laying this much out in the field would take far longer than refusing it.
-    if (text.length > LIST_LIMITS.megabytes * MEGABYTE) {
-      return showToast(listImport.refusals.megabytes(LIST_LIMITS.megabytes), { failure: true });
-    }
+    const refusal = text.length > LONG_PASTE && tableOrRefusal(() => textTable(text)).refusal;
+    if (refusal) return showToast(`${listImport.refused}. ${refusalText(refusal, words)}`, { failure: true });
     replaceText(text);
   }
 

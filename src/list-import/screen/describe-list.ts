@@ -1,10 +1,11 @@
-import type { Words } from '@/i18n/words';
 import type { Patient } from '@/db/schema';
+import type { Words } from '@/i18n/words';
 import { isolate, joinFields } from '@/text/direction';
+import { LIMITS } from '@/text/limits';
 import { noonOn } from '@/time/calendar';
 import type { ListedField, Remark } from '../read/listed-patient';
+import type { ListRefusal } from '../refusal';
 import type { Role } from '../table';
-import { LIMITS } from '@/text/limits';
 
 const EXCERPT_LENGTH = 160;
 
@@ -37,4 +38,8 @@ export function remarkText({ role, written, cause }: Remark, words: Words): stri
   const { remark, remarks } = words.listImport;
   const sentence = cause === 'tooLong' ? remarks.tooLong(ROLE_LIMITS[role] ?? LIMITS.longText) : remarks[cause];
   return remark(roleLabel(role, words), isolate(excerpt(written, words), words.direction), sentence);
+}
+
+export function refusalText({ reason, figure }: ListRefusal, { listImport }: Words): string {
+  return listImport.refusals[reason](figure);
 }

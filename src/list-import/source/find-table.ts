@@ -10,9 +10,11 @@ const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe
 /** A terminal's colours and its end-of-file mark. */
 const TERMINAL_CODES = /\x1b\[[\d;]*m|\x1a/g;
 
+export const LINE_BREAK = /\r\r?\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+
 export function plainText(text: string): string {
   return text
-    .replace(/\r\r?\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE, '')
     .replace(TERMINAL_CODES, '')
     .replace(/[\u00a0\u2007\u2009\u202f]/g, ' ');

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
-import { ListRefusal, MEGABYTE, requireWithin } from '../refusal';
+import { LIST_LIMITS, ListRefusal, MEGABYTE, requireWithin } from '../refusal';
 import type { Row, Table } from '../table';
 import { alignedPieces, alignedRows } from './aligned-rows';
-import { findTable, plainText, saysSomething } from './find-table';
+import { findTable, LINE_BREAK, plainText, saysSomething } from './find-table';
 import { headingScore, TITLE_ROWS } from './headings';
 import { LONGEST_LINE, looksLikeMessage, messageTable } from './message-table';
 
@@ -10,6 +10,14 @@ import { LONGEST_LINE, looksLikeMessage, messageTable } from './message-table';
 const RULED = ['\t', '|', '│'];
 const SEPARATORS = [...RULED, ';', ',', '؛', '،'];
 const LINES_A_ROW = 50;
+/** A spreadsheet may pad a row with empty cells as far as its own last column. */
+const WIDEST_SHEET = 16_384;
+
+/** Stops counting at the limit, where parsing would first make millions of cells. */
+function isWiderThanAnySheet(line: string, delimiter: string): boolean {
+  if (line.length < WIDEST_SHEET) return false;
+  return line.replace(/"[^"]+"/g, '').split(delimiter, WIDEST_SHEET + 1).length > WIDEST_SHEET;
+}
 
 /** Splits delimited text into rows that know their line. */
 export function splitRows(text: string, delimiter: string, quotesAreText = false): Row[] {
@@ -27,9 +35,10 @@ export function splitRows(text: string, delimiter: string, quotesAreText = false
       // Two ditto marks read as one quoted cell, which would swallow the patient between them.
       broken = errors.length > 0 || (ruled && cells.some((cell) => cell.includes('\n') && cell.includes(delimiter)));
       if (broken) return parser.abort();
-      if (cells.some(saysSomething)) rows.push({ line, cells });
+      const whole = cells.join('');
+      if (saysSomething(whole)) rows.push({ line, cells });
       requireWithin('rows', rows.length - TITLE_ROWS);
-      line += cells.join('').split('\n').length;
+      line += whole.split('\n').length;
     },
   });
   if (!broken) return rows;
@@ -38,6 +47,9 @@ export function splitRows(text: string, delimiter: string, quotesAreText = false
 }
 
 function delimitedTable(text: string, delimiter: string, width: number): Table {
+  if (text.split('\n').some((line) => isWiderThanAnySheet(line, delimiter))) {
+    throw new ListRefusal('columns', LIST_LIMITS.columns);
+  }
   const rows = splitRows(text, delimiter);
   if (delimiter === '\t') return findTable(rows);
   // A separator typed within a cell pushes the rest of its row under the wrong headings.
@@ -56,13 +68,13 @@ function usualWidth(lines: readonly string[][]): number {
 /** Reads pasted or decoded text as whichever it is: a delimited table, aligned columns or a message. */
 export function textTable(written: string): Table {
   requireWithin('megabytes', written.length / MEGABYTE);
+  requireWithin('rows', written.split(LINE_BREAK, LIST_LIMITS.rows * LINES_A_ROW + 1).length / LINES_A_ROW);
   // Excel's "sep=" line is left empty, so that lines keep their numbers.
   const text = plainText(written).replace(/^"?sep=.*/i, '');
   if (text.includes('\0')) throw new ListRefusal('encoding');
   if (/^(%PDF|\{\\rtf|<[!?a-z]|(\[\s*)?\{\s*")/i.test(text.trimStart())) throw new ListRefusal('notAList');
 
   const lines = text.split('\n');
-  requireWithin('rows', lines.length / LINES_A_ROW);
   const top = lines
     .filter(saysSomething)
     .slice(0, TITLE_ROWS)
