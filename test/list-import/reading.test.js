@@ -124,6 +124,14 @@ describe('values', () => {
   const readCells = (headings, cells) => read(`Name\t${headings}`, `Ana Ruiz\t${cells}`);
 
   test.each([
+    ['1. Replace K if below 3. Then recheck 2. CXR', ['Replace K if below 3. Then recheck', 'CXR']],
+    ['"1. Drain out on day 2. Tell family\n2. CXR"', ['Drain out on day 2. Tell family', 'CXR']],
+    ['(١) أشعة (٢) تحليل', ['أشعة', 'تحليل']],
+  ])('the jobs in %j lose their numbering and no other number', (cell, jobs) => {
+    expect(readCells('Jobs', cell).patients[0].jobs).toEqual(jobs);
+  });
+
+  test.each([
     ['Age/Sex', 'F/٧٨', { ageYears: 78, sex: 'F' }],
     ['Age', '67yoM', { ageYears: 67, sex: 'M' }],
     ['Age', 'M/52', { ageYears: 52, sex: 'M' }],

@@ -56,10 +56,24 @@ export function wholeBed(written: Written): string {
   return bedKey.startsWith(roomKey) && /\D/.test(boundary) ? bed : `${room}-${bed}`;
 }
 
+const LINE_NUMBER = /^ *\(?\p{N}{1,2}[.)] /gmu;
+const INLINE_NUMBER = /(?:^|\s)\(?(\p{N}{1,2})[.)] /gu;
+
+/** A number may also end a sentence ("if below 3. Then"), so it counts only at a line's start or next in sequence. */
+function withoutNumbering(text: string): string {
+  if (!/^\(?[1١][.)] /.test(text)) return text;
+  if (text.match(LINE_NUMBER)!.length > 1) return text.replace(LINE_NUMBER, '');
+  let next = 1;
+  return text.replace(INLINE_NUMBER, (whole, number: string) => {
+    if (Number(westernDigits(number)) !== next) return whole;
+    next += 1;
+    return '\n';
+  });
+}
+
 /** Lines, semicolons, bullets, empty boxes and numbering separate jobs. A comma doesn't: "If K > 6, call". */
 export function splitJobs(text: string): string[] {
-  const numbered = /^\(?[1١][.)] /.test(text);
-  return (numbered ? text.replace(/(^|\s)\(?\p{N}[.)] /gu, '\n') : text)
+  return withoutNumbering(text)
     .split(/[\n;؛•☐□]|\[ ?\]/)
     .map((job) => job.trim().replace(/^[-–*] +/, ''))
     .filter((job) => !isPlaceholder(job));
