@@ -111,6 +111,9 @@ describe('losing text', () => {
     ['Aspirin\nStatin', 'Aspirin\n', true],
     ['15 mg, then 5 mg', '5 mg', true],
     ['25 mg', '5 mg', false],
+    ['2.5 mg', '5 mg', false],
+    ['K 5.9', 'K 5', false],
+    ['K 5. Repeat', 'K 5', true],
     ['12', '1', false],
     ['مستقرة', 'مستقر', false],
   ])('%j contains %j: %s', (whole, part, expected) => expect(contains(whole, part)).toBe(expected));

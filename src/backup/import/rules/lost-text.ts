@@ -11,12 +11,15 @@ export interface FieldText {
 }
 
 const WITHIN_WORD = /^[\p{L}\p{M}\p{N}]{2}$/u;
+const DECIMAL = /\p{N}[.,٫]\p{N}/u;
 
-/** Whether `whole` contains `part` as whole words: bed 12 doesn't contain bed 1, nor "25 mg" "5 mg". */
+/** Whether `whole` contains `part` as whole words: bed 12 doesn't contain bed 1, nor "2.5 mg" "5 mg". */
 export function contains(whole: string, part: string): boolean {
   const wanted = part.trim();
   if (isBlank(wanted)) return true;
-  const splitsWord = (index: number): boolean => index > 0 && WITHIN_WORD.test(whole.slice(index - 1, index + 1));
+  const around = (index: number, reach: number): string => whole.slice(Math.max(index - reach, 0), index + reach);
+  const splitsWord = (index: number): boolean =>
+    index > 0 && (WITHIN_WORD.test(around(index, 1)) || DECIMAL.test(around(index, 2)));
   for (let start = whole.indexOf(wanted); start >= 0; start = whole.indexOf(wanted, start + 1)) {
     if (!splitsWord(start) && !splitsWord(start + wanted.length)) return true;
   }
