@@ -1,6 +1,6 @@
 import type { BackupHeader } from '@/backup/file/header';
 import type { OpenBackup } from '@/backup/file/read-backup';
-import { BACKUP_TABLES, type BackupRow, type BackupTable } from '@/backup/file/rows';
+import { byTable, type BackupLine, type BackupRow, type FileTables } from '@/backup/file/rows';
 import type { ReportProgress } from '@/backup/progress';
 import type { Patient } from '@/db/schema';
 import { NO_BED } from '@/patients/order';
@@ -9,7 +9,6 @@ import type { LOOKALIKES } from '@/patients/roster';
 import { isBlank } from '@/text/typed-text';
 
 type Lookalike = (typeof LOOKALIKES)[number];
-type Tables = { [Table in BackupTable]: BackupRow<Table>[] };
 
 /** A patient with all that belongs to them. */
 export interface Chart extends Patient {
@@ -37,13 +36,13 @@ const TELLING_KEYS: Record<Lookalike, (patient: Patient) => string | null> = {
 };
 
 /** Gives nothing unless the whole file is sound. */
-export async function readContents({ header, chunks }: OpenBackup, report?: ReportProgress): Promise<Contents> {
-  const tables = Object.fromEntries<unknown[]>(BACKUP_TABLES.map((table) => [table, []]));
+export async function readContents({ header, chunks }: OpenBackup, report: ReportProgress): Promise<Contents> {
+  const read: BackupLine[][] = [];
   for await (const { lines, fraction } of chunks()) {
-    for (const { table, row } of lines) tables[table]!.push(row);
-    await report?.(fraction);
+    read.push(lines);
+    await report(fraction);
   }
-  const rows = tables as Tables;
+  const rows = byTable(read.flat());
   return {
     header,
     areas: rows.area.sort((a, b) => a.position - b.position),
@@ -54,7 +53,7 @@ export async function readContents({ header, chunks }: OpenBackup, report?: Repo
   };
 }
 
-function chartsOf(rows: Tables): Chart[] {
+function chartsOf(rows: FileTables): Chart[] {
   const areaNames = new Map(rows.area.map(({ id, name }) => [id, name]));
   const charts = rows.patient.map((patient): Chart => ({
     ...patient,

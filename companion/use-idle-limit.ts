@@ -1,8 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 export const IDLE_MINUTES = 10;
 
-const MINUTE_MS = 60_000;
 const CHECK_MS = 1000;
 const SIGNS_OF_USE = ['keydown', 'input', 'pointerdown', 'pointermove', 'wheel'];
 
@@ -26,7 +26,7 @@ export function useIdleLimit(active: boolean, onIdle: () => void): boolean {
 
     function check(): void {
       const { wall, steady } = clocks();
-      const minutes = Math.max(wall - usedAt.wall, steady - usedAt.steady) / MINUTE_MS;
+      const minutes = Math.max(wall - usedAt.wall, steady - usedAt.steady) / millisecondsInMinute;
       if (minutes < IDLE_MINUTES) return setLastMinute(minutes >= IDLE_MINUTES - 1);
       stop();
       expire();

@@ -1,6 +1,7 @@
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { BackupRow } from '@/backup/file/rows';
+import { AREA_SORTS } from '@/db/schema';
 import { areaHandovers } from '@/handover/blocks';
 import { handoverHtml } from '@/handover/handover-html';
 import { listHtml } from '@/handover/list-html';
@@ -9,8 +10,6 @@ import type { Contents } from '../contents';
 import { Button } from '../kit/Button';
 import { Choices } from '../kit/Choices';
 import { usePrint } from '../use-print';
-
-const SORTS = ['round', 'bed'] as const;
 
 interface Props {
   contents: Contents;
@@ -22,7 +21,7 @@ export function AreaSort({ area, onChange }: Pick<Props, 'area'> & { onChange(ar
   return (
     <Choices
       label={list.sort}
-      options={SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
+      options={AREA_SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
       value={area.sort}
       onChange={(sort) => onChange({ ...area, sort })}
     />

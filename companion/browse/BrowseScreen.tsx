@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { UserRound } from 'lucide-react';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
@@ -8,8 +9,6 @@ import { PatientPane, type PaneChoices } from '../patient/PatientPane';
 import { entriesIn, type View } from './listing';
 import { ListPane } from './ListPane';
 import { Sidebar } from './Sidebar';
-
-const MINUTE_MS = 60_000;
 
 export function BrowseScreen({ contents, onClose }: { contents: Contents; onClose(): void }): ReactNode {
   const words = useWords();
@@ -31,7 +30,7 @@ export function BrowseScreen({ contents, onClose }: { contents: Contents; onClos
   }, []);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), MINUTE_MS);
+    const timer = setInterval(() => setNow(new Date()), millisecondsInMinute);
     return () => clearInterval(timer);
   }, []);
 

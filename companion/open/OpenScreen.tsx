@@ -23,7 +23,8 @@ interface Props {
 
 export function OpenScreen({ file, wasIdle, onChoose, onOpen }: Props): ReactNode {
   const words = useWords();
-  const { open: text, kinds, idle } = words.companion;
+  const { open: text, idle } = words.companion;
+  const { kinds } = words.fileImport;
   const { header, problem, fraction, inspect, open, cancel } = useOpening(onOpen);
   const [dragging, setDragging] = useState(false);
   const [submitted, setSubmitted] = useState(false);

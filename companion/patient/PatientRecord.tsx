@@ -6,10 +6,10 @@ import { useWords } from '@/i18n/use-words';
 import { noteHeading, passagesOf } from '@/notes/note-reading';
 import { calendarDate, noonOn } from '@/time/calendar';
 import type { Chart } from '../contents';
+import { Card } from '../kit/Card';
 import { Paragraphs } from '../kit/Paragraphs';
 import { DueTag } from './PatientTags';
 
-const CARD = 'rounded-card border border-line bg-card';
 const COLUMN = 'flex min-w-0 flex-1 basis-[20rem] flex-col gap-2.5';
 const PAIR = 'grid grid-cols-2 *:border-line first:*:border-e';
 
@@ -40,18 +40,18 @@ export function PatientRecord({ patient, now }: { patient: Chart; now: Date }): 
   return (
     <div className="flex flex-wrap items-start gap-2.5">
       <div className={COLUMN}>
-        <div className={`${CARD} divide-y divide-line`}>
+        <Card className="divide-y divide-line">
           {field(details.diagnosis, patient.diagnosis)}
           <div className={PAIR}>{safetyFacts(patient, words).map(({ label, text }) => field(label, text))}</div>
           <div className={PAIR}>{[date('dob'), date('admittedOn')]}</div>
-        </div>
-        <div className={`${CARD} divide-y divide-line`}>
+        </Card>
+        <Card className="divide-y divide-line">
           {SECTIONS.map((name) => field(fields[name], sectionText(patient, name, words)))}
-        </div>
+        </Card>
       </div>
       <div className={COLUMN}>
         {followUps.length > 0 && (
-          <div className={CARD}>
+          <Card>
             <Section title={words.followUps.title}>
               <ul className="flex flex-col gap-1.5">
                 {openFirst.map((followUp) => (
@@ -62,18 +62,18 @@ export function PatientRecord({ patient, now }: { patient: Chart; now: Date }): 
                 ))}
               </ul>
             </Section>
-          </div>
+          </Card>
         )}
         {notes.map((note) => (
-          <div key={note.id} data-testid="note" className={CARD}>
+          <Card key={note.id} data-testid="note">
             <Section title={noteHeading(note, calendarDate(now), words)}>
               {passagesOf(note, notes).map(({ text, carried }, index) => (
                 <Paragraphs key={index} text={text} className={carried ? 'text-faint' : undefined} />
               ))}
             </Section>
-          </div>
+          </Card>
         ))}
-        {notes.length === 0 && <p className={`${CARD} p-card text-soft`}>{words.companion.page.noNotes}</p>}
+        {notes.length === 0 && <Card className="p-card text-soft">{words.companion.page.noNotes}</Card>}
       </div>
     </div>
   );

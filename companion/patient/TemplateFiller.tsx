@@ -10,6 +10,7 @@ import { fillTemplate, templateValues } from '@/templates/fill-template';
 import { calendarDate } from '@/time/calendar';
 import type { Chart, Contents } from '../contents';
 import { Button } from '../kit/Button';
+import { Card } from '../kit/Card';
 import { Choices } from '../kit/Choices';
 import { Notice } from '../kit/Notice';
 import { Paragraphs } from '../kit/Paragraphs';
@@ -94,9 +95,9 @@ export function TemplateFiller({ contents, patient, now, templateId, onTemplate 
         ) : (
           <Notice tint="danger" icon={CircleAlert} text={words.companion.page.notCopied} />
         ))}
-      <div data-testid="template-preview" className="rounded-card border border-line bg-card p-card">
+      <Card data-testid="template-preview" className="p-card">
         <Paragraphs text={text} />
-      </div>
+      </Card>
     </div>
   );
 }

@@ -6,6 +6,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 const flag = () => integer({ mode: 'boolean' }).notNull();
 const json = <Value>() => text({ mode: 'json' }).$type<Value>().notNull();
 
+export const AREA_SORTS = ['round', 'bed'] as const;
 export const SEXES = ['M', 'F', 'other', 'unknown'] as const;
 export const NOTE_KINDS = ['round', 'event', 'followup', 'custom'] as const;
 export const SEVERITIES = ['stable', 'watcher', 'unstable'] as const;
@@ -18,7 +19,7 @@ export const area = sqliteTable('area', {
   id: text().primaryKey(),
   name: text().notNull(),
   position: integer().notNull(),
-  sort: text({ enum: ['round', 'bed'] }).notNull(),
+  sort: text({ enum: AREA_SORTS }).notNull(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
 });

@@ -1,7 +1,7 @@
 import type { Note } from '@/db/schema';
 import { noteTitle } from '@/notes/note-reading';
 import { flagLines } from '@/patients/describe';
-import { TEXT_FIELDS } from '@/patients/fields';
+import { isVital, TEXT_FIELDS } from '@/patients/fields';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
@@ -15,7 +15,7 @@ export interface WholeRecord {
   notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
 }
 
-export const SECTIONS = TEXT_FIELDS.filter((field) => field !== 'allergies' && field !== 'resusStatus');
+export const SECTIONS = TEXT_FIELDS.filter((field) => !isVital(field));
 
 const STYLE = `
 main { font-size: 10pt }

@@ -6,7 +6,7 @@ import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 import { outgoingSeverity, outgoingText, WRITTEN_FIELDS, type AreaHandover, type Block } from './blocks';
 
-export interface HandoverContext extends Omit<PrintContext, 'paper'> {
+export interface HandoverContext extends Pick<PrintContext, 'words' | 'now'> {
   /** Tells the reader that other patients were left out. */
   flaggedOnly?: boolean;
 }
@@ -44,8 +44,8 @@ function blockText(block: Block, { words, now }: HandoverContext): string {
 
 /** The handover as a message. Blank fields are left out. */
 export function handoverText(areas: readonly AreaHandover[], context: HandoverContext): string {
-  const { words, now, asOf } = context;
-  const time = words.documents.asOf(fullTime(asOf ?? now, words));
+  const { words, now } = context;
+  const time = words.documents.asOf(fullTime(now, words));
   const sections = areas.map(({ areaName, blocks }) => {
     const heading = [
       joinFields([words.handover.title, areaName], words.direction),

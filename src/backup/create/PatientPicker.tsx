@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
 import { ageAndSex, mrnLabel } from '@/patients/describe';
+import { Nameplate } from '@/patients/Nameplate';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { matchesSearch, searchTerms } from '@/search/search-key';
-import { joinFields } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { CARD } from '@/ui/Card';
 import { Tick } from '@/ui/Checkbox';
@@ -61,7 +61,6 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
   );
 
   function row({ item }: { item: (typeof shown)[number] }): ReactElement {
-    const mrn = mrnLabel(item.mrn, words);
     return (
       <Touchable
         repeatable
@@ -72,12 +71,9 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
         className={`${CARD} mb-2 flex-row items-center gap-2.5 px-2.5 py-2`}
       >
         <BedBadge bed={item.bed} />
-        <View className="flex-1">
+        <Nameplate facts={[ageAndSex(item, today, words), mrnLabel(item.mrn, words), item.area.name]}>
           <Text variant="row">{item.name}</Text>
-          <Text variant="caption" tone="soft">
-            {joinFields([ageAndSex(item, today, words), mrn, item.area.name], words.direction)}
-          </Text>
-        </View>
+        </Nameplate>
         <Tick checked={chosen.has(item.id)} />
       </Touchable>
     );

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { NOTE_KINDS, SEVERITIES, SEXES, TEMPLATE_KINDS } from '@/db/schema';
+import { AREA_SORTS, NOTE_KINDS, SEVERITIES, SEXES, TEMPLATE_KINDS } from '@/db/schema';
 import { LIMITS } from '@/text/limits';
 import { BackupError } from './backup-error';
 
@@ -64,7 +64,7 @@ const ROWS = {
     id,
     name: filled(LIMITS.areaName),
     position: z.int(),
-    sort: z._default(z.enum(['round', 'bed']), 'round'),
+    sort: z._default(z.enum(AREA_SORTS), 'round'),
     createdAt: time,
     updatedAt: timeOrOldest,
   }),
@@ -131,11 +131,18 @@ const ROWS = {
 export type BackupTable = keyof typeof ROWS;
 export type BackupRow<Table extends BackupTable> = z.output<(typeof ROWS)[Table]>;
 export type BackupLine = { [Table in BackupTable]: { table: Table; row: BackupRow<Table> } }[BackupTable];
+export type FileTables = { [Table in BackupTable]: BackupRow<Table>[] };
 
 export const BACKUP_TABLES = Object.keys(ROWS) as BackupTable[];
 
 export function fieldsOf(table: BackupTable): string[] {
   return Object.keys(ROWS[table].shape);
+}
+
+export function byTable(lines: readonly BackupLine[]): FileTables {
+  const tables = Object.fromEntries<unknown[]>(BACKUP_TABLES.map((table) => [table, []]));
+  for (const { table, row } of lines) tables[table]!.push(row);
+  return tables as FileTables;
 }
 
 /** Checks one parsed line, drops unknown fields and fills in absent ones. */

@@ -7,6 +7,7 @@ import type { Words } from '@/i18n/words';
 import { markDischarged } from '@/patients/discharge';
 import { readMatches } from '@/patients/matching';
 import type { OpenBackup } from '../file/read-backup';
+import type { FileTables } from '../file/rows';
 import type { ReportProgress } from '../progress';
 import { replacementLoss, type Choices } from './rules/choices';
 import {
@@ -21,7 +22,7 @@ import {
 import { ENTRY_TABLES } from './rules/merge-entries';
 import { mergeTemplates } from './rules/merge-templates';
 import type { EntryCounts, Preview } from './rules/preview';
-import { fileTables, type FileTables } from './store/file-tables';
+import { fileTables } from './store/file-tables';
 import { adoptIdMemory } from './store/id-memory';
 import { OutdatedPreview } from './store/outdated-preview';
 import { placeAreas } from './store/place-areas';

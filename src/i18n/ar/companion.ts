@@ -5,7 +5,6 @@ import { MINUTE } from './nouns';
 export const companion: Words['companion'] = {
   name: 'راوندبوك للحاسوب',
   edition: 'للحاسوب',
-  kinds: { full: 'نسخة احتياطية كاملة', share: 'ملف مشاركة مرضى' },
   open: {
     title: 'جولتك على شاشة أكبر',
     lead: 'افتح نسخة احتياطية أو ملف مشاركة من راوندبوك للقراءة، ونسخ الملاحظات إلى سجل المستشفى، والطباعة.',

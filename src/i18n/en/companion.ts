@@ -3,7 +3,6 @@ import { count } from './count';
 export const companion = {
   name: 'Roundbook Companion',
   edition: 'Companion',
-  kinds: { full: 'Full backup', share: 'Shared patients' },
   open: {
     title: 'Your round, on a bigger screen',
     lead: 'Open a Roundbook backup or share file to read it, copy notes into the hospital’s record, and print.',

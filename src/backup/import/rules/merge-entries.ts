@@ -1,3 +1,4 @@
+import { HANDOVER_FIELDS, WRITTEN_FIELDS } from '@/handover/blocks';
 import { isBlank } from '@/text/typed-text';
 import type { BackupRow } from '../../file/rows';
 import { lastEditor, laterOf } from './later-edit';
@@ -13,8 +14,6 @@ export interface EntryRule<Row> {
   /** Two of a patient's entries that agree in these fields are one, whatever their ids. */
   likeness: (keyof Row)[];
 }
-
-const HANDOVER_TEXTS = ['summary', 'actionList', 'situationAwareness', 'synthesis'] as const;
 
 export const ENTRY_RULES: { [Table in EntryTable]: EntryRule<BackupRow<Table>> } = {
   note: {
@@ -44,7 +43,7 @@ export const ENTRY_RULES: { [Table in EntryTable]: EntryRule<BackupRow<Table>> }
   handover: {
     merge(mine, theirs, replace) {
       const merged = { ...mine, editedFrom: { ...mine.editedFrom }, editTimes: { ...mine.editTimes } };
-      for (const field of ['illnessSeverity', ...HANDOVER_TEXTS] as const) {
+      for (const field of HANDOVER_FIELDS) {
         const onlyTheyEdited = field in theirs.editedFrom && !(field in mine.editedFrom) && !mine.editTimes[field];
         if (!replace && !onlyTheyEdited && lastEditor({ mine, theirs }, [field]) === 'mine') continue;
         Object.assign(merged, { [field]: theirs[field] });
@@ -55,7 +54,7 @@ export const ENTRY_RULES: { [Table in EntryTable]: EntryRule<BackupRow<Table>> }
     },
     // The other fields were generated from the record, so nobody's words are in them.
     texts: (row) =>
-      HANDOVER_TEXTS.filter((field) => row.editedFrom[field] !== undefined).map((field) => ({
+      WRITTEN_FIELDS.filter((field) => row.editedFrom[field] !== undefined).map((field) => ({
         field,
         text: row[field],
         editedAt: row.editTimes[field],

@@ -3,7 +3,7 @@ import type { Identity, Match } from '@/patients/matching';
 import { VITALS } from '@/patients/fields';
 import type { BackupKind } from '../../file/header';
 import type { BackupRow } from '../../file/rows';
-import { type PatientRow, type Vital } from './merge-patient';
+import type { PatientRow, Vital } from './merge-patient';
 
 /** As much of a patient as the preview needs, so that a large file's records aren't all held at once. */
 export type Brief = Identity &

@@ -2,7 +2,7 @@ import { insertRows, isAmong } from '@/db/batches';
 import { readDeleted } from '@/db/deletion';
 import type { Reader, Writer } from '@/db/notebook';
 import { area, deletedId, followUp, handover, idAlias, note, patient, template } from '@/db/schema';
-import type { FileTables } from './file-tables';
+import type { FileTables } from '../../file/rows';
 
 export type Alias = typeof idAlias.$inferSelect;
 
