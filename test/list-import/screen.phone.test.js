@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { writeXlsx } from 'hucre/xlsx';
 import { fullDisk } from '../fakes/database';
+import { quickPorts } from '../lock/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 
@@ -29,4 +31,19 @@ test('a long paste that is refused, a failed picker or a full disk keeps the pas
   ports.database.fault = () => false;
   await act(async () => fireEvent.press(screen.getByTestId('list-import-confirm')));
   expect(await screen.findByTestId('patient-name')).toHaveTextContent('Ana Ruiz');
+});
+
+test('a hidden sheet that holds rows is named above the preview', async () => {
+  const { ports, notebook } = await wardOf([], quickPorts());
+  await notebook.close();
+  const sheets = [
+    { name: 'Cover', rows: [['Monday']] },
+    { name: 'Nights', hidden: true, rows: [['Name'], ['Ana Ruiz']] },
+  ];
+  ports.files.toPick = { name: 'ward.xlsx', bytes: await writeXlsx({ sheets }) };
+  await renderApp(ports);
+  fireEvent.press(await screen.findByTestId('area-row'));
+  fireEvent.press(await screen.findByTestId('list-import'));
+  fireEvent.press(await screen.findByTestId('list-import-file'));
+  expect(await screen.findByText('Hidden sheets aren’t read: Nights')).toBeOnTheScreen();
 });
