@@ -28,7 +28,9 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  corePlugins: { borderWidth: false },
+  // React Native's views need no reset, and rules that match every element slow each of a browser's redraws.
+  corePlugins: { borderWidth: false, preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   plugins: [borderWidths, arabicLines],
   theme: {
     colors: {
