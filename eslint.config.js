@@ -37,6 +37,11 @@ const UNCOVERABLE = {
   importNames: ['Modal', 'Alert'],
   message: "The lock can't cover a native modal. Use the kit.",
 };
+const STALE_IN_MEMO = {
+  regex: '^react$',
+  importNames: ['useEffectEvent'],
+  message: 'In a memo component, React 19.2 never updates it. Use use-latest-callback.',
+};
 const RAW_CONTROLS = {
   group: ['react-native'],
   importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Share', 'AppState'],
@@ -45,7 +50,10 @@ const RAW_CONTROLS = {
 };
 
 const imports = (...patterns) => ({
-  '@typescript-eslint/no-restricted-imports': ['error', { patterns: [TOOLING, BARRELS, UNCOVERABLE, ...patterns] }],
+  '@typescript-eslint/no-restricted-imports': [
+    'error',
+    { patterns: [TOOLING, BARRELS, UNCOVERABLE, STALE_IN_MEMO, ...patterns] },
+  ],
 });
 
 const EVERYWHERE = [

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 export const IDLE_MINUTES = 10;
 
@@ -9,7 +10,7 @@ const SIGNS_OF_USE = ['keydown', 'input', 'pointerdown', 'pointermove', 'wheel']
 /** While `active`, calls `onIdle` after ten minutes without use. True during the last of them. */
 export function useIdleLimit(active: boolean, onIdle: () => void): boolean {
   const [lastMinute, setLastMinute] = useState(false);
-  const expire = useEffectEvent(onIdle);
+  const expire = useLatestCallback(onIdle);
 
   useEffect(() => {
     if (!active) return;
@@ -42,7 +43,7 @@ export function useIdleLimit(active: boolean, onIdle: () => void): boolean {
     const options = { capture: true, passive: true, signal: listening.signal };
     for (const type of SIGNS_OF_USE) window.addEventListener(type, noteUse, options);
     return stop;
-  }, [active]);
+  }, [active, expire]);
 
   return lastMinute;
 }

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /** Runs `action` for a matching key press anywhere on the page. */
 export function useShortcut(matches: (event: KeyboardEvent) => boolean, action: () => unknown): void {
-  const handle = useEffectEvent((event: KeyboardEvent) => {
+  const handle = useLatestCallback((event: KeyboardEvent) => {
     if (!matches(event)) return;
     event.preventDefault();
     action();
@@ -10,5 +11,5 @@ export function useShortcut(matches: (event: KeyboardEvent) => boolean, action: 
   useEffect(() => {
     window.addEventListener('keydown', handle);
     return () => window.removeEventListener('keydown', handle);
-  }, []);
+  }, [handle]);
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useNotebook } from '@/db/use-notebook';
 import { currentWords } from '@/i18n/use-words';
 import { whenUnlocked } from '@/lock/lock-store';
@@ -21,7 +22,7 @@ export function useReminderTaps(): void {
   const questionOpen = useOpenQuestion(({ question }) => question !== null);
   const mustWait = sheetOpen || questionOpen;
 
-  const openTapped = useEffectEvent(() => {
+  const openTapped = useLatestCallback(() => {
     const reminderId = tappedId.current;
     if (reminderId === null || mustWait) return;
     tappedId.current = null;
@@ -41,7 +42,7 @@ export function useReminderTaps(): void {
         tappedId.current = id;
         openTapped();
       }),
-    [reminders],
+    [reminders, openTapped],
   );
-  useEffect(() => openTapped(), [mustWait]);
+  useEffect(() => openTapped(), [mustWait, openTapped]);
 }

@@ -37,7 +37,8 @@ export function searchTerms(query: string): SearchTerms {
   const asOneCode = foldCode(query);
   return [...new Set(folded.split(' '))].map((word) => {
     // Bed 3-2 is not bed 32, so only words with no digits lose their joiners.
-    const joined = /^\p{L}\D*$/u.test(word) ? word.replace(JOINERS, '') : word;
+    const bare = word.replace(JOINERS, '');
+    const joined = bare !== word && /^\p{L}\D*$/u.test(word) ? bare : word;
     const spellings = new Set([word, joined, withoutArticle(joined) || joined, asOneCode]);
     return [...spellings].map((spelling) => ` ${spelling}`);
   });

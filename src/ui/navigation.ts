@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useIsConcealed } from './Concealable';
 
 /** A screen that a link or a reminder opened may have nothing beneath it. */
@@ -11,7 +12,7 @@ export function goBack(otherwise: Href = '/'): void {
 
 /** While `active` and uncovered, Android's back button does this and nothing else. */
 export function useHardwareBack(active: boolean, onBack: () => unknown): void {
-  const handle = useEffectEvent(onBack);
+  const handle = useLatestCallback(onBack);
   const concealed = useIsConcealed();
   useEffect(() => {
     if (!active || concealed || Platform.OS !== 'android') return;
@@ -20,5 +21,5 @@ export function useHardwareBack(active: boolean, onBack: () => unknown): void {
       return true;
     });
     return () => subscription.remove();
-  }, [active, concealed]);
+  }, [active, concealed, handle]);
 }

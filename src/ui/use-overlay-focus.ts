@@ -1,20 +1,21 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { usePorts } from '@/ports/use-ports';
 import { useIsConcealed } from './Concealable';
 import { lastPressed, notePressed } from './last-pressed';
 
-/** The view with this ref takes the focus on mounting, and afterwards hands it back to the control that opened it. */
-export function useOverlayFocus(covering = true): RefObject<View | null> {
+/** The view with this ref takes the focus as its overlay opens, and afterwards hands it back to the control that opened it. */
+export function useOverlayFocus({ open = true, covering = true } = {}): RefObject<View | null> {
   const { screenReader } = usePorts();
   const concealed = useIsConcealed();
   const target = useRef<View>(null);
-  const focus = useEffectEvent((view: View | null) => view && !concealed && screenReader.focus(view));
+  const focus = useLatestCallback((view: View | null) => view && !concealed && screenReader.focus(view));
   // Only as it opens: a rotation must not take the focus from a field.
-  const covers = useEffectEvent(() => covering);
+  const covers = useLatestCallback(() => covering);
 
   useEffect(() => {
-    if (!covers()) return;
+    if (!open || !covers()) return;
     const opener = lastPressed();
     focus(target.current);
     return () => {
@@ -22,6 +23,6 @@ export function useOverlayFocus(covering = true): RefObject<View | null> {
       notePressed(opener);
       focus(opener);
     };
-  }, []);
+  }, [open, covers, focus]);
   return target;
 }

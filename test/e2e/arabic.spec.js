@@ -40,7 +40,7 @@ test('a round in Arabic, from the list to the handover, with mirrored gestures',
 
   await test.step('a row slides to the right', async () => {
     await app.swipe(app.row('Sam O'), 'right');
-    await expectLeftOf(app.button('تخريج'), app.row('Sam O'));
+    await expectLeftOf(app.button('تخريج'), app.row('Sam O').getByRole('checkbox'));
     await app.button('تخريج').tap();
     await expect(app.text('تمت معاينة 2 من 11')).toBeVisible();
   });

@@ -32,11 +32,20 @@ test('with 400 patients, only what is near the screen is mounted and only what c
   expect(byTick.filter((owner) => owner === 'patient-row')).toHaveLength(1);
   expect(await page.getByTestId('patient-row').count()).toBeLessThan(45);
 
+  const fifthRow = await app.id('patient-row').nth(4).elementHandle();
+  await app.id('list-search').fill('B390');
+  await expect(page.getByTestId('patient-bed')).toHaveText(['B390']);
+  await app.id('list-search').fill('zara');
+  await expect(page.getByTestId('patient-row').nth(7)).toBeInViewport();
+  await expect(page.getByTestId('patient-name').filter({ hasNotText: 'Zara' })).toHaveCount(0);
+  await app.button('Clear search').tap();
+  await fifthRow.waitForElementState('visible');
+
   await app.id('patient-name').nth(5).tap();
   await app.button('Next patient').tap();
   await app.button('Next patient').tap();
   await expect(app.id('page-position')).toHaveText('8 of 400');
-  await expect(page.getByTestId('page-name')).toHaveCount(3);
+  await expect(page.getByTestId('field-hospitalCourse')).toHaveCount(3);
 
   await app.id('field-psh').tap();
   await app.field('Past surgical history').pressSequentially('N');
@@ -44,6 +53,7 @@ test('with 400 patients, only what is near the screen is mounted and only what c
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 30_000);
   expect(await redrawnBy(page, '[data-testid^=field-]', () => page.keyboard.type('one'))).toEqual(['field-psh']);
+
   await context.close();
   expect(faults).toEqual([]);
 });

@@ -30,6 +30,36 @@ test('text typed just before a swipe stays with its own patient', async ({ app, 
   await expect(app.patientPage).not.toContainText('Only Sam');
 });
 
+test('a page that is opened from the list shows no other patient, even for a frame', async ({ app, page }) => {
+  await app.openList();
+  await page.evaluate(() => {
+    requestAnimationFrame(function look() {
+      for (const name of document.querySelectorAll('[data-testid=pager] h1')) {
+        const { left, right } = name.getBoundingClientRect();
+        const inView = right > 0 && left < innerWidth && name.checkVisibility({ opacityProperty: true });
+        if (inView) window.shown?.add(name.textContent);
+      }
+      requestAnimationFrame(look);
+    });
+  });
+  const waitingName = page.locator('[inert] [data-testid=pager] h1');
+  const visits = [
+    ['أحمد عبد الله', 'أحمد عبد الله'],
+    ['Elif Yılmaz', 'Inès Møller'],
+    ['فاطمة الزهراء حسن', 'Inès Møller'],
+  ];
+  for (const [waiting, opened] of visits) {
+    await expect(waitingName).toHaveText([waiting]);
+    await expect(page.getByTestId('patient-page')).toHaveCount(0);
+    await page.evaluate(() => (window.shown = new Set()));
+    await app.openPatient(opened);
+    await typeInto(app, 'psh', '!');
+    expect(await page.evaluate(() => [...window.shown])).toEqual([opened]);
+    await page.goBack();
+    await expect(page.locator('textarea')).toHaveCount(0);
+  }
+});
+
 test('swiping stops at the ends, follows a slow drag, and keeps its order after a flag', async ({ app }) => {
   await app.openList();
   await app.openPatient('أحمد');

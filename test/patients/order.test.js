@@ -1,7 +1,7 @@
 import { setAreaSort } from '@/areas/area-queries';
 import { clearFlag, raiseFlag } from '@/patients/record';
 import { reorderPatients } from '@/patients/roster';
-import { followList } from '@/patients/round/round-place';
+import { followList, nextToSee } from '@/patients/round/round-place';
 import { wardOf } from '../support/notebook';
 
 test.each([[['A1', 'b 2', 'B10']], [['4', '4a', '12']], [['3-2', '3-10', '32']], [['٢', '10']], [['Z9', 'ب1', null]]])(
@@ -57,4 +57,14 @@ describe('the order that swiping follows', () => {
     expect(followList(place, 'round', [...'ab']).currentId).toBe('b');
     expect(followList(place, 'round', [])).toBeNull();
   });
+});
+
+test.each([
+  [undefined, 'a', 'b'],
+  ['b', 'c', 'd'],
+  ['c', 'ad', 'b'],
+  ['b', 'abcd', 'c'],
+  ['discharged', '', 'a'],
+])('after %s, with "%s" seen, %s is likely next', (lastId, seen, next) => {
+  expect(nextToSee([...'abcd'], new Set(seen), lastId)).toBe(next);
 });

@@ -1,18 +1,17 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { matchesSearch, searchTerms } from '@/search/search-key';
 import { useToday } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
+import { NarrowingList } from '@/ui/NarrowingList';
 import { SwipeArea } from '@/ui/SwipeRows';
 import type { RosterEntry } from '../roster';
 import { ListTools, type ListFilter } from './ListTools';
-import { PatientRow } from './PatientRow';
-import { useRowsInSight } from './use-rows-in-sight';
+import { PatientRow, SeenIdsContext } from './PatientRow';
 
 export interface RowsProps {
   area: Area;
@@ -42,7 +41,9 @@ export function FilteredRows(props: RowsProps): ReactNode {
     <>
       <ListTools area={props.area} filter={filter} />
       <SwipeArea>
-        <MatchingRows {...props} filter={filter} />
+        <SeenIdsContext value={props.seenIds}>
+          <MatchingRows {...props} filter={filter} />
+        </SeenIdsContext>
       </SwipeArea>
     </>
   );
@@ -65,23 +66,28 @@ function MatchingRows({
     if (terms.length > 0) return sorted.filter(({ searchKey }) => matchesSearch(searchKey, terms));
     return unseenOnly ? sorted.filter(({ id }) => !seenIds.has(id)) : sorted;
   }, [sorted, query, unseenOnly, seenIds]);
-  const following = useRowsInSight(shown, selectedId);
+
+  const renderRow = useCallback(
+    (patient: RosterEntry) => (
+      <PatientRow
+        patient={patient}
+        today={today}
+        selected={patient.id === selectedId}
+        onOpen={onOpen}
+        onReorder={onReorder}
+      />
+    ),
+    [today, selectedId, onOpen, onReorder],
+  );
 
   return (
-    <List
-      {...following}
-      data={shown}
-      renderItem={({ item }) => (
-        <PatientRow
-          patient={item}
-          today={today}
-          seen={seenIds.has(item.id)}
-          selected={item.id === selectedId}
-          onOpen={onOpen}
-          onReorder={onReorder}
-        />
-      )}
-      ListEmptyComponent={
+    <NarrowingList
+      items={sorted}
+      shown={shown}
+      selectedId={selectedId}
+      rowTestID="patient-row"
+      renderRow={renderRow}
+      empty={
         query.trim() ? (
           <EmptyState icon={SearchX} {...words.search.noMatch} />
         ) : (

@@ -4,14 +4,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { setAreaSort } from '@/areas/area-queries';
-import type { Area } from '@/db/schema';
+import { AREA_SORTS, type Area } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip, Choices } from '@/ui/Choices';
 import { SearchField } from '@/ui/SearchField';
-
-const SORTS = ['round', 'bed'] as const;
 
 export interface ListFilter {
   query: string;
@@ -42,7 +40,7 @@ export const ListTools = memo(function ListTools({
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Choices
           label={list.sort}
-          options={SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
+          options={AREA_SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
           value={area.sort}
           onChange={(sort) => setAreaSort(notebook, area.id, sort)}
         />

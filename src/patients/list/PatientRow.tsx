@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { attempt } from '@/ui/attempt';
 import { Checkbox } from '@/ui/Checkbox';
 import { SwipeRow, useRowSwipe } from '@/ui/SwipeRows';
+import { useReadPagesAhead } from '../page/use-page-content';
 import { leavingActions } from '../patient-actions';
 import { PatientLink } from '../PatientLink';
 import type { RosterEntry } from '../roster';
@@ -12,30 +13,36 @@ import { useTick } from '../use-seen';
 interface Props {
   patient: RosterEntry;
   today: string;
-  seen: boolean;
   selected: boolean;
   onOpen(id: string): void;
   onReorder(id: string): void;
 }
 
-export const PatientRow = memo(function PatientRow({
+/** Ticks reach the rows past their list, which a tick then doesn't redraw. */
+export const SeenIdsContext = createContext<ReadonlySet<string>>(new Set());
+
+export function PatientRow(props: Props): ReactNode {
+  return <TickedRow {...props} seen={useContext(SeenIdsContext).has(props.patient.id)} />;
+}
+
+const TickedRow = memo(function TickedRow({
+  seen,
   patient,
   today,
-  seen,
   selected,
   onOpen,
   onReorder,
-}: Props): ReactNode {
+}: Props & { seen: boolean }): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
   const tick = useTick();
+  const readPagesAhead = useReadPagesAhead();
   const swipe = useRowSwipe();
   const actions = leavingActions(notebook, patient);
   return (
     <SwipeRow
       rowId={patient.id}
       actions={actions}
-      testID="patient-row"
       className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
     >
       <PatientLink
@@ -48,6 +55,7 @@ export const PatientRow = memo(function PatientRow({
         onAccessibilityAction={({ nativeEvent }) =>
           attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
         }
+        onPressIn={() => readPagesAhead([patient.id])}
         onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
         onLongPress={() => swipe.absorbsPress() || onReorder(patient.id)}
       />

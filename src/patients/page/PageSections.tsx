@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import { PatientFollowUps } from '@/follow-ups/PatientFollowUps';
@@ -48,9 +48,10 @@ export const PageSections = memo(function PageSections({
   notes,
   followUps,
   entry,
-  opening,
-}: Omit<PageContent, 'versions'> & { entry?: RosterEntry; opening?: boolean }): ReactNode {
+}: Omit<PageContent, 'versions'> & { entry?: RosterEntry }): ReactNode {
   const words = useWords().patients;
+  // What lies below the history is mostly off screen, so it follows a moment later.
+  const whole = useDeferredValue(true, false);
   const { id, diagnosis, carriedOver, status } = patient;
   const lookalikes = LOOKALIKES.filter((kind) => entry?.[kind]);
   const field = (name: TextField): ReactNode => (
@@ -68,10 +69,9 @@ export const PageSections = memo(function PageSections({
       </View>
     </View>
   );
-  const Scroller = opening ? ScrollView : KeyboardAwareScrollView;
 
   return (
-    <Scroller bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
       <View className="gap-2.5 px-gutter pb-6">
         {lookalikes.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5">
@@ -95,9 +95,9 @@ export const PageSections = memo(function PageSections({
           <SectionLabel>{words.page.history}</SectionLabel>
           {pair(['pmh', 'psh'], TABLET_COLUMN)}
         </View>
-        {!opening && <NotesSection patientId={id} notes={notes} />}
+        {whole && <NotesSection patientId={id} notes={notes} />}
         <View className="flex-row flex-wrap gap-2.5">
-          {!opening &&
+          {whole &&
             LATER_SECTIONS.map((name) => (
               <View key={name} className={`${CARD} max-w-full grow overflow-hidden ${TABLET_COLUMN}`}>
                 {field(name)}
@@ -105,6 +105,6 @@ export const PageSections = memo(function PageSections({
             ))}
         </View>
       </View>
-    </Scroller>
+    </KeyboardAwareScrollView>
   );
 });

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
 import { Loaded } from '@/ui/Loaded';
+import { useFindableId } from '@/ui/parked';
 import type { RosterEntry } from '../roster';
 import { PageSections } from './PageSections';
 import { PatientHeading } from './PatientHeading';
@@ -13,25 +14,19 @@ interface Props {
   entry?: RosterEntry;
   seen?: boolean;
   current?: boolean;
-  opening?: boolean;
 }
 
 /** The name and the text beneath it come from one record and move together, so they can't be mismatched. */
-export const PatientPage = memo(function PatientPage({
-  patientId,
-  entry,
-  seen,
-  current = true,
-  opening,
-}: Props): ReactNode {
+export const PatientPage = memo(function PatientPage({ patientId, entry, seen, current = true }: Props): ReactNode {
   const query = usePageContent(patientId);
+  const testID = useFindableId(current ? 'patient-page' : 'neighbour-page');
   return (
     <Loaded query={query}>
       {({ patient, versions, ...content }) => (
-        <View testID={current ? 'patient-page' : 'neighbour-page'} className="flex-1">
+        <View testID={testID} className="flex-1">
           <PatientHeading patient={patient} seen={seen} />
           <EarlierVersionsOf patient={patient} versions={versions}>
-            <PageSections {...content} patient={patient} entry={entry} opening={opening} />
+            <PageSections {...content} patient={patient} entry={entry} />
           </EarlierVersionsOf>
         </View>
       )}

@@ -1,14 +1,15 @@
 import { router, Slot, useIsFocused, useNavigation } from 'expo-router';
 import {
   createContext,
+  memo,
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
   useLayoutEffect,
   useState,
   type ReactNode,
 } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { afterPaint } from '@/ui/after-paint';
 import { goBack } from '@/ui/navigation';
 
@@ -34,16 +35,16 @@ interface Props {
  * A page opens over its list without waiting for the router, which takes longer than drawing it. This gives it an
  * entry in the history afterwards, so that every kind of Back closes it.
  */
-export function PageHistory({ areaId, coveringId, open, onEnter, onLeave }: Props): ReactNode {
+export const PageHistory = memo(function PageHistory({ areaId, coveringId, open, onEnter, onLeave }: Props): ReactNode {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const [entered, setEntered] = useState(false);
   const covering = coveringId !== null;
 
-  const addEntry = useEffectEvent(() => router.push(`/area/${areaId}/patient/${coveringId}`));
+  const addEntry = useLatestCallback(() => router.push(`/area/${areaId}/patient/${coveringId}`));
   useEffect(
-    () => (covering && focused && !entered ? afterPaint(() => addEntry()) : undefined),
-    [covering, focused, entered],
+    () => (covering && focused && !entered ? afterPaint(addEntry) : undefined),
+    [covering, focused, entered, addEntry],
   );
 
   // The page closes by itself when its list empties. Its entry would then swallow the next Back.
@@ -75,4 +76,4 @@ export function PageHistory({ areaId, coveringId, open, onEnter, onLeave }: Prop
       <Slot />
     </EntryContext>
   );
-}
+});

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
 import { useWords } from '@/i18n/use-words';
@@ -10,20 +10,21 @@ import { Button, IconButton } from '@/ui/Button';
 import { Pager } from '@/ui/Pager';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useAnnouncement } from '@/ui/use-announcement';
-import { useOverlayFocus } from '@/ui/use-overlay-focus';
-import { bedAndName } from '../describe';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
 import { useReadPagesAhead } from '../page/use-page-content';
 import type { Roster } from '../roster';
 import { useTick } from '../use-seen';
 import { showEndOfRound } from './round-actions';
-import type { RoundPlace } from './round-place';
 
-interface Props {
+export interface PagerProps {
   roster: Roster;
-  place: RoundPlace;
+  order: readonly string[];
+  currentId: string;
+  /** Leaves the pages out, and keeps what surrounds them. */
+  blank: boolean;
+  /** Where a screen reader starts. */
+  startRef: Ref<View>;
   seenIds: ReadonlySet<string>;
   width: number;
   onTurn(id: string): void;
@@ -31,14 +32,17 @@ interface Props {
   onClose?(): void;
 }
 
-export function PatientPager({
+export const PatientPager = memo(function PatientPager({
   roster,
-  place: { order, currentId },
+  order,
+  currentId,
+  blank,
+  startRef,
   seenIds,
   width,
   onTurn,
   onClose,
-}: Props): ReactNode {
+}: PagerProps): ReactNode {
   const words = useWords();
   const { page } = words.patients;
   const tick = useTick();
@@ -48,9 +52,6 @@ export function PatientPager({
   const [previousId, nextId] = [order[index - 1], order[index + 1]];
   const lastUnseen = !seenIds.has(currentId) && seenIds.size === order.length - 1;
   const onwardId = lastUnseen ? undefined : nextId;
-  // Focus stays on the button that turned the page, which says nothing of whose page it now is.
-  useAnnouncement(bedAndName(current, words));
-  const start = useOverlayFocus(!!onClose);
 
   const readPagesAhead = useReadPagesAhead();
   useEffect(
@@ -78,7 +79,7 @@ export function PatientPager({
           disabled={!previousId}
           onPress={() => previousId && onTurn(previousId)}
         />
-        <View ref={start} accessible tabIndex={-1} className="shrink">
+        <View ref={startRef} accessible tabIndex={-1} className="shrink">
           <Text variant="label" tone="accent-ink" align="center" numberOfLines={1}>
             {roster.area.name}
           </Text>
@@ -102,15 +103,9 @@ export function PatientPager({
         onTurn={onTurn}
         onSwipeBack={onClose}
         width={width}
-        renderPage={(id, shown, opening) => (
-          <PatientPage
-            patientId={id}
-            entry={entries.get(id)}
-            seen={seenIds.has(id)}
-            current={shown}
-            opening={opening}
-          />
-        )}
+        renderPage={(id, shown) =>
+          !blank && <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
+        }
       />
       <ScreenFooter>
         <NewNoteButton patientId={currentId} />
@@ -125,4 +120,4 @@ export function PatientPager({
       </ScreenFooter>
     </>
   );
-}
+});

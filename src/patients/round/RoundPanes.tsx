@@ -1,7 +1,8 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useWords } from '@/i18n/use-words';
 import { useAfterPaint } from '@/ui/after-paint';
 import { classes } from '@/ui/classes';
@@ -13,8 +14,9 @@ import { PatientList } from '../list/PatientList';
 import { sortPatients } from '../order';
 import type { Roster } from '../roster';
 import { PageHistory } from './PageHistory';
-import { PatientPager } from './PatientPager';
-import { followList, type RoundPlace } from './round-place';
+import { PagePane } from './PagePane';
+import { followList, nextToSee, type RoundPlace } from './round-place';
+import { useStandby } from './use-standby';
 
 const LIST_PANE_WIDTH = 372;
 
@@ -34,30 +36,24 @@ export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
   const sorted = useMemo(() => sortPatients(roster.entries, sort), [roster.entries, sort]);
   const listed = useMemo(() => sorted.map(({ id }) => id), [sorted]);
 
-  const [held, setHeld] = useState<RoundPlace | null>(() => {
-    const currentId = openedId ?? (wide ? (listed.find((id) => !seenIds.has(id)) ?? listed[0]) : undefined);
-    return currentId && listed.includes(currentId) ? { sort, order: listed, currentId } : null;
-  });
+  const placeAt = (currentId?: string): RoundPlace | null =>
+    currentId && listed.includes(currentId) ? { sort, order: listed, currentId } : null;
+  const [held, setHeld] = useState(() => placeAt(openedId ?? (wide ? nextToSee(listed, seenIds) : undefined)));
   const place = useMemo(() => held && followList(held, sort, listed), [held, sort, listed]);
   if (place !== held) setHeld(place);
 
-  // Read through a ref, so that a change to the list doesn't hand every row a new callback.
-  const latest = useRef({ sort, order: listed });
-  useLayoutEffect(() => {
-    latest.current = { sort, order: listed };
-  });
-  const open = useCallback((currentId: string) => {
+  // These never change, so that a change to the list doesn't redraw every row.
+  const open = useLatestCallback((currentId: string) => {
     Keyboard.dismiss();
-    setHeld({ ...latest.current, currentId });
-  }, []);
-  const arrive = useCallback((currentId: string) => {
-    const linked = latest.current.order.includes(currentId) ? { ...latest.current, currentId } : null;
-    setHeld((former) => former ?? linked);
-  }, []);
+    setHeld(placeAt(currentId));
+  });
+  const arrive = useLatestCallback((currentId: string) => setHeld((former) => former ?? placeAt(currentId)));
   const turnTo = useCallback((currentId: string) => setHeld((former) => former && { ...former, currentId }), []);
   const close = useCallback(() => setHeld(null), []);
   const goToList = useCallback(() => goBack(`/area/${areaId}`), [areaId]);
 
+  const standby = useStandby(listed, seenIds, place?.currentId);
+  const pagerId = place?.currentId ?? standby?.id;
   const covered = !wide && place !== null;
   const listAway = useAfterPaint(covered);
 
@@ -78,21 +74,25 @@ export function RoundPanes({ roster, seenIds, openedId }: Props): ReactNode {
           />
         </Concealable>
       )}
-      {(wide || place) && (
-        <View className={wide ? 'flex-1' : 'absolute inset-0 bg-page'}>
-          {place ? (
-            <PatientPager
-              roster={roster}
-              place={place}
-              seenIds={seenIds}
-              width={pageWidth}
-              onTurn={turnTo}
-              onClose={wide ? undefined : goToList}
-            />
-          ) : (
-            <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
-          )}
+      {wide && !place ? (
+        <View className="flex-1">
+          <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
         </View>
+      ) : (
+        pagerId && (
+          <PagePane
+            open={place !== null}
+            besideList={wide}
+            roster={roster}
+            order={place?.order ?? listed}
+            currentId={pagerId}
+            blank={!place && !standby?.drawn}
+            seenIds={seenIds}
+            width={pageWidth}
+            onTurn={turnTo}
+            onClose={wide ? undefined : goToList}
+          />
+        )
       )}
       {!openedId && (
         <PageHistory

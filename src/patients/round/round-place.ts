@@ -18,3 +18,14 @@ export function followList(place: RoundPlace, sort: Area['sort'], listed: readon
   const currentId = nearestFirst.find((id) => staying.has(id));
   return currentId === undefined ? null : { sort, order, currentId };
 }
+
+/** Who is likely to be opened after `lastId`: the next unseen patient, going round, or else simply the next. */
+export function nextToSee(
+  listed: readonly string[],
+  seenIds: ReadonlySet<string>,
+  lastId?: string,
+): string | undefined {
+  const after = listed.findIndex((id) => id === lastId) + 1;
+  const onward = [...listed.slice(after), ...listed.slice(0, after)];
+  return onward.find((id) => !seenIds.has(id)) ?? onward[0];
+}
