@@ -1,18 +1,22 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useWords } from '@/i18n/use-words';
 import { attempt } from './attempt';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { useBottomClearance } from './layout';
 import { SectionLabel } from './Rows';
 
 const ROWS_ABOVE_START = 3;
+/** Dragging needs every row mounted, so a list that is longer than a ward shows in stretches. */
+const STRETCH = 40;
+
+const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 
 interface Props<Item> {
   /** An item moves only within its group. */
@@ -25,7 +29,6 @@ interface Props<Item> {
   underTabs?: boolean;
 }
 
-/** Mounts every row, so show it only while the user is reordering. */
 export function ReorderList<Item extends { id: string; name: string }>({
   groups,
   renderItem,
@@ -37,13 +40,20 @@ export function ReorderList<Item extends { id: string; name: string }>({
   const scrollable = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useBottomClearance(underTabs);
 
+  const ids = groups.flatMap(({ items }) => idsOf(items));
+  const [{ from, to }, setShown] = useState(() => {
+    const centred = ids.findIndex((id) => id === startId) - STRETCH / 2;
+    const first = Math.max(Math.min(centred, ids.length - STRETCH), 0);
+    return { from: first, to: first + STRETCH };
+  });
+  const shownIds = ids.slice(from, to);
+
   // The rows are measured in several passes, so this follows the list's height until the user takes over.
   const touched = useRef(false);
   function showStart(_width: number, height: number): void {
-    const ids = groups.flatMap(({ items }) => items.map(({ id }) => id));
-    const rowsAbove = ids.findIndex((id) => id === startId) - ROWS_ABOVE_START;
+    const rowsAbove = shownIds.findIndex((id) => id === startId) - ROWS_ABOVE_START;
     if (rowsAbove > 0 && !touched.current)
-      scrollable.current?.scrollTo({ y: ((height - paddingBottom) * rowsAbove) / ids.length, animated: false });
+      scrollable.current?.scrollTo({ y: ((height - paddingBottom) * rowsAbove) / shownIds.length, animated: false });
   }
 
   function noteTouch(): false {
@@ -51,11 +61,16 @@ export function ReorderList<Item extends { id: string; name: string }>({
     return false;
   }
 
-  function row(item: Item, items: Item[]): ReactNode {
+  function widen(shown: { from: number; to: number }): void {
+    noteTouch();
+    setShown(shown);
+  }
+
+  function row(item: Item, items: Item[], arrange: (ids: string[]) => unknown): ReactNode {
     const index = items.findIndex(({ id }) => id === item.id);
     const moveTo = (place: number): unknown => {
-      const others = items.map(({ id }) => id).filter((id) => id !== item.id);
-      return onReorder([...others.slice(0, place), item.id, ...others.slice(place)]);
+      const others = idsOf(items).filter((id) => id !== item.id);
+      return arrange([...others.slice(0, place), item.id, ...others.slice(place)]);
     };
     return (
       <View testID="reorder-row" className="flex-row items-center rounded-card border border-line bg-raised ps-2.5">
@@ -85,26 +100,46 @@ export function ReorderList<Item extends { id: string; name: string }>({
     );
   }
 
+  function group({ key, title, items }: Props<Item>['groups'][number]): ReactNode {
+    const shown = items.filter(({ id }) => shownIds.includes(id));
+    if (shown.length === 0) return null;
+    const start = items.indexOf(shown[0]!);
+    const arrange = (order: string[]): unknown =>
+      onReorder([...idsOf(items.slice(0, start)), ...order, ...idsOf(items.slice(start + shown.length))]);
+    return (
+      <View key={key} className="gap-2">
+        {!!title && <SectionLabel>{title}</SectionLabel>}
+        <Sortable.Grid
+          customHandle
+          columns={1}
+          rowGap={8}
+          data={shown}
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          overDrag="vertical"
+          scrollableRef={scrollable}
+          renderItem={({ item }) => row(item, shown, arrange)}
+          onDragEnd={({ data }) => void attempt(() => arrange(idsOf(data)))}
+        />
+      </View>
+    );
+  }
+
   return (
     <Animated.ScrollView ref={scrollable} onContentSizeChange={showStart}>
       <View className="gap-4 px-gutter pt-2" style={{ paddingBottom }} onStartShouldSetResponderCapture={noteTouch}>
-        {groups.map(({ key, title, items }) => (
-          <View key={key} className="gap-2">
-            {!!title && <SectionLabel>{title}</SectionLabel>}
-            <Sortable.Grid
-              customHandle
-              columns={1}
-              rowGap={8}
-              data={items}
-              activeItemScale={1.02}
-              dragActivationDelay={0}
-              overDrag="vertical"
-              scrollableRef={scrollable}
-              renderItem={({ item }) => row(item, items)}
-              onDragEnd={({ data }) => void attempt(() => onReorder(data.map(({ id }) => id)))}
-            />
-          </View>
-        ))}
+        {from > 0 && (
+          <Button
+            small
+            look="tinted"
+            label={reorder.showEarlier}
+            onPress={() => widen({ from: Math.max(from - STRETCH, 0), to })}
+          />
+        )}
+        {groups.map(group)}
+        {to < ids.length && (
+          <Button small look="tinted" label={reorder.showLater} onPress={() => widen({ from, to: to + STRETCH })} />
+        )}
       </View>
     </Animated.ScrollView>
   );

@@ -41,6 +41,17 @@ test('with 400 patients, only what is near the screen is mounted and only what c
   await app.button('Clear search').tap();
   await fifthRow.waitForElementState('visible');
 
+  await app.id('list-search').fill('B390');
+  await app.drag(app.row('B390'), { restMs: 900 });
+  await expect(page.getByTestId('reorder-row')).toHaveCount(40);
+  await app.id('reorder-row').filter({ hasText: 'B390' }).getByRole('button', { name: /down$/ }).tap();
+  await app.button('Show more above').tap();
+  await expect(page.getByTestId('reorder-row')).toHaveCount(80);
+  await app.button('Done').tap();
+  await app.id('list-search').fill('B39');
+  await expect(page.getByTestId('patient-bed')).toContainText([/^B39$/, 'B391', 'B390', 'B392']);
+  await app.button('Clear search').tap();
+
   await app.id('patient-name').nth(5).tap();
   await app.button('Next patient').tap();
   await app.button('Next patient').tap();

@@ -32,6 +32,8 @@ export const common: Words['common'] = {
   reorder: {
     moveUp: (subject) => `نقل ${subject} إلى أعلى`,
     moveDown: (subject) => `نقل ${subject} إلى أسفل`,
+    showEarlier: 'إظهار المزيد في الأعلى',
+    showLater: 'إظهار المزيد في الأسفل',
   },
   input: {
     required: 'هذا الحقل مطلوب.',

@@ -39,6 +39,8 @@ export const common = {
   reorder: {
     moveUp: (subject: string): string => `Move ${subject} up`,
     moveDown: (subject: string): string => `Move ${subject} down`,
+    showEarlier: 'Show more above',
+    showLater: 'Show more below',
   },
   input: {
     required: 'This can’t be empty.',
