@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactNode } from 'react';
 import { clock, setClockOffset } from '../stand-ins/clock';
 import { useDevice } from '../stand-ins/simulated-device';
 
-const MINUTE_MS = 60_000;
 const CLOCK_STEPS = { '−1 h': -60, '+1 min': 1, '+1 h': 60, '+1 day': 24 * 60 };
 const SELECTS = [
   { label: 'Face', setting: 'face', values: ['match', 'no-match', 'unavailable'] },
@@ -29,7 +29,7 @@ export function DeviceControls(): ReactNode {
       <div className="dev-row">
         <span>{lightFormat(clock.now(), 'MM-dd HH:mm')}</span>
         {Object.entries(CLOCK_STEPS).map(([label, minutes]) => (
-          <button key={label} onClick={() => setClockOffset(device.clockOffsetMs + minutes * MINUTE_MS)}>
+          <button key={label} onClick={() => setClockOffset(device.clockOffsetMs + minutes * millisecondsInMinute)}>
             {label}
           </button>
         ))}

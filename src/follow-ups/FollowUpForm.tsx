@@ -2,12 +2,13 @@ import { useContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
-import { InputError } from '@/text/input-error';
+import type { InputError } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
 import { attempt } from '@/ui/attempt';
 import { Button } from '@/ui/Button';
 import { DateField, TextField } from '@/ui/Field';
 import { SheetTypingContext } from '@/ui/sheet';
+import { useSubmit } from '@/ui/use-submit';
 import { fromPicked, toPicked } from './due-choices';
 import { DueChoices } from './DueChoices';
 import type { FollowUpContent } from './follow-up-content';
@@ -26,22 +27,13 @@ export function FollowUpForm({ initial, onSubmit, children }: Props): ReactNode 
   const { form } = words.followUps;
   const noteChange = useContext(SheetTypingContext);
   const { text: formerText = '', dueAt: formerDueAt = null } = initial ?? {};
-  const typing = useRef({ text: formerText, submitting: false });
+  const typed = useRef(formerText);
   const [picking, setPicking] = useState(initial !== undefined);
   const [picked, setPicked] = useState(() => toPicked(formerDueAt));
   const [problems, setProblems] = useState<InputError['problems']>({});
 
-  async function submit(dueAt: string | null): Promise<void> {
-    if (typing.current.submitting) return;
-    typing.current.submitting = true;
-    try {
-      await onSubmit({ text: typing.current.text, dueAt });
-    } catch (error) {
-      typing.current.submitting = false;
-      if (!(error instanceof InputError)) throw error;
-      setProblems(error.problems);
-    }
-  }
+  const submitOnce = useSubmit(setProblems);
+  const submit = (dueAt: string | null): Promise<void> => submitOnce(() => onSubmit({ text: typed.current, dueAt }));
   const submitPicked = (): Promise<void> => submit(fromPicked(picked, formerDueAt));
 
   function showPicker(): void {
@@ -64,7 +56,7 @@ export function FollowUpForm({ initial, onSubmit, children }: Props): ReactNode 
         enterKeyHint="done"
         onSubmitEditing={() => picking || attempt(submitPicked)}
         onChangeText={(text) => {
-          typing.current.text = text;
+          typed.current = text;
           if (problems.text) setProblems({ dueAt: problems.dueAt });
         }}
       />

@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm/sql';
 import { insertRows } from '@/db/batches';
-import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import { retireEntry } from '@/db/deletion';
 import { editTime, editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
-import { area, earlierVersion, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
+import { area, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
 import type { Topic } from '@/db/topics';
 import { readPatient } from '@/patients/patient-row';
 import { sortByDue } from './due';
@@ -84,19 +84,14 @@ export async function completeFollowUp(notebook: Notebook, { id, patientId }: Su
 export function deleteFollowUp(notebook: Notebook, { id, patientId }: Subject): Promise<Undo> {
   return notebook.write(async (writer) => {
     const [row] = await writer.db.delete(followUp).where(eq(followUp.id, id)).returning();
-    const versions = await writer.db
-      .delete(earlierVersion)
-      .where(and(eq(earlierVersion.patientId, patientId), eq(earlierVersion.ownerId, id)))
-      .returning();
-    if (row) await rememberDeleted(writer, [id]);
+    const reinstate = row && (await retireEntry(writer, patientId, id));
     return () =>
       notebook.write(async (undoing) => {
         const owner = await readPatient(undoing, patientId);
         if (!row || !owner) return;
         const closed = { status: 'done', doneAt: undoing.at, updatedAt: editTime(undoing.at, row.updatedAt) } as const;
         await insertRows(undoing, followUp, [owner.status === 'active' ? row : { ...row, ...closed }]);
-        await insertRows(undoing, earlierVersion, versions);
-        await forgetDeleted(undoing, [id]);
+        await reinstate?.(undoing);
       });
   });
 }

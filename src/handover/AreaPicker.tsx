@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
-import { Tick } from '@/ui/Checkbox';
-import { Row, RowGroup } from '@/ui/Rows';
+import { RowGroup, TickRow } from '@/ui/Rows';
 
 interface Props {
   areas: readonly Area[];
@@ -27,15 +26,7 @@ export function AreaPicker({ areas, initialIds, onChange, onDone }: Props): Reac
     <>
       <RowGroup>
         {areas.map(({ id, name }) => (
-          <Row
-            key={id}
-            repeatable
-            role="checkbox"
-            aria-checked={chosenIds.includes(id)}
-            label={name}
-            trailing={<Tick checked={chosenIds.includes(id)} />}
-            onPress={() => toggle(id)}
-          />
+          <TickRow key={id} label={name} checked={chosenIds.includes(id)} onPress={() => toggle(id)} />
         ))}
       </RowGroup>
       <Button label={done} onPress={onDone} />

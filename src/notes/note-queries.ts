@@ -1,9 +1,9 @@
 import { and, desc, eq, sql } from 'drizzle-orm/sql';
 import { insertRows } from '@/db/batches';
-import { forgetDeleted, rememberDeleted } from '@/db/deletion';
+import { retireEntry } from '@/db/deletion';
 import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
-import { earlierVersion, note, patient, type Note } from '@/db/schema';
+import { note, patient, type Note } from '@/db/schema';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 
@@ -42,16 +42,11 @@ export function saveNote(notebook: Notebook, content: NoteContent): Promise<void
 export function deleteNote(notebook: Notebook, { id, patientId }: Pick<Note, 'id' | 'patientId'>): Promise<Undo> {
   return notebook.write(async (writer) => {
     const notes = await writer.db.delete(note).where(eq(note.id, id)).returning();
-    const versions = await writer.db
-      .delete(earlierVersion)
-      .where(and(eq(earlierVersion.patientId, patientId), eq(earlierVersion.ownerId, id)))
-      .returning();
-    if (notes.length > 0) await rememberDeleted(writer, [id]);
+    const reinstate = notes.length > 0 ? await retireEntry(writer, patientId, id) : undefined;
     return () =>
       notebook.write(async (undoing) => {
         await insertRows(undoing, note, notes);
-        await insertRows(undoing, earlierVersion, versions);
-        await forgetDeleted(undoing, [id]);
+        await reinstate?.(undoing);
       });
   });
 }

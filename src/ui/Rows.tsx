@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { CARD } from './Card';
+import { Tick } from './Checkbox';
 import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -72,6 +73,10 @@ export function Row({ label, detail, icon, danger, trailing, ...touchable }: Row
       {trailing === undefined ? <Icon glyph={ChevronRight} tone="faint" size={18} mirrored /> : trailing}
     </Touchable>
   );
+}
+
+export function TickRow({ checked = false, ...row }: RowProps & { checked?: boolean }): ReactNode {
+  return <Row repeatable role="checkbox" aria-checked={checked} trailing={<Tick checked={checked} />} {...row} />;
 }
 
 export function SwitchRow({

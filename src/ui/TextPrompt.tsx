@@ -2,10 +2,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
-import { InputError, type InputProblem } from '@/text/input-error';
+import type { InputProblem } from '@/text/input-error';
 import { attempt } from './attempt';
 import { Button } from './Button';
 import { TextField } from './Field';
+import { useSubmit } from './use-submit';
 
 interface Props {
   label: string;
@@ -31,20 +32,10 @@ export function TextPrompt({
   ...field
 }: Props): ReactNode {
   const words = useWords();
-  const typing = useRef({ text: initial, submitting: false });
+  const typed = useRef(initial);
   const [problem, setProblem] = useState<InputProblem>();
-
-  async function submit(): Promise<void> {
-    if (typing.current.submitting) return;
-    typing.current.submitting = true;
-    try {
-      await onSubmit(typing.current.text);
-    } catch (error) {
-      typing.current.submitting = false;
-      if (!(error instanceof InputError)) throw error;
-      setProblem(error.problems.text);
-    }
-  }
+  const submitOnce = useSubmit((problems) => setProblem(problems.text));
+  const submit = (): Promise<void> => submitOnce(() => onSubmit(typed.current));
 
   return (
     <>
@@ -56,7 +47,7 @@ export function TextPrompt({
         enterKeyHint="done"
         onSubmitEditing={() => attempt(submit)}
         onChangeText={(text) => {
-          typing.current.text = text;
+          typed.current = text;
           setProblem(undefined);
         }}
       />

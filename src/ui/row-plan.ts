@@ -20,7 +20,7 @@ export interface MountedRows<Item> {
   room: number;
 }
 
-const idsOf = (items: { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
+const idSet = (items: { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
 
 /** What one frame draws on the way from `drawn` to `wanted`: the top of the list, and no new row that can wait. */
 export function planRows<Item extends { id: string }>(
@@ -28,11 +28,11 @@ export function planRows<Item extends { id: string }>(
   drawn: Narrowing<Item>,
 ): MountedRows<Item> & { stateOf(id: string): RowState } {
   const first = wanted.items.slice(0, KEPT_ROWS);
-  const wantedIds = idsOf(wanted.shown);
-  const topIds = idsOf(first.filter(({ id }) => wantedIds.has(id)).slice(0, SCREENFUL));
+  const wantedIds = idSet(wanted.shown);
+  const topIds = idSet(first.filter(({ id }) => wantedIds.has(id)).slice(0, SCREENFUL));
   // With no kept row to show in the meantime, nothing can wait.
-  const drawnIds = topIds.size > 0 ? idsOf(drawn.shown) : wantedIds;
-  const mountedIds = idsOf(drawn.items.slice(0, KEPT_ROWS));
+  const drawnIds = topIds.size > 0 ? idSet(drawn.shown) : wantedIds;
+  const mountedIds = idSet(drawn.items.slice(0, KEPT_ROWS));
 
   return {
     kept: first.filter(({ id }) => topIds.has(id) || mountedIds.has(id)),

@@ -6,12 +6,12 @@ import { BedBadge } from '@/patients/BedBadge';
 import { Nameplate } from '@/patients/Nameplate';
 import { ageAndSex, mrnLabel } from '@/patients/describe';
 import { noonOn } from '@/time/calendar';
+import { TickRow } from '@/ui/Rows';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { MatchQuestions } from './MatchQuestions';
 import { choiceFor, fateOf, isDoubtful, withChoice, type PatientChoice } from './rules/choices';
 import type { Arrival, Brief } from './rules/preview';
-import { TickRow } from './TickRow';
 import type { ImportFlow } from './use-import';
 
 interface Props extends Pick<ImportFlow, 'choices' | 'setChoices'> {

@@ -5,11 +5,11 @@ import { safetyText } from '@/patients/describe';
 import { isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { Choices } from '@/ui/Choices';
+import { TickRow } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 import { isDoubtful, WAYS, type PatientChoice } from './rules/choices';
 import { differingVitals, type Vital } from './rules/merge-patient';
 import type { Arrival, Pairing } from './rules/preview';
-import { TickRow } from './TickRow';
 
 interface Props {
   arrival: Arrival & { match: Pairing };

@@ -7,11 +7,10 @@ import { isolate } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { CARD } from '@/ui/Card';
 import { choose, type Option } from '@/ui/menu';
-import { Row, RowGroup } from '@/ui/Rows';
+import { Row, RowGroup, TickRow } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 import { chosenArea, needsChecking } from './rules/choices';
 import { groupOf, type IncomingArea, type Preview } from './rules/preview';
-import { TickRow } from './TickRow';
 import type { ImportFlow } from './use-import';
 
 const COUNTED = ['new', 'matched', 'unchanged'] as const;

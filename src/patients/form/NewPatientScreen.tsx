@@ -50,14 +50,10 @@ export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
         <Button
           look="secondary"
           label={words.patients.form.saveAndAdd}
-          onPress={() => form.submit(addAndStartAnother)}
+          onPress={() => form.submit(addAndStartAnother, { staysOpen: true })}
           className="grow"
         />
-        <Button
-          label={words.common.save}
-          onPress={async () => (await form.submit(add)) && form.leave()}
-          className="grow-[2]"
-        />
+        <Button label={words.common.save} onPress={() => form.submit(add)} className="grow-[2]" />
       </ScreenFooter>
     </Screen>
   );

@@ -25,7 +25,7 @@ export function StoredPatientForm({ title, initial, submitLabel, save, fields }:
       <Header eyebrow={bedAndName(initial, useWords())} title={title} onBack={goBack} />
       <ScreenBody>{fields(form.control)}</ScreenBody>
       <ScreenFooter>
-        <Button label={submitLabel} onPress={async () => (await form.submit(save)) && form.leave()} className="grow" />
+        <Button label={submitLabel} onPress={() => form.submit(save)} className="grow" />
       </ScreenFooter>
     </>
   );

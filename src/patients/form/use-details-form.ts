@@ -1,17 +1,14 @@
-import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { InputError } from '@/text/input-error';
 import { goBack } from '@/ui/navigation';
 import { useDiscardQuestion } from '@/ui/use-discard-question';
+import { useSubmit } from '@/ui/use-submit';
 import type { Details, TypedDetails } from '../details';
 
 export type FormValues = Required<TypedDetails>;
 
 export interface DetailsForm extends Pick<UseFormReturn<FormValues>, 'control' | 'reset'> {
-  /** Runs `save` on the values. Refused input is shown beside its fields, and gives false. */
-  submit(save: (values: FormValues) => Promise<unknown>): Promise<boolean>;
-  /** Leaves without asking about unsaved text. */
-  leave(): void;
+  /** Runs `save` on the values, and then leaves unless it `staysOpen`. Refused input is shown beside its fields. */
+  submit(save: (values: FormValues) => Promise<unknown>, options?: { staysOpen: boolean }): Promise<void>;
 }
 
 export function formValues({ areaId, name, mrn, bed, dob, ageYears, sex, admittedOn, diagnosis }: Details): FormValues {
@@ -33,32 +30,20 @@ export function useDetailsForm(initial: Details): DetailsForm {
     defaultValues: formValues(initial),
   });
   const liftGuard = useDiscardQuestion(formState.isDirty);
-  // Two different buttons can submit, so each one's own guard is not enough.
-  const saving = useRef(false);
-
-  async function submit(save: (values: FormValues) => Promise<unknown>): Promise<boolean> {
-    if (saving.current) return false;
-    saving.current = true;
-    clearErrors();
-    try {
-      await save(getValues());
-      return true;
-    } catch (error) {
-      if (!(error instanceof InputError)) throw error;
-      for (const [index, [field, type]] of Object.entries(error.problems).entries()) {
-        setError(field as keyof FormValues, { type }, { shouldFocus: index === 0 });
-      }
-      return false;
-    } finally {
-      saving.current = false;
+  const submitOnce = useSubmit((problems) => {
+    for (const [index, [field, type]] of Object.entries(problems).entries()) {
+      setError(field as keyof FormValues, { type }, { shouldFocus: index === 0 });
     }
-  }
+  });
 
-  function leave(): void {
-    saving.current = true;
-    liftGuard();
-    goBack(`/area/${initial.areaId}`);
-  }
+  const submit: DetailsForm['submit'] = (save, options) =>
+    submitOnce(async () => {
+      clearErrors();
+      await save(getValues());
+      if (options?.staysOpen) return;
+      liftGuard();
+      goBack(`/area/${initial.areaId}`);
+    }, options);
 
-  return { control, reset, submit, leave };
+  return { control, reset, submit };
 }
