@@ -80,6 +80,23 @@ test('swiping stops at the ends, follows a slow drag, and keeps its order after 
   await expect(app.patientName).toHaveText('Inès Møller');
 });
 
+test('under Reduce Motion a page turns without sliding', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openList();
+  await app.openPatient('Sam O');
+  await app.id('pager').evaluate((pager) => {
+    window.shifts = new Set();
+    const note = ({ target }) => window.shifts.add(Math.abs(new DOMMatrix(target.style.transform).e));
+    new MutationObserver((changes) => changes.forEach(note)).observe(pager, {
+      subtree: true,
+      attributeFilter: ['style'],
+    });
+  });
+  await app.button('Next patient').tap();
+  await expect(app.role('heading', 'Inès Møller')).toBeInViewport({ ratio: 1 });
+  expect(await page.evaluate(() => [...window.shifts].sort())).toEqual([0, 390]);
+});
+
 test('"Seen, next" ticks one patient even on a double tap, and the end of the list names the unseen', async ({
   app,
 }) => {
@@ -148,6 +165,21 @@ test('acceptance 11: list and page sit side by side, and swiping moves on @table
   await expect(app.patientName).toHaveText('Inès Møller');
   await typeInto(app, 'pmh', ' since childhood');
   await expect(app.field('Past medical history')).toHaveValue('Asthma since childhood');
+});
+
+test('the list follows the open patient, past the rows that it keeps @tablet', async ({ app }) => {
+  await app.openList('empty');
+  await app.id('list-import').tap();
+  const lines = Array.from({ length: 60 }, (_, index) => `A${index + 1}\tRowan Vale\t${7000 + index}`);
+  await app.id('list-import-text').fill(['Bed\tName\tMRN', ...lines].join('\n'));
+  await app.id('list-import-confirm').tap();
+  for (const bed of [30, 55]) {
+    await app.id('list-search').fill(`A${bed}`);
+    await app.row(`A${bed}`).getByTestId('patient-name').tap();
+    await app.button('Clear search').tap();
+    await app.button('Next patient').tap();
+    await expect(app.row(`A${bed + 1}`)).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 test('rotating keeps the patient and the draft @tablet', async ({ app, page }) => {
