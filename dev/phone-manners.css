@@ -7,6 +7,7 @@
 html,
 body {
   overscroll-behavior: none;
+  -webkit-tap-highlight-color: transparent;
 }
 
 /* A multiline input grows with its text. */
@@ -48,6 +49,7 @@ svg {
 }
 
 .date-picker {
+  box-sizing: border-box;
   min-width: 0;
   border-style: solid;
 }

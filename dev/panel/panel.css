@@ -27,14 +27,20 @@
   text-overflow: ellipsis;
 }
 
+.dev-panel :is(button, select) {
+  padding: 0;
+  border: 0;
+  background: #23282d;
+  color: #a8d8ff;
+  font: inherit;
+}
+
 .dev-panel button {
   min-width: 24px;
-  color: #a8d8ff;
+  cursor: pointer;
 }
 
 .dev-panel select {
   min-height: 24px;
   margin-left: 6px;
-  background: #23282d;
-  color: #a8d8ff;
 }
