@@ -1,8 +1,11 @@
-import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { Notebook } from './notebook';
 import { concerns, type Topic } from './topics';
 import { NotebookContext } from './use-notebook';
+
+// With the default timer, a tick would miss the frame in which it is tapped.
+notifyManager.setScheduler(queueMicrotask);
 
 export function NotebookProvider({
   notebook,
