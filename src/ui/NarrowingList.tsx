@@ -5,12 +5,14 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { afterPaint } from './after-paint';
 import { List } from './List';
@@ -35,28 +37,46 @@ interface Props<Item> extends RowLook<Item> {
 
 const StateContext = createContext<(id: string) => RowState>(() => 'shown');
 
-/** A list that a filter narrows at each key. Its first rows are hidden and shown again, not drawn anew. */
+/**
+ * A list that a filter narrows at each key. Its first rows are hidden and shown again, not drawn anew.
+ * It goes back to its top whenever `filterKey` changes.
+ */
 export function NarrowingList<Item extends Identified>({
   items,
   shown,
+  filterKey,
   empty,
   ...list
-}: Props<Item> & Narrowing<Item>): ReactNode {
+}: Props<Item> & Narrowing<Item> & { filterKey: unknown }): ReactNode {
+  const listRef = useRef<FlatList<Identified>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
   const [drawn, setDrawn] = useState<Narrowing<Item>>({ items: [], shown: [] });
   useEffect(() => afterPaint(() => startTransition(() => setDrawn({ items, shown }))), [items, shown]);
   const { stateOf, ...rows } = useMemo(() => planRows({ items, shown }, drawn), [items, shown, drawn]);
   return (
     <StateContext value={stateOf}>
-      <Rows {...list} {...rows} filled={drawn.items.length > 0} empty={shown.length === 0 ? empty : null} />
+      <Rows
+        {...list}
+        {...rows}
+        listRef={listRef}
+        filled={drawn.items.length > 0}
+        empty={shown.length === 0 ? empty : null}
+      />
     </StateContext>
   );
 }
 
-type RowsProps = Props<Identified> & MountedRows<Identified> & { filled: boolean };
+/** The kept rows share one cell. Beneath a header that is taller than the screen, a FlatList mounts every row. */
+const KEPT_CELL = { id: 'kept' };
+
+type RowsProps = Props<Identified> &
+  MountedRows<Identified> & { filled: boolean; listRef: RefObject<FlatList<Identified> | null> };
 
 const Rows = memo(
-  function Rows({ kept, rest, room, filled, selectedId, empty, ...look }: RowsProps): ReactNode {
-    const { frameRef, listRef, topRef, rowRef } = useRowInSight(filled ? selectedId : null, rest);
+  function Rows({ kept, rest, room, filled, listRef, selectedId, empty, ...look }: RowsProps): ReactNode {
+    const cells = [KEPT_CELL, ...rest];
+    const { frameRef, topRef, rowRef } = useRowInSight(listRef, filled ? selectedId : null, cells);
     const row = (item: Identified): ReactElement => (
       <Row key={item.id} {...look} item={item} ref={item.id === selectedId ? rowRef : undefined} />
     );
@@ -64,16 +84,20 @@ const Rows = memo(
       <View ref={frameRef} collapsable={false} className="flex-1">
         <List
           ref={listRef}
-          ListHeaderComponent={
-            <View ref={topRef} collapsable={false}>
-              {kept.map(row)}
-            </View>
+          data={cells}
+          renderItem={({ item }) =>
+            item === KEPT_CELL ? (
+              <View ref={topRef} collapsable={false}>
+                {kept.map(row)}
+              </View>
+            ) : (
+              row(item)
+            )
           }
-          data={rest}
-          renderItem={({ item }) => row(item)}
-          initialNumToRender={Math.max(room, 1)}
+          initialNumToRender={1 + room}
           onScrollToIndexFailed={() => listRef.current?.scrollToEnd({ animated: false })}
-          ListEmptyComponent={empty}
+          ListFooterComponent={empty}
+          ListFooterComponentClassName="grow"
         />
       </View>
     );

@@ -2,10 +2,9 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-interface Refs<Item> {
+interface Refs {
   /** The box in which the list scrolls. */
   frameRef: RefObject<View | null>;
-  listRef: RefObject<FlatList<Item> | null>;
   /** The first thing in the list. */
   topRef: RefObject<View | null>;
   rowRef: RefObject<View | null>;
@@ -15,9 +14,12 @@ const measure = (view: View): Promise<{ y: number; height: number }> =>
   new Promise((resolve) => view.measureInWindow((_x, y, _width, height) => resolve({ y, height })));
 
 /** Scrolls the row of `id`, which takes `rowRef`, into sight. `data` is what the list mounts only when it is near. */
-export function useRowInSight<Item extends { id: string }>(id: string | null, data: Item[]): Refs<Item> {
+export function useRowInSight<Item extends { id: string }>(
+  listRef: RefObject<FlatList<Item> | null>,
+  id: string | null,
+  data: Item[],
+): Refs {
   const frameRef = useRef<View>(null);
-  const listRef = useRef<FlatList<Item>>(null);
   const topRef = useRef<View>(null);
   const rowRef = useRef<View>(null);
 
@@ -37,5 +39,5 @@ export function useRowInSight<Item extends { id: string }>(id: string | null, da
     if (id) reveal();
   }, [id, reveal]);
 
-  return { frameRef, listRef, topRef, rowRef };
+  return { frameRef, topRef, rowRef };
 }

@@ -84,6 +84,7 @@ function MatchingRows({
     <NarrowingList
       items={sorted}
       shown={shown}
+      filterKey={`${unseenOnly} ${query}`}
       selectedId={selectedId}
       rowTestID="patient-row"
       renderRow={renderRow}

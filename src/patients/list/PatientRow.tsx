@@ -55,7 +55,7 @@ const TickedRow = memo(function TickedRow({
         onAccessibilityAction={({ nativeEvent }) =>
           attempt(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
         }
-        onPressIn={() => readPagesAhead([patient.id])}
+        onTouchStart={() => readPagesAhead([patient.id])}
         onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
         onLongPress={() => swipe.absorbsPress() || onReorder(patient.id)}
       />
