@@ -5,16 +5,25 @@ import type { Opening } from '@/db/open-notebook';
 import { usePalette } from '@/ui/theme';
 import { useSession } from './session';
 
+interface Props {
+  phase: Opening['phase'];
+  /** Shows above the screens. */
+  notice?: ReactNode;
+  /** Draws nothing. It comes after the screens, so that its reads queue behind theirs. */
+  children?: ReactNode;
+}
+
 /** Shows a route group, and whatever runs beside it, only while the app is in the group's phase. */
-export function Gate({ phase, children }: { phase: Opening['phase']; children?: ReactNode }): ReactNode {
+export function Gate({ phase, notice, children }: Props): ReactNode {
   const { opening, home } = useSession();
   const { page } = usePalette();
   const animation = useReducedMotion() ? 'none' : 'default';
   if (opening.phase !== phase) return <Redirect href={home} />;
   return (
     <>
-      {children}
+      {notice}
       <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }} />
+      {children}
     </>
   );
 }

@@ -7,11 +7,10 @@ import { Gate } from './Gate';
 
 export function NotebookLayout(): ReactNode {
   return (
-    <Gate phase="ready">
+    <Gate phase="ready" notice={<UnsavedNotice />}>
       <SeenReset />
       <BackgroundErasure />
       <ReminderService />
-      <UnsavedNotice />
     </Gate>
   );
 }
