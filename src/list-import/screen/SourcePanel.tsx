@@ -11,7 +11,7 @@ import { CARD } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Input } from '@/ui/Input';
 import { Text } from '@/ui/Text';
-import { showToast } from '@/ui/toast';
+import { hideToast, showToast } from '@/ui/toast';
 import { pickList } from '../source/pick-list';
 import { textTable } from '../source/text-table';
 import { tableOrRefusal } from '../table';
@@ -37,6 +37,7 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
   }
 
   async function paste(): Promise<void> {
+    hideToast();
     const text = await clipboard.read();
     if (isBlank(text)) return showToast(listImport.emptyClipboard, { failure: true });
     const refusal = text.length > LONG_PASTE && tableOrRefusal(() => textTable(text)).refusal;
@@ -45,6 +46,7 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
   }
 
   async function pick(): Promise<void> {
+    hideToast();
     Keyboard.dismiss();
     setReading(true);
     const picked = await pickList(files).finally(() => setReading(false));
