@@ -5,6 +5,21 @@ const size = (px, line, letterSpacing = '0px') => [rem(px), { lineHeight: rem(li
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48];
 
 const forPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+/** A phone needs none of these, and each adds a rule for every element, which slows a browser's redraws. */
+const ON_EVERY_ELEMENT = [
+  'preflight',
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
 const BORDER_SIDES = { t: ['top'], b: ['bottom'], x: ['left', 'right'], y: ['top', 'bottom'] };
 
 /** Tailwind's own `border-s` and `border-e` reach a phone as left and right, whichever way the app runs. */
@@ -28,9 +43,7 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // React Native's views need no reset, and rules that match every element slow each of a browser's redraws.
-  corePlugins: { borderWidth: false, preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(['borderWidth', ...ON_EVERY_ELEMENT].map((plugin) => [plugin, false])),
   plugins: [borderWidths, arabicLines],
   theme: {
     colors: {

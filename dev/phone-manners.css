@@ -60,6 +60,7 @@ svg {
 }
 
 /* Any box that clips or scrolls would otherwise hand a sideways drag back to the browser. */
+.touch-pan-y,
 .touch-pan-y * {
   touch-action: pan-y;
 }
@@ -82,4 +83,9 @@ svg {
 /* Text in a row may be narrower than its longest word. */
 div {
   min-width: 0;
+}
+
+/* A text needs no layer of its own, and each layer slows painting and hit testing. */
+div[dir='auto']:not(.absolute) {
+  position: static;
 }
