@@ -5,8 +5,13 @@ import { usePorts } from '@/ports/use-ports';
 import { useIsConcealed } from './Concealable';
 import { lastPressed, notePressed } from './last-pressed';
 
-/** The view with this ref takes the focus as its overlay opens, and afterwards hands it back to the control that opened it. */
-export function useOverlayFocus({ open = true, covering = true } = {}): RefObject<View | null> {
+interface Overlay {
+  open?: boolean;
+  covering?: boolean;
+}
+
+/** The view with this ref takes the focus as its overlay opens, and hands it back to the control that opened it. */
+export function useOverlayFocus({ open = true, covering = true }: Overlay = {}): RefObject<View | null> {
   const { screenReader } = usePorts();
   const concealed = useIsConcealed();
   const target = useRef<View>(null);
