@@ -36,7 +36,6 @@ export const SeverityField = memo(function SeverityField({ entry }: { entry: Ent
             return (
               <Touchable
                 key={severity}
-                repeatable
                 role="radio"
                 aria-checked={selected}
                 onPress={() => affirmEdit(notebook, entry, severity)}

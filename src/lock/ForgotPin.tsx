@@ -1,8 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
+import { useAbsences } from '@/ports/use-presence';
 import { changeSettings } from '@/settings/settings-queries';
 import { ALWAYS_LTR } from '@/text/direction';
 import { Button } from '@/ui/Button';
@@ -21,13 +22,15 @@ interface Props {
 }
 
 /** The recovery key lets nobody through until a new PIN is stored. */
-export function ForgotPin({ onPassed, onBack }: Props): ReactNode {
-  const { appState, crypto } = usePorts();
+export function ForgotPin(props: Props): ReactNode {
+  // Otherwise whoever picks the phone up next could read the key, or choose the PIN.
+  return <KeyThenPin key={useAbsences()} {...props} />;
+}
+
+function KeyThenPin({ onPassed, onBack }: Props): ReactNode {
+  const { crypto } = usePorts();
   const notebook = useNotebook();
   const [proven, setProven] = useState(false);
-
-  // Otherwise whoever picks the phone up next could choose the PIN.
-  useEffect(() => appState.subscribe((presence) => presence === 'background' && setProven(false)), [appState]);
 
   async function replacePin(pin: string): Promise<void> {
     await changeSettings(notebook, await withPin(crypto, pin));
@@ -35,7 +38,7 @@ export function ForgotPin({ onPassed, onBack }: Props): ReactNode {
   }
 
   if (proven) return <NewPin onChosen={replacePin} onBack={onBack} />;
-  return <RecoveryKeyEntry onPassed={() => setProven(appState.current() !== 'background')} onBack={onBack} />;
+  return <RecoveryKeyEntry onPassed={() => setProven(true)} onBack={onBack} />;
 }
 
 function RecoveryKeyEntry({ onPassed, onBack }: Props): ReactNode {

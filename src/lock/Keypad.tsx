@@ -19,10 +19,12 @@ interface Props {
   onDigit(digit: string): void;
   onDelete(): void;
   disabled?: boolean;
+  /** The next digit completes the PIN, and may take the keypad away. */
+  lastDigit?: boolean;
   corner?: CornerKey;
 }
 
-export function Keypad({ onDigit, onDelete, disabled, corner }: Props): ReactNode {
+export function Keypad({ onDigit, onDelete, disabled, lastDigit, corner }: Props): ReactNode {
   const words = useWords();
   const { height } = useWindowDimensions();
   const key = classes(
@@ -35,7 +37,7 @@ export function Keypad({ onDigit, onDelete, disabled, corner }: Props): ReactNod
   const digitKey = (digit: string): ReactNode => (
     <Touchable
       key={digit}
-      repeatable
+      repeatable={!lastDigit}
       disabled={disabled}
       onPress={() => onDigit(digit)}
       className={classes(key, 'border-line bg-card')}
@@ -56,7 +58,6 @@ export function Keypad({ onDigit, onDelete, disabled, corner }: Props): ReactNod
       <View className={row}>
         {corner ? (
           <Touchable
-            repeatable
             aria-label={corner.label}
             disabled={corner.disabled}
             onPress={corner.onPress}

@@ -49,8 +49,9 @@ function PinEntry({
     if (verdict === 'right') onPassed();
   }
 
+  const forgot = <Button small look="plain" label={words.forgot.action} onPress={onForgot} />;
   return (
-    <StepScreen centred icon={LockKeyhole} {...heading}>
+    <StepScreen centred icon={LockKeyhole} {...heading} wayOut={forgot}>
       <PinPad
         length={pinLength(stored)}
         corner={corner}
@@ -58,7 +59,6 @@ function PinEntry({
         wait={waitSeconds > 0 ? words.wait(waitSeconds) : undefined}
         onSubmit={submit}
       />
-      <Button small look="plain" label={words.forgot.action} onPress={onForgot} className="self-center" />
     </StepScreen>
   );
 }

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { useAbsences } from '@/ports/use-presence';
 import { westernDigits } from '@/text/fold';
 import { classes } from '@/ui/classes';
 import { Input } from '@/ui/Input';
@@ -21,7 +22,11 @@ interface Props {
   onSubmit(pin: string): unknown;
 }
 
-export function PinPad({ length, corner, error, wait, onSubmit }: Props): ReactNode {
+export function PinPad(props: Props): ReactNode {
+  return <Pad key={useAbsences()} {...props} />;
+}
+
+function Pad({ length, corner, error, wait, onSubmit }: Props): ReactNode {
   const words = useWords();
   const task = useTask();
   const [shown, setShown] = useState('');
@@ -98,9 +103,14 @@ export function PinPad({ length, corner, error, wait, onSubmit }: Props): ReactN
       </View>
       <View className="min-h-10 pb-2">
         {wait ? (
-          <Text role="timer" variant="label" tone="danger" align="center">
-            {wait}
-          </Text>
+          <>
+            <Text role="timer" variant="label" tone="danger" align="center">
+              {wait}
+            </Text>
+            <Text variant="caption" tone="soft" align="center">
+              {words.lock.waitsWhileOpen}
+            </Text>
+          </>
         ) : (
           !!problem &&
           !shown && (
@@ -112,6 +122,7 @@ export function PinPad({ length, corner, error, wait, onSubmit }: Props): ReactN
       </View>
       <Keypad
         disabled={!!wait}
+        lastDigit={shown.length + 1 === length}
         corner={length ? corner : submitKey}
         onDigit={(digit) => change(typed.current + digit)}
         onDelete={() => change(typed.current.slice(0, -1))}

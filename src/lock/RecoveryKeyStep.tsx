@@ -48,6 +48,7 @@ export function RecoveryKeyStep({ recoveryKey, eyebrow, confirmLabel, onConfirm,
       onBack={() => !saving.busy && onBack()}
       actions={actions}
     >
+      {children}
       <Card className="items-center gap-3">
         <Text testID="recovery-key" variant="large" align="center" style={{ ...ALWAYS_LTR, letterSpacing: 1.5 }}>
           {`${groups.slice(0, 3).join('  ')}\n${groups.slice(3).join('  ')}`}
@@ -62,7 +63,6 @@ export function RecoveryKeyStep({ recoveryKey, eyebrow, confirmLabel, onConfirm,
       </Card>
       {copying.failed && <Banner tint="danger" title={words.copyFailed} />}
       <Banner tint="warn" {...words.shownOnce} />
-      {children}
     </StepScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { classes } from '@/ui/classes';
 import { BackButton } from '@/ui/Header';
 import { Icon, type Glyph } from '@/ui/Icon';
-import { useIsWide } from '@/ui/layout';
+import { useIsShort, useIsWide } from '@/ui/layout';
 import { useHardwareBack } from '@/ui/navigation';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { TINTS, type Tint } from '@/ui/Tag';
@@ -24,22 +24,32 @@ interface Props {
   /** Stands across from the back button. */
   corner?: ReactNode;
   actions?: ReactNode;
+  /** A plain button for a user who can't answer. */
+  wayOut?: ReactNode;
   children?: ReactNode;
 }
 
-/** One step of setup, recovery or unlocking: what is asked, then how to answer. On a tablet they sit side by side. */
+/** One step of setup, recovery or unlocking: what is asked, then how to answer, side by side where they fit. */
 export function StepScreen(props: Props): ReactNode {
-  const { icon, tint = 'accent', eyebrow, title, message, onBack, corner, actions, children } = props;
-  const wide = useIsWide();
+  const { icon, tint = 'accent', eyebrow, title, message, onBack, corner, actions, wayOut, children } = props;
+  const short = useIsShort();
+  const wide = useIsWide() || short;
   const tall = useWindowDimensions().height >= TALL_PHONE;
   useHardwareBack(!!onBack, () => onBack?.());
   const centred = props.centred && !wide;
   const align = centred ? 'center' : 'start';
   const [surface, tone] = TINTS[tint];
 
+  const bar = (
+    <View className={classes('flex-row items-center justify-between gap-2 py-2', !short && 'px-gutter')}>
+      <View>{onBack && <BackButton onPress={onBack} />}</View>
+      {corner}
+    </View>
+  );
   const heading = (
     <View className={classes('gap-1.5', wide && 'max-w-dialog flex-1', centred && 'grow items-center justify-end')}>
-      {icon && (wide || tall) && (
+      {short && bar}
+      {icon && !short && (wide || tall) && (
         <View className={classes('mb-2.5 h-16 w-16 items-center justify-center rounded-full', surface)}>
           <Icon glyph={icon} tone={tone} size={28} />
         </View>
@@ -55,6 +65,7 @@ export function StepScreen(props: Props): ReactNode {
       <Text tone="soft" align={align}>
         {message}
       </Text>
+      {short && wayOut && <View className="-ms-4 items-start">{wayOut}</View>}
     </View>
   );
   const buttons = actions && <View className="w-full gap-2">{actions}</View>;
@@ -62,15 +73,15 @@ export function StepScreen(props: Props): ReactNode {
   // Both layouts are one tree, so rotating keeps what is typed.
   return (
     <Screen aboveKeyboard width={wide ? 'wide' : 'column'}>
-      <View className="flex-row items-center justify-between gap-2 px-gutter py-2">
-        <View>{onBack && <BackButton onPress={onBack} />}</View>
-        {corner}
-      </View>
+      {!short && bar}
       <ScreenBody>
-        <View className={wide ? 'grow flex-row items-center justify-center gap-16' : 'grow gap-5'}>
+        <View
+          className={wide ? `grow flex-row items-center justify-center ${short ? 'gap-6' : 'gap-16'}` : 'grow gap-5'}
+        >
           {heading}
           <View className={classes('gap-4', wide && 'max-w-dialog flex-1')}>
             {children}
+            {!short && wayOut && <View className="items-center">{wayOut}</View>}
             {wide && buttons}
           </View>
         </View>

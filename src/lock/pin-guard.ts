@@ -31,7 +31,7 @@ export class PinGuard {
   }
 
   check(typed: string, stored: StoredPin): Promise<PinVerdict> {
-    const { clock, crypto, keyStore } = this.ports;
+    const { clock, crypto } = this.ports;
     return this.enqueue(async () => {
       await this.restore(stored);
       const before = this.attempts.getState();
@@ -42,11 +42,14 @@ export class PinGuard {
         this.attempts.setState(afterFailure(before, clock.elapsed()));
         return 'wrong';
       }
-      this.attempts.setState(NO_FAILURES);
-      // A count that can't be cleared is no reason to keep the owner out. The next try overwrites it.
-      await keyStore.remove(PIN_ATTEMPTS_ITEM).catch(() => undefined);
+      await this.clear();
       return 'right';
     });
+  }
+
+  /** For an owner who has been recognised in another way. */
+  forgive(): Promise<void> {
+    return this.enqueue(() => this.clear());
   }
 
   /** No trustworthy clock runs across a restart, so what is left of a wait is saved as it runs down. */
@@ -78,6 +81,12 @@ export class PinGuard {
         ? { failures: saved.failures, waitEndsAt: this.launchedAt + saved.waitLeftMs }
         : NO_FAILURES,
     );
+  }
+
+  private async clear(): Promise<void> {
+    this.attempts.setState(NO_FAILURES);
+    // A count that can't be cleared is no reason to keep the owner out. The next try overwrites it.
+    await this.ports.keyStore.remove(PIN_ATTEMPTS_ITEM).catch(() => undefined);
   }
 
   private save(attempts: Attempts): Promise<void> {

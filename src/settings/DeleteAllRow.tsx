@@ -20,7 +20,8 @@ export function DeleteAllRow({ settings }: { settings: Settings }): ReactNode {
   const requirePin = useRequirePin();
 
   async function ask(): Promise<void> {
-    if (await requirePin()) await openSheet({ title: label, render: () => <Confirmation settings={settings} /> });
+    if (await requirePin())
+      await openSheet({ title: label, danger: true, render: () => <Confirmation settings={settings} /> });
   }
 
   return (

@@ -19,7 +19,7 @@ import { Banner } from '@/ui/Banner';
 import { choose } from '@/ui/menu';
 import { Row, RowGroup, SwitchRow } from '@/ui/Rows';
 import { showToast } from '@/ui/toast';
-import { changeSettings } from './settings-queries';
+import { changeSettings, readSettings } from './settings-queries';
 
 export function SecurityRows({ settings }: { settings: Settings }): ReactNode {
   const { lockEnabled, biometricEnabled, autoLockSeconds } = settings;
@@ -36,6 +36,12 @@ export function SecurityRows({ settings }: { settings: Settings }): ReactNode {
 
   const choosePin = (): Promise<boolean> =>
     openPrompt((complete, cancel) => <NewPin onChosen={(pin) => storePin(pin).then(complete)} onBack={cancel} />);
+
+  /** Whoever passes the prompt through Forgot PIN has just chosen a new one. */
+  async function changePin(): Promise<unknown> {
+    const { pinSalt } = await notebook.read(readSettings);
+    return pinSalt === settings.pinSalt ? choosePin() : showToast(words.pinChanged);
+  }
 
   async function turnLockOff(): Promise<void> {
     await changeSettings(notebook, WITHOUT_PIN);
@@ -90,7 +96,7 @@ export function SecurityRows({ settings }: { settings: Settings }): ReactNode {
           onPress={afterPin(chooseDelay)}
         />
       )}
-      {lockEnabled && <Row icon={RectangleEllipsis} label={words.changePin} onPress={afterPin(choosePin)} />}
+      {lockEnabled && <Row icon={RectangleEllipsis} label={words.changePin} onPress={afterPin(changePin)} />}
       <Row
         icon={KeyRound}
         label={words.newKey.label}

@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { Agreement } from '@/lock/Agreement';
 import { StepScreen } from '@/lock/StepScreen';
@@ -10,17 +10,19 @@ import { Notice } from './Notice';
 
 interface Props {
   eyebrow: string;
+  accepted: boolean;
+  onAccept(accepted: boolean): void;
   onContinue(): void;
   onRestore?(): void;
   onBack?(): void;
 }
 
-export function NoticeStep({ onContinue, onRestore, ...step }: Props): ReactNode {
+export function NoticeStep({ accepted, onAccept, onContinue, onRestore, ...step }: Props): ReactNode {
   const { setup, common } = useWords();
-  const [accepted, setAccepted] = useState(false);
+
   const actions = (
     <>
-      <Agreement label={setup.accept} checked={accepted} onChange={setAccepted} />
+      <Agreement label={setup.accept} hint={onRestore && setup.acceptFirst} checked={accepted} onChange={onAccept} />
       <Button label={common.continue} disabled={!accepted} onPress={onContinue} />
       {onRestore && <Button small look="plain" label={setup.restore} disabled={!accepted} onPress={onRestore} />}
     </>

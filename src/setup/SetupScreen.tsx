@@ -24,6 +24,7 @@ export function SetupScreen({ purpose: given, onBack }: Props): ReactNode {
   const ports = usePorts();
   const session = useSession();
   const [step, setStep] = useState<(typeof STEPS)[number]>('notice');
+  const [accepted, setAccepted] = useState(false);
   const [restoring, setRestoring] = useState(false);
   const [lock, setLock] = useState<LockChoice>();
   const [recoveryKey, setRecoveryKey] = useState('');
@@ -49,6 +50,8 @@ export function SetupScreen({ purpose: given, onBack }: Props): ReactNode {
       return (
         <NoticeStep
           eyebrow={eyebrow}
+          accepted={accepted}
+          onAccept={setAccepted}
           onContinue={() => acceptNotice(given ?? 'start-empty')}
           onRestore={given ? undefined : () => acceptNotice('restore')}
           onBack={onBack}

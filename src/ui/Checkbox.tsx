@@ -28,7 +28,6 @@ interface Props {
 export function Checkbox({ label, checked, onChange }: Props): ReactNode {
   return (
     <Touchable
-      repeatable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}

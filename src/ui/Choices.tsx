@@ -16,7 +16,6 @@ export function Chip({ label, selected, icon, role = 'checkbox', className, ...t
   const tone = selected ? 'on-accent' : 'soft';
   return (
     <Touchable
-      repeatable
       role={role}
       aria-checked={selected}
       {...touchable}

@@ -76,7 +76,6 @@ export function ReorderList<Item extends { id: string; name: string }>({
       <View testID="reorder-row" className="flex-row items-center rounded-card border border-line bg-raised ps-2.5">
         <View className="flex-1 flex-row items-center gap-2.5 py-1.5">{renderItem(item)}</View>
         <IconButton
-          repeatable
           look="quiet"
           icon={ChevronUp}
           label={reorder.moveUp(item.name)}
@@ -84,7 +83,6 @@ export function ReorderList<Item extends { id: string; name: string }>({
           onPress={() => moveTo(index - 1)}
         />
         <IconButton
-          repeatable
           look="quiet"
           icon={ChevronDown}
           label={reorder.moveDown(item.name)}

@@ -76,7 +76,7 @@ export function Row({ label, detail, icon, danger, trailing, ...touchable }: Row
 }
 
 export function TickRow({ checked = false, ...row }: RowProps & { checked?: boolean }): ReactNode {
-  return <Row repeatable role="checkbox" aria-checked={checked} trailing={<Tick checked={checked} />} {...row} />;
+  return <Row role="checkbox" aria-checked={checked} trailing={<Tick checked={checked} />} {...row} />;
 }
 
 export function SwitchRow({

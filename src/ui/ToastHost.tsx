@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
+import { usePresence } from '@/ports/use-presence';
 import { useIsConcealed } from './Concealable';
 import { useTallestFooter } from './footer-heights';
 import { Icon } from './Icon';
@@ -28,10 +29,12 @@ function Message({ message, undo, failure }: ToastOptions & { message?: string }
   const shownMs = SHOWN_MS[lasting ? (listening ? 'underScreenReader' : 'lasting') : 'passing'];
 
   useEffect(() => void screenReader.isOn().then(setListening), [screenReader]);
+  const inView = usePresence() === 'active' && !concealed;
   useEffect(() => {
+    if (!inView) return;
     const timer = setTimeout(hideToast, shownMs);
     return () => clearTimeout(timer);
-  }, [shownMs]);
+  }, [shownMs, inView]);
 
   // Taking the focus speaks the message too, and leaves Undo one swipe away.
   const takesFocus = !!undo && listening;

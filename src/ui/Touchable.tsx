@@ -3,12 +3,12 @@ import { Pressable, type GestureResponderEvent, type PressableProps, type View, 
 import { attempt } from './attempt';
 import { classes } from './classes';
 import { notePressed } from './last-pressed';
-import { DOUBLE_TAP_MS, shieldSpot } from './TapShield';
+import { isShielded, raiseShield } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** May be async. Further presses wait for it, and a failure is shown to the user. */
   onPress(): unknown;
-  /** For controls that are meant to be tapped quickly, such as a keypad or a tick. */
+  /** Lets a quick second tap through. Only for a control that stays under the finger, such as a keypad's key. */
   repeatable?: boolean;
   style?: ViewProps['style'];
   children?: ReactNode;
@@ -23,17 +23,18 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const view = useRef<View>(null);
   // A ref, because two taps in one frame would both read a state flag as unset.
-  const guard = useRef({ busy: false, lastAt: -Infinity });
+  const busy = useRef(false);
 
   async function press(event?: GestureResponderEvent): Promise<void> {
+    const { pageX: x, pageY: y = 0 } = event?.nativeEvent ?? {};
+    const tap = { control: view, spot: x ? { x, y } : null };
+    if (busy.current || isShielded(tap)) return;
     notePressed(view.current);
     if (repeatable) return attempt(onPress);
-    if (guard.current.busy || (event && event.timeStamp - guard.current.lastAt < DOUBLE_TAP_MS)) return;
-    guard.current = { busy: true, lastAt: event?.timeStamp ?? -Infinity };
-    // A press from a keyboard or a screen reader has no place on the screen.
-    if (event?.nativeEvent?.pageX) shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY);
+    if (event) raiseShield(tap);
+    busy.current = true;
     await attempt(onPress);
-    guard.current.busy = false;
+    busy.current = false;
   }
 
   return (

@@ -6,6 +6,8 @@ import { hideToast } from './toast';
 export interface SheetRequest<Result> {
   title: string;
   subtitle?: string;
+  /** One tap in it destroys something. */
+  danger?: boolean;
   render(close: (result?: Result) => void): ReactNode;
 }
 

@@ -63,7 +63,6 @@ export function PatientPicker({ rosters, chosen, onChange }: Props): ReactNode {
   function row({ item }: { item: (typeof shown)[number] }): ReactElement {
     return (
       <Touchable
-        repeatable
         testID="share-patient"
         role="checkbox"
         aria-checked={chosen.has(item.id)}

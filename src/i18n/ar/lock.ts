@@ -15,6 +15,7 @@ export const lock: Words['lock'] = {
   pad: { label: 'الرمز السري', delete: 'حذف آخر رقم' },
   wrongPin: (triesLeft) => `الرمز السري خاطئ. المتبقي قبل الانتظار: ${count(triesLeft, TRY)}.`,
   wait: (seconds) => `محاولات خاطئة كثيرة. حاول بعد ${duration(seconds)}.`,
+  waitsWhileOpen: 'لا تُحتسب المهلة إلا والتطبيق مفتوح.',
   failed: 'لم ينجح ذلك. تحقق من مساحة التخزين على الجهاز، ثم حاول مرة أخرى.',
   face: {
     label: 'الفتح بالوجه',

@@ -10,6 +10,7 @@ export const lock = {
     seconds > 60
       ? `Too many wrong PINs. Try again in ${Math.floor(seconds / 60)} min ${seconds % 60} s.`
       : `Too many wrong PINs. Try again in ${seconds} s.`,
+  waitsWhileOpen: 'The wait runs only while Roundbook is open.',
   failed: 'That didn’t work. Check that the device has free storage, then try again.',
   face: {
     label: 'Face unlock',

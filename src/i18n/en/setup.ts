@@ -21,6 +21,7 @@ export const setup = {
     },
   },
   accept: 'I understand and accept',
+  acceptFirst: 'Tick this to continue or to restore.',
   restore: 'Restore from a backup',
   lock: {
     title: 'Lock your notebook',

@@ -76,7 +76,6 @@ export function Difference({ difference: { field, key, on }, record, values, onT
   const shown = (source: Partial<Patient>): string => isolate(valueText(field, source, words), words.direction);
   return (
     <Touchable
-      repeatable
       role="checkbox"
       aria-checked={on}
       onPress={() => onTick(key, !on)}

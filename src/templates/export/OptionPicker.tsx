@@ -30,7 +30,6 @@ export function PickerList<Value>({ title, options, selected, onChange }: Picker
       {options.map(({ value, label }) => (
         <Row
           key={String(value)}
-          repeatable
           role="radio"
           aria-checked={value === selected}
           label={label}
