@@ -4,6 +4,9 @@ import { useDevice, usePresence } from './simulated-device';
 
 const listeners = new Set<(id: string) => void>();
 
+/** A tap that nothing has listened for yet, like the one that launches a phone app. */
+let launchingTap: string | null = null;
+
 function deliverDue(): void {
   const { scheduled, delivered, notifications } = useDevice.getState();
   const due = scheduled.filter(({ dueAt }) => new Date(dueAt) <= clock.now());
@@ -33,6 +36,7 @@ export function dismissReminder(id: string): void {
 
 export function tapReminder(id: string): void {
   dismissReminder(id);
+  if (listeners.size === 0) launchingTap = id;
   for (const listener of listeners) listener(id);
 }
 
@@ -48,6 +52,11 @@ export const reminders: RemindersPort = {
     deliverDue();
     return useDevice.getState().scheduled;
   },
+  onShow: async () => useDevice.getState().delivered,
+  reword: async (reminder) =>
+    useDevice.setState(({ delivered }) => ({
+      delivered: delivered.map((each) => (each.id === reminder.id ? reminder : each)),
+    })),
   schedule: async (reminder) =>
     useDevice.setState(({ scheduled }) => ({
       scheduled: [...scheduled.filter(({ id }) => id !== reminder.id), reminder],
@@ -59,6 +68,8 @@ export const reminders: RemindersPort = {
   clear: async () => useDevice.setState({ scheduled: [], delivered: [] }),
   onOpen(listener) {
     listeners.add(listener);
+    if (launchingTap) listener(launchingTap);
+    launchingTap = null;
     return () => void listeners.delete(listener);
   },
 };

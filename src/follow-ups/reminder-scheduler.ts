@@ -48,14 +48,16 @@ export function startReminders({ notebook, ports, words, onStatus }: Options): R
 
   async function pass(): Promise<ReminderStatus> {
     const access = await readAccess();
-    const pending = await reminders.scheduled();
+    const held = { pending: await reminders.scheduled(), shown: await reminders.onShow() };
     const sources = await notebook.read(readReminderSources);
-    const { toSet, toWithdraw } = planReminders(sources, pending, words(), access === 'on' || access === 'inexact');
+    const permitted = access === 'on' || access === 'inexact';
+    const { toSet, toReword, toWithdraw } = planReminders(sources, held, words(), permitted);
     const { channel } = words().followUps.reminders;
     const withdrawn = await tryEach(toWithdraw, (id) => reminders.cancel(id));
     const set = await tryEach(toSet, (reminder) => reminders.schedule(reminder, channel));
+    const reworded = await tryEach(toReword, (reminder) => reminders.reword(reminder));
     if (!stopped) await recordReminders(notebook, { withdrawn, set: set.map(({ id }) => id) });
-    return withdrawn.length === toWithdraw.length && set.length === toSet.length ? access : 'failed';
+    return [withdrawn, set, reworded].flat().length === [toWithdraw, toSet, toReword].flat().length ? access : 'failed';
   }
 
   // Passes never overlap, and every request made during one shares the next.

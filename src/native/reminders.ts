@@ -8,12 +8,10 @@ const ANDROID = Platform.OS === 'android';
 
 // Without a handler, nothing shows while the app is open.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const alerts = !request.content.data?.reworded;
+    return { shouldShowBanner: alerts, shouldShowList: true, shouldPlaySound: alerts, shouldSetBadge: false };
+  },
 });
 
 async function createChannel(name: string): Promise<void> {
@@ -48,6 +46,10 @@ async function arm({ id, dueAt, title, body }: Reminder): Promise<void> {
   });
 }
 
+function reminderOf({ identifier, content }: Notifications.NotificationRequest): Reminder {
+  return { id: identifier, dueAt: String(content.data?.dueAt), title: content.title ?? '', body: content.body ?? '' };
+}
+
 let armedAsExact: boolean | undefined;
 
 /**
@@ -72,14 +74,18 @@ export const reminders: RemindersPort = {
   openSettings: async (page) =>
     page === 'exact-alarms' ? RoundbookDevice.openExactAlarmSettings?.() : Linking.openSettings(),
   async scheduled() {
-    const listed = (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
-      id: identifier,
-      dueAt: String(content.data?.dueAt),
-      title: content.title ?? '',
-      body: content.body ?? '',
-    }));
+    const listed = (await Notifications.getAllScheduledNotificationsAsync()).map(reminderOf);
     if (ANDROID) await rearm(listed);
     return listed;
+  },
+  onShow: async () => (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => reminderOf(request)),
+  async reword({ id, dueAt, title, body }) {
+    // With no time it shows at once, in place of the one with the same identifier.
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: false, data: { dueAt, reworded: true } },
+      trigger: ANDROID ? { channelId: CHANNEL } : null,
+    });
   },
   async schedule(reminder, channelName) {
     await createChannel(channelName);

@@ -16,6 +16,10 @@ export interface RemindersPort {
   isExact(): Promise<boolean>;
   openSettings(page: 'notifications' | 'exact-alarms'): Promise<void>;
   scheduled(): Promise<Reminder[]>;
+  /** Those that have been delivered and are still on show. */
+  onShow(): Promise<Reminder[]>;
+  /** Changes the words of one that is on show, without alerting again. */
+  reword(reminder: Reminder): Promise<void>;
   /** Replaces any reminder with the same id. */
   schedule(reminder: Reminder, channelName: string): Promise<void>;
   /** Also clears it if it is already shown. An unknown id is no error. */

@@ -190,3 +190,10 @@ test('a backup is due once a week has passed with changes', async () => {
   await backUp();
   expect(await dueAfter(30)).toBe(false);
 });
+
+test('a backup made with the clock ahead does not silence the reminder', async () => {
+  const { ports, notebook } = await wardOf(['Sam']);
+  await changeSettings(notebook, { lastBackupAt: '2028-01-07T14:00:00.000Z' });
+  ports.clock.advance(8 * DAY_MS);
+  expect(await notebook.read(isBackupDue)).toBe(true);
+});

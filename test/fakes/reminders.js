@@ -25,6 +25,8 @@ export function fakeReminders() {
     isExact: async () => port.exact,
     openSettings: async (page) => void port.calls.push(['openSettings', page]),
     scheduled: async () => [...port.pending.values()],
+    onShow: async () => [...port.shown.values()],
+    reword: async (reminder) => void port.shown.set(reminder.id, reminder),
     async schedule(reminder) {
       port.calls.push(['schedule', reminder.id]);
       if (port.state !== 'granted' || port.refuses(reminder.id)) throw new Error('Failed to schedule notification');

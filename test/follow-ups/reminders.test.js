@@ -1,5 +1,5 @@
 import { followUp } from '@/db/schema';
-import { addFollowUp, completeFollowUp } from '@/follow-ups/follow-up-queries';
+import { addFollowUp, completeFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { editDetails } from '@/patients/details';
@@ -176,4 +176,18 @@ test('once stopped, it schedules nothing more', async () => {
   );
   await settled();
   expect(reminders.calls).toHaveLength(1);
+});
+
+test('a reminder on show follows a bed move, and goes when its item is postponed', async () => {
+  const { notebook, reminders, ports, patientId, dueIn, moveTo } = await remindedWard();
+  const id = await dueIn(2);
+  const item = { id, patientId, text: 'HIV result', dueAt: inMinutes(ports, 2) };
+  ports.clock.advance(3 * MINUTE_MS);
+  reminders.deliverDue(ports.clock.now());
+  await moveTo('B7');
+  expect([...reminders.shown.values()]).toMatchObject([{ id, body: 'Bed B7' }]);
+
+  await editFollowUp(notebook, item, { ...item, dueAt: inMinutes(ports, 60) });
+  await settled();
+  expect([reminders.shown.size, reminders.pending.get(id).dueAt]).toEqual([0, inMinutes(ports, 60)]);
 });

@@ -10,7 +10,7 @@ export const system = {};
 
 export function reinstall() {
   const status = ANDROID ? 'denied' : 'undetermined';
-  Object.assign(system, { status, answer: 'granted', channel: null, pending: new Map(), shown: new Set(), tap: null });
+  Object.assign(system, { status, answer: 'granted', channel: null, pending: new Map(), shown: new Map(), tap: null });
 }
 reinstall();
 
@@ -29,6 +29,7 @@ export async function requestPermissionsAsync() {
 }
 
 export const scheduleNotificationAsync = jest.fn(async (request) => {
+  if (!request.trigger?.date) return void system.shown.set(request.identifier, request);
   if (request.trigger.date <= Date.now()) throw new Error('The time interval must be greater than 0');
   system.pending.set(request.identifier, request);
 });
@@ -36,6 +37,7 @@ export const getAllScheduledNotificationsAsync = async () =>
   [...system.pending.values()].map((request) => ({ ...request, trigger: { type: 'timeInterval' } }));
 export const cancelScheduledNotificationAsync = async (id) => void system.pending.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => system.pending.clear();
+export const getPresentedNotificationsAsync = async () => [...system.shown.values()].map((request) => ({ request }));
 export const dismissNotificationAsync = async (id) => void system.shown.delete(id);
 export const dismissAllNotificationsAsync = async () => system.shown.clear();
 

@@ -1,4 +1,3 @@
-import { changeAppState } from './libraries';
 import { setImmediate } from 'node:timers/promises';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -16,6 +15,7 @@ import { privacy } from '@/native/privacy';
 import { reminders } from '@/native/reminders';
 import { share } from '@/native/share';
 import { RoundbookDevice } from '../../modules/roundbook-device';
+import { changeAppState } from './libraries';
 
 const ANDROID = Platform.OS === 'android';
 
@@ -42,7 +42,11 @@ describe('reminders', () => {
     const { trigger } = system.pending.get('a');
     expect(trigger).toMatchObject({ type: 'date', date: Date.parse(due.dueAt) });
     if (ANDROID) expect(system.channel).toMatchObject({ id: trigger.channelId, name: 'Follow-ups' });
-    expect(await system.handler.handleNotification()).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+    const [request] = system.pending.values();
+    expect(await system.handler.handleNotification({ request })).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
   });
 
   test('a time that has passed is not scheduled, and replaces the one before', async () => {
@@ -51,13 +55,25 @@ describe('reminders', () => {
     expect(await reminders.scheduled()).toEqual([]);
   });
 
+  test('a reminder on show is reworded in place, with no banner or sound', async () => {
+    const reminder = { id: 'a', dueAt: '2027-01-07T14:00:00.000Z', title: 'Follow-up due', body: 'Bed B7' };
+    system.shown.set('a', { identifier: 'a', content: { ...reminder, body: 'Bed A1' } });
+    await reminders.reword(reminder);
+    expect(await reminders.onShow()).toEqual([reminder]);
+    expect(await system.handler.handleNotification({ request: system.shown.get('a') })).toMatchObject({
+      shouldShowList: true,
+      shouldShowBanner: false,
+      shouldPlaySound: false,
+    });
+  });
+
   test('cancelling and clearing also take away what is already shown', async () => {
     for (const id of ['a', 'b']) await reminders.schedule({ ...due, id }, 'Follow-ups');
-    system.shown.add('a').add('c');
+    system.shown.set('a', {}).set('c', {});
     await reminders.cancel('a');
-    expect([...system.pending.keys(), ...system.shown]).toEqual(['b', 'c']);
+    expect([...system.pending.keys(), ...system.shown.keys()]).toEqual(['b', 'c']);
     await reminders.clear();
-    expect([...system.pending.keys(), ...system.shown]).toEqual([]);
+    expect([...system.pending.keys(), ...system.shown.keys()]).toEqual([]);
   });
 
   test('each tap is reported once, the one that launched the app included', () => {

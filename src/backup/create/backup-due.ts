@@ -14,8 +14,10 @@ const CHANGED_SINCE = ['patient', 'note', 'followUp'].map(
 /** True once a week has passed since the last backup, or since setup, and patients' records have changed in it. */
 export async function isBackupDue(reader: Reader): Promise<boolean> {
   const { lastBackupAt, noticeAcceptedAt } = await readSettings(reader);
-  if (differenceInCalendarDays(reader.now, lastBackupAt ?? noticeAcceptedAt) < QUIET_DAYS) return false;
-  const since = CHANGED_SINCE.map(() => lastBackupAt ?? '');
+  const days = differenceInCalendarDays(reader.now, lastBackupAt ?? noticeAcceptedAt);
+  if (days >= 0 && days < QUIET_DAYS) return false;
+  // A time in the future comes from a wrong clock, and says nothing of what the backup holds.
+  const since = CHANGED_SINCE.map(() => (days < 0 ? '' : (lastBackupAt ?? '')));
   const [row] = await reader.execute(`SELECT ${CHANGED_SINCE.join(' OR ')}`, since);
   return row?.[0] === 1;
 }
