@@ -3,12 +3,10 @@ import type { OpenBackup } from '@/backup/file/read-backup';
 import { byTable, type BackupLine, type BackupRow, type FileTables } from '@/backup/file/rows';
 import type { ReportProgress } from '@/backup/progress';
 import type { Patient } from '@/db/schema';
-import { NO_BED } from '@/patients/order';
+import { newestFirst } from '@/notes/note-order';
+import { lookalikesAmong, type Lookalike } from '@/patients/lookalikes';
 import { derivedKeys } from '@/patients/patient-row';
-import type { LOOKALIKES } from '@/patients/roster';
 import { isBlank } from '@/text/typed-text';
-
-type Lookalike = (typeof LOOKALIKES)[number];
 
 /** A patient with all that belongs to them. */
 export interface Chart extends Patient {
@@ -28,12 +26,6 @@ export interface Contents {
   handovers: BackupRow<'handover'>[];
   templates: BackupRow<'template'>[];
 }
-
-const TELLING_KEYS: Record<Lookalike, (patient: Patient) => string | null> = {
-  sameName: ({ nameNormalized }) => nameNormalized,
-  sameBed: ({ areaId, bedSortKey }) => (bedSortKey === NO_BED ? null : `${areaId} ${bedSortKey}`),
-  sameMrn: ({ mrnKey }) => mrnKey,
-};
 
 /** Gives nothing unless the whole file is sound. */
 export async function readContents({ header, chunks }: OpenBackup, report: ReportProgress): Promise<Contents> {
@@ -66,15 +58,6 @@ function chartsOf(rows: FileTables): Chart[] {
   const byId = new Map(charts.map((chart) => [chart.id, chart]));
   for (const followUp of rows.followUp) byId.get(followUp.patientId)!.followUps.push(followUp);
   for (const note of rows.note) if (!isBlank(note.body)) byId.get(note.patientId)!.notes.push(note);
-  for (const { notes } of charts) notes.reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  markLookalikes(charts.filter(({ status }) => status === 'active'));
-  return charts;
-}
-
-function markLookalikes(active: Chart[]): void {
-  for (const [kind, keyOf] of Object.entries(TELLING_KEYS)) {
-    const holders = new Map<string | null, number>();
-    for (const key of active.map(keyOf)) if (key) holders.set(key, (holders.get(key) ?? 0) + 1);
-    for (const chart of active) if ((holders.get(keyOf(chart)) ?? 0) > 1) chart.lookalikes.push(kind as Lookalike);
-  }
+  const lookalikesOf = lookalikesAmong(charts.filter(({ status }) => status === 'active'));
+  return charts.map((chart) => ({ ...chart, notes: newestFirst(chart.notes), lookalikes: lookalikesOf(chart.id) }));
 }

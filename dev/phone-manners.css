@@ -89,3 +89,8 @@ div {
 div[dir='auto']:not(.absolute) {
   position: static;
 }
+
+/* A touch is measured from the window's corner, which on a phone is the app's corner too. */
+[data-testid='tap-shield'] {
+  position: fixed !important;
+}

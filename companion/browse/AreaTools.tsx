@@ -35,7 +35,7 @@ export function AreaPrinting({ contents, area }: Props): ReactNode {
     <Button
       icon={Printer}
       label={label}
-      onClick={() => print((context) => html(areaHandovers([area], contents, words), context))}
+      onClick={() => print((context) => html(areaHandovers([area], contents, context), context))}
       className="grow"
     />
   );

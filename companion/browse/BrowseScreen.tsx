@@ -1,12 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { UserRound } from 'lucide-react';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useWords } from '@/i18n/use-words';
 import { isBlank } from '@/text/typed-text';
 import type { Contents } from '../contents';
 import { EmptyState } from '../kit/EmptyState';
 import { PatientPane, type PaneChoices } from '../patient/PatientPane';
-import { entriesIn, type View } from './listing';
+import { entriesIn, listHolding, type View } from './listing';
 import { ListPane } from './ListPane';
 import { Sidebar } from './Sidebar';
 
@@ -24,10 +25,17 @@ export function BrowseScreen({ contents, onClose }: { contents: Contents; onClos
   const entries = useMemo(() => entriesIn(contents, view), [contents, view]);
   const selected = entries.find(({ id }) => id === selectedId) ?? entries[0];
 
-  const show = useCallback((next: View) => {
+  const show = useLatestCallback((next: View) => {
+    if (selected) select(selected.id);
     setPlace(next);
     setTyped('');
-  }, []);
+  });
+
+  /** Ending a search keeps the patient that it found, in their own list. */
+  function search(query: string): void {
+    if (isBlank(query) && view !== place && selected) show(listHolding(contents, selected.patient, place));
+    else setTyped(query);
+  }
 
   useEffect(() => {
     const timer = setInterval(() => setNow(new Date()), millisecondsInMinute);
@@ -41,7 +49,7 @@ export function BrowseScreen({ contents, onClose }: { contents: Contents; onClos
         <ListPane
           {...{ contents, view, entries, selected, typed, now }}
           onView={show}
-          onType={setTyped}
+          onType={search}
           onSelect={select}
         />
         {selected ? (

@@ -32,6 +32,13 @@ function latestDischargedFirst({ patients }: Contents): Chart[] {
   return discharged.sort((a, b) => (a.dischargedAt! < b.dischargedAt! ? 1 : -1));
 }
 
+/** `preferred` keeps the sort that the user chose, if it is the patient's own list. */
+export function listHolding({ areas }: Contents, { areaId, status }: Chart, preferred: View): View {
+  if (status === 'discharged') return { kind: 'discharged' };
+  if (preferred.kind === 'area' && preferred.area.id === areaId) return preferred;
+  return { kind: 'area', area: areas.find(({ id }) => id === areaId)! };
+}
+
 export function entriesIn(contents: Contents, view: View): Entry[] {
   switch (view.kind) {
     case 'area':

@@ -67,8 +67,8 @@ export function PatientRecord({ patient, now }: { patient: Chart; now: Date }): 
         {notes.map((note) => (
           <Card key={note.id} data-testid="note">
             <Section title={noteHeading(note, calendarDate(now), words)}>
-              {passagesOf(note, notes).map(({ text, carried }, index) => (
-                <Paragraphs key={index} text={text} className={carried ? 'text-faint' : undefined} />
+              {passagesOf(note, notes, words.direction).map(({ carried, ...passage }, index) => (
+                <Paragraphs key={index} {...passage} className={carried ? 'text-faint' : undefined} />
               ))}
             </Section>
           </Card>

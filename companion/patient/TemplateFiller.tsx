@@ -1,12 +1,13 @@
 import { Check, CircleAlert, Copy, Printer } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { noteHtml } from '@/documents/note-html';
+import type { Template } from '@/db/schema';
+import { headingLine, noteHtml } from '@/documents/note-html';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
 import { noteHeading } from '@/notes/note-reading';
 import { bedAndName } from '@/patients/describe';
 import { DEFAULT_TEMPLATES, inLanguage } from '@/templates/default-templates';
-import { fillTemplate, templateValues } from '@/templates/fill-template';
+import { exportText } from '@/templates/fill-template';
 import { calendarDate } from '@/time/calendar';
 import type { Chart, Contents } from '../contents';
 import { Button } from '../kit/Button';
@@ -26,10 +27,10 @@ interface Props {
 }
 
 /** A share file has no templates, so the defaults stand in. */
-function templatesIn({ templates }: Contents, words: Words): { id: string; name: string; body: string }[] {
+function templatesIn({ templates }: Contents, words: Words): Pick<Template, 'id' | 'name' | 'body' | 'headed'>[] {
   return templates.length > 0
     ? templates.map((template) => inLanguage(template, words))
-    : DEFAULT_TEMPLATES.map(({ id, kind }) => ({ id, ...words.templates.defaults[kind] }));
+    : DEFAULT_TEMPLATES.map(({ id, kind }) => ({ id, headed: true, ...words.templates.defaults[kind] }));
 }
 
 export function TemplateFiller({ contents, patient, now, templateId, onTemplate }: Props): ReactNode {
@@ -37,13 +38,15 @@ export function TemplateFiller({ contents, patient, now, templateId, onTemplate 
   const labels = words.templates.export;
   const print = usePrint(contents);
   const [noteId, setNoteId] = useState(patient.notes[0]?.id ?? '');
+  const [headings, setHeadings] = useState<Record<string, boolean>>({});
   const [lastCopy, setLastCopy] = useState<{ text: string; worked: boolean }>();
 
   const templates = templatesIn(contents, words);
   const template = templates.find(({ id }) => id === templateId) ?? templates[0]!;
   const note = patient.notes.find(({ id }) => id === noteId) ?? null;
-  const text = fillTemplate(template.body, templateValues({ ...patient, patient, note }, now, words), words);
-  const filled = { patient, areaName: patient.areaName, templateName: template.name, text };
+  const text = exportText(template.body, { ...patient, patient, note }, new Date(contents.header.createdAt), words);
+  const headed = headings[template.id] ?? template.headed;
+  const filled = { patient, areaName: patient.areaName, templateName: template.name, headed, text };
 
   const copy = (): Promise<void> =>
     navigator.clipboard.writeText(text).then(
@@ -95,6 +98,20 @@ export function TemplateFiller({ contents, patient, now, templateId, onTemplate 
         ) : (
           <Notice tint="danger" icon={CircleAlert} text={words.companion.page.notCopied} />
         ))}
+      <label className="flex min-h-11 cursor-pointer items-center gap-3 px-1">
+        <input
+          type="checkbox"
+          checked={headed}
+          onChange={() => setHeadings({ ...headings, [template.id]: !headed })}
+          className="h-5 w-5 shrink-0 accent-accent"
+        />
+        <span>
+          <span className="block font-strong text-label">{labels.heading}</span>
+          <span className="block text-caption text-soft">
+            {headed ? headingLine(filled, { words, now }) : labels.noHeading}
+          </span>
+        </span>
+      </label>
       <Card data-testid="template-preview" className="p-card">
         <Paragraphs text={text} />
       </Card>

@@ -3,8 +3,8 @@ import { subDays } from 'date-fns/subDays';
 import { insertArea } from '@/areas/area-queries';
 import { insertRows } from '@/db/batches';
 import type { Writer } from '@/db/notebook';
-import { followUp, note, patient, type Note } from '@/db/schema';
-import { newPatientRow } from '@/patients/patient-row';
+import { followUp, note, type Note } from '@/db/schema';
+import { newPatientRow, storePatients } from '@/patients/patient-row';
 import { calendarDate } from '@/time/calendar';
 import { DEMO_WARDS, type DemoPatient, type Due } from './demo-wards';
 import { followUpRow, HOUR_MS, noteRow } from './rows';
@@ -54,7 +54,7 @@ export async function fillDemo(writer: Writer): Promise<void> {
       const jobs = (sample.jobs ?? []).map(([text, due]) =>
         followUpRow(writer, row.id, text, dueTime(due, writer.now)),
       );
-      await insertRows(writer, patient, [row]);
+      await storePatients(writer, [row]);
       await insertRows(writer, note, dailyNotes(writer, row.id, sample, roundPosition));
       await insertRows(writer, followUp, jobs);
     }

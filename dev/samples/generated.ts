@@ -2,8 +2,8 @@ import { subDays } from 'date-fns/subDays';
 import { insertArea } from '@/areas/area-queries';
 import { batches, insertRows } from '@/db/batches';
 import type { Writer } from '@/db/notebook';
-import { followUp, note, patient, type Note, type Patient } from '@/db/schema';
-import { newPatientRow } from '@/patients/patient-row';
+import { followUp, note, type Note } from '@/db/schema';
+import { newPatientRow, storePatients, type PlainPatient } from '@/patients/patient-row';
 import { calendarDate } from '@/time/calendar';
 import { followUpRow, HOUR_MS, noteRow } from './rows';
 
@@ -67,7 +67,7 @@ export async function fillGenerated(writer: Writer, { active, discharged, notes,
   const areaId = await insertArea(writer, 'Ward 5');
   await insertArea(writer, 'Outliers');
 
-  const patients = Array.from({ length: active + discharged }, (_, index): Patient => {
+  const patients = Array.from({ length: active + discharged }, (_, index): PlainPatient => {
     const left = index < active ? null : subDays(writer.now, 1 + below(365));
     return newPatientRow(writer, {
       areaId,
@@ -94,9 +94,9 @@ export async function fillGenerated(writer: Writer, { active, discharged, notes,
       hospitalCourse: lines(3),
     });
   });
-  await insertRows(writer, patient, patients);
+  await storePatients(writer, patients);
 
-  const notesOf = ({ id, roundPosition, dischargedAt }: Patient): Note[] =>
+  const notesOf = ({ id, roundPosition, dischargedAt }: PlainPatient): Note[] =>
     Array.from(
       { length: Math.floor(notes / patients.length) + Number(roundPosition < notes % patients.length) },
       (_, age) => noteRow(writer, subDays(dischargedAt ?? writer.now, age), { patientId: id, body: lines(NOTE_LINES) }),

@@ -13,6 +13,7 @@ const SAMPLES: Record<string, (writer: Writer) => Promise<void>> = {
   empty: async (writer) => void (await insertArea(writer, 'Ward 5')),
   demo: fillDemo,
   usual: (writer) => fillGenerated(writer, { active: 40, discharged: 0, notes: 600, seed: 1 }),
+  long: (writer) => fillGenerated(writer, { active: 400, discharged: 0, notes: 400, seed: 1 }),
   random: (writer) =>
     fillGenerated(writer, {
       active: between(100, 300),

@@ -17,6 +17,7 @@ export function noteRow(
     title: null,
     copiedFromId: null,
     noteDate: calendarDate(written),
+    orderedAt: at,
     createdAt: at,
     updatedAt: at,
     ...content,

@@ -1,14 +1,10 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReadAhead } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { FLAG_LOOKS } from '@/patients/flag-looks';
-import { rosterQuery } from '@/patients/use-patient';
-import { seenQuery } from '@/patients/use-seen';
-import { afterPaint } from '@/ui/after-paint';
 import { IconButton } from '@/ui/Button';
 import { CARD } from '@/ui/Card';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -21,12 +17,6 @@ export function AreaCard({ area, onOptions }: { area: AreaProgress; onOptions():
   const { areas, common } = useWords();
   const { id, name, patients, seen, flagged, unstable } = area;
   const finished = patients > 0 && seen === patients;
-
-  const readAhead = useReadAhead();
-  useEffect(
-    () => afterPaint(() => void readAhead(seenQuery(id)).then(() => readAhead(rosterQuery(id)))),
-    [readAhead, id],
-  );
 
   return (
     <View className="grow">

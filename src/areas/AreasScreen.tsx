@@ -11,6 +11,7 @@ import { BackupNudge } from '@/backup/BackupNudge';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { LockNowButton } from '@/lock/LockNowButton';
+import { useReadListsAhead } from '@/patients/use-seen';
 import { noonOn } from '@/time/calendar';
 import { useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
@@ -25,7 +26,7 @@ import { Rise } from '@/ui/Rise';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { askAreaName, askToDeleteArea } from './area-actions';
-import { readAreaProgress, reorderAreas, type AreaProgress } from './area-queries';
+import { moveArea, readAreaProgress, type AreaProgress } from './area-queries';
 import { AreaCard } from './AreaCard';
 
 export function AreasScreen(): ReactNode {
@@ -35,6 +36,7 @@ export function AreasScreen(): ReactNode {
   const today = useToday();
   const query = useLiveQuery({ key: ['area-progress'], read: readAreaProgress, topics: ['roster', 'ticks'] });
   const [reordering, setReordering] = useState(false);
+  useReadListsAhead(query.isSuccess);
   useHardwareBack(reordering, () => setReordering(false));
   const add = (): Promise<void> => askAreaName(notebook);
 
@@ -59,7 +61,7 @@ export function AreasScreen(): ReactNode {
               {name}
             </Text>
           )}
-          onReorder={(ids) => reorderAreas(notebook, ids)}
+          onMove={(id, passedId) => moveArea(notebook, id, passedId)}
         />
       );
     }

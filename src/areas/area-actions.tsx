@@ -3,13 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { Notebook } from '@/db/notebook';
 import type { Area } from '@/db/schema';
 import { currentWords } from '@/i18n/use-words';
+import { namedInFull } from '@/patients/describe';
 import { isolate } from '@/text/direction';
 import { LIMITS } from '@/text/limits';
 import { confirm } from '@/ui/confirm';
 import { choose, type Option } from '@/ui/menu';
 import { openSheet } from '@/ui/sheet';
 import { TextPrompt } from '@/ui/TextPrompt';
-import { addArea, countOccupants, deleteArea, readAreas, renameArea } from './area-queries';
+import { addArea, deleteArea, readAreas, readOccupants, renameArea } from './area-queries';
 
 type NamedArea = Pick<Area, 'id' | 'name'>;
 
@@ -35,13 +36,12 @@ export function askAreaName(notebook: Notebook, area?: NamedArea): Promise<void>
 }
 
 export async function askToDeleteArea(notebook: Notebook, area: NamedArea): Promise<void> {
-  const {
-    areas: { deleting },
-    common,
-    direction,
-  } = currentWords();
+  const words = currentWords();
+  const { common, direction } = words;
+  const { deleting } = words.areas;
   const title = deleting.title(isolate(area.name, direction));
-  const { all, discharged } = await notebook.read((reader) => countOccupants(reader, area.id));
+  const occupants = await notebook.read((reader) => readOccupants(reader, area.id));
+  const [all, discharged] = [occupants.length, occupants.filter(({ status }) => status === 'discharged').length];
   const others = (await notebook.read(readAreas)).filter(({ id }) => id !== area.id);
 
   if (all > 0 && others.length > 0) {
@@ -57,7 +57,10 @@ export async function askToDeleteArea(notebook: Notebook, area: NamedArea): Prom
     if (moveTo === undefined) return;
     if (moveTo) return deleteArea(notebook, area.id, moveTo);
   }
-  const message = all > 0 ? `${deleting.holds(all, discharged)} ${deleting.warning}` : deleting.empty;
+  const message =
+    all > 0
+      ? [deleting.holds(all, discharged), namedInFull(occupants, words), deleting.warning].join('\n\n')
+      : deleting.empty;
   if (await confirm({ title, message, confirm: common.delete, danger: true }))
     await deleteArea(notebook, area.id, null);
 }

@@ -2,10 +2,11 @@ import { and, count, eq, max, sql } from 'drizzle-orm/sql';
 import { rememberDeleted } from '@/db/deletion';
 import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Writer } from '@/db/notebook';
-import { area, patient, type Area } from '@/db/schema';
-import { removePatients } from '@/patients/delete-patients';
-import { changePatient, nextRoundPosition } from '@/patients/patient-row';
+import { area, patient, type Area, type Patient } from '@/db/schema';
+import { changePatient, nextRoundPosition, removePatients } from '@/patients/patient-row';
 import { currentRoundDay } from '@/patients/seen';
+import { fold } from '@/text/fold';
+import { InputError } from '@/text/input-error';
 import { accept, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 
@@ -34,12 +35,17 @@ export async function readAreaProgress(reader: Reader): Promise<AreaProgress[]> 
     .orderBy(area.position, area.createdAt);
 }
 
-export async function countOccupants({ db }: Reader, areaId: string): Promise<{ all: number; discharged: number }> {
-  const [row] = await db
-    .select({ all: count(), discharged: sql<number>`count(*) FILTER (WHERE ${patient.status} = 'discharged')` })
+/** Its patients, the active ones first. */
+export function readOccupants(
+  { db }: Reader,
+  areaId: string,
+): Promise<Pick<Patient, 'name' | 'bed' | 'mrn' | 'status'>[]> {
+  const { name, bed, mrn, status } = patient;
+  return db
+    .select({ name, bed, mrn, status })
     .from(patient)
-    .where(eq(patient.areaId, areaId));
-  return row!;
+    .where(eq(patient.areaId, areaId))
+    .orderBy(status, patient.roundPosition);
 }
 
 export async function insertArea({ db, at, newId }: Writer, typedName: string): Promise<string> {
@@ -52,27 +58,39 @@ export async function insertArea({ db, at, newId }: Writer, typedName: string): 
   return id;
 }
 
-export function addArea(notebook: Notebook, typedName: string): Promise<string> {
-  return notebook.write((writer) => insertArea(writer, typedName));
+async function requireFreeName(reader: Reader, name: string, ownerId?: string): Promise<void> {
+  const others = (await readAreas(reader)).filter(({ id }) => id !== ownerId);
+  if (others.some((other) => fold(other.name) === fold(name))) throw new InputError({ text: 'areaNameTaken' });
 }
 
-export async function renameArea(notebook: Notebook, id: string, typedName: string): Promise<void> {
-  const name = acceptName(typedName);
-  await notebook.write(({ db, at }) =>
-    db
+export function addArea(notebook: Notebook, typedName: string): Promise<string> {
+  return notebook.write(async (writer) => {
+    await requireFreeName(writer, acceptName(typedName));
+    return insertArea(writer, typedName);
+  });
+}
+
+export function renameArea(notebook: Notebook, id: string, typedName: string): Promise<void> {
+  return notebook.write(async (writer) => {
+    const name = acceptName(typedName);
+    await requireFreeName(writer, name, id);
+    await writer.db
       .update(area)
-      .set({ name, updatedAt: editTimeOver(area.updatedAt, at) })
-      .where(eq(area.id, id)),
-  );
+      .set({ name, updatedAt: editTimeOver(area.updatedAt, writer.at) })
+      .where(eq(area.id, id));
+  });
 }
 
 export async function setAreaSort(notebook: Notebook, id: string, sort: Area['sort']): Promise<void> {
   await notebook.write(({ db }) => db.update(area).set({ sort }).where(eq(area.id, id)), ['roster']);
 }
 
-export function reorderAreas(notebook: Notebook, orderedIds: string[]): Promise<void> {
-  return notebook.write(async ({ db }) => {
-    for (const [position, id] of orderedIds.entries()) await db.update(area).set({ position }).where(eq(area.id, id));
+export function moveArea(notebook: Notebook, movedId: string, passedId: string): Promise<void> {
+  return notebook.write(async (writer) => {
+    const ids = (await readAreas(writer)).map(({ id }) => id);
+    const order = ids.filter((id) => id !== movedId);
+    order.splice(ids.indexOf(passedId), 0, movedId);
+    for (const [position, id] of order.entries()) await writer.db.update(area).set({ position }).where(eq(area.id, id));
   });
 }
 

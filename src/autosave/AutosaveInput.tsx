@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Input, type InputProps } from '@/ui/Input';
+import { useVisit } from '@/ui/navigation';
 import type { DraftTarget } from './drafts';
 import { useDrafts } from './use-drafts';
 
@@ -11,7 +12,7 @@ interface Props extends Omit<InputProps, 'value' | 'defaultValue'> {
 
 /** Keyed by its target, so that a recycled row can never carry one patient's text to another. */
 export function AutosaveInput(props: Props): ReactNode {
-  return <BoundInput key={props.target.key} {...props} />;
+  return <BoundInput key={`${props.target.key} ${useVisit()}`} {...props} />;
 }
 
 function BoundInput({ target, stored, onChangeText, onBlur, ...input }: Props): ReactNode {

@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 import type { StoragePorts } from '@/ports';
 import { purgeLog } from './deletion';
 import { migrate, MIGRATIONS, schemaVersion } from './migrations';
+import type { Migration } from './migrations/migration';
 import { notebookOver, type Notebook, type Writer } from './notebook';
 import { databaseKeyItem, databaseName, lastSlot, slotItems, UNFINISHED_SLOT_ITEM } from './slots';
 
@@ -23,7 +24,7 @@ const SQLITE_NOTADB = 26;
 const recovery = (problem: OpenProblem): Opening => ({ phase: 'recovery', problem });
 
 /** Finds out what this device holds. It never creates a database or a key, and never removes stored data. */
-export async function openNotebook(ports: StoragePorts, migrations: string[][] = MIGRATIONS): Promise<Opening> {
+export async function openNotebook(ports: StoragePorts, migrations: Migration[] = MIGRATIONS): Promise<Opening> {
   try {
     const slot = await lastSlot(ports.database);
     if (slot === 0) return { phase: 'first-run' };

@@ -71,6 +71,8 @@ export const note = sqliteTable('note', {
   /** The note that prefilled this one. It may since have been deleted. */
   copiedFromId: text(),
   noteDate: text().notNull(),
+  /** Its place among its patient's notes. It is `createdAt` unless a clock was wrong. */
+  orderedAt: text().notNull(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
   body: text().notNull(),
@@ -88,6 +90,16 @@ export const followUp = sqliteTable('followUp', {
   updatedAt: text().notNull(),
 });
 
+/** What tells whether a handover edit still holds. */
+export interface EditStamp {
+  /** When it was written, or last kept. */
+  at: string;
+  /** The patient's flags at that time. */
+  flags: string;
+  /** When it first went out. */
+  sharedAt?: string;
+}
+
 export const handover = sqliteTable('handover', {
   id: text().primaryKey(),
   areaId: text().notNull(),
@@ -99,6 +111,7 @@ export const handover = sqliteTable('handover', {
   synthesis: text().notNull(),
   /** For each edited field, what the record generated when it was edited. Other fields follow the record. */
   editedFrom: json<Partial<Record<string, string>>>(),
+  stamps: json<Partial<Record<string, EditStamp>>>(),
   editTimes: json<EditTimes>(),
   editedAt: text().notNull(),
 });
@@ -110,6 +123,8 @@ export const template = sqliteTable('template', {
   body: text().notNull(),
   /** False only for a default that is still as it was seeded. */
   edited: flag(),
+  /** Whether each page of its PDF names the patient. */
+  headed: flag(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
 });

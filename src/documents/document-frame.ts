@@ -1,9 +1,11 @@
 import type { Words } from '@/i18n/words';
+import { bedText } from '@/patients/describe';
+import type { PlainPatient } from '@/patients/patient-row';
 import type { PageSetup } from '@/ports/print';
 import { calendarDate } from '@/time/calendar';
 import { PALETTES } from '@/ui/palette';
 import { fields, Markup, markup, type Content } from './markup';
-import { bedText, fullTime, identityFacts, safetyFacts, type PlainPatient } from './record-text';
+import { fullTime, identityFacts, safetyFacts } from './record-text';
 
 export interface PrintContext {
   words: Words;
@@ -91,7 +93,7 @@ ${asOf && markup`<b>${words.documents.asOf(fullTime(asOf, words))}</b>`}
 export function patientMasthead(
   { patient, areaName }: { patient: PlainPatient; areaName: string },
   kind: string,
-  { words, now }: PrintContext,
+  { words, now }: Pick<PrintContext, 'words' | 'now'>,
 ): Masthead {
   const place = patient.status === 'active' ? bedText(patient, words) : words.patients.discharge.status;
   return { subject: patient.name, kind, facts: [areaName, place, ...identityFacts(patient, calendarDate(now), words)] };

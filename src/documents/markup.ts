@@ -1,3 +1,5 @@
+import type { Words } from '@/i18n/words';
+import { directionRuns } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 
 /** HTML that is ready to be sent. Anything else that is put into a document is escaped. */
@@ -18,9 +20,11 @@ export function markup(parts: TemplateStringsArray, ...values: Content[]): Marku
   return new Markup(parts.map((part, index) => part + render(values[index])).join(''));
 }
 
-/** Text that the user wrote. Each paragraph takes its own direction. */
-export function paragraphs(text: string): Markup[] {
-  return text.split('\n').map((line) => (isBlank(line) ? markup`<br>` : markup`<p dir="auto">${line}</p>`));
+/** Text that the user wrote. Each paragraph runs in the direction that it has on screen. */
+export function paragraphs(text: string, words: Words): Markup[] {
+  return directionRuns(text, words.direction).flatMap((run) =>
+    run.text.split('\n').map((line) => (isBlank(line) ? markup`<br>` : markup`<p dir="${run.direction}">${line}</p>`)),
+  );
 }
 
 /** Fields that stay in the order given, whatever their scripts. Blank ones are left out. */

@@ -2,16 +2,18 @@ import type { Note } from '@/db/schema';
 import { noteTitle } from '@/notes/note-reading';
 import { flagLines } from '@/patients/describe';
 import { isVital, TEXT_FIELDS } from '@/patients/fields';
+import type { PlainPatient } from '@/patients/patient-row';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
 import { fields, markup, paragraphs, type Content } from './markup';
-import { followUpsText, fullTime, sectionText, type PlainFollowUp, type PlainPatient } from './record-text';
+import { followUpsText, fullTime, sectionText, type PlainFollowUp } from './record-text';
 
 export interface WholeRecord {
   patient: PlainPatient;
   areaName: string;
   followUps: readonly PlainFollowUp[];
+  /** Newest first. */
   notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
 }
 
@@ -22,14 +24,10 @@ main { font-size: 10pt }
 section { margin-top: 9pt }
 h2 { margin-bottom: 2pt; border-bottom: var(--rule); font-size: 9pt; break-after: avoid }`;
 
-function section(heading: Content, text: string | null): Content {
-  return !!text && !isBlank(text) && markup`<section><h2>${heading}</h2>${paragraphs(text.trimEnd())}</section>`;
-}
-
-/** Everything about one patient, with their notes newest first. Blank sections are left out. */
+/** Everything about one patient. Blank sections are left out. */
 export function recordHtml(record: WholeRecord, context: PrintContext): string {
   const { words } = context;
-  const { patient, followUps } = record;
+  const { patient, followUps, notes } = record;
   const { details, discharge } = words.patients;
   const { title, ...headings } = words.documents.record;
   const dated = (label: string, date: string | null): string | null =>
@@ -40,7 +38,8 @@ export function recordHtml(record: WholeRecord, context: PrintContext): string {
     patient.dischargedAt && discharge.when(fullTime(patient.dischargedAt, words)),
   ];
   const flags = flagLines(patient, words).map(({ text }) => text);
-  const notes = [...record.notes].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const section = (heading: Content, text: string | null): Content =>
+    !!text && !isBlank(text) && markup`<section><h2>${heading}</h2>${paragraphs(text.trimEnd(), words)}</section>`;
 
   const content = markup`<main>
 <div>${fields(dates)}</div>

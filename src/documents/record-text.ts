@@ -1,16 +1,15 @@
-import type { FollowUp, Patient } from '@/db/schema';
+import type { FollowUp } from '@/db/schema';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
 import { VITALS, type TextField } from '@/patients/fields';
-import { isolate, joinFields } from '@/text/direction';
+import type { PlainPatient } from '@/patients/patient-row';
+import { joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 
 // A record's parts as plain text, worded once for every output.
 
-/** A patient as a backup file or the database holds them, without the keys that the database derives. */
-export type PlainPatient = Omit<Patient, 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'>;
-export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'createdAt'>;
+export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'doneAt' | 'createdAt'>;
 
 /** "7 Jan 2027, 14:05". A document is read later, so it never says "today". */
 export function fullTime(moment: Date | string, { dates }: Words): string {
@@ -30,6 +29,14 @@ export function openFollowUps(followUps: readonly PlainFollowUp[]): PlainFollowU
   return sortByDue(open.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1)));
 }
 
+/** A patient's follow-ups as they would stand if no discharge had closed any. */
+export function apartFromDischarge(
+  followUps: readonly PlainFollowUp[],
+  { dischargedAt }: PlainPatient,
+): PlainFollowUp[] {
+  return followUps.map((each) => (dischargedAt && each.doneAt === dischargedAt ? { ...each, status: 'open' } : each));
+}
+
 /** One open follow-up a line, each with its due time. */
 export function followUpsText(followUps: readonly PlainFollowUp[], words: Words): string {
   return openFollowUps(followUps)
@@ -37,10 +44,6 @@ export function followUpsText(followUps: readonly PlainFollowUp[], words: Words)
       dueAt ? joinFields([text, words.documents.due(fullTime(dueAt, words))], words.direction) : text,
     )
     .join('\n');
-}
-
-export function bedText({ bed }: Pick<Patient, 'bed'>, words: Words): string {
-  return bed ? words.patients.bed(isolate(bed, words.direction)) : words.patients.noBed;
 }
 
 /** MRN, age and sex, and the day of admission, as far as they are known. */

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { isolate } from '@/text/direction';
 import { CARD } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
@@ -23,7 +24,7 @@ export const FollowUpCard = memo(function FollowUpCard({ item, now }: { item: Li
       >
         {!!bed && (
           <View className="max-w-24">
-            <Tag tint="accent" label={bed} spoken={words.patients.bed(bed)} />
+            <Tag tint="accent" label={isolate(bed, words.direction)} spoken={words.patients.bed(bed)} />
           </View>
         )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">

@@ -53,10 +53,11 @@ export function editFollowUp(notebook: Notebook, before: OpenFollowUp, typed: Fo
   return notebook.write(async ({ db, at }) => {
     const { text, dueAt } = acceptContent(typed, at, before.dueAt);
     // Saving without a change must not make this copy the newer one in a merge.
-    if (text === before.text && dueAt === before.dueAt) return;
+    const changes = { ...(text !== before.text && { text }), ...(dueAt !== before.dueAt && { dueAt }) };
+    if (Object.keys(changes).length === 0) return;
     await db
       .update(followUp)
-      .set({ text, dueAt, updatedAt: editTimeOver(followUp.updatedAt, at) })
+      .set({ ...changes, updatedAt: editTimeOver(followUp.updatedAt, at) })
       .where(eq(followUp.id, before.id));
   }, topicsFor(before.patientId));
 }

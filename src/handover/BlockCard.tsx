@@ -5,17 +5,19 @@ import { useDrafts } from '@/autosave/use-drafts';
 import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
 import { readEarlierVersions } from '@/backup/import/store/earlier-versions';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
+import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
 import type { RosterEntry } from '@/patients/roster';
+import { usePorts } from '@/ports/use-ports';
 import { IconButton } from '@/ui/Button';
 import { CARD } from '@/ui/Card';
 import { classes } from '@/ui/classes';
 import { Loaded } from '@/ui/Loaded';
 import { BlockHeading } from './BlockHeading';
-import { entriesOf, WRITTEN_FIELDS, type Block } from './blocks';
+import { entriesOf, handoverBlocks, WRITTEN_FIELDS, type Block } from './blocks';
 import { askToRegenerate } from './handover-actions';
-import { readBlock } from './handover-queries';
+import { readBlockRows } from './handover-queries';
 import { SeverityField } from './SeverityField';
 import { WrittenFieldView } from './WrittenFieldView';
 
@@ -28,9 +30,13 @@ interface Props {
 export const BlockCard = memo(function BlockCard({ listed, wide }: Props): ReactNode {
   const words = useWords();
   const { id } = listed;
+  const { clock } = usePorts();
+  // An edit grows old while it is on screen.
+  useMinute();
   const query = useLiveQuery({
-    key: ['handover', id, words.language],
-    read: (reader) => readBlock(reader, id, words),
+    key: ['handover', id],
+    read: (reader) => readBlockRows(reader, id),
+    select: (rows) => handoverBlocks(rows, { words, now: clock.now() })[0] ?? null,
     topics: [`record:${id}`, `handover:${id}`],
   });
   // Only an import or a deletion changes them, and those refresh every read.

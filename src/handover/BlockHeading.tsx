@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { identityFacts, safetyFacts, type PlainPatient } from '@/documents/record-text';
+import { identityFacts, safetyFacts } from '@/documents/record-text';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
+import { LookalikeTags } from '@/patients/LookalikeTags';
 import { Nameplate } from '@/patients/Nameplate';
-import { LOOKALIKES, type RosterEntry } from '@/patients/roster';
+import type { PlainPatient } from '@/patients/patient-row';
+import type { RosterEntry } from '@/patients/roster';
 import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
-import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
@@ -22,7 +22,7 @@ interface Props {
 export const BlockHeading = memo(function BlockHeading({ patient, listed }: Props): ReactNode {
   const words = useWords();
   const facts = identityFacts(patient, useToday(), words);
-  const lookalikes = LOOKALIKES.filter((kind) => listed[kind]);
+
   return (
     <Touchable
       onPress={() => router.push(`/patient/${patient.id}`)}
@@ -45,9 +45,7 @@ export const BlockHeading = memo(function BlockHeading({ patient, listed }: Prop
             </Text>
           </Text>
         ))}
-        {lookalikes.map((kind) => (
-          <Tag key={kind} icon={Users} label={words.patients.lookalikes[kind]} />
-        ))}
+        <LookalikeTags kinds={listed.lookalikes} />
       </View>
     </Touchable>
   );

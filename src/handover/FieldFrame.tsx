@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { SaveStatusLabel } from '@/autosave/SaveStatusLabel';
 import { useDrafts } from '@/autosave/use-drafts';
 import { useNotebook } from '@/db/use-notebook';
@@ -7,16 +7,19 @@ import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { Text } from '@/ui/Text';
 import type { Entry } from './blocks';
-import { affirmEdit, type Verdict } from './edits';
+import { keepEdits } from './edits';
 import { askToRegenerate, draftKeyOf } from './handover-actions';
-import { OutdatedNotice } from './Outdated';
+import { OutdatedNotice, SetAsideNotice } from './Outdated';
 
 export function FieldHeading({ entry, active }: { entry: Entry; active?: boolean }): ReactNode {
   const { handover, direction } = useWords();
   return (
     <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-2">
       <Text variant="label" tone={active ? 'accent-ink' : 'faint'}>
-        {joinFields([handover.fields[entry.field], entry.state !== 'generated' && handover.edited], direction)}
+        {joinFields(
+          [handover.fields[entry.field], (entry.state === 'edited' || entry.state === 'outdated') && handover.edited],
+          direction,
+        )}
       </Text>
       <SaveStatusLabel draftKey={draftKeyOf(entry)} />
     </View>
@@ -27,12 +30,14 @@ export function FieldHeading({ entry, active }: { entry: Entry; active?: boolean
 export function FieldFrame({ entry, children }: { entry: Entry; children: ReactNode }): ReactNode {
   const notebook = useNotebook();
   const drafts = useDrafts();
-  const settle = (verdict: Verdict): Promise<void> =>
-    verdict === 'keep' ? affirmEdit(notebook, entry) : askToRegenerate(notebook, drafts, [entry]);
+  const keep = (): Promise<void> => keepEdits(notebook, [entry]);
   return (
     <View testID={`handover-${entry.field}`} className="grow border-t border-line">
       {children}
-      {entry.state === 'outdated' && <OutdatedNotice entry={entry} onAnswer={settle} />}
+      {entry.state === 'outdated' && (
+        <OutdatedNotice entry={entry} onKeep={keep} onRegenerate={() => askToRegenerate(notebook, drafts, [entry])} />
+      )}
+      {entry.state === 'setAside' && <SetAsideNotice entry={entry} onUndo={() => (Keyboard.dismiss(), keep())} />}
     </View>
   );
 }

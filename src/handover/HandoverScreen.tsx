@@ -33,7 +33,7 @@ function AreaHandoverView({ roster }: { roster: Roster }): ReactNode {
   const { handover } = words;
   const { area } = roster;
   const [scope, setScope] = useState<Scope>({ areaIds: [area.id], flaggedOnly: false });
-  const { rosters, query } = useScopedRosters(roster, scope);
+  const { rosters, query } = useScopedRosters(scope);
   const commands = useHandoverCommands(scope);
   const patients = rosters.flatMap(({ entries }) => entries);
   const ready = patients.length > 0 && !query.isError;

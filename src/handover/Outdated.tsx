@@ -2,22 +2,17 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
-import { Banner } from '@/ui/Banner';
+import { describeTime } from '@/time/describe-time';
+import { useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import type { Entry, Severity } from './blocks';
-import type { Verdict } from './edits';
 
-interface Props {
-  entry: Entry;
-  onAnswer(verdict: Verdict): unknown;
-}
-
-function Version({ entry, which }: { entry: Entry; which: 'value' | 'generated' }): ReactNode {
+export function EditVersion({ entry, which }: { entry: Entry; which: 'value' | 'generated' }): ReactNode {
   const { outdated, severities } = useWords().handover;
   const text = entry.field === 'illnessSeverity' ? severities[entry[which] as Severity] : entry[which].trim();
   return (
@@ -30,44 +25,51 @@ function Version({ entry, which }: { entry: Entry; which: 'value' | 'generated' 
   );
 }
 
-function Answers({ small, onAnswer }: { small?: boolean } & Pick<Props, 'onAnswer'>): ReactNode {
-  const { outdated, regenerate } = useWords().handover;
+export function WhyOutdated({ entry: { edit } }: { entry: Entry }): ReactNode {
+  const words = useWords();
+  const time = describeTime(edit!.at, useToday(), words);
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button small={small} look="secondary" label={outdated.keep} onPress={() => onAnswer('keep')} className="grow" />
-      <Button small={small} label={regenerate.action} onPress={() => onAnswer('regenerate')} className="grow" />
+    <View className="flex-row items-center gap-1.5">
+      <Icon glyph={History} tone="warn" size={15} />
+      <Text variant="label" tone="warn" className="shrink">
+        {joinFields([time, words.handover.outdated.reasons[edit!.staleness!]], words.direction)}
+      </Text>
     </View>
   );
 }
 
 /** Marks a field in the handover, below its edit. */
-export function OutdatedNotice({ entry, onAnswer }: Props): ReactNode {
-  const { title } = useWords().handover.outdated;
+export function OutdatedNotice({
+  entry,
+  onKeep,
+  onRegenerate,
+}: {
+  entry: Entry;
+  onKeep(): unknown;
+  onRegenerate(): unknown;
+}): ReactNode {
+  const { outdated, regenerate } = useWords().handover;
   return (
     <View testID="handover-outdated" className="gap-2 bg-warn-tint px-card py-3">
-      <View className="flex-row items-center gap-1.5">
-        <Icon glyph={History} tone="warn" size={15} />
-        <Text variant="label" tone="warn" className="shrink">
-          {title}
-        </Text>
+      <WhyOutdated entry={entry} />
+      <EditVersion entry={entry} which="generated" />
+      <View className="flex-row flex-wrap gap-2">
+        <Button small look="secondary" label={outdated.keep} onPress={onKeep} className="grow" />
+        <Button small label={regenerate.action} onPress={onRegenerate} className="grow" />
       </View>
-      <Version entry={entry} which="generated" />
-      <Answers small onAnswer={onAnswer} />
     </View>
   );
 }
 
-/** A sheet's content, asked before sharing. */
-export function OutdatedQuestion({ entry, onAnswer }: Props): ReactNode {
-  const { title } = useWords().handover.outdated;
+/** It leaves the old read-back's words out, so that nobody takes them for today's. */
+export function SetAsideNotice({ entry, onUndo }: { entry: Entry; onUndo(): unknown }): ReactNode {
+  const words = useWords();
   return (
-    <>
-      <Banner tint="warn" icon={History} title={title} />
-      <Card className="gap-3">
-        <Version entry={entry} which="value" />
-        <Version entry={entry} which="generated" />
-      </Card>
-      <Answers onAnswer={onAnswer} />
-    </>
+    <View testID="handover-set-aside" className="flex-row items-center gap-2 bg-well ps-card">
+      <Text variant="caption" tone="soft" className="flex-1 py-2">
+        {words.handover.outdated.setAside(describeTime(entry.edit!.at, useToday(), words))}
+      </Text>
+      <Button small look="plain" label={words.common.undo} onPress={onUndo} />
+    </View>
   );
 }

@@ -12,7 +12,7 @@ import { TINTS } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import type { Entry } from './blocks';
-import { affirmEdit } from './edits';
+import { chooseSeverity } from './edits';
 import { FieldFrame, FieldHeading } from './FieldFrame';
 
 const LOOKS = {
@@ -38,7 +38,7 @@ export const SeverityField = memo(function SeverityField({ entry }: { entry: Ent
                 key={severity}
                 role="radio"
                 aria-checked={selected}
-                onPress={() => affirmEdit(notebook, entry, severity)}
+                onPress={() => chooseSeverity(notebook, entry, severity)}
                 className={classes(
                   'min-h-11 grow flex-row items-center justify-center gap-1 rounded-full border px-2',
                   selected ? classes(surface, border) : 'border-line',

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import { useLatestText } from '@/autosave/use-drafts';
@@ -13,6 +13,7 @@ import type { Entry, WrittenField } from './blocks';
 import { saveEdit } from './edits';
 import { FieldFrame, FieldHeading } from './FieldFrame';
 import { draftKeyOf } from './handover-actions';
+import { keepsOldLine } from './staleness';
 import { useTypingIn } from './use-typing';
 
 /** Plain text until it is tapped, so that a scroll never lands in an input and an unedited field can follow the record. */
@@ -21,9 +22,16 @@ export const WrittenFieldView = memo(function WrittenFieldView({ entry }: { entr
   const notebook = useNotebook();
   // An edit is based on the record as it was shown at the tap, even if the record changes before the save lands.
   const [opened, setOpened] = useState<Entry | null>(null);
+  // Once the old lines have gone, whatever is typed is new, however like them it reads.
+  const oldText = useRef('');
   const key = draftKeyOf(entry);
   const text = useLatestText(key, entry.value);
   useTypingIn(opened);
+
+  function open(): void {
+    oldText.current = entry.value;
+    setOpened(entry);
+  }
 
   return (
     <FieldFrame entry={entry}>
@@ -37,14 +45,17 @@ export const WrittenFieldView = memo(function WrittenFieldView({ entry }: { entr
             scrollEnabled={false}
             aria-label={fields[entry.field]}
             placeholder={hints[entry.field]}
-            target={{ key, save: (typed) => saveEdit(notebook, opened, typed) }}
+            target={{ key, save: (typed) => saveEdit(notebook, { ...opened, value: oldText.current }, typed) }}
+            onChangeText={(typed) => {
+              if (!keepsOldLine(oldText.current, opened.generated, typed)) oldText.current = '';
+            }}
             stored={entry.value}
             onBlur={() => setOpened(null)}
             className="min-h-11"
           />
         </View>
       ) : (
-        <Touchable repeatable onPress={() => setOpened(entry)} className="grow px-card py-2.5">
+        <Touchable repeatable onPress={open} className="grow px-card py-2.5">
           <FieldHeading entry={entry} />
           {isBlank(text) ? (
             <Text variant="caption" tone="faint">

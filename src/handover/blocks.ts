@@ -1,14 +1,21 @@
 import { SEVERITIES, type Area, type Handover } from '@/db/schema';
+import type { PrintContext } from '@/documents/document-frame';
 import {
   followUpsText,
+  fullTime,
+  identityFacts,
   openFollowUps,
   sectionText,
   type PlainFollowUp,
-  type PlainPatient,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { FLAG_REASONS, FLAGS } from '@/patients/fields';
+import type { Lookalike } from '@/patients/lookalikes';
 import { bedSortKeyOf, sortPatients } from '@/patients/order';
+import type { PlainPatient } from '@/patients/patient-row';
+import { isBlank } from '@/text/typed-text';
+import { calendarDate } from '@/time/calendar';
+import { stalenessOf, type Grounds, type Staleness } from './staleness';
 
 export const WRITTEN_FIELDS = ['summary', 'actionList', 'situationAwareness', 'synthesis'] as const;
 export const HANDOVER_FIELDS = ['illnessSeverity', ...WRITTEN_FIELDS] as const;
@@ -17,7 +24,7 @@ export type WrittenField = (typeof WRITTEN_FIELDS)[number];
 export type HandoverField = (typeof HANDOVER_FIELDS)[number];
 export type Severity = Handover['illnessSeverity'];
 
-type Edits = Pick<Handover, HandoverField | 'patientId' | 'editedFrom'>;
+type Edits = Pick<Handover, HandoverField | 'patientId' | 'editedFrom' | 'stamps' | 'editTimes' | 'editedAt'>;
 
 /** One field of one patient's block. */
 export interface Entry<Field extends HandoverField = HandoverField> {
@@ -26,19 +33,22 @@ export interface Entry<Field extends HandoverField = HandoverField> {
   /** The edit if there is one, or else `generated`. */
   value: Handover[Field];
   generated: Handover[Field];
-  /** The facts behind `generated`, in a form that no change of language or time zone alters. */
-  source: string;
-  /** An edit is outdated once its source has changed. */
-  state: 'generated' | 'edited' | 'outdated';
+  /** What `generated` rests on, in a form that no change of language or time zone alters. */
+  grounds: Grounds;
+  /** An outdated edit is asked about before it goes out. An outdated read-back is set aside instead. */
+  state: 'generated' | 'edited' | 'outdated' | 'setAside';
+  edit: { at: string; staleness: Staleness | null } | null;
 }
 
+export type MarkedPatient = PlainPatient & { lookalikes: readonly Lookalike[] };
+
 export interface Block {
-  patient: PlainPatient;
+  patient: MarkedPatient;
   entries: { [Field in HandoverField]: Entry<Field> };
 }
 
 export interface HandoverRows {
-  patients: readonly PlainPatient[];
+  patients: readonly MarkedPatient[];
   followUps: readonly PlainFollowUp[];
   handovers: readonly Edits[];
 }
@@ -55,19 +65,26 @@ function severityOf({ unstable, followFlag }: PlainPatient): Severity {
   return followFlag ? 'watcher' : 'stable';
 }
 
-function blockOf(patient: PlainPatient, followUps: PlainFollowUp[], edits: Edits | undefined, words: Words): Block {
+type Moment = Pick<PrintContext, 'words' | 'now'>;
+
+function blockOf(
+  patient: MarkedPatient,
+  followUps: PlainFollowUp[],
+  edits: Edits | undefined,
+  { words, now }: Moment,
+): Block {
   function entry<Field extends HandoverField>(field: Field, generated: Handover[Field], source: string): Entry<Field> {
+    const grounds = { source, flags: flagging };
+    const plain = { patientId: patient.id, field, value: generated, generated, grounds };
     const editedFrom = edits?.editedFrom[field];
-    const value = edits && editedFrom !== undefined ? (edits[field] as Handover[Field]) : generated;
-    const editState = editedFrom === source ? 'edited' : 'outdated';
-    return {
-      patientId: patient.id,
-      field,
-      value,
-      generated,
-      source,
-      state: value === generated ? 'generated' : editState,
-    };
+    if (!edits || editedFrom === undefined || (field === 'synthesis' && isBlank(edits.synthesis)))
+      return { ...plain, state: 'generated', edit: null };
+
+    const [value, stamp] = [edits[field] as Handover[Field], edits.stamps[field]];
+    const staleness = value === generated ? null : stalenessOf(stamp, editedFrom, grounds, now);
+    const edit = { at: stamp?.at ?? edits.editTimes[field] ?? edits.editedAt, staleness };
+    if (staleness && field === 'synthesis') return { ...plain, state: 'setAside', edit };
+    return { ...plain, value, state: staleness ? 'outdated' : 'edited', edit };
   }
 
   const { diagnosis, problems, editTimes } = patient;
@@ -93,18 +110,18 @@ function blockOf(patient: PlainPatient, followUps: PlainFollowUp[], edits: Edits
 }
 
 /** A block for each patient, in the order given. */
-export function handoverBlocks({ patients, followUps, handovers }: HandoverRows, words: Words): Block[] {
+export function handoverBlocks({ patients, followUps, handovers }: HandoverRows, moment: Moment): Block[] {
   const edits = new Map(handovers.map((row) => [row.patientId, row]));
   const jobs = new Map(patients.map(({ id }) => [id, [] as PlainFollowUp[]]));
   for (const followUp of followUps) jobs.get(followUp.patientId)?.push(followUp);
-  return patients.map((patient) => blockOf(patient, jobs.get(patient.id)!, edits.get(patient.id), words));
+  return patients.map((patient) => blockOf(patient, jobs.get(patient.id)!, edits.get(patient.id), moment));
 }
 
 /** Each area's active patients, in the order of its list. `rows` may hold other areas' too. */
 export function areaHandovers(
   areas: readonly Pick<Area, 'id' | 'name' | 'sort'>[],
   rows: HandoverRows,
-  words: Words,
+  moment: Moment,
 ): AreaHandover[] {
   return areas.map((area) => {
     const listed = rows.patients
@@ -112,7 +129,7 @@ export function areaHandovers(
       .map((patient) => ({ ...patient, bedSortKey: bedSortKeyOf(patient.bed) }));
     return {
       areaName: area.name,
-      blocks: handoverBlocks({ ...rows, patients: sortPatients(listed, area.sort) }, words),
+      blocks: handoverBlocks({ ...rows, patients: sortPatients(listed, area.sort) }, moment),
     };
   });
 }
@@ -128,7 +145,18 @@ export function outgoingSeverity({ entries: { illnessSeverity } }: Block): Sever
   return state === 'outdated' && SEVERITIES.indexOf(generated) > SEVERITIES.indexOf(value) ? generated : value;
 }
 
-export function outgoingText({ value, generated, state }: Entry, words: Words): string {
-  const { since, nothing } = words.handover.outdated;
-  return state === 'outdated' ? lines(value.trim(), since, generated || nothing) : value.trim();
+/** What follows an outdated edit: a warning, and what the record says. */
+export function caveatOf({ generated, state, edit }: Entry, words: Words): { warning: string; record: string } | null {
+  if (state !== 'outdated') return null;
+  const { written, recordSays, recordSilent } = words.handover.outdated;
+  return {
+    warning: `${written(fullTime(edit!.at, words))} ${generated ? recordSays : recordSilent}`,
+    record: generated,
+  };
+}
+
+/** Follows a patient's name: what tells them apart, and whom they could be mistaken for. */
+export function blockFacts({ patient }: Block, { words, now }: Moment): string[] {
+  const markers = patient.lookalikes.map((kind) => words.patients.lookalikes[kind].toUpperCase());
+  return [...identityFacts(patient, calendarDate(now), words), ...markers];
 }

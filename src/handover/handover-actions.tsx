@@ -1,14 +1,13 @@
 import type { Drafts } from '@/autosave/drafts';
-import type { Notebook } from '@/db/notebook';
+import type { Notebook, Undo } from '@/db/notebook';
 import { currentWords } from '@/i18n/use-words';
-import { bedAndName } from '@/patients/describe';
-import { joinFields } from '@/text/direction';
 import { confirm } from '@/ui/confirm';
 import { openSheet } from '@/ui/sheet';
 import { showToast } from '@/ui/toast';
 import type { Entry } from './blocks';
-import { regenerate, type OutdatedEdit, type Verdict } from './edits';
-import { OutdatedQuestion } from './Outdated';
+import { regenerate } from './edits';
+import { OutdatedQuestions } from './OutdatedQuestions';
+import type { OutdatedEdit } from './settle-handover';
 
 export const draftKeyOf = ({ patientId, field }: Entry): string => `handover:${patientId}:${field}`;
 
@@ -22,16 +21,18 @@ export async function askToRegenerate(notebook: Notebook, drafts: Drafts, entrie
   if (!(await confirm({ ...question, danger: true }))) return;
   // A draft that is still waiting would bring its edit back.
   for (const entry of edited) drafts.discard(draftKeyOf(entry));
-  await regenerate(notebook, edited);
-  showToast(words.done);
+  offerUndo(await regenerate(notebook, edited));
 }
 
-export function askKeepOrRegenerate({ patient, entry, position, all }: OutdatedEdit): Promise<Verdict | undefined> {
-  const words = currentWords();
-  const place = all > 1 && words.patients.page.position(position, all);
-  return openSheet<Verdict>({
-    title: bedAndName(patient, words),
-    subtitle: joinFields([words.handover.fields[entry.field], place], words.direction),
-    render: (close) => <OutdatedQuestion entry={entry} onAnswer={close} />,
+export function offerUndo(undo: Undo): void {
+  showToast(currentWords().handover.regenerate.done, { undo });
+}
+
+export function askKeepOrRegenerate(outdated: OutdatedEdit[]): Promise<Entry[] | undefined> {
+  const { question, hint } = currentWords().handover.outdated;
+  return openSheet<Entry[]>({
+    title: question(outdated.length),
+    subtitle: hint,
+    render: (close) => <OutdatedQuestions outdated={outdated} onAnswer={close} />,
   });
 }

@@ -1,8 +1,7 @@
 import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/document-frame';
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
-import { bedText, identityFacts } from '@/documents/record-text';
-import { calendarDate } from '@/time/calendar';
-import { outgoingSeverity, outgoingText, type AreaHandover, type Block, type WrittenField } from './blocks';
+import { bedText } from '@/patients/describe';
+import { blockFacts, caveatOf, outgoingSeverity, type AreaHandover, type Block, type WrittenField } from './blocks';
 import { tally, type HandoverContext } from './handover-text';
 
 const COLUMNS = ['summary', 'actionList', 'situationAwareness'] as const;
@@ -16,6 +15,7 @@ article { padding-bottom: 6pt; break-inside: avoid }
 .block tbody td { border-top: var(--rule) }
 .block td + td { border-inline-start: var(--rule) }
 .block h2 { display: inline; margin-inline-end: 8pt; font-size: 10.5pt }
+.caveat { margin: 2pt 0; font-size: 7.5pt; font-weight: 700 }
 .synthesis { display: flex; align-items: baseline; gap: 8pt }
 .synthesis div { flex: 1 }`;
 
@@ -31,15 +31,18 @@ function fitsColumn(text: string): boolean {
 function blockHtml(block: Block, { words, now }: PrintContext): Markup {
   const { patient, entries } = block;
   const severity = outgoingSeverity(block);
-  const textOf = (field: WrittenField): string => outgoingText(entries[field], words);
-  const cell = (field: WrittenField, span: number): Markup =>
-    markup`<td colspan="${span}"><div class="${field === 'actionList' ? 'tasks' : field}">
-<h3>${words.handover.fields[field]}</h3><div>${paragraphs(textOf(field))}</div>
+  const textOf = (field: WrittenField): string => entries[field].value.trim();
+  function cell(field: WrittenField, span: number): Markup {
+    const caveat = caveatOf(entries[field], words);
+    return markup`<td colspan="${span}"><div class="${field === 'actionList' ? 'tasks' : field}">
+<h3>${words.handover.fields[field]}</h3><div>${paragraphs(textOf(field), words)}</div>
+${caveat && markup`<div class="caveat">${caveat.warning}</div>${caveat.record && paragraphs(caveat.record, words)}`}
 </div></td>`;
+  }
 
   const fitsColumns = COLUMNS.every((field) => fitsColumn(textOf(field)));
   const rows = fitsColumns ? [COLUMNS.map((field) => cell(field, 1))] : COLUMNS.map((field) => cell(field, 3));
-  const facts = identityFacts(patient, calendarDate(now), words);
+  const facts = blockFacts(block, { words, now });
   return markup`<table class="block ${severity}">
 <thead><tr><td colspan="3">
 <div class="spread">

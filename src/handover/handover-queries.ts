@@ -1,27 +1,34 @@
 import { and, eq, inArray, ne, type SQL } from 'drizzle-orm/sql';
-import { readAreas } from '@/areas/area-queries';
 import type { Reader } from '@/db/notebook';
 import { followUp, handover, patient, type Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import type { Flag } from '@/patients/fields';
-import { areaHandovers, handoverBlocks, type AreaHandover, type Block, type HandoverRows } from './blocks';
+import { readRosters, type RosterEntry } from '@/patients/roster';
+import { areaHandovers, type AreaHandover, type HandoverRows } from './blocks';
 
 export interface Scope {
   areaIds: readonly string[];
   flaggedOnly: boolean;
 }
 
-async function readRows({ db }: Reader, which: SQL | undefined): Promise<HandoverRows> {
+async function readRows(
+  { db }: Reader,
+  which: SQL | undefined,
+  listed: readonly RosterEntry[] = [],
+): Promise<HandoverRows> {
+  const markers = new Map(listed.map(({ id, lookalikes }) => [id, lookalikes]));
+  const patients = await db.select().from(patient).where(which).orderBy(patient.roundPosition);
   const ids = db.select({ id: patient.id }).from(patient).where(which);
   return {
-    patients: await db.select().from(patient).where(which).orderBy(patient.roundPosition),
+    patients: patients.map((row) => ({ ...row, lookalikes: markers.get(row.id) ?? [] })),
     followUps: await db.select().from(followUp).where(inArray(followUp.patientId, ids)),
     handovers: await db.select().from(handover).where(inArray(handover.patientId, ids)),
   };
 }
 
-export async function readBlock(reader: Reader, patientId: string, words: Words): Promise<Block | null> {
-  return handoverBlocks(await readRows(reader, eq(patient.id, patientId)), words)[0] ?? null;
+/** They have no lookalike markers, which a screen takes from its list. */
+export function readBlockRows(reader: Reader, patientId: string): Promise<HandoverRows> {
+  return readRows(reader, eq(patient.id, patientId));
 }
 
 /** Patients whom the user has marked as watcher or unstable in the handover itself. */
@@ -43,14 +50,15 @@ export async function readHandover(
   { areaIds, flaggedOnly }: Scope,
   words: Words,
 ): Promise<AreaHandover[]> {
-  const allAreas = await readAreas(reader);
-  const areas = areaIds.flatMap((areaId) => allAreas.filter(({ id }) => id === areaId));
-  const rows = await readRows(reader, and(inArray(patient.areaId, areaIds), eq(patient.status, 'active')));
-  if (!flaggedOnly) return areaHandovers(areas, rows, words);
-  const escalatedIds = await readEscalatedIds(reader);
-  return areaHandovers(
-    areas,
-    { ...rows, patients: rows.patients.filter((row) => isFlagged(row, escalatedIds)) },
-    words,
+  const rosters = await readRosters(reader);
+  const areas = areaIds.flatMap((areaId) => rosters.find(({ area }) => area.id === areaId)?.area ?? []);
+  const active = and(inArray(patient.areaId, areaIds), eq(patient.status, 'active'));
+  const rows = await readRows(
+    reader,
+    active,
+    rosters.flatMap(({ entries }) => entries),
   );
+  const escalatedIds = await readEscalatedIds(reader);
+  const patients = rows.patients.filter((row) => !flaggedOnly || isFlagged(row, escalatedIds));
+  return areaHandovers(areas, { ...rows, patients }, { words, now: reader.now });
 }

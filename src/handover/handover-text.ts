@@ -1,10 +1,18 @@
 import type { PrintContext } from '@/documents/document-frame';
-import { bedText, fullTime, identityFacts, safetyFacts } from '@/documents/record-text';
+import { fullTime, safetyFacts } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
+import { bedText } from '@/patients/describe';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
-import { calendarDate } from '@/time/calendar';
-import { outgoingSeverity, outgoingText, WRITTEN_FIELDS, type AreaHandover, type Block } from './blocks';
+import {
+  blockFacts,
+  caveatOf,
+  outgoingSeverity,
+  WRITTEN_FIELDS,
+  type AreaHandover,
+  type Block,
+  type WrittenField,
+} from './blocks';
 
 export interface HandoverContext extends Pick<PrintContext, 'words' | 'now'> {
   /** Tells the reader that other patients were left out. */
@@ -32,13 +40,17 @@ function labelled(label: string, text: string, words: Words): string {
 function blockText(block: Block, { words, now }: HandoverContext): string {
   const { patient, entries } = block;
   const { fields, severities } = words.handover;
-  const identity = [bedText(patient, words), patient.name, ...identityFacts(patient, calendarDate(now), words)];
-  const written = WRITTEN_FIELDS.filter((field) => !isBlank(outgoingText(entries[field], words)));
+  const identity = [bedText(patient, words), patient.name, ...blockFacts(block, { words, now })];
+  function textOf(field: WrittenField): string {
+    const caveat = caveatOf(entries[field], words);
+    return [entries[field].value.trim(), caveat?.warning, caveat?.record].filter(Boolean).join('\n');
+  }
+  const written = WRITTEN_FIELDS.filter((field) => !isBlank(textOf(field)));
   return [
     joinFields(identity, words.direction),
     ...safetyFacts(patient, words).map(({ label, text }) => labelled(label, text, words)),
     labelled(fields.illnessSeverity, severities[outgoingSeverity(block)].toUpperCase(), words),
-    ...written.map((field) => labelled(fields[field], outgoingText(entries[field], words), words)),
+    ...written.map((field) => labelled(fields[field], textOf(field), words)),
   ].join('\n');
 }
 

@@ -1,10 +1,9 @@
 import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/document-frame';
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
-import { filledLines, identityFacts, sectionText } from '@/documents/record-text';
+import { filledLines, sectionText } from '@/documents/record-text';
 import { FLAG_REASONS, FLAGS } from '@/patients/fields';
 import type { PageSetup } from '@/ports/print';
-import { calendarDate } from '@/time/calendar';
-import type { AreaHandover, Block } from './blocks';
+import { blockFacts, type AreaHandover, type Block } from './blocks';
 import type { HandoverContext } from './handover-text';
 
 const ROWS_A_PAGE = 14;
@@ -25,16 +24,30 @@ const listStyle = ({ height, margin }: PageSetup): string => `
 .list .box { width: 9pt; height: 9pt; margin-top: 4pt }
 .list .severity { padding: 0 2pt; border-width: 0.75pt; font-size: 6.5pt }`;
 
-function rowHtml({ patient, entries }: Block, { words, now }: PrintContext): Markup {
+/** Wide enough for the longest word of any bed, at about 6.5 pt a bold character, so that none is broken. */
+function bedColumnWidth(blocks: readonly Block[]): number {
+  const lengths = blocks.flatMap(({ patient }) => (patient.bed ?? '').split(/\s/)).map((word) => word.length);
+  return (
+    10 +
+    6.5 *
+      Math.min(
+        lengths.reduce((a, b) => Math.max(a, b), 4),
+        20,
+      )
+  );
+}
+
+function rowHtml(block: Block, { words, now }: PrintContext): Markup {
+  const { patient, entries } = block;
   const flags = FLAGS.filter((flag) => patient[flag]).map(
     (flag) => markup`<div><span class="severity ${FLAG_CLASSES[flag]}">${words.patients.flags[flag]}</span>
 <bdi>${patient[FLAG_REASONS[flag]]}</bdi></div>`,
   );
   return markup`<tr>
 <td><h2><bdi>${patient.bed ?? '–'}</bdi></h2><span class="box"></span></td>
-<td><h2><bdi>${patient.name}</bdi></h2>${fields(identityFacts(patient, calendarDate(now), words))}${safetyLine(patient, words)}</td>
+<td><h2><bdi>${patient.name}</bdi></h2>${fields(blockFacts(block, { words, now }))}${safetyLine(patient, words)}</td>
 <td>${flags}<b><bdi>${patient.diagnosis}</bdi></b><div class="problems">${fields(filledLines(sectionText(patient, 'problems', words)))}</div></td>
-<td class="tasks">${paragraphs(entries.actionList.generated)}</td>
+<td class="tasks">${paragraphs(entries.actionList.generated, words)}</td>
 </tr>`;
 }
 
@@ -44,7 +57,7 @@ export function listHtml(areas: readonly AreaHandover[], context: PrintContext &
   const { title, patient, problems, jobs } = words.documents.list;
   const body = areas.map(({ areaName, blocks }) => {
     const table = markup`<table class="list">
-<colgroup><col style="width: 7%"><col style="width: 28%"><col style="width: 33%"><col></colgroup>
+<colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col style="width: 28%"><col style="width: 33%"><col></colgroup>
 <thead><tr>${[words.patients.details.bed, patient, problems, jobs].map((head) => markup`<th>${head}</th>`)}</tr></thead>
 <tbody>${blocks.map((block) => rowHtml(block, context))}</tbody>
 </table>`;

@@ -5,12 +5,12 @@ import { useOutput, type Channel } from '@/documents/use-output';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { entriesOf, type AreaHandover } from './blocks';
-import { settleHandover } from './edits';
-import { askKeepOrRegenerate, askToRegenerate } from './handover-actions';
+import { askKeepOrRegenerate, askToRegenerate, offerUndo } from './handover-actions';
 import { handoverHtml } from './handover-html';
 import { readHandover, type Scope } from './handover-queries';
 import { handoverText } from './handover-text';
 import { listHtml } from './list-html';
+import { settleHandover } from './settle-handover';
 
 type HandoverCommands = Record<'shareText' | 'sharePdf' | 'printList' | 'regenerateAll', () => Promise<void>>;
 
@@ -25,7 +25,7 @@ export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Ch
   const read = (): Promise<AreaHandover[]> => notebook.read((reader) => readHandover(reader, scope, words));
   const sendSettled = (channel: Channel, deliver: (areas: AreaHandover[]) => Promise<void>): Promise<void> =>
     send(channel, async () => {
-      const areas = await settleHandover(notebook, scope, words, askKeepOrRegenerate);
+      const areas = await settleHandover(notebook, scope, words, { ask: askKeepOrRegenerate, offerUndo });
       if (areas) await deliver(areas);
     });
 

@@ -15,7 +15,7 @@ const NOTE_TEXTS = ['title', 'body'];
 
 export function NoteCard({ note, notes, today }: { note: Note; notes: Note[]; today: string }): ReactNode {
   const words = useWords();
-  const passages = useMemo(() => passagesOf(note, notes), [note, notes]);
+  const passages = useMemo(() => passagesOf(note, notes, words.direction), [note, notes, words]);
   return (
     <View testID="note-card" className={`${CARD} overflow-hidden`}>
       <Touchable className="px-card py-3" onPress={() => router.push(`/patient/${note.patientId}/note/${note.id}`)}>
@@ -27,8 +27,13 @@ export function NoteCard({ note, notes, today }: { note: Note; notes: Note[]; to
             {describeTime(note.createdAt, today, words)}
           </Text>
         </View>
-        {passages.map(({ text, carried }, index) => (
-          <Paragraphs key={index} testID={carried ? 'carried-lines' : 'new-lines'} tone={carried ? 'faint' : 'ink'}>
+        {passages.map(({ text, carried, continuing }, index) => (
+          <Paragraphs
+            key={index}
+            continuing={continuing}
+            testID={carried ? 'carried-lines' : 'new-lines'}
+            tone={carried ? 'faint' : 'ink'}
+          >
             {text}
           </Paragraphs>
         ))}

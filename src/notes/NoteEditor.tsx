@@ -1,7 +1,8 @@
+import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
@@ -42,7 +43,13 @@ export function NoteEditor({
   const notebook = useNotebook();
   const drafts = useDrafts();
   const [draft] = useState(() => new NoteDraft(notebook, drafts, { id: noteId, patientId: patient.id }, notes));
-  const [copy, setCopy] = useState<'untouched' | 'edited' | 'dropped'>('untouched');
+  const [startedBlank, setStartedBlank] = useState(false);
+  const [unfiled, setUnfiled] = useState(() => draft.unfiled());
+  const [titleAlone, setTitleAlone] = useState(false);
+  const followDraft = useCallback(() => {
+    setUnfiled(draft.unfiled());
+    setTitleAlone(draft.hasTitleAlone());
+  }, [draft]);
   const [cramped, setCramped] = useState(false);
   const [writing, setWriting] = useState(true);
   const { fontScale } = useWindowDimensions();
@@ -51,22 +58,30 @@ export function NoteEditor({
   const close = (): void => goBack(`/patient/${patient.id}`);
 
   const tooLong = useStore(drafts.statuses, (statuses) => statuses[target.key] === 'tooLong');
-  useDiscardQuestion(tooLong, () => drafts.discard(target.key));
+  const liftGuard = useDiscardQuestion(tooLong || titleAlone, () => tooLong && drafts.discard(target.key));
 
-  // Unmounting is the one thing that every way out has in common.
-  useEffect(
-    () => () =>
-      void attempt(async () => {
-        const titled = draft.hasTitleAlone();
-        const undo = (await draft.leave()) ?? undefined;
-        if (undo || titled) showToast(currentWords().notes.emptyDiscarded, { undo });
-      }),
-    [draft],
+  // Losing the focus is the one thing that every way out has in common.
+  useFocusEffect(
+    useCallback(
+      () => () =>
+        void attempt(async () => {
+          const undo = await draft.leave();
+          if (undo) showToast(currentWords().notes.emptyDiscarded, { undo });
+        }),
+      [draft],
+    ),
   );
+
+  async function finish(): Promise<void> {
+    if (!(await draft.confirm())) return;
+    if (!draft.hasTitleAlone()) liftGuard();
+    close();
+  }
 
   function startBlank(): void {
     draft.startBlank();
-    setCopy('dropped');
+    setStartedBlank(true);
+    followDraft();
   }
 
   async function remove(): Promise<void> {
@@ -75,12 +90,8 @@ export function NoteEditor({
     if (undo) showToast(words.notes.deleted, { undo });
   }
 
-  const copied = !!source && copy === 'untouched';
-  const done = {
-    testID: 'note-done',
-    label: words.common.done,
-    onPress: async () => (await draft.confirm()) && close(),
-  };
+  const copied = !!source && unfiled === 'untouchedCopy';
+  const done = { testID: 'note-done', label: words.common.done, onPress: finish };
 
   return (
     <View
@@ -106,22 +117,22 @@ export function NoteEditor({
       </View>
       <View className="flex-1 gap-2 px-gutter pb-2.5">
         <View className={cramped && writing ? 'hidden' : undefined}>
-          <NoteKindPicker draft={draft} />
+          <NoteKindPicker draft={draft} onChange={followDraft} />
         </View>
         <AutosaveInput
-          key={String(copy === 'dropped')}
+          key={String(startedBlank)}
           testID="note-body"
           multiline
           autoFocus
           aria-label={words.notes.body}
           placeholder={words.notes.bodyHint}
           target={target}
-          stored={copy === 'dropped' ? '' : draft.opened.body}
+          stored={startedBlank ? '' : draft.opened.body}
           onFocus={() => setWriting(true)}
           onBlur={() => setWriting(false)}
           onChangeText={(body) => {
             draft.noteTyping(body);
-            if (copy === 'untouched') setCopy('edited');
+            followDraft();
           }}
           className="flex-1"
         />
@@ -144,7 +155,13 @@ export function NoteEditor({
             <Button look="secondary" label={words.notes.startBlank} onPress={startBlank} className="w-1/2" />
           ) : (
             <View className="w-1/2">
-              <SaveStatusLabel draftKey={target.key} />
+              {unfiled ? (
+                <Text variant="caption" tone="soft">
+                  {words.notes.needsText}
+                </Text>
+              ) : (
+                <SaveStatusLabel draftKey={target.key} />
+              )}
             </View>
           )}
           <Button {...done} className="flex-1" />

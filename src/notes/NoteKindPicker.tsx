@@ -7,7 +7,13 @@ import { Choices } from '@/ui/Choices';
 import { TextField } from '@/ui/Field';
 import type { NoteDraft } from './note-draft';
 
-export const NoteKindPicker = memo(function NoteKindPicker({ draft }: { draft: NoteDraft }): ReactNode {
+export const NoteKindPicker = memo(function NoteKindPicker({
+  draft,
+  onChange,
+}: {
+  draft: NoteDraft;
+  onChange(): void;
+}): ReactNode {
   const { notes, common } = useWords();
   const [kind, setKind] = useState(draft.opened.kind);
   const [tooLong, setTooLong] = useState(false);
@@ -21,6 +27,7 @@ export const NoteKindPicker = memo(function NoteKindPicker({ draft }: { draft: N
         onChange={(chosen) => {
           setKind(chosen);
           draft.setKind(chosen);
+          onChange();
         }}
       />
       {/* Hidden and not removed, so that trying another type doesn't lose the title. */}
@@ -29,7 +36,10 @@ export const NoteKindPicker = memo(function NoteKindPicker({ draft }: { draft: N
         autoFocus={kind === 'custom' && !draft.opened.title}
         defaultValue={draft.opened.title ?? ''}
         error={tooLong ? common.input.tooLong(LIMITS.noteTitle) : undefined}
-        onChangeText={(title) => setTooLong(!draft.setTitle(title))}
+        onChangeText={(title) => {
+          setTooLong(!draft.setTitle(title));
+          onChange();
+        }}
         className={kind === 'custom' ? undefined : 'hidden'}
       />
     </View>

@@ -11,7 +11,7 @@ import { SectionLabel } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useStartNote } from './NewNoteButton';
-import { isRecent } from './note-reading';
+import { recentNotes } from './note-reading';
 import { NoteCard } from './NoteCard';
 
 const EARLIER_STEP = 10;
@@ -26,33 +26,38 @@ export const NotesSection = memo(function NotesSection({
   const words = useWords().notes;
   const today = useToday();
   const startNote = useStartNote(patientId);
-  const recent = useClockValue((now) => notes.findLastIndex((note) => isRecent(note, now)) + 1);
+  const recentIds = useClockValue((now) =>
+    recentNotes(notes, now)
+      .map(({ id }) => id)
+      .join(' '),
+  ).split(' ');
   const [earlierShown, setEarlierShown] = useState(0);
-  const earlier = notes.length - recent;
-  const cards = (from: number, to: number): ReactNode =>
-    notes.slice(from, to).map((note) => <NoteCard key={note.id} note={note} notes={notes} today={today} />);
+  const recent = notes.filter(({ id }) => recentIds.includes(id));
+  const earlier = notes.filter(({ id }) => !recentIds.includes(id));
+  const cards = (shown: Note[]): ReactNode =>
+    shown.map((note) => <NoteCard key={note.id} note={note} notes={notes} today={today} />);
 
   return (
     <View className="my-2 gap-2">
       <SectionLabel>{words.today}</SectionLabel>
-      {recent === 0 && (
+      {recent.length === 0 && (
         <Touchable onPress={startNote} className={`${CARD} px-card py-3.5`}>
           <Text tone="faint">{words.none}</Text>
         </Touchable>
       )}
-      {cards(0, recent)}
-      {earlier > 0 && (
+      {cards(recent)}
+      {earlier.length > 0 && (
         <Button
           small
           look="tinted"
           icon={earlierShown ? ChevronUp : ChevronDown}
           aria-expanded={earlierShown > 0}
-          label={words.earlier(earlier)}
+          label={words.earlier(earlier.length)}
           onPress={() => setEarlierShown(earlierShown ? 0 : EARLIER_STEP)}
         />
       )}
-      {cards(recent, recent + earlierShown)}
-      {earlierShown > 0 && earlierShown < earlier && (
+      {cards(earlier.slice(0, earlierShown))}
+      {earlierShown > 0 && earlierShown < earlier.length && (
         <Button
           small
           look="plain"

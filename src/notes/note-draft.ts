@@ -1,21 +1,29 @@
 import type { Drafts, DraftTarget } from '@/autosave/drafts';
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Note } from '@/db/schema';
-import { isTooLong } from '@/db/text-size';
 import { LIMITS } from '@/text/limits';
 import { isBlank, withoutDictationMark } from '@/text/typed-text';
 import { deleteNote, saveNote, type NoteContent } from './note-queries';
 
-/** One visit to the note editor. It decides when a note is filed, and what leaving does to it. */
+/** Why what the editor holds is not a note yet. */
+export type Unfiled = 'blank' | 'untouchedCopy';
+
+const wordsOf = (body: string): string => withoutDictationMark(body).replace(/\s/g, '');
+
+/**
+ * One visit to the note editor. While the editor holds nothing that should be filed, the notebook holds what it held
+ * before the visit, so quitting at any moment neither files a copy nor loses a note.
+ */
 export class NoteDraft {
   readonly target: DraftTarget;
   /** The note that prefilled this one, if this one is new. */
   readonly source: Note | undefined;
   readonly opened: NoteContent;
-  private readonly existed: boolean;
+  private readonly stored: Note | undefined;
   private content: NoteContent;
-  private filed: boolean;
+  private written = false;
   private confirmed = false;
+  private ended = false;
   private titleRefused = false;
 
   /** `notes` are the patient's, newest first. An id that isn't among them starts a new note. */
@@ -25,10 +33,10 @@ export class NoteDraft {
     { id, patientId }: Pick<Note, 'id' | 'patientId'>,
     notes: readonly Note[],
   ) {
-    const stored = notes.find((note) => note.id === id);
-    this.target = { key: `note:${patientId}:${id}`, save: (body) => saveNote(notebook, { ...this.content, body }) };
-    this.source = stored ? undefined : notes[0];
-    const start = stored ?? {
+    this.stored = notes.find((note) => note.id === id);
+    this.target = { key: `note:${patientId}:${id}`, save: (body) => this.save(body) };
+    this.source = this.stored ? undefined : notes[0];
+    const start = this.stored ?? {
       id,
       patientId,
       kind: 'round',
@@ -36,79 +44,80 @@ export class NoteDraft {
       body: this.source?.body ?? '',
       copiedFromId: this.source?.id ?? null,
     };
-    const unsaved = drafts.unsaved(this.target.key);
-    this.opened = { ...start, body: unsaved ?? start.body };
+    this.opened = { ...start, body: drafts.unsaved(this.target.key) ?? start.body };
     this.content = this.opened;
-    this.existed = stored !== undefined;
-    this.filed = this.existed || unsaved !== undefined;
+  }
+
+  unfiled(body: string = this.content.body): Unfiled | null {
+    if (isBlank(body)) return 'blank';
+    const copy = !this.confirmed && this.content.copiedFromId && this.source;
+    return copy && wordsOf(body) === wordsOf(copy.body) ? 'untouchedCopy' : null;
+  }
+
+  /** True if leaving would lose a title for want of a text. */
+  hasTitleAlone(): boolean {
+    const { kind, title } = this.content;
+    return !this.stored && kind === 'custom' && !!title && this.unfiled() !== null;
   }
 
   /** Follows the body, which its input hands to autosave itself. */
   noteTyping(body: string): void {
     this.content = { ...this.content, body };
-    this.filed = true;
   }
 
   setKind(kind: Note['kind']): void {
-    this.content = { ...this.content, kind };
-    if (this.filed) this.file();
+    this.change({ kind });
   }
 
   /** False if the title is too long, which also holds up Done. */
   setTitle(title: string): boolean {
     this.titleRefused = title.length > LIMITS.noteTitle;
-    if (this.titleRefused) return false;
-    this.content = { ...this.content, title: withoutDictationMark(title).trim() || null };
-    this.file();
-    return true;
-  }
-
-  /** True if leaving would discard a title for want of a body. */
-  hasTitleAlone(): boolean {
-    return this.filed && !!this.content.title && isBlank(this.content.body);
+    if (!this.titleRefused) this.change({ title: withoutDictationMark(title).trim() || null });
+    return !this.titleRefused;
   }
 
   startBlank(): void {
-    this.content = { ...this.content, body: '', copiedFromId: null };
-    if (this.filed) this.file();
+    this.change({ body: '', copiedFromId: null });
   }
 
   /** Done: the only way in which an untouched copy is filed. True once the note is safely stored. */
   async confirm(): Promise<boolean> {
     if (this.titleRefused) return false;
-    this.confirmed = true;
-    if (!this.filed && !isBlank(this.content.body)) this.file();
+    if (this.unfiled() === 'untouchedCopy') {
+      this.confirmed = true;
+      this.change({});
+    }
     return this.drafts.flush(this.target.key);
   }
 
   /** Runs on every way out. Returns an Undo if it discarded a note that existed before this visit. */
   async leave(): Promise<Undo | null> {
-    const { body, title } = this.content;
-    const untouchedCopy = !this.confirmed && !title && body === this.source?.body;
-    if (this.filed && (isBlank(body) || untouchedCopy)) {
-      const undo = await this.remove(this.opened);
-      return this.existed ? undo : null;
-    }
+    if (this.stored && this.unfiled()) return this.delete();
     await this.drafts.flush(this.target.key);
     return null;
   }
 
-  /** Null if there was nothing to delete. */
+  /** Null if the note has gone already. */
   async delete(): Promise<Undo | null> {
-    return this.filed ? this.remove(isBlank(this.content.body) ? this.opened : this.content) : null;
-  }
-
-  private async remove(restored: NoteContent): Promise<Undo> {
     // A write still under way would file the note again after the deletion.
     await this.drafts.flush(this.target.key);
+    if (this.ended) return null;
     const undo = await deleteNote(this.notebook, this.content);
     this.drafts.discard(this.target.key);
-    this.filed = false;
-    return isTooLong(restored.body) ? undo : () => undo().then(() => saveNote(this.notebook, restored));
+    this.ended = true;
+    return undo;
   }
 
-  private file(): void {
-    this.filed = true;
+  private change(changes: Partial<NoteContent>): void {
+    this.content = { ...this.content, ...changes };
     this.drafts.edit(this.target, this.content.body);
+  }
+
+  private async save(body: string): Promise<void> {
+    const filing = this.unfiled(body) === null;
+    if (filing) await saveNote(this.notebook, { ...this.content, body });
+    else if (this.written)
+      await (this.stored ? saveNote(this.notebook, this.stored) : deleteNote(this.notebook, this.content));
+    this.written = filing;
   }
 }

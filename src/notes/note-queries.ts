@@ -1,21 +1,22 @@
-import { and, desc, eq, sql } from 'drizzle-orm/sql';
+import { and, eq } from 'drizzle-orm/sql';
 import { insertRows } from '@/db/batches';
-import { retireEntry } from '@/db/deletion';
+import { forgetDeleted, retireEntry } from '@/db/deletion';
 import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { note, patient, type Note } from '@/db/schema';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
+import { NEWEST_FIRST, nextNotePlace } from './note-order';
 
 export type NoteContent = Pick<Note, 'id' | 'patientId' | 'kind' | 'title' | 'body' | 'copiedFromId'>;
 
-/** Newest first. A note that is blank because it is being rewritten is left out. */
+/** Newest first. */
 export async function readNotes({ db }: Reader, patientId: string): Promise<Note[]> {
   const notes = await db
     .select()
     .from(note)
     .where(eq(note.patientId, patientId))
-    .orderBy(desc(note.createdAt), desc(sql`rowid`));
+    .orderBy(...NEWEST_FIRST);
   return notes.filter(({ body }) => !isBlank(body));
 }
 
@@ -23,17 +24,23 @@ export async function readNotes({ db }: Reader, patientId: string): Promise<Note
 export function saveNote(notebook: Notebook, content: NoteContent): Promise<void> {
   const { id, patientId, kind, title, body, copiedFromId } = content;
   return notebook.write(
-    async ({ db, at, now }) => {
+    async (writer) => {
+      const { db, at, now } = writer;
       const changes = { kind, title, body, copiedFromId, updatedAt: editTimeOver(note.updatedAt, at) };
       const own = and(eq(note.id, id), eq(note.patientId, patientId));
       const [updated] = await db.update(note).set(changes).where(own).returning({ id: note.id });
       if (updated) return;
       // A save that was still waiting when its patient was deleted must not fail for ever.
       const [owner] = await db.select({ id: patient.id }).from(patient).where(eq(patient.id, patientId));
-      if (owner)
-        await db
-          .insert(note)
-          .values({ ...changes, id, patientId, noteDate: calendarDate(now), createdAt: at, updatedAt: at });
+      if (!owner) return;
+      const times = {
+        noteDate: calendarDate(now),
+        orderedAt: await nextNotePlace(writer, patientId),
+        createdAt: at,
+        updatedAt: at,
+      };
+      await db.insert(note).values({ ...changes, ...times, id, patientId });
+      await forgetDeleted(writer, [id]);
     },
     [`notes:${patientId}`],
   );
@@ -45,7 +52,7 @@ export function deleteNote(notebook: Notebook, { id, patientId }: Pick<Note, 'id
     const reinstate = notes.length > 0 ? await retireEntry(writer, patientId, id) : undefined;
     return () =>
       notebook.write(async (undoing) => {
-        await insertRows(undoing, note, notes);
+        await insertRows(undoing, note, notes, 'skip');
         await reinstate?.(undoing);
       });
   });

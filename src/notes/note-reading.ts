@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { diffArrays } from 'diff/lib/diff/array.js';
 import type { Note } from '@/db/schema';
 import type { Words } from '@/i18n/words';
-import { joinFields } from '@/text/direction';
+import { directionRuns, joinFields, type Direction } from '@/text/direction';
 import { calendarDate } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
 
@@ -10,9 +10,16 @@ const STILL_RECENT_MS = 12 * millisecondsInHour;
 /** Past this many changed lines a note counts as all new, which bounds the time that a diff takes. */
 const MAX_CHANGED_LINES = 500;
 
-/** Today's notes, and last night's for someone whose shift crosses midnight. */
-export function isRecent({ noteDate, createdAt }: Pick<Note, 'noteDate' | 'createdAt'>, now: Date): boolean {
-  return noteDate >= calendarDate(now) || now.getTime() - Date.parse(createdAt) <= STILL_RECENT_MS;
+type Dated = Pick<Note, 'noteDate' | 'createdAt'>;
+
+/** Today's notes, and last night's for someone whose shift crosses midnight. `notes` is newest first. */
+export function recentNotes<Row extends Dated>(notes: readonly Row[], now: Date): Row[] {
+  const today = calendarDate(now);
+  const isRecent = ({ noteDate, createdAt }: Dated): boolean =>
+    noteDate === today || Math.abs(now.getTime() - Date.parse(createdAt)) <= STILL_RECENT_MS;
+  // Whatever was filed before an older note is older still, even if a wrong clock gave it today's date.
+  const older = notes.findIndex((note) => note.noteDate < today && !isRecent(note));
+  return notes.slice(0, older < 0 ? undefined : older).filter(isRecent);
 }
 
 export function noteTitle({ kind, title }: Pick<Note, 'kind' | 'title'>, words: Words): string {
@@ -28,18 +35,25 @@ interface Passage {
   text: string;
   /** Copied from the earlier note and left unchanged. */
   carried: boolean;
+  /** The direction of the text before it, which a line with no letters goes on in. */
+  continuing: Direction;
 }
 
 /** Splits a note into runs of new and carried-over lines. `notes` holds the one that it was copied from. */
 export function passagesOf(
   shown: Pick<Note, 'body' | 'copiedFromId'>,
   notes: readonly Pick<Note, 'id' | 'body'>[],
+  direction: Direction,
 ): Passage[] {
   const source = notes.find(({ id }) => id === shown.copiedFromId);
   const lines = (body: string): string[] => body.trimEnd().split('\n');
   const changes = source && diffArrays(lines(source.body), lines(shown.body), { maxEditLength: MAX_CHANGED_LINES });
-  if (!changes) return [{ text: shown.body.trimEnd(), carried: false }];
-  return changes
-    .filter(({ removed }) => !removed)
-    .map(({ value, added }) => ({ text: value.join('\n'), carried: !added }));
+  if (!changes) return [{ text: shown.body.trimEnd(), carried: false, continuing: direction }];
+  const passages: Passage[] = [];
+  for (const { value, added } of changes.filter(({ removed }) => !removed)) {
+    const last = passages.at(-1);
+    const continuing = last ? directionRuns(last.text, last.continuing).at(-1)!.direction : direction;
+    passages.push({ text: value.join('\n'), carried: !added, continuing });
+  }
+  return passages;
 }

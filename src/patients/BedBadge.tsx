@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
-import { ALWAYS_LTR } from '@/text/direction';
+import { ownDirection } from '@/text/direction';
 import { classes } from '@/ui/classes';
 import { Text } from '@/ui/Text';
 
@@ -12,7 +12,7 @@ export function BedBadge({ bed, muted, testID }: { bed: string | null; muted?: b
     <Text
       testID={testID}
       aria-label={bed ? words.bed(bed) : words.noBed}
-      style={ALWAYS_LTR}
+      style={ownDirection(bed ?? '')}
       variant={long ? 'caption' : 'row'}
       weight="heavy"
       tone={quiet ? 'soft' : 'accent-ink'}

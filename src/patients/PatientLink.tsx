@@ -1,5 +1,4 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
@@ -11,7 +10,8 @@ import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import { BedBadge } from './BedBadge';
 import { ageAndSex, flagLines } from './describe';
 import { FLAG_LOOKS } from './flag-looks';
-import { LOOKALIKES, type PatientSummary, type RosterEntry } from './roster';
+import { LookalikeTags } from './LookalikeTags';
+import type { PatientSummary, RosterEntry } from './roster';
 
 interface Props extends TouchableProps {
   patient: PatientSummary & Partial<RosterEntry>;
@@ -28,10 +28,10 @@ interface Props extends TouchableProps {
 /** A patient as every list shows them: bed, name, a line of details and their tags. It reads as one sentence. */
 export function PatientLink({ patient, today, details, wholeDetails, status, muted, ...touchable }: Props): ReactNode {
   const words = useWords();
-  const { bed, name, openFollowUps = 0 } = patient;
+  const { bed, name, openFollowUps = 0, lookalikes = [] } = patient;
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, words);
-  const markers = LOOKALIKES.filter((kind) => patient[kind]).map((kind) => words.patients.lookalikes[kind]);
+
   const title = (
     <Text testID="patient-name" variant="row" numberOfLines={2} className={openFollowUps > 0 ? 'flex-1' : undefined}>
       {name}
@@ -56,14 +56,12 @@ export function PatientLink({ patient, today, details, wholeDetails, status, mut
         ) : (
           <FieldLine variant="caption" tone="soft" fields={line} />
         )}
-        {(flags.length > 0 || markers.length > 0 || !!status) && (
+        {(flags.length > 0 || lookalikes.length > 0 || !!status) && (
           <View className="mt-0.5 flex-row flex-wrap gap-1">
             {flags.map(({ flag, text }) => (
               <Tag key={flag} {...FLAG_LOOKS[flag]} label={text} />
             ))}
-            {markers.map((marker) => (
-              <Tag key={marker} icon={Users} label={marker} />
-            ))}
+            <LookalikeTags kinds={lookalikes} />
             {!!status && <Tag label={status} />}
           </View>
         )}

@@ -1,16 +1,7 @@
 import { and, eq, lt, type SQL } from 'drizzle-orm/sql';
-import { rememberDeleted } from '@/db/deletion';
-import type { Notebook, Writer } from '@/db/notebook';
+import type { Notebook } from '@/db/notebook';
 import { patient } from '@/db/schema';
-
-/** Their notes, follow-ups, handover entries and earlier versions go with them. */
-export async function removePatients(writer: Writer, which: SQL): Promise<void> {
-  const removed = await writer.db.delete(patient).where(which).returning({ id: patient.id });
-  await rememberDeleted(
-    writer,
-    removed.map(({ id }) => id),
-  );
-}
+import { removePatients } from './patient-row';
 
 function deleteWhere(notebook: Notebook, which: SQL): Promise<void> {
   return notebook.write((writer) => removePatients(writer, which));

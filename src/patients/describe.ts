@@ -64,3 +64,18 @@ export function flagLines(
     text: joinFields([words.patients.flags[flag], patient[FLAG_REASONS[flag]]], words.direction),
   }));
 }
+
+const MOST_NAMED = 8;
+
+/** Who a question is about: a line for each, with bed, name and MRN. */
+export function namedInFull(patients: readonly Pick<Patient, 'bed' | 'name' | 'mrn'>[], words: Words): string {
+  const lines = patients
+    .slice(0, MOST_NAMED)
+    .map((each) => joinFields([bedText(each, words), each.name, mrnLabel(each.mrn, words)], words.direction));
+  const unnamed = patients.length - lines.length;
+  return [...lines, ...(unnamed > 0 ? [words.patients.andMore(unnamed)] : [])].join('\n');
+}
+
+export function bedText({ bed }: Pick<Patient, 'bed'>, words: Words): string {
+  return bed ? words.patients.bed(isolate(bed, words.direction)) : words.patients.noBed;
+}

@@ -1,13 +1,20 @@
 import * as z from 'zod/mini';
 import type { Notebook } from '@/db/notebook';
-import { patient, SEXES, type Patient } from '@/db/schema';
+import { SEXES, type Patient } from '@/db/schema';
 import { westernDigits } from '@/text/fold';
 import { InputError } from '@/text/input-error';
 import { accept, optionalText, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 import { calendarDate } from '@/time/calendar';
 import { ageOf } from './describe';
-import { mrnKeyOf, newPatientRow, nextRoundPosition, requireFreeMrn, revisePatient } from './patient-row';
+import {
+  mrnKeyOf,
+  newPatientRow,
+  nextRoundPosition,
+  requireFreeMrn,
+  revisePatient,
+  storePatients,
+} from './patient-row';
 
 export const MAX_AGE = 130;
 
@@ -19,6 +26,30 @@ export type Details = Pick<
 /** Details as a form holds them. */
 export type TypedDetails = Pick<Details, 'areaId' | 'name'> &
   Partial<Omit<Details, 'ageYears'>> & { ageYears?: string | null };
+
+export function asTyped({
+  areaId,
+  name,
+  mrn,
+  bed,
+  dob,
+  ageYears,
+  sex,
+  admittedOn,
+  diagnosis,
+}: Details): Required<TypedDetails> {
+  return {
+    areaId,
+    name,
+    mrn: mrn ?? '',
+    bed: bed ?? '',
+    dob,
+    ageYears: dob ? '' : String(ageYears ?? ''),
+    sex,
+    admittedOn,
+    diagnosis: diagnosis ?? '',
+  };
+}
 
 function rulesOn(today: string): z.ZodMiniType<Details> {
   const earliest = String(Number(today.slice(0, 4)) - MAX_AGE);
@@ -93,15 +124,16 @@ export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<str
     const details = acceptForm(typed, writer.now);
     await requireFreeMrn(writer, details.mrn);
     const row = newPatientRow(writer, { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) });
-    await writer.db.insert(patient).values(row);
+    await storePatients(writer, [row]);
     return row.id;
   });
 }
 
-export function editDetails(notebook: Notebook, id: string, typed: TypedDetails): Promise<void> {
+/** Takes only the fields that were changed, so that it overwrites nothing that was changed elsewhere meanwhile. */
+export function editDetails(notebook: Notebook, id: string, typed: Partial<TypedDetails>): Promise<void> {
   return notebook.write((writer) =>
     revisePatient(writer, id, async (before) => {
-      const details = acceptForm(typed, writer.now);
+      const details = acceptForm({ ...asTyped(before), ...typed }, writer.now);
       // An import may keep two patients with one MRN, and both must stay editable.
       if (before.status === 'active' && mrnKeyOf(details.mrn) !== before.mrnKey) {
         await requireFreeMrn(writer, details.mrn, id);

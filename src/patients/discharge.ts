@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm/sql';
 import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { area, followUp, patient } from '@/db/schema';
-import { revisePatient } from './patient-row';
+import { changePatient, isMrnTaken, mrnKeyOf, readPatient, requireFreeMrn, revisePatient } from './patient-row';
 import { SUMMARY_COLUMNS, type PatientSummary } from './roster';
 
 export const SEARCHABLE_DAYS = 30;
@@ -35,7 +36,11 @@ export async function markDischarged(writer: Writer, id: string): Promise<string
 }
 
 async function reinstate(writer: Writer, id: string, closed: SQL | undefined): Promise<void> {
-  await revisePatient(writer, id, () => ({ status: 'active', dischargedAt: null }));
+  const before = await readPatient(writer, id);
+  // A patient who has been readmitted meanwhile is in another stay.
+  if (before?.status !== 'discharged') return;
+  await requireFreeMrn(writer, before.mrn, id);
+  await changePatient(writer, before, { status: 'active', dischargedAt: null });
   await writer.db
     .update(followUp)
     .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
@@ -55,16 +60,23 @@ export function undoDischarge(notebook: Notebook, id: string, dischargedAt: stri
 
 /** After a day, a patient who is back has been readmitted. */
 export function canUndoDischarge(dischargedAt: string, now: Date): boolean {
-  return dischargedAt > subDays(now, 1).toISOString();
+  return Math.abs(now.getTime() - Date.parse(dischargedAt)) < millisecondsInDay;
 }
 
 export type DischargedPatient = PatientSummary & { areaName: string; searchKey: string };
 
-export function readDischarged({ db }: Reader): Promise<DischargedPatient[]> {
+/** The latest first. */
+export function readDischarged({ db }: Reader, which?: SQL): Promise<DischargedPatient[]> {
   return db
     .select({ ...SUMMARY_COLUMNS, searchKey: patient.searchKey, areaName: area.name })
     .from(patient)
     .innerJoin(area, eq(area.id, patient.areaId))
-    .where(eq(patient.status, 'discharged'))
+    .where(and(eq(patient.status, 'discharged'), which))
     .orderBy(desc(patient.dischargedAt));
+}
+
+/** The discharged patients whom a new patient with this MRN may be. */
+export async function readReturning(reader: Reader, mrn: string | null): Promise<DischargedPatient[]> {
+  const key = mrnKeyOf(mrn);
+  return key && !(await isMrnTaken(reader, mrn)) ? readDischarged(reader, eq(patient.mrnKey, key)) : [];
 }

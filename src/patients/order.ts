@@ -26,11 +26,3 @@ export function sortPatients<Row extends Sortable>(patients: readonly Row[], sor
     (a, b) => flagGroup(a) - flagGroup(b) || (sort === 'bed' ? byBed(a, b) : 0) || a.roundPosition - b.roundPosition,
   );
 }
-
-/** The order of an open pager: those who left drop out, newcomers join the end, and nobody else moves. */
-export function continueOrder(held: readonly string[], current: readonly string[]): readonly string[] {
-  const present = new Set(current);
-  const staying = held.filter((id) => present.has(id));
-  if (staying.length === held.length && staying.length === current.length) return held;
-  return [...new Set([...staying, ...current])];
-}

@@ -9,18 +9,17 @@ import { confirm } from '@/ui/confirm';
 import type { SwipeAction } from '@/ui/SwipeRows';
 import { showToast } from '@/ui/toast';
 import { deletePatient } from './delete-patients';
+import { namedInFull } from './describe';
 import { dischargePatient, readLooseEnds } from './discharge';
 import type { PatientSummary } from './roster';
 
-type Subject = Pick<PatientSummary, 'id' | 'name' | 'dischargedAt'>;
+type Subject = Pick<PatientSummary, 'id' | 'name' | 'bed' | 'mrn' | 'dischargedAt'>;
 
-/** Discharge (or Readmit) and Delete, for a swipe or a menu. `onLeft` runs once the patient has left the list. */
-export function leavingActions(notebook: Notebook, patient: Subject, onLeft?: () => void): SwipeAction[] {
-  const {
-    patients: { discharge, deleting },
-    common,
-    direction,
-  } = currentWords();
+/** Discharge (or Readmit) and Delete, for a swipe or a menu. */
+export function leavingActions(notebook: Notebook, patient: Subject, onDeleted?: () => void): SwipeAction[] {
+  const words = currentWords();
+  const { common, direction } = words;
+  const { discharge, deleting } = words.patients;
   const name = isolate(patient.name, direction);
 
   async function dischargeNow(): Promise<void> {
@@ -30,20 +29,19 @@ export function leavingActions(notebook: Notebook, patient: Subject, onLeft?: ()
       return;
     const undo = await dischargePatient(notebook, patient.id);
     showToast(discharge.done(name), { undo });
-    onLeft?.();
   }
 
   async function deleteNow(): Promise<void> {
     const question = {
       title: deleting.question(name),
-      message: deleting.warning,
+      message: `${namedInFull([patient], words)}\n\n${deleting.warning}`,
       confirm: common.delete,
       danger: true,
     };
     if (!(await confirm(question))) return;
     await deletePatient(notebook, patient.id);
     showToast(deleting.done);
-    onLeft?.();
+    onDeleted?.();
   }
 
   return [

@@ -1,4 +1,6 @@
-import { and, eq, max, ne } from 'drizzle-orm/sql';
+import { and, eq, max, ne, type SQL } from 'drizzle-orm/sql';
+import { insertRows } from '@/db/batches';
+import { rememberDeleted } from '@/db/deletion';
 import { editTime } from '@/db/edit-time';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
@@ -12,11 +14,14 @@ import { bedSortKeyOf } from './order';
 
 type DerivedKeys = Pick<Patient, 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'>;
 
+/** A patient as a backup file or the database holds them, without the keys that the database derives. */
+export type PlainPatient = Omit<Patient, keyof DerivedKeys>;
+
 export type PatientChanges = Partial<Omit<Patient, keyof DerivedKeys | 'id' | 'updatedAt' | 'editTimes'>>;
 
-/** Two MRNs are the same if their keys are. Leading zeros count; case, spacing and digit script don't. */
+/** Two MRNs are the same if their keys are. Leading zeros count; case, spacing, hyphens and digit script don't. */
 export function mrnKeyOf(mrn: string | null): string | null {
-  return foldCode(mrn ?? '') || null;
+  return foldCode(mrn ?? '').replaceAll('-', '') || null;
 }
 
 export function derivedKeys(row: Pick<Patient, 'name' | 'mrn' | 'bed'>): DerivedKeys {
@@ -47,10 +52,11 @@ export const BLANK_PATIENT: Required<Omit<PatientChanges, 'areaId' | 'name' | 'r
   ...(Object.fromEntries(TEXT_FIELDS.map((field) => [field, ''])) as Record<TextField, string>),
 };
 
-function differences(before: PatientChanges, changes: PatientChanges): PatientChanges {
+/** Those of the changes that change something. */
+export function differences<Row extends object>(before: Row, changes: Partial<Row>): Partial<Row> {
   const differs = ([field, value]: [string, unknown]): boolean =>
-    value !== undefined && value !== before[field as keyof PatientChanges];
-  return Object.fromEntries(Object.entries(changes).filter(differs));
+    value !== undefined && value !== before[field as keyof Row];
+  return Object.fromEntries(Object.entries(changes).filter(differs)) as Partial<Row>;
 }
 
 const stamp = (changes: PatientChanges, at: string, former: EditTimes = {}): EditTimes =>
@@ -59,10 +65,9 @@ const stamp = (changes: PatientChanges, at: string, former: EditTimes = {}): Edi
 export function newPatientRow(
   { at, newId }: Pick<Writer, 'at' | 'newId'>,
   values: PatientChanges & Pick<Patient, 'areaId' | 'name' | 'roundPosition'>,
-): Patient {
+): PlainPatient {
   const filled = differences(BLANK_PATIENT, values) as typeof values;
-  const row = { ...BLANK_PATIENT, ...filled };
-  return { ...row, ...derivedKeys(row), id: newId(), updatedAt: at, editTimes: stamp(filled, at) };
+  return { ...BLANK_PATIENT, ...filled, id: newId(), updatedAt: at, editTimes: stamp(filled, at) };
 }
 
 export async function readPatient({ db }: Reader, id: string): Promise<Patient | null> {
@@ -80,6 +85,34 @@ export async function changePatient({ db, at }: Writer, before: Patient, changes
     .update(patient)
     .set({ ...changed, ...keys, editTimes, updatedAt: at })
     .where(eq(patient.id, before.id));
+}
+
+/** Stores whole rows that carry their own edit times: new patients, and those from a file. */
+export function storePatients(
+  writer: Writer,
+  rows: readonly PlainPatient[],
+  ifPresent: 'fail' | 'overwrite' = 'fail',
+): Promise<void> {
+  return insertRows(
+    writer,
+    patient,
+    rows.map((row) => ({ ...row, ...derivedKeys(row) })),
+    ifPresent,
+  );
+}
+
+/** Their notes, follow-ups and every other row of theirs go with them. */
+export async function removePatients(writer: Writer, which: SQL): Promise<void> {
+  const removed = await writer.db.delete(patient).where(which).returning({ id: patient.id });
+  await rememberDeleted(
+    writer,
+    removed.map(({ id }) => id),
+  );
+}
+
+/** Sets many ticks at once, as a new day or a new round does. That is nobody's edit, so no time is recorded. */
+export async function resetTicks({ db }: Writer, which: SQL | undefined, seenOn: string | null): Promise<void> {
+  await db.update(patient).set({ seenOn }).where(which);
 }
 
 /** Does nothing if the patient has been deleted meanwhile. */
@@ -101,12 +134,16 @@ export async function nextRoundPosition({ db }: Reader, areaId: string): Promise
   return (row?.last ?? -1) + 1;
 }
 
-export async function requireFreeMrn({ db }: Reader, mrn: string | null, ownerId = ''): Promise<void> {
+export async function isMrnTaken({ db }: Reader, mrn: string | null, ownerId = ''): Promise<boolean> {
   const key = mrnKeyOf(mrn);
-  if (!key) return;
+  if (!key) return false;
   const [holder] = await db
     .select({ id: patient.id })
     .from(patient)
     .where(and(eq(patient.mrnKey, key), eq(patient.status, 'active'), ne(patient.id, ownerId)));
-  if (holder) throw new InputError({ mrn: 'mrnTaken' });
+  return holder !== undefined;
+}
+
+export async function requireFreeMrn(reader: Reader, mrn: string | null, ownerId?: string): Promise<void> {
+  if (await isMrnTaken(reader, mrn, ownerId)) throw new InputError({ mrn: 'mrnTaken' });
 }

@@ -22,23 +22,32 @@ export function confirmField(notebook: Notebook, id: string, field: TextField): 
 }
 
 export async function raiseFlag(notebook: Notebook, id: string, flag: Flag, typedReason: string): Promise<void> {
-  await writeFlag(notebook, id, flag, accept(requiredText(LIMITS.flagReason), typedReason));
+  const reason = accept(requiredText(LIMITS.flagReason), typedReason);
+  await reviseFlag(notebook, id, flag, () => reason);
 }
 
 export async function clearFlag(notebook: Notebook, id: string, flag: Flag): Promise<Undo> {
-  const formerReason = await writeFlag(notebook, id, flag, null);
-  return async () => void (await writeFlag(notebook, id, flag, formerReason));
+  let cleared: string | null = null;
+  await reviseFlag(notebook, id, flag, (reason) => {
+    cleared = reason;
+    return null;
+  });
+  return () => reviseFlag(notebook, id, flag, (raisedSince) => raisedSince ?? cleared);
 }
 
-async function writeFlag(notebook: Notebook, id: string, flag: Flag, reason: string | null): Promise<string | null> {
-  let formerReason: string | null = null;
-  await notebook.write(
+/** A flag is set exactly while it has a reason. */
+function reviseFlag(
+  notebook: Notebook,
+  id: string,
+  flag: Flag,
+  revise: (reason: string | null) => string | null,
+): Promise<void> {
+  return notebook.write(
     (writer) =>
       revisePatient(writer, id, (before) => {
-        formerReason = before[FLAG_REASONS[flag]];
+        const reason = revise(before[FLAG_REASONS[flag]]);
         return { [flag]: reason !== null, [FLAG_REASONS[flag]]: reason };
       }),
     ['roster', `record:${id}`],
   );
-  return formerReason;
 }

@@ -1,9 +1,9 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm/sql';
-import { asOneValue, jsonBoolean } from '@/db/as-one-value';
+import { and, eq, sql } from 'drizzle-orm/sql';
+import { asOneValue } from '@/db/as-one-value';
 import type { Notebook, Reader } from '@/db/notebook';
 import { area, patient, type Area, type Patient } from '@/db/schema';
-import { NO_BED } from './order';
-import { changePatient } from './patient-row';
+import { lookalikesAmong, type Lookalike } from './lookalikes';
+import { changePatient, readPatient } from './patient-row';
 
 /** What a row in any list of patients shows. */
 export const SUMMARY_COLUMNS = {
@@ -25,12 +25,11 @@ export const SUMMARY_COLUMNS = {
 
 export type PatientSummary = Pick<Patient, keyof typeof SUMMARY_COLUMNS>;
 
-/** Ways in which one active patient could be mistaken for another. */
-export const LOOKALIKES = ['sameName', 'sameBed', 'sameMrn'] as const;
-
 export type RosterEntry = PatientSummary &
-  Pick<Patient, 'roundPosition' | 'bedSortKey' | 'searchKey'> &
-  Record<(typeof LOOKALIKES)[number], boolean> & { openFollowUps: number };
+  Pick<Patient, 'roundPosition' | 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'> & {
+    lookalikes: Lookalike[];
+    openFollowUps: number;
+  };
 
 export interface Roster {
   area: Area;
@@ -38,57 +37,50 @@ export interface Roster {
   entries: RosterEntry[];
 }
 
-const sharedWithAnother = (column: 'nameNormalized' | 'mrnKey', index: string): SQL =>
-  jsonBoolean(
-    sql.raw(
-      `EXISTS (SELECT 1 FROM patient other INDEXED BY ${index}
-        WHERE other.${column} = patient.${column} AND other.status = 'active' AND other.rowid <> patient.rowid)`,
-    ),
-  );
-
-/** An area and its active patients, or null if the area is gone. */
-export async function readRoster({ db }: Reader, areaId: string): Promise<Roster | null> {
-  const [found] = await db.select().from(area).where(eq(area.id, areaId));
-  if (!found) return null;
-  const entry = asOneValue<Omit<RosterEntry, 'sameBed'>>({
+/** Every area in order, with its active patients. */
+export async function readRosters({ db }: Reader): Promise<Roster[]> {
+  const { roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey } = patient;
+  const entry = asOneValue<Omit<RosterEntry, 'lookalikes'>>({
     ...SUMMARY_COLUMNS,
-    roundPosition: patient.roundPosition,
-    bedSortKey: patient.bedSortKey,
-    searchKey: patient.searchKey,
-    sameName: sharedWithAnother('nameNormalized', 'patientByName'),
-    sameMrn: sharedWithAnother('mrnKey', 'patientByMrn'),
+    ...{ roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey },
     openFollowUps: sql<number>`(SELECT count(*) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open')`,
   });
-  const listed = await db
-    .select({ entry })
-    .from(patient)
-    .where(and(eq(patient.areaId, areaId), eq(patient.status, 'active')))
-    .orderBy(patient.roundPosition);
-  const rows = listed.map((row) => row.entry);
-
-  const occupants = new Map<string, number>();
-  for (const { bedSortKey } of rows) occupants.set(bedSortKey, (occupants.get(bedSortKey) ?? 0) + 1);
-  occupants.delete(NO_BED);
-  return { area: found, entries: rows.map((row) => ({ ...row, sameBed: (occupants.get(row.bedSortKey) ?? 0) > 1 })) };
+  const [areas, rows] = await Promise.all([
+    db.select().from(area).orderBy(area.position, area.createdAt),
+    db.select({ entry }).from(patient).where(eq(patient.status, 'active')).orderBy(roundPosition),
+  ]);
+  const active = rows.map((row) => row.entry);
+  const lookalikesOf = lookalikesAmong(active);
+  const rosters = new Map(areas.map((each): [string, Roster] => [each.id, { area: each, entries: [] }]));
+  for (const each of active) rosters.get(each.areaId)!.entries.push({ ...each, lookalikes: lookalikesOf(each.id) });
+  return [...rosters.values()];
 }
 
-/** These patients trade places among themselves, so a flagged patient outside the group keeps theirs. */
-export function reorderPatients(notebook: Notebook, orderedIds: string[]): Promise<void> {
+/**
+ * Moves one patient just past `passedId` in the round, and shows the list in that order. Everyone else stays between
+ * the same neighbours, so a flagged patient keeps their place.
+ */
+export function movePatient(notebook: Notebook, id: string, passedId: string): Promise<void> {
   return notebook.write(
     async (writer) => {
-      const rows = await writer.db
+      const moved = await readPatient(writer, id);
+      if (!moved) return;
+      const round = await writer.db
         .select()
         .from(patient)
-        .where(inArray(patient.id, orderedIds))
+        .where(and(eq(patient.areaId, moved.areaId), eq(patient.status, 'active')))
         .orderBy(patient.roundPosition);
-      const byId = new Map(rows.map((row) => [row.id, row]));
-      const moving = orderedIds.flatMap((id) => byId.get(id) ?? []);
+      const order = round.filter((row) => row.id !== id);
+      const place = round.findIndex((row) => row.id === passedId);
+      if (place < 0 || moved.status !== 'active') return;
+      order.splice(place, 0, moved);
       let roundPosition = -Infinity;
-      for (const [index, row] of moving.entries()) {
+      for (const [index, row] of order.entries()) {
         // Imported patients may share a place, and equal places would undo the move.
-        roundPosition = Math.max(rows[index]!.roundPosition, roundPosition + 1);
+        roundPosition = Math.max(round[index]!.roundPosition, roundPosition + 1);
         await changePatient(writer, row, { roundPosition });
       }
+      await writer.db.update(area).set({ sort: 'round' }).where(eq(area.id, moved.areaId));
     },
     ['roster'],
   );

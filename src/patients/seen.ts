@@ -1,20 +1,20 @@
-import { and, eq, inArray, ne } from 'drizzle-orm/sql';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm/sql';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { patient, settings } from '@/db/schema';
 import { readSettings } from '@/settings/settings-queries';
 import { roundDay } from '@/time/calendar';
-import { revisePatient } from './patient-row';
+import { resetTicks, revisePatient } from './patient-row';
 
 export async function currentRoundDay(reader: Reader): Promise<string> {
   return roundDay(reader.now, (await readSettings(reader)).seenResetTime);
 }
 
-export async function readSeenIds(reader: Reader, areaId: string): Promise<string[]> {
+export async function readSeenIds(reader: Reader, areaId?: string): Promise<string[]> {
   const day = await currentRoundDay(reader);
   const rows = await reader.db
     .select({ id: patient.id })
     .from(patient)
-    .where(and(eq(patient.areaId, areaId), eq(patient.status, 'active'), eq(patient.seenOn, day)));
+    .where(and(areaId ? eq(patient.areaId, areaId) : undefined, eq(patient.status, 'active'), eq(patient.seenOn, day)));
   return rows.map(({ id }) => id);
 }
 
@@ -36,10 +36,7 @@ export async function clearOldTicks(notebook: Notebook): Promise<void> {
     async (writer) => {
       const day = await currentRoundDay(writer);
       // A tick from a later day, made while the clock was ahead, would otherwise come back on that day.
-      await writer.db
-        .update(patient)
-        .set({ seenOn: null })
-        .where(and(eq(patient.status, 'active'), ne(patient.seenOn, day)));
+      await resetTicks(writer, and(eq(patient.status, 'active'), ne(patient.seenOn, day)), null);
       await writer.db.update(settings).set({ lastSeenResetDate: day });
     },
     ['ticks', 'settings'],
@@ -52,8 +49,8 @@ export function setSeenResetTime(notebook: Notebook, seenResetTime: string): Pro
     async (writer) => {
       const { db, now } = writer;
       const [formerDay, day] = [await currentRoundDay(writer), roundDay(now, seenResetTime)];
-      await db.update(patient).set({ seenOn: null }).where(ne(patient.seenOn, formerDay));
-      await db.update(patient).set({ seenOn: day }).where(eq(patient.seenOn, formerDay));
+      await resetTicks(writer, ne(patient.seenOn, formerDay), null);
+      await resetTicks(writer, eq(patient.seenOn, formerDay), day);
       await db.update(settings).set({ seenResetTime, lastSeenResetDate: day });
     },
     ['ticks', 'settings'],
@@ -65,10 +62,9 @@ export function startNewRound(notebook: Notebook, areaId: string): Promise<Undo>
     async (writer) => {
       const day = await currentRoundDay(writer);
       const ticked = inArray(patient.id, await readSeenIds(writer, areaId));
-      await writer.db.update(patient).set({ seenOn: null }).where(ticked);
-      return async () => {
-        await notebook.write(({ db }) => db.update(patient).set({ seenOn: day }).where(ticked), ['ticks']);
-      };
+      await resetTicks(writer, ticked, null);
+      return () =>
+        notebook.write((undoing) => resetTicks(undoing, and(ticked, isNull(patient.seenOn)), day), ['ticks']);
     },
     ['ticks'],
   );

@@ -1,25 +1,33 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useLiveQuery, useNotebook, type LiveQuery } from '@/db/use-notebook';
+import { useEffect } from 'react';
+import { useLiveQuery, useNotebook, useReadAhead, type LiveQuery } from '@/db/use-notebook';
 import type { PatientSummary } from './roster';
 import { readSeenIds, setSeen } from './seen';
+import { ROSTERS_QUERY } from './use-patient';
 
 const NOBODY: ReadonlySet<string> = new Set();
 const asSet = (ids: string[]): ReadonlySet<string> => new Set(ids);
 
-export function seenQuery(areaId: string): LiveQuery<string[]> {
-  return { key: ['seen', areaId], read: (reader) => readSeenIds(reader, areaId), topics: ['ticks'] };
+const SEEN_QUERY: LiveQuery<string[]> = { key: ['seen'], read: readSeenIds, topics: ['ticks'] };
+
+export function useSeenIds(): ReadonlySet<string> {
+  return useLiveQuery({ ...SEEN_QUERY, select: asSet }).data ?? NOBODY;
 }
 
-export function useSeenIds(areaId: string): ReadonlySet<string> {
-  return useLiveQuery({ ...seenQuery(areaId), select: asSet }).data ?? NOBODY;
+/** Has the lists in the cache by the time that one is opened. */
+export function useReadListsAhead(wanted: boolean): void {
+  const readAhead = useReadAhead();
+  useEffect(() => {
+    if (wanted) void readAhead(SEEN_QUERY).then(() => readAhead(ROSTERS_QUERY));
+  }, [readAhead, wanted]);
 }
 
 /** Shows a tick without waiting for the disk, and takes it back if it can't be stored. */
-export function useTick(): (patient: Pick<PatientSummary, 'id' | 'areaId'>, seen: boolean) => Promise<void> {
+export function useTick(): (patient: Pick<PatientSummary, 'id'>, seen: boolean) => Promise<void> {
   const notebook = useNotebook();
   const cache = useQueryClient();
-  return async ({ id, areaId }, seen) => {
-    const queryKey = seenQuery(areaId).key;
+  return async ({ id }, seen) => {
+    const queryKey = SEEN_QUERY.key;
     // A read that began before this tick would put the old state back for a moment.
     void cache.cancelQueries({ queryKey });
     const before = cache.getQueryData<string[]>(queryKey) ?? [];

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useLock } from '@/lock/use-lock';
-import { useRoster } from '@/patients/use-patient';
+import { useRosters } from '@/patients/use-patient';
 import { usePorts } from '@/ports/use-ports';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
@@ -12,7 +12,7 @@ import { Slides } from './Slides';
 /** An area's patients, one to a screen. It starts at `patientId`, or else at the top of the list. */
 export function PresentScreen({ areaId, patientId }: { areaId: string; patientId?: string }): ReactNode {
   const { keepAwake } = usePorts();
-  const query = useRoster(areaId);
+  const query = useRosters();
   const locked = useLock((lock) => lock.locked);
   const inView = useIsFocused() && !locked;
   useEffect(() => (inView ? keepAwake.hold() : undefined), [inView, keepAwake]);
@@ -20,7 +20,9 @@ export function PresentScreen({ areaId, patientId }: { areaId: string; patientId
     <Screen width="full">
       {inView && <StatusBar hidden />}
       <Loaded alone query={query}>
-        {(roster) => <Slides roster={roster} firstId={patientId} onClose={() => goBack(`/area/${areaId}`)} />}
+        {(rosters) => (
+          <Slides rosters={rosters} areaId={areaId} firstId={patientId} onClose={() => goBack(`/area/${areaId}`)} />
+        )}
       </Loaded>
     </Screen>
   );

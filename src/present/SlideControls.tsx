@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import type { RoundPlace } from '@/patients/round/round-place';
 import { IconButton } from '@/ui/Button';
 import { useBottomClearance } from '@/ui/layout';
 import { ScreenFooter } from '@/ui/Screen';
@@ -16,12 +15,13 @@ interface Props {
   /** Runs down the side of the screen, not along its foot. */
   rail: boolean;
   areaName: string;
-  place: RoundPlace;
+  order: readonly string[];
+  currentId: string;
   onTurn(id: string): void;
   onClose(): void;
 }
 
-export function SlideControls({ rail, areaName, place: { order, currentId }, onTurn, onClose }: Props): ReactNode {
+export function SlideControls({ rail, areaName, order, currentId, onTurn, onClose }: Props): ReactNode {
   const { common, patients } = useWords();
   const paddingBottom = useBottomClearance();
   const index = order.indexOf(currentId);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { admissionDay, ageAndSex } from '@/patients/describe';
 import type { PatientRecord } from '@/patients/use-patient';
-import { joinFields } from '@/text/direction';
+import { joinFields, ownDirection } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Text } from '@/ui/Text';
 import { useStage } from './use-stage';
@@ -26,6 +26,7 @@ export function SlideHeading({ patient }: { patient: PatientRecord }): ReactNode
         >
           <Text
             testID="slide-bed"
+            style={ownDirection(bed)}
             variant={bed.length > LONG_BED ? type.label : type.name}
             tone="on-accent"
             align="center"

@@ -5,10 +5,11 @@ import { describeDue, isOverdue } from '@/follow-ups/due';
 import type { OpenFollowUp } from '@/follow-ups/follow-up-queries';
 import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
-import { noteHeading } from '@/notes/note-reading';
+import { noteHeading, passagesOf } from '@/notes/note-reading';
 import { flagLines } from '@/patients/describe';
 import { FLAG_LOOKS } from '@/patients/flag-looks';
 import type { PatientRecord } from '@/patients/use-patient';
+import type { Direction } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { useToday } from '@/time/use-now';
 import { CARD } from '@/ui/Card';
@@ -16,12 +17,11 @@ import { Icon } from '@/ui/Icon';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { TINTS } from '@/ui/Tag';
 import { Text, type TextProps } from '@/ui/Text';
-import { summariseLatest } from './note-summary';
 import { useStage } from './use-stage';
 
 type Wording = Pick<TextProps, 'tone' | 'weight' | 'testID'> & { children: string };
 
-function Large(text: Wording): ReactNode {
+function Large(text: Wording & { continuing?: Direction }): ReactNode {
   return <Paragraphs variant={useStage().type.text} weight="regular" className="max-w-full" {...text} />;
 }
 
@@ -81,22 +81,29 @@ export function Problems({ patient: { diagnosis, problems, carriedOver } }: { pa
 export function LatestNote({ notes }: { notes: Note[] }): ReactNode {
   const words = useWords();
   const today = useToday();
-  const summary = useMemo(() => summariseLatest(notes), [notes]);
+  const [latest] = notes;
+  const passages = useMemo(() => (latest ? passagesOf(latest, notes, words.direction) : []), [latest, notes, words]);
+  const mixed = passages.some(({ carried }) => carried);
   return (
     <Section title={words.present.latestNote}>
-      {summary ? (
-        <Aside>{noteHeading(summary.note, today, words)}</Aside>
-      ) : (
-        <Large tone="faint">{words.present.noNote}</Large>
-      )}
-      {!!summary?.fresh && <Large testID="slide-new-lines">{summary.fresh}</Large>}
-      {!!summary?.carried && (
-        <View className="mt-1.5 gap-1.5 border-t border-line pt-3">
-          <Aside>{words.present.unchanged}</Aside>
-          <Large testID="slide-carried-lines" tone="soft">
-            {summary.carried}
+      {latest ? <Aside>{noteHeading(latest, today, words)}</Aside> : <Large tone="faint">{words.present.noNote}</Large>}
+      <View testID="slide-note">
+        {passages.map(({ text, carried, continuing }, index) => (
+          <Large
+            key={index}
+            testID={carried ? 'slide-carried-lines' : 'slide-new-lines'}
+            continuing={continuing}
+            tone={carried ? 'soft' : 'ink'}
+            weight={mixed && !carried ? 'heavy' : 'regular'}
+          >
+            {text}
           </Large>
-        </View>
+        ))}
+      </View>
+      {mixed && (
+        <Text variant="label" weight="regular" tone="soft">
+          {words.present.newLines}
+        </Text>
       )}
     </Section>
   );

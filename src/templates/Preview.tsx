@@ -7,11 +7,12 @@ import { Paragraphs } from '@/ui/Paragraphs';
 import { SectionLabel } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 
-export function Preview({ label, text }: { label: string; text: string }): ReactNode {
+export function Preview({ label, text, children }: { label: string; text: string; children?: ReactNode }): ReactNode {
   const { noText } = useWords().templates;
   return (
     <View className="gap-1.5">
       <SectionLabel>{label}</SectionLabel>
+      {children}
       {/* It takes focus so that a keyboard can scroll a pane that holds nothing else. */}
       <Card testID="template-preview" tabIndex={0}>
         {isBlank(text) ? <Text tone="faint">{noText}</Text> : <Paragraphs>{text.trimEnd()}</Paragraphs>}

@@ -12,7 +12,7 @@ import { Banner } from '@/ui/Banner';
 import { Field } from '@/ui/Field';
 import { Header } from '@/ui/Header';
 import { Gone, Loaded } from '@/ui/Loaded';
-import { goBack } from '@/ui/navigation';
+import { goBack, useVisit } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useDiscardQuestion } from '@/ui/use-discard-question';
 import { fillTemplate, unknownPlaceholders } from './fill-template';
@@ -23,12 +23,13 @@ import { TemplateBodyField } from './TemplateBodyField';
 import { useTemplates } from './use-templates';
 
 export function TemplateEditorScreen({ templateId }: { templateId: string }): ReactNode {
+  const visit = useVisit();
   return (
     <Screen aboveKeyboard width="wide">
       <Loaded alone query={useTemplates()}>
         {(templates) => {
           const template = templates.find(({ id }) => id === templateId);
-          return template ? <TemplateEditor template={template} /> : <Gone />;
+          return template ? <TemplateEditor key={visit} template={template} /> : <Gone />;
         }}
       </Loaded>
     </Screen>

@@ -1,13 +1,14 @@
 import type { Note } from '@/db/schema';
 import {
+  apartFromDischarge,
   followUpsText,
   safetyFacts,
   sectionText,
   type PlainFollowUp,
-  type PlainPatient,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { ageOf } from '@/patients/describe';
+import type { PlainPatient } from '@/patients/patient-row';
 import { anchored, directionOf, isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate, noonOn } from '@/time/calendar';
@@ -23,7 +24,10 @@ export interface TemplateSource {
 }
 
 const BRACED_WORD = /\{(\w+)\}/g;
+const ANYTHING_BRACED = /\{[^{}\n]{1,40}\}/g;
 const EMPTY_VALUE = '—';
+/** These read the same whichever day the record is taken from. */
+const UNDATED: readonly Placeholder[] = ['name', 'age', 'sex', 'mrn', 'date', 'note'];
 
 export function templateValues(source: TemplateSource, now: Date, words: Words): TemplateValues {
   const { patient, note } = source;
@@ -50,7 +54,7 @@ export function templateValues(source: TemplateSource, now: Date, words: Words):
     procedures: sectionText(patient, 'procedures', words),
     consultations: sectionText(patient, 'consultations', words),
     course: sectionText(patient, 'hospitalCourse', words),
-    followups: followUpsText(source.followUps, words),
+    followups: followUpsText(apartFromDischarge(source.followUps, patient), words),
   };
 }
 
@@ -63,6 +67,17 @@ export function fillTemplate(body: string, values: TemplateValues, words: Words)
     .split('\n')
     .map((line) => fillLine(line, values, words))
     .join('\n');
+}
+
+/** A template as it goes out. If the note isn't from the record's day, `asOf`, its first paragraph ends by saying so. */
+export function exportText(body: string, source: TemplateSource, asOf: Date, words: Words): string {
+  const used = [...body.matchAll(BRACED_WORD)].map(([, word]) => word!).filter((word) => isPlaceholder(word, words));
+  const mixed = used.some((word) => !UNDATED.includes(word)) && (used.includes('note') || used.includes('date'));
+  const values = templateValues(source, asOf, words);
+  const recordDate = words.dates.date(asOf);
+  const remark =
+    mixed && values.date !== recordDate ? `\n${words.templates.export.olderNote(values.date!, recordDate)}` : '';
+  return fillTemplate(body.replace(/(?=\n\n)|$/, remark), values, words);
 }
 
 function fillLine(line: string, values: TemplateValues, words: Words): string {
@@ -87,5 +102,5 @@ function fillLine(line: string, values: TemplateValues, words: Words): string {
 
 /** Braced words that will stay literal, which are most often typing slips. */
 export function unknownPlaceholders(body: string, words: Words): string[] {
-  return [...new Set(body.match(BRACED_WORD))].filter((typed) => !isPlaceholder(typed.slice(1, -1), words));
+  return [...new Set(body.match(ANYTHING_BRACED))].filter((typed) => !isPlaceholder(typed.slice(1, -1), words));
 }

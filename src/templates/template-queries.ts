@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm/sql';
+import { eq, not, sql } from 'drizzle-orm/sql';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
 import { editTime } from '@/db/edit-time';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
@@ -15,7 +15,7 @@ export const TEMPLATE_NAME_LIMIT: number = LIMITS.noteTitle;
 /** Writes the three defaults as new, over any edits to them. */
 export async function seedDefaultTemplates(writer: Writer): Promise<void> {
   for (const { id, kind } of DEFAULT_TEMPLATES) {
-    const content = { ...english.defaults[kind], kind, edited: false, updatedAt: writer.at };
+    const content = { ...english.defaults[kind], kind, edited: false, headed: true, updatedAt: writer.at };
     await writer.db
       .insert(template)
       .values({ ...content, id, createdAt: writer.at })
@@ -37,21 +37,23 @@ export async function readTemplates({ db }: Reader, words: Words): Promise<Templ
   return TEMPLATE_KINDS.flatMap((kind) => rows.filter((row) => row.kind === kind)).map((row) => inLanguage(row, words));
 }
 
-export async function addTemplate(notebook: Notebook, typedName: string, body = ''): Promise<string> {
+export async function addTemplate(notebook: Notebook, typedName: string, body = '', headed = true): Promise<string> {
   const name = accept(requiredText(TEMPLATE_NAME_LIMIT), typedName);
   return notebook.write(
     async ({ db, at, newId }) => {
       const id = newId();
-      await db.insert(template).values({ id, name, body, kind: 'custom', edited: true, createdAt: at, updatedAt: at });
+      await db
+        .insert(template)
+        .values({ id, name, body, kind: 'custom', edited: true, headed, createdAt: at, updatedAt: at });
       return id;
     },
     ['templates'],
   );
 }
 
-export function duplicateTemplate(notebook: Notebook, { name, body }: Template, words: Words): Promise<string> {
+export function duplicateTemplate(notebook: Notebook, { name, body, headed }: Template, words: Words): Promise<string> {
   const copyName = words.templates.copyName(name);
-  return addTemplate(notebook, copyName.length > TEMPLATE_NAME_LIMIT ? name : copyName, body);
+  return addTemplate(notebook, copyName.length > TEMPLATE_NAME_LIMIT ? name : copyName, body, headed);
 }
 
 /** The first edit to a default fixes both its name and its text in the language that they were shown in. */
@@ -76,6 +78,10 @@ export function saveTemplate(
   );
 }
 
+export async function setTemplateHeading(notebook: Notebook, id: string, headed: boolean): Promise<void> {
+  await notebook.write(({ db }) => db.update(template).set({ headed }).where(eq(template.id, id)), ['templates']);
+}
+
 export async function deleteTemplate(notebook: Notebook, id: string): Promise<Undo> {
   const [deleted] = await notebook.write(
     async (writer) => {
@@ -88,7 +94,10 @@ export async function deleteTemplate(notebook: Notebook, id: string): Promise<Un
     notebook.write(
       async (writer) => {
         if (!deleted) return;
-        await writer.db.insert(template).values(deleted).onConflictDoUpdate({ target: template.id, set: deleted });
+        await writer.db
+          .insert(template)
+          .values(deleted)
+          .onConflictDoUpdate({ target: template.id, set: deleted, setWhere: not(template.edited) });
         await forgetDeleted(writer, [id]);
       },
       ['templates'],

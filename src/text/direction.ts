@@ -1,7 +1,12 @@
 export type Direction = 'ltr' | 'rtl';
 
-/** The style of an MRN, a bed or a key, whose groups of digits keep their order in every language. */
+/** The style of an MRN or a key, whose groups of digits keep their order in every language. */
 export const ALWAYS_LTR = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
+/** The style of a bed. It runs the way of its own letters, or "12ب" and "ب12" would look the same. */
+export function ownDirection(code: string): Record<'direction' | 'writingDirection', Direction> {
+  return directionOf(code) === 'rtl' ? { direction: 'rtl', writingDirection: 'rtl' } : ALWAYS_LTR;
+}
 
 export type Fields = readonly (string | null | undefined | false)[];
 

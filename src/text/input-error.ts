@@ -1,5 +1,13 @@
 export type InputProblem =
-  'required' | 'tooLong' | 'notADate' | 'inTheFuture' | 'beforeBirth' | 'notAnAge' | 'ageDisagrees' | 'mrnTaken';
+  | 'required'
+  | 'tooLong'
+  | 'notADate'
+  | 'inTheFuture'
+  | 'beforeBirth'
+  | 'notAnAge'
+  | 'ageDisagrees'
+  | 'mrnTaken'
+  | 'areaNameTaken';
 
 /** Refused input, named by field and cause so that a form can put the message beside it. Holds no typed text. */
 export class InputError extends Error {

@@ -5,7 +5,6 @@ import { Concealable, useIsConcealed } from './Concealable';
 import { idInSlot, moveRing, SLOTS, type Ring } from './page-ring';
 import { SlotCarousel } from './SlotCarousel';
 
-const EDGE_WIDTH = 16;
 /** The neighbours wait this long, so that opening a page never pays for three. */
 const NEIGHBOUR_DELAY_MS = 250;
 
@@ -13,14 +12,13 @@ interface Props {
   ids: readonly string[];
   currentId: string;
   onTurn(id: string): void;
-  /** Takes a swipe that begins at the screen's starting edge, as iOS's swipe-back would. */
-  onSwipeBack?(): void;
+
   width: number;
   renderPage(id: string, current: boolean): ReactNode;
 }
 
 /** Swipes between pages and mounts three at most. `currentId` alone decides which one shows. */
-export function Pager({ ids, currentId, onTurn, onSwipeBack, width, renderPage }: Props): ReactNode {
+export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): ReactNode {
   // The carousel follows only the system's direction, which the app's language may differ from.
   const rtl = useWords().direction === 'rtl';
   const reversed = rtl !== Boolean(I18nManager.isRTL);
@@ -39,12 +37,7 @@ export function Pager({ ids, currentId, onTurn, onSwipeBack, width, renderPage }
     return () => clearTimeout(timer);
   }, [ring, concealed]);
 
-  function swipe(step: number, startX: number): boolean {
-    const fromEdge = (rtl ? width - startX : startX) < EDGE_WIDTH;
-    if (fromEdge && onSwipeBack) {
-      onSwipeBack();
-      return false;
-    }
+  function swipe(step: number): boolean {
     const nextId = pages[index + step];
     if (nextId === undefined) return false;
     Keyboard.dismiss();

@@ -16,14 +16,12 @@ const ROWS_ABOVE_START = 3;
 /** Dragging needs every row mounted, so a list that is longer than a ward shows in stretches. */
 const STRETCH = 40;
 
-const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
-
 interface Props<Item> {
   /** An item moves only within its group. */
   groups: { key: string; title?: string; items: Item[] }[];
   renderItem(item: Item): ReactNode;
-  /** Gets one group's ids in their new order. */
-  onReorder(ids: string[]): unknown;
+  /** One item has moved to the place that `passedId` had. */
+  onMove(id: string, passedId: string): unknown;
   /** The item to have in view at first. */
   startId?: string;
   underTabs?: boolean;
@@ -32,7 +30,7 @@ interface Props<Item> {
 export function ReorderList<Item extends { id: string; name: string }>({
   groups,
   renderItem,
-  onReorder,
+  onMove,
   startId,
   underTabs,
 }: Props<Item>): ReactNode {
@@ -40,7 +38,7 @@ export function ReorderList<Item extends { id: string; name: string }>({
   const scrollable = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useBottomClearance(underTabs);
 
-  const ids = groups.flatMap(({ items }) => idsOf(items));
+  const ids = groups.flatMap(({ items }) => items.map(({ id }) => id));
   const [{ from, to }, setShown] = useState(() => {
     const centred = ids.findIndex((id) => id === startId) - STRETCH / 2;
     const first = Math.max(Math.min(centred, ids.length - STRETCH), 0);
@@ -66,12 +64,9 @@ export function ReorderList<Item extends { id: string; name: string }>({
     setShown(shown);
   }
 
-  function row(item: Item, items: Item[], arrange: (ids: string[]) => unknown): ReactNode {
+  function row(item: Item, items: Item[]): ReactNode {
     const index = items.findIndex(({ id }) => id === item.id);
-    const moveTo = (place: number): unknown => {
-      const others = idsOf(items).filter((id) => id !== item.id);
-      return arrange([...others.slice(0, place), item.id, ...others.slice(place)]);
-    };
+    const moveTo = (place: number): unknown => onMove(item.id, items[place]!.id);
     return (
       <View testID="reorder-row" className="flex-row items-center rounded-card border border-line bg-raised ps-2.5">
         <View className="flex-1 flex-row items-center gap-2.5 py-1.5">{renderItem(item)}</View>
@@ -101,9 +96,7 @@ export function ReorderList<Item extends { id: string; name: string }>({
   function group({ key, title, items }: Props<Item>['groups'][number]): ReactNode {
     const shown = items.filter(({ id }) => shownIds.includes(id));
     if (shown.length === 0) return null;
-    const start = items.indexOf(shown[0]!);
-    const arrange = (order: string[]): unknown =>
-      onReorder([...idsOf(items.slice(0, start)), ...order, ...idsOf(items.slice(start + shown.length))]);
+
     return (
       <View key={key} className="gap-2">
         {!!title && <SectionLabel>{title}</SectionLabel>}
@@ -116,8 +109,10 @@ export function ReorderList<Item extends { id: string; name: string }>({
           dragActivationDelay={0}
           overDrag="vertical"
           scrollableRef={scrollable}
-          renderItem={({ item }) => row(item, shown, arrange)}
-          onDragEnd={({ data }) => void attempt(() => arrange(idsOf(data)))}
+          renderItem={({ item }) => row(item, shown)}
+          onDragEnd={({ fromIndex, toIndex }) =>
+            void attempt(() => fromIndex !== toIndex && onMove(shown[fromIndex]!.id, shown[toIndex]!.id))
+          }
         />
       </View>
     );

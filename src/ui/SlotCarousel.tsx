@@ -7,6 +7,8 @@ import useLatestCallback from 'use-latest-callback';
 import { SLOTS, type Ring } from './page-ring';
 
 const TURN = { duration: 200 };
+/** A swipe from the screen's edge is the system's, for going back. */
+const EDGE_WIDTH = 16;
 const FLICK_SPEED = 300;
 const LONG_DRAG_SHARE = 0.3;
 
@@ -18,7 +20,7 @@ interface Props {
   atStart: boolean;
   atEnd: boolean;
   /** A swipe towards the slot at `step`, 1 or -1. Returns whether the ring will turn. */
-  onSwipe(step: number, startX: number): boolean;
+  onSwipe(step: number): boolean;
 }
 
 /** Moves a ring's slots under the finger, and brings them to rest where the ring stands. */
@@ -42,29 +44,25 @@ function SizedCarousel({ ring, contents, width, size, atStart, atEnd, onSwipe }:
   useEffect(() => offset.set(withTiming(resting, TURN)), [offset, resting, ring]);
 
   // The carousel turns only on a flick, and reports it late. Deciding here also serves a slow, long drag.
-  const release = useLatestCallback((distance: number, speed: number, startX: number): void => {
+  const release = useLatestCallback((distance: number, speed: number): void => {
     const flicked = Math.abs(speed) > FLICK_SPEED;
     const swiped = flicked ? speed * distance > 0 : Math.abs(distance) > width * LONG_DRAG_SHARE;
-    const turns = swiped && onSwipe(Math.sign(distance) * (I18nManager.isRTL ? 1 : -1), startX);
+    const turns = swiped && onSwipe(Math.sign(distance) * (I18nManager.isRTL ? 1 : -1));
     if (!turns) offset.set(withTiming(resting, TURN));
   });
 
-  const touchX = useSharedValue(0);
   const configurePan = useCallback(
     (pan: CarouselPanGesture): void => {
       pan
         .activeOffsetX([-12, 12])
         .failOffsetY([-12, 12])
-        .onBegin(({ x }) => {
-          'worklet';
-          touchX.set(x);
-        })
+        .hitSlop({ horizontal: -EDGE_WIDTH })
         .onEnd(({ translationX, velocityX }, completed) => {
           'worklet';
-          scheduleOnRN(release, completed ? translationX : 0, velocityX, touchX.get());
+          scheduleOnRN(release, completed ? translationX : 0, velocityX);
         });
     },
-    [release, touchX],
+    [release],
   );
 
   // A ring has no ends of its own, so a drag past the first or last page is taken back out.

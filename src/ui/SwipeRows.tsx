@@ -1,14 +1,12 @@
-import { createContext, memo, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { useWords } from '@/i18n/use-words';
-import { classes } from './classes';
 import { Icon, type Glyph } from './Icon';
-import { ACTIONS_WIDTH, RowSwipe } from './row-swipe';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { ACTIONS_WIDTH, RowSwipe, useListSwipe } from './use-row-swipe';
 
 const RowSwipeContext = createContext<RowSwipe | null>(null);
 
@@ -20,9 +18,7 @@ export function useRowSwipe(): RowSwipe {
 
 /** Wraps a list of `SwipeRow`s. They share its one gesture, which keeps a row cheap to mount. */
 export function SwipeArea({ children }: { children: ReactNode }): ReactNode {
-  const { direction } = useWords();
-  const still = useReducedMotion();
-  const swipe = useMemo(() => new RowSwipe(direction, still), [direction, still]);
+  const swipe = useListSwipe();
   return (
     <RowSwipeContext value={swipe}>
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
@@ -50,53 +46,56 @@ interface RowProps extends ViewProps {
   actions: SwipeAction[];
 }
 
-/** A list cell's only content. Its actions are drawn behind it, against the cell's end. */
-export function SwipeRow({ rowId, actions, className, ...row }: RowProps): ReactNode {
-  const swipe = useRowSwipe();
-  const shift = useStore(swipe.store, (state) => (state.openId === rowId ? state.shift : 0));
+/** A list cell's only content. Its actions follow it in from the cell's end. */
+export function SwipeRow({ rowId, actions, testID, ...row }: RowProps): ReactNode {
+  const { openId, slidingId, uncovered, sign, noteTouch } = useRowSwipe();
+  const open = useStore(openId, (id) => id === rowId);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: slidingId.get() === rowId ? uncovered.get() * sign : 0 }],
+  }));
   return (
-    <>
-      {shift !== 0 && (
-        <View className="absolute bottom-1.5 end-0 top-0 items-end overflow-hidden" style={{ width: Math.abs(shift) }}>
-          <Actions actions={actions} />
-        </View>
-      )}
-      <View
-        {...row}
-        className={classes('mb-1.5', className)}
-        style={shift !== 0 && { transform: [{ translateX: shift }] }}
-        onStartShouldSetResponderCapture={() => swipe.noteTouch(rowId)}
-      />
-    </>
+    <View testID={testID} className="mb-1.5">
+      {open && <Actions actions={actions} />}
+      <Animated.View style={slide} onStartShouldSetResponderCapture={() => noteTouch(rowId)}>
+        <View {...row} />
+      </Animated.View>
+    </View>
   );
 }
 
-const Actions = memo(function Actions({ actions }: Pick<RowProps, 'actions'>): ReactNode {
-  const swipe = useRowSwipe();
+const FILL = { flex: 1, width: ACTIONS_WIDTH };
+
+function Actions({ actions }: Pick<RowProps, 'actions'>): ReactNode {
+  const { uncovered, sign, close } = useRowSwipe();
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: (uncovered.get() - ACTIONS_WIDTH) * sign }] }));
   return (
-    <View className="flex-1 flex-row gap-1.5 ps-1.5" style={{ width: ACTIONS_WIDTH }}>
-      {actions.map(({ label, icon, danger, run }) => (
-        <Touchable
-          key={label}
-          testID="swipe-action"
-          className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
-          onPress={() => {
-            swipe.close();
-            return run();
-          }}
-        >
-          <Icon glyph={icon} tone={danger ? 'on-danger' : 'on-accent'} size={18} />
-          <Text
-            variant="caption"
-            weight="strong"
-            tone={danger ? 'on-danger' : 'on-accent'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-          >
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <View className="absolute inset-y-0 end-0">
+      <Animated.View style={[FILL, slide]}>
+        <View className="flex-1 flex-row gap-1.5 ps-1.5">
+          {actions.map(({ label, icon, danger, run }) => (
+            <Touchable
+              key={label}
+              testID="swipe-action"
+              className={`flex-1 items-center justify-center rounded-card ${danger ? 'bg-danger' : 'bg-accent'}`}
+              onPress={() => {
+                close();
+                return run();
+              }}
+            >
+              <Icon glyph={icon} tone={danger ? 'on-danger' : 'on-accent'} size={18} />
+              <Text
+                variant="caption"
+                weight="strong"
+                tone={danger ? 'on-danger' : 'on-accent'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </Animated.View>
     </View>
   );
-});
+}

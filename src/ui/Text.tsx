@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { hasArabic } from '@/text/direction';
 import { classes } from './classes';
-import { useFindableId } from './parked';
 
 const VARIANTS = {
   display: ['text-display', 'heavy'],
@@ -66,7 +65,7 @@ export function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...text}
-      testID={useFindableId(text.testID)}
+
       className={classes(size, font, arabic && 'tracking-normal', TONES[tone], ALIGNMENTS[align], className)}
     />
   );

@@ -27,11 +27,12 @@ export function Touchable({
 
   async function press(event?: GestureResponderEvent): Promise<void> {
     const { pageX: x, pageY: y = 0 } = event?.nativeEvent ?? {};
-    const tap = { control: view, spot: x ? { x, y } : null };
-    if (busy.current || isShielded(tap)) return;
+    // A press from a keyboard or a screen reader has no place on the screen.
+    const spot = x ? { x, y } : null;
+    if (busy.current || (spot && isShielded(spot))) return;
     notePressed(view.current);
     if (repeatable) return attempt(onPress);
-    if (event) raiseShield(tap);
+    if (spot) raiseShield(spot);
     busy.current = true;
     await attempt(onPress);
     busy.current = false;

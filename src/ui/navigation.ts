@@ -1,5 +1,5 @@
-import { router, type Href } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useIsFocused, type Href } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useIsConcealed } from './Concealable';
@@ -22,4 +22,15 @@ export function useHardwareBack(active: boolean, onBack: () => unknown): void {
     });
     return () => subscription.remove();
   }, [active, concealed, handle]);
+}
+
+/**
+ * Goes up each time that the screen is uncovered. As an editor's `key` it has the text read again, which another editor
+ * may have changed meanwhile.
+ */
+export function useVisit(): number {
+  const focused = useIsFocused();
+  const [last, setLast] = useState({ focused, visit: 0 });
+  if (last.focused !== focused) setLast({ focused, visit: last.visit + Number(focused) });
+  return last.visit;
 }

@@ -1,26 +1,20 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { usePorts } from '@/ports/use-ports';
 import { useIsConcealed } from './Concealable';
 import { lastPressed, notePressed } from './last-pressed';
 
-interface Overlay {
-  open?: boolean;
-  covering?: boolean;
-}
-
 /** The view with this ref takes the focus as its overlay opens, and hands it back to the control that opened it. */
-export function useOverlayFocus({ open = true, covering = true }: Overlay = {}): RefObject<View | null> {
+export function useOverlayFocus(covering = true): RefObject<View | null> {
   const { screenReader } = usePorts();
   const concealed = useIsConcealed();
   const target = useRef<View>(null);
   const focus = useLatestCallback((view: View | null) => view && !concealed && screenReader.focus(view));
   // Only as it opens: a rotation must not take the focus from a field.
-  const covers = useLatestCallback(() => covering);
-
+  const [coveredAtFirst] = useState(covering);
   useEffect(() => {
-    if (!open || !covers()) return;
+    if (!coveredAtFirst) return;
     const opener = lastPressed();
     focus(target.current);
     return () => {
@@ -28,6 +22,6 @@ export function useOverlayFocus({ open = true, covering = true }: Overlay = {}):
       notePressed(opener);
       focus(opener);
     };
-  }, [open, covers, focus]);
+  }, [coveredAtFirst, focus]);
   return target;
 }

@@ -6,12 +6,11 @@ import { applyImport } from '@/backup/import/apply-import';
 import { previewImport } from '@/backup/import/preview-import';
 import { NO_CHOICES, withChoice } from '@/backup/import/rules/choices';
 import * as schema from '@/db/schema';
-import { saveEdit } from '@/handover/edits';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { saveField } from '@/patients/record';
 import { fakeClock, fakePorts } from '../fakes/ports';
-import { wardOf } from '../support/notebook';
+import { editHandover, wardOf } from '../support/notebook';
 
 export const PASSPHRASE = 'correct horse';
 
@@ -69,7 +68,7 @@ async function doctorWith(patients, clock) {
       await saveNote(notebook, content);
       return content.id;
     },
-    handOver: (patientId, field, text) => saveEdit(notebook, { patientId, field, source: 'the record' }, text),
+    handOver: (patientId, field, text) => editHandover(notebook, patientId, field, text),
     share: async (ids) => sent(makeShareFile(ports, notebook, ids ?? (await column('patient', 'id')), PASSPHRASE)),
     backUp: () => sent(makeFullBackup(ports, notebook, PASSPHRASE)),
     preview: async ({ file, passphrase }) =>

@@ -3,7 +3,7 @@ import { openBackup } from '@/backup/file/read-backup';
 import { startBackup } from '@/backup/file/write-backup';
 import { template } from '@/db/schema';
 import { en } from '@/i18n/en';
-import { reorderPatients } from '@/patients/roster';
+import { movePatient } from '@/patients/roster';
 import { setSeenResetTime } from '@/patients/seen';
 import { changeSettings, readSettings } from '@/settings/settings-queries';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
@@ -19,7 +19,7 @@ test('a full backup keeps its areas, their names and their order of patients', a
   expect((await tablet.preview(await phone.backUp())).areas.filter((each) => each.choosable)).toEqual([]);
   await tablet.receive(await phone.backUp());
   await renameArea(phone.notebook, icu, 'HDU');
-  await reorderPatients(phone.notebook, ids.reverse());
+  await movePatient(phone.notebook, ...ids);
   await tablet.receive(await phone.backUp());
   expect(await tablet.column('area', 'name')).toEqual(['HDU', 'Outliers', 'Ward 5']);
   expect(await tablet.names(icu)).toEqual(['Clara', 'Amina']);

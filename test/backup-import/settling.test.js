@@ -13,7 +13,7 @@ import { handover, note } from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
-import { reorderPatients } from '@/patients/roster';
+import { movePatient } from '@/patients/roster';
 import { colleagues, doctors } from './doctors';
 
 test('Merge is preselected, a match by name is shown for confirmation, and one that differs is settled singly', async () => {
@@ -70,8 +70,8 @@ test('Keep both makes a marked, editable copy with new ids, which later files go
   await ben.receive(await ana.share(), { way: 'keepBoth' });
   const [own, copy] = await ben.listed();
   expect([own, copy]).toMatchObject([
-    { id: ben.id, mrn: '001', sameMrn: true },
-    { name: 'Amina', mrn: '001', sameMrn: true },
+    { id: ben.id, mrn: '001', lookalikes: expect.arrayContaining(['sameMrn']) },
+    { name: 'Amina', mrn: '001', lookalikes: expect.arrayContaining(['sameMrn']) },
   ]);
   const [first, second] = (await ben.rows(note)).sort((a, b) => a.body.localeCompare(b.body));
   expect(new Set([ana.id, firstId, secondId, copy.id, first.id, second.id]).size).toBe(6);
@@ -115,7 +115,7 @@ test('a note never changes patient, even when a file gives its id to another', a
 describe('a share file’s patients', () => {
   test('join the end of the chosen area in their order, and that choice is offered next time', async () => {
     const [ana, ben] = await doctors(['Amina', 'Clara'], []);
-    await reorderPatients(ana.notebook, [...ana.ids].reverse());
+    for (const [index, id] of ana.ids.slice(1).entries()) await movePatient(ana.notebook, id, ana.ids[index]);
     const night = await addArea(ben.notebook, 'Night cover');
     await ben.add({ name: 'David', areaId: night });
     await ben.receive(await ana.share(), { area: night });

@@ -2,13 +2,12 @@ import { deleteArea } from '@/areas/area-queries';
 import { finishErasure } from '@/db/deletion';
 import { openNotebook } from '@/db/open-notebook';
 import { addFollowUp, deleteFollowUp } from '@/follow-ups/follow-up-queries';
-import { saveEdit } from '@/handover/edits';
 import { deleteNote, saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
 import { afterKill } from '../fakes/database';
 import { quickPorts } from '../lock/quick-ports';
-import { wardOf } from '../support/notebook';
+import { editHandover, wardOf } from '../support/notebook';
 import { decryptedFiles } from './decrypt';
 
 const noteOf = (id, patientId, body) => ({ id, patientId, body, kind: 'round', title: null, copiedFromId: null });
@@ -49,7 +48,7 @@ test('so is a deleted note with its earlier saves, a deleted follow-up, and a de
 
   await saveField(notebook, patientId, 'pmh', 'Mrs Haddad '.repeat(3000));
   await addFollowUp(notebook, patientId, { text: 'Ring Mr Haddad', dueAt: null });
-  await saveEdit(notebook, { patientId, field: 'summary', source: 'Haddad' }, 'Mrs Haddad is better');
+  await editHandover(notebook, patientId, 'summary', 'Mrs Haddad is better');
   await expectErased(ward, 'addad', () => deleteArea(notebook, areaId, null));
 });
 

@@ -3,18 +3,17 @@ import { Drafts } from '@/autosave/drafts';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { WRITTEN_FIELDS } from '@/handover/blocks';
 import { saveEdit } from '@/handover/edits';
-import { readBlock } from '@/handover/handover-queries';
-import { en } from '@/i18n/en';
 import { TEXT_FIELDS } from '@/patients/fields';
 import { raiseFlag } from '@/patients/record';
 import { addTemplate } from '@/templates/template-queries';
 import { LIMITS } from '@/text/limits';
 import { colleagues, doctors } from '../backup-import/doctors';
+import { blockOf } from '../support/notebook';
 
 /** Each short text: its limit as the manual gives it, and how it is stored. */
 const SHORT_TEXTS = [
   [60, ({ notebook }, text) => addArea(notebook, text)],
-  [60, ({ notebook, areaId }, text) => renameArea(notebook, areaId, text)],
+  [60, ({ notebook, areaId }, text) => renameArea(notebook, areaId, `W${text.slice(1)}`)],
   [120, ({ add }, name) => add({ name })],
   [60, ({ add }, mrn) => add({ name: 'Sam', mrn })],
   [30, ({ add }, bed) => add({ name: 'Sam', bed })],
@@ -43,7 +42,7 @@ test.each([
       await store(ana, letter.repeat(limit));
     }
 
-    const entry = async (field) => (await notebook.read((reader) => readBlock(reader, id, en))).entries[field];
+    const entry = async (field) => (await blockOf(notebook, id)).entries[field];
     const longTexts = [
       ...TEXT_FIELDS.map((field) => (text) => ana.write(id, field, text)),
       ...WRITTEN_FIELDS.map((field) => async (text) => saveEdit(notebook, await entry(field), text)),

@@ -29,11 +29,11 @@ function recordFullOf(text) {
   };
 }
 
-const areasOf = ({ patient, areaName, followUps }, { words }) =>
+const areasOf = ({ patient, areaName, followUps, handovers = [] }, context) =>
   areaHandovers(
     [{ id: 'area', name: areaName, sort: 'round' }],
-    { patients: [patient], followUps, handovers: [] },
-    words,
+    { patients: [{ lookalikes: [], ...patient }], followUps, handovers },
+    context,
   );
 
 const DOCUMENTS = {
@@ -41,12 +41,12 @@ const DOCUMENTS = {
   list: (record, context = CONTEXT) => listHtml(areasOf(record, context), context),
   record: (record, context = CONTEXT) => recordHtml(record, context),
   note: (record, context = CONTEXT) =>
-    noteHtml({ ...record, templateName: record.areaName, text: record.areaName }, context),
+    noteHtml({ ...record, templateName: record.areaName, headed: true, text: record.areaName }, context),
 };
 
 describe.each(Object.entries(DOCUMENTS))('the %s document', (_, htmlOf) => {
   test('prints typed markup as text, and lets nothing load', () => {
-    const tagsOf = (html) => html.match(/<[^>]*>/g);
+    const tagsOf = (html) => html.replace(/width: [\d.]+pt/g, '').match(/<[^>]*>/g);
     const html = htmlOf(recordFullOf(`"'></td></style><img src="scan.png">&amp;`));
     expect(tagsOf(html)).toEqual(tagsOf(htmlOf(recordFullOf('plain'))));
     expect(html).toContain('&#60;img src=&#34;scan.png&#34;&#62;&#38;amp;');
@@ -106,3 +106,29 @@ test.each([
     expect(ports.share.sent).toMatchObject([{ name: 'handover-2027-01-07-0900.pdf', mimeType: 'application/pdf' }]);
   },
 );
+
+test('a note whose heading is turned off names nobody', () => {
+  const html = noteHtml({ ...recordOf({ bed: 'A1', mrn: '00123' }), headed: false, text: 'Teaching case' }, CONTEXT);
+  expect(html).toContain('Teaching case');
+  expect(html).not.toMatch(/Amina|00123|A1|Ward 5/);
+});
+
+test('a line of numbers runs the way of the heading above it, as it does on screen', () => {
+  const html = noteHtml({ ...recordOf(), text: 'الهيموغلوبين\n11.2  9.4  7.1\nHb\n112  94  71' }, CONTEXT);
+  expect(html).toContain('<p dir="rtl">11.2  9.4  7.1</p>');
+  expect(html).toContain('<p dir="ltr">112  94  71</p>');
+});
+
+test('the warning under an outdated action list is no task', () => {
+  const record = recordOf();
+  const edit = { patientId: record.patient.id, actionList: 'Second dose', editedFrom: { actionList: '' } };
+  const handovers = [{ ...edit, stamps: {}, editTimes: {}, editedAt: NOW.toISOString() }];
+  const html = DOCUMENTS.handover({ ...record, handovers });
+  expect(html).toContain('<div class="caveat">Written 7 Jan 2027, 09:00, and may be out of date.');
+  expect(html.match(/<p .*?<\/p>/g)).toEqual(['<p dir="ltr">Second dose</p>']);
+});
+
+test('the printed list widens its first column for a long bed name', () => {
+  const widthFor = (bed) => Number(/<col style="width: ([\d.]+)pt/.exec(DOCUMENTS.list(recordOf({ bed })))[1]);
+  expect([widthFor('A1'), widthFor('Side room 2'), widthFor('Corridor')]).toEqual([36, 36, 62]);
+});

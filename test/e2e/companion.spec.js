@@ -60,6 +60,8 @@ test('the companion reads, searches, copies and prints a backup, and keeps nothi
     await page.keyboard.type('/obri');
     await expect(name).toHaveText("Sam O'Brien");
     await page.keyboard.press('Escape');
+    await expect(page.getByTestId('patient-row')).toHaveCount(12);
+    await expect(name).toHaveText("Sam O'Brien");
     await page.keyboard.insertText('احمد عبدالله');
     await expect(name).toHaveText('أحمد عبد الله');
     for (const key of ['Enter', 'Tab', 'ArrowRight', 'Control+Enter']) await page.keyboard.press(key);

@@ -70,7 +70,9 @@ test('@tablet sharing first asks about an edit whose record has changed', async 
   await app.button('Done').tap();
   await expect(app.text('Handover · 3 patients')).toBeVisible();
   await app.button('Share as text').tap();
-  await app.role('dialog', 'B2 · Elif Yılmaz').getByRole('button', { name: 'Regenerate' }).tap();
+  await expect(app.button('Answer each to continue')).toBeDisabled();
+  await app.role('radiogroup', 'B2 · Elif Yılmaz · Illness severity').getByText('Regenerate').tap();
+  await app.button('Continue').tap();
   await expect.poll(() => clipboard(page)).toContain('Peaked T waves');
   const shared = await clipboard(page);
   expect(shared.match(/Illness severity: \w+/g)).toEqual(Array(3).fill('Illness severity: UNSTABLE'));

@@ -98,7 +98,7 @@ test('the lock hides every screen, sheet, dialog and toast, and the work carries
     await lockAndUnlock();
   });
 
-  await test.step('a sheet under a dialog', async () => {
+  await test.step('a sheet, but not the question that would discard its text', async () => {
     await app.openPatient('Amina Haddad');
     await app.id('flag-unstable').tap();
     const reason = page.getByRole('dialog').getByRole('textbox');
@@ -106,7 +106,7 @@ test('the lock hides every screen, sheet, dialog and toast, and the work carries
     await app.button('Close').tap();
     await page.getByRole('alertdialog').waitFor();
     await lockAndUnlock();
-    await app.button('Keep editing').tap();
+    await expect(page.getByRole('alertdialog')).toHaveCount(0);
     await expect(reason).toHaveValue('Hypotension');
     await reason.press('Enter');
   });
@@ -179,4 +179,38 @@ test('security settings ask for the PIN under the lock’s count, and Forgot PIN
   await enterPin(app, '864200');
   await expect(switches[0]).not.toBeChecked();
   await expect(app.button('Lock now')).toBeHidden();
+});
+
+test('the lock keeps no digit, key or destructive question, and a double tap stops at it', async ({ app, page }) => {
+  await app.load('demo');
+  await turnLockOn(app, PIN);
+  await row(app, 'Change PIN').tap();
+  await app.button('Forgot PIN').tap();
+  await enterRecoveryKey(app, 'DEM0-DEM0-DEM0-DEM0-DEM0-DEM0');
+  await choosePin(app, '1236');
+  await expect(heading(app, 'Settings')).toBeVisible();
+
+  await app.role('tab', 'Areas').tap();
+  await app.id('area-row').first().tap();
+  await app.swipe(app.row('Elif'), 'left');
+  await app.button('Delete').tap();
+  await expect(page.getByRole('alertdialog')).toContainText(/Bed B2 · Elif Yılmaz · MRN \d+/);
+  await leaveAndReturn(app);
+  await app.button('Forgot PIN').tap();
+  await app.field('Recovery key').fill('DEM0-DEM0');
+  await leaveAndReturn(app);
+  await expect(app.field('Recovery key')).toBeEmpty();
+  await app.button('Back').tap();
+  await tapPin(app, '99');
+  await leaveAndReturn(app);
+
+  await tapPin(app, '123');
+  await app.doubleTap(app.button('6'));
+  await expect(app.id('list-search')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await expect(page.getByTestId('patient-page')).toHaveCount(0);
+
+  await page.setViewportSize({ width: 667, height: 375 });
+  await leaveAndReturn(app);
+  for (const key of ['1', '0', 'Forgot PIN']) await expect(app.button(key)).toBeInViewport({ ratio: 1 });
 });

@@ -100,3 +100,16 @@ test('@tablet a lost key leads through setup to restoring, and Delete all data t
   await completeSetup(app);
   await expect(app.text('Add your first ward or unit')).toBeVisible();
 });
+
+test('first run says what Restore waits for, keeps the tick, and shows that the key is new', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/');
+  await expect(app.text('Tick this to continue or to restore.')).toBeInViewport();
+  await app.role('checkbox', 'I understand and accept').tap();
+  await app.button('Continue').tap();
+  await app.button('Back').tap();
+  await app.button('Restore from a backup').tap();
+  await app.button('Not now').tap();
+  await expect(app.text('This is a new key')).toBeInViewport({ ratio: 1 });
+  await expect(app.id('recovery-key')).toBeInViewport({ ratio: 1 });
+});

@@ -2,25 +2,28 @@ import { addArea, setAreaSort } from '@/areas/area-queries';
 import { handover } from '@/db/schema';
 import { addFollowUp, completeFollowUp } from '@/follow-ups/follow-up-queries';
 import { entriesOf } from '@/handover/blocks';
-import { affirmEdit, regenerate, saveEdit, settleHandover } from '@/handover/edits';
-import { readBlock, readHandover } from '@/handover/handover-queries';
+import { chooseSeverity, keepEdits, regenerate, saveEdit } from '@/handover/edits';
+import { readHandover } from '@/handover/handover-queries';
 import { handoverText } from '@/handover/handover-text';
+import { settleHandover } from '@/handover/settle-handover';
 import { en } from '@/i18n/en';
 import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag, saveField } from '@/patients/record';
 import { rightToLeft } from '../documents/plain-rows';
-import { wardOf } from '../support/notebook';
+import { blockOf, wardOf } from '../support/notebook';
 
 const AMINA = { name: 'Amina Haddad', bed: 'A1', mrn: '00123', ageYears: '67', sex: 'F', diagnosis: 'Pneumonia' };
 const TWO_PM = new Date('2027-01-07T14:00').toISOString();
+
+const regenerateAll = async (outdated) => outdated.map(({ entry }) => entry);
 
 async function handoverOf(patients = [{ ...AMINA, admittedOn: '2027-01-04' }]) {
   const ward = await wardOf(patients);
   const { notebook, ports, areaId, ids } = ward;
   const scope = { areaIds: [areaId], flaggedOnly: false };
-  const block = (id = ids[0], words = en) => notebook.read((reader) => readBlock(reader, id, words));
+  const block = (id = ids[0], words = en) => blockOf(notebook, id, words);
   const entry = async (field, id) => (await block(id)).entries[field];
   const areas = (changes) => notebook.read((reader) => readHandover(reader, { ...scope, ...changes }, en));
   return {
@@ -30,7 +33,7 @@ async function handoverOf(patients = [{ ...AMINA, admittedOn: '2027-01-04' }]) {
     entry,
     areas,
     edit: async (field, value, id) => saveEdit(notebook, await entry(field, id), value),
-    settle: (ask) => settleHandover(notebook, scope, en, ask),
+    settle: (ask) => settleHandover(notebook, scope, en, { ask, offerUndo: () => {} }),
     text: async () => handoverText(await areas(), { words: en, now: ports.clock.now() }),
   };
 }
@@ -108,7 +111,7 @@ test('a save that lands late is judged against the record that was on screen', a
 test("yesterday's stable never goes out unasked over today's Unstable flag", async () => {
   const { notebook, ports, id, entry, settle, text } = await handoverOf();
   await raiseFlag(notebook, id, 'unstable', 'Hypotension');
-  await affirmEdit(notebook, await entry('illnessSeverity'), 'stable');
+  await chooseSeverity(notebook, await entry('illnessSeverity'), 'stable');
   expect(await text()).toContain('Illness severity: STABLE');
   await clearFlag(notebook, id, 'unstable');
   ports.clock.set('2027-01-08T09:00');
@@ -116,21 +119,23 @@ test("yesterday's stable never goes out unasked over today's Unstable flag", asy
 
   expect(await text()).toContain('Illness severity: UNSTABLE');
   expect(await settle(async () => undefined)).toBeNull();
-  const [{ blocks }] = await settle(async () => 'regenerate');
+  const [{ blocks }] = await settle(regenerateAll);
   expect(blocks[0].entries.illnessSeverity).toMatchObject({ value: 'unstable', state: 'generated' });
 });
 
 test('Keep holds until the record changes again, and an unsettled edit is printed with the record', async () => {
   const { notebook, id, edit, settle, text } = await handoverOf();
-  const ask = jest.fn(async () => 'keep');
+  const ask = jest.fn(async () => []);
   await edit('summary', 'Improving');
   await edit('synthesis', 'Read back');
   await saveField(notebook, id, 'problems', 'AKI');
-  expect(await text()).toContain(`Improving\n${en.handover.outdated.since}\nPneumonia\nAKI`);
+  expect(await text()).toContain(
+    'Improving\nWritten 7 Jan 2027, 09:00, and may be out of date. The record says:\nPneumonia\nAKI',
+  );
 
   await settle(ask);
   await settle(ask);
-  expect(ask.mock.calls).toMatchObject([[{ entry: { field: 'summary' }, position: 1, all: 1 }]]);
+  expect(ask.mock.calls).toMatchObject([[[{ entry: { field: 'summary' } }]]]);
   expect(await text()).toContain('Patient summary: Improving\nSynthesis by receiver: Read back');
   await saveField(notebook, id, 'problems', 'AKI, worse');
   await settle(ask);
@@ -172,4 +177,102 @@ test("a handover follows each list's order, and its filter keeps anyone marked u
     ['ICU', 'Z1'],
   ]);
   expect(await names({ flaggedOnly: true })).toEqual([['Ward 5', 'C1', 'B10']]);
+});
+
+test('yesterday’s read-back never goes out under today’s flag, unless it is brought back', async () => {
+  const { notebook, ports, id, entry, edit, settle, text } = await handoverOf();
+  await edit('synthesis', 'stable, no need to review');
+  ports.clock.set('2027-01-08T09:00');
+  await raiseFlag(notebook, id, 'unstable', 'Hypotension');
+  await settle(regenerateAll);
+  expect(await text()).not.toContain('no need');
+  expect((await entry('synthesis')).state).toBe('setAside');
+  await keepEdits(notebook, [await entry('synthesis')]);
+  expect(await text()).toContain('stable, no need to review');
+});
+
+test.each([
+  ['2027-01-07T09:00', '2027-01-07T21:00', null],
+  ['2027-01-07T09:00', '2027-01-07T21:01', 'old'],
+  ['2027-01-07T23:30', '2027-01-08T00:10', 'old'],
+  ['2028-01-07T09:00', '2027-01-07T09:00', 'old'],
+])('an edit made at %s is, at %s, %s', async (written, read, staleness) => {
+  const { notebook, ports, entry, edit } = await handoverOf();
+  ports.clock.set(written);
+  await edit('actionList', 'second dose tonight at 22:00');
+  ports.clock.set(read);
+  expect((await entry('actionList')).edit.staleness).toBe(staleness);
+  await keepEdits(notebook, [await entry('actionList')]);
+  expect((await entry('actionList')).state).toBe('edited');
+});
+
+test('an edit holds for two hours after it first went out', async () => {
+  const { ports, edit, settle } = await handoverOf();
+  const ask = jest.fn(regenerateAll);
+  await edit('actionList', 'second dose at 10:00');
+  for (const [time, questions] of [
+    ['09:00', 0],
+    ['11:00', 0],
+    ['11:01', 1],
+  ]) {
+    ports.clock.set(`2027-01-07T${time}`);
+    await settle(ask);
+    expect(ask).toHaveBeenCalledTimes(questions);
+  }
+});
+
+test('a hand-set Stable and every other old edit are asked about together', async () => {
+  const { notebook, ports, id, entry, edit, settle, text } = await handoverOf();
+  await raiseFlag(notebook, id, 'unstable', 'Hypotension');
+  await chooseSeverity(notebook, await entry('illnessSeverity'), 'stable');
+  await edit('summary', 'Improving');
+  ports.clock.set('2027-01-09T09:00');
+  const ask = jest.fn(async ([severity]) => [severity.entry]);
+  await settle(ask);
+  expect(ask.mock.calls.map(([outdated]) => outdated.length)).toEqual([2]);
+  expect(await text()).toContain('Illness severity: UNSTABLE\nPatient summary: Improving\n');
+});
+
+test('a change of flag outdates every edit, and Regenerate also drops one that the record has caught up with', async () => {
+  const { notebook, id, block, entry, edit } = await handoverOf();
+  await chooseSeverity(notebook, await entry('illnessSeverity'), 'watcher');
+  await edit('actionList', 'Nothing overnight');
+  await raiseFlag(notebook, id, 'followFlag', 'K 5.9');
+  expect((await entry('actionList')).edit.staleness).toBe('flags');
+  await regenerate(
+    notebook,
+    entriesOf(await block()).filter(({ state }) => state !== 'generated'),
+  );
+  await clearFlag(notebook, id, 'followFlag');
+  expect(await entry('illnessSeverity')).toMatchObject({ value: 'stable', state: 'generated' });
+});
+
+test.each([
+  ['Second dose tonight at 22:00', 'Second dose tonight at 22:30', 'outdated'],
+  ['Improvng', 'Improving', 'outdated'],
+  ['Second dose tonight\nCall the son', 'Repeat the lactate\nCall the son', 'outdated'],
+  ['Second dose tonight\nCall the son', 'Repeat the lactate\nChase the CT', 'edited'],
+  ['Pneumonia, improving', 'Pneumonia, worse overnight', 'edited'],
+])('yesterday’s %j, retyped as %j, is %s', async (old, typed, state) => {
+  const { ports, entry, edit } = await handoverOf();
+  await edit('summary', old);
+  ports.clock.set('2027-01-08T09:00');
+  await edit('summary', typed);
+  expect(await entry('summary')).toMatchObject({ value: typed, state });
+});
+
+test('Undo of Regenerate brings back each edit but those made since', async () => {
+  const { notebook, block, entry, edit } = await handoverOf();
+  await edit('summary', 'Improving');
+  await edit('actionList', 'Call the son');
+  const undo = await regenerate(notebook, entriesOf(await block()));
+  await edit('actionList', 'Repeat K');
+  await undo();
+  expect([(await entry('summary')).value, (await entry('actionList')).value]).toEqual(['Improving', 'Repeat K']);
+});
+
+test('a namesake on another ward is marked in what goes out', async () => {
+  const { notebook, add, text } = await handoverOf();
+  await add({ name: 'Amina Haddad', areaId: await addArea(notebook, 'ICU') });
+  expect(await text()).toContain('Amina Haddad · MRN 00123 · 67F · Day 4 · SAME NAME');
 });

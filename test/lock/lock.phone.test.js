@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
-import { followPresence } from '@/lock/lock-store';
+import { followPresence, tellLock } from '@/lock/lock-store';
 import { withPin } from '@/lock/pin';
+import { PIN_ATTEMPTS_ITEM } from '@/lock/pin-guard';
 import { PrivacyCover } from '@/lock/PrivacyCover';
 import { isRecoveryKey } from '@/lock/recovery-key';
 import { StepScreen } from '@/lock/StepScreen';
@@ -9,6 +10,7 @@ import { closePrompt, openPrompt } from '@/lock/use-prompt';
 import { PortsContext } from '@/ports/use-ports';
 import { changeSettings } from '@/settings/settings-queries';
 import { TextField } from '@/ui/Field';
+import { showToast } from '@/ui/toast';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
@@ -126,4 +128,24 @@ test('capture blocking that fails at launch is tried again until it holds, and t
   }
   stop();
   expect(calls).toEqual([1, 2, 2, 2]);
+});
+
+test('Undo waits behind the lock, and a face clears the count of wrong PINs', async () => {
+  const { ports, notebook } = await wardOf([], quickPorts());
+  await changeSettings(notebook, { ...(await withPin(ports.crypto, '1234')), biometricEnabled: true });
+  await notebook.close();
+  await renderApp(ports);
+  await screen.findByText('Ward 5');
+
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+  await act(async () => showToast('Discharged', { undo: () => {} }));
+  await act(async () => tellLock({ type: 'lock-now' }));
+  await act(async () => jest.advanceTimersByTime(30_000));
+  jest.useRealTimers();
+
+  await press(...'0000');
+  await screen.findByText(/4 tries left/);
+  fireEvent.press(screen.getByLabelText('Use face unlock'));
+  expect(await screen.findByText('Undo')).toBeOnTheScreen();
+  await waitFor(() => expect(ports.keyStore.items.has(PIN_ATTEMPTS_ITEM)).toBe(false));
 });

@@ -1,12 +1,12 @@
 import { readAreaProgress } from '@/areas/area-queries';
 import { readEarlierVersions } from '@/backup/import/store/earlier-versions';
+import * as schema from '@/db/schema';
 import { readOpenFollowUps } from '@/follow-ups/follow-up-queries';
 import { readNotes } from '@/notes/note-queries';
 import { sortPatients } from '@/patients/order';
-import { readRoster } from '@/patients/roster';
+import { readRosters } from '@/patients/roster';
 import { readSeenIds } from '@/patients/seen';
-import * as schema from '@/db/schema';
-import { FIELDS, flagRank, HANDOVER_FIELDS, listOf } from './model';
+import { FIELDS, flagRank, HANDOVER_FIELDS, latestFirst, listOf } from './model';
 
 const byId = (rows, describe) => Object.fromEntries(rows.map((row) => [row.id, describe(row)]));
 const openOf = ({ followUps }) => followUps.filter(({ done }) => !done);
@@ -26,7 +26,7 @@ function expected({ model, day, now }) {
     }),
     patients: byId(model.patients, (patient) => ({
       ...only(patient, ['name', 'mrn', 'bed', 'areaId', 'dischargedAt', 'flags', 'fields', 'handover']),
-      notes: [...patient.notes].sort((a, b) => b.createdAt - a.createdAt),
+      notes: latestFirst(patient).map((note) => only(note, ['id', 'title', 'body', 'createdAt'])),
     })),
     followUps: byId(open, ({ patient, text, dueAt }) => [patient.name, patient.bed, text, dueAt]),
     reminders: byId(
@@ -38,9 +38,9 @@ function expected({ model, day, now }) {
 }
 
 async function readAreas(reader) {
-  const areas = [];
+  const [areas, rosters, seenIds] = [[], await readRosters(reader), await readSeenIds(reader)];
   for (const { id, name, patients, seen, flagged } of await readAreaProgress(reader)) {
-    const [{ area, entries }, seenIds] = [await readRoster(reader, id), await readSeenIds(reader, id)];
+    const { area, entries } = rosters.find((roster) => roster.area.id === id);
     const list = sortPatients(entries, area.sort).map((row) => [row.id, seenIds.includes(row.id), row.openFollowUps]);
     areas.push({ name, counts: [patients, seen, flagged], list });
   }

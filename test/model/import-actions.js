@@ -37,7 +37,13 @@ async function meetColleague(world) {
 async function workOn(world, colleague, patientId, patient) {
   const { notebook, ports } = colleague;
   const [field, text] = [world.pick(SECTIONS), world.newText(patient)];
-  const note = { id: ports.crypto.newId(), title: null, body: world.newText(patient), createdAt: world.now };
+  const note = {
+    id: ports.crypto.newId(),
+    title: null,
+    body: world.newText(patient),
+    createdAt: world.now,
+    serial: ++world.serial,
+  };
   const followUp = { text: world.newText(patient), dueAt: new Date(world.now + 60_000).toISOString() };
   await saveField(notebook, patientId, field, text);
   await saveNote(notebook, { ...note, patientId, kind: 'event', copiedFromId: null });

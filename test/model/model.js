@@ -93,3 +93,6 @@ export function listOf({ patients }, { id, sort }) {
     .filter((patient) => patient.areaId === id && isActive(patient))
     .sort((a, b) => flagRank(a) - flagRank(b) || bedRank(a) - bedRank(b));
 }
+
+/** In the order in which they were written, whatever the clock said. */
+export const latestFirst = ({ notes }) => [...notes].sort((a, b) => b.serial - a.serial);

@@ -1,10 +1,10 @@
-import { addArea, deleteArea, renameArea, reorderAreas, setAreaSort } from '@/areas/area-queries';
+import { addArea, deleteArea, moveArea, renameArea, setAreaSort } from '@/areas/area-queries';
 import { deleteDischargedBefore, deletePatient } from '@/patients/delete-patients';
 import { addPatient, editDetails } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag } from '@/patients/record';
-import { reorderPatients } from '@/patients/roster';
+import { movePatient } from '@/patients/roster';
 import { setSeen, setSeenResetTime, startNewRound } from '@/patients/seen';
 import { searchPatients } from '@/search/search-patients';
 import { BEDS, discharge, flagRank, HOUR, isActive, joinEnd, listOf, newPatient, readmit, remove } from './model';
@@ -36,11 +36,13 @@ export const roundActions = {
     await setAreaSort(world.notebook, area.id, area.sort);
   },
 
-  reorderAreas: ({ notebook, model }) =>
-    reorderAreas(
-      notebook,
-      model.areas.reverse().map(({ id }) => id),
-    ),
+  async moveArea(world) {
+    const { areas } = world.model;
+    const area = world.pick(areas);
+    await moveArea(world.notebook, area.id, areas.at(-1).id);
+    remove(areas, area);
+    areas.push(area);
+  },
 
   async deleteArea(world) {
     const { notebook, model } = world;
@@ -74,12 +76,13 @@ export const roundActions = {
   async reorderPatients(world) {
     const [{ notebook, model }, dragged] = [world, world.patient()];
     const group = listOf(model, { id: dragged.areaId }).filter((each) => flagRank(each) === flagRank(dragged));
-    const order = [dragged, ...group.filter((each) => each !== dragged)];
-    await reorderPatients(
-      notebook,
-      order.map(({ id }) => id),
+    await movePatient(notebook, dragged.id, group[0].id);
+    const round = model.patients.filter((each) => isActive(each) && each.areaId === dragged.areaId);
+    const order = round.flatMap((each) =>
+      each === group[0] ? [...new Set([dragged, each])] : each === dragged ? [] : each,
     );
-    model.patients = model.patients.map((each) => (group.includes(each) ? order.shift() : each));
+    model.patients = model.patients.map((each) => (round.includes(each) ? order.shift() : each));
+    model.areas.find(({ id }) => id === dragged.areaId).sort = 'round';
   },
 
   async tick(world) {
@@ -93,7 +96,7 @@ export const roundActions = {
     const { day } = world;
     const seen = listOf(world.model, { id: areaId }).filter(({ seenOn }) => seenOn === day);
     for (const patient of seen) patient.seenOn = null;
-    return [await startNewRound(world.notebook, areaId), () => seen.forEach((patient) => (patient.seenOn = day))];
+    return [await startNewRound(world.notebook, areaId), () => seen.forEach((patient) => (patient.seenOn ??= day))];
   },
 
   async setResetTime(world) {
@@ -115,13 +118,14 @@ export const roundActions = {
     const flag = FLAGS[flagRank(patient)];
     const reason = patient.flags[flag];
     patient.flags[flag] = null;
-    return [await clearFlag(world.notebook, patient.id, flag), () => (patient.flags[flag] = reason)];
+    return [await clearFlag(world.notebook, patient.id, flag), () => (patient.flags[flag] ??= reason)];
   },
 
   async discharge(world) {
     const patient = world.patient();
     const closed = discharge(patient, world.now);
     function comeBack() {
+      if (isActive(patient)) return;
       patient.dischargedAt = null;
       for (const followUp of closed) followUp.done = false;
     }

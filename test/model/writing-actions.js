@@ -1,6 +1,6 @@
 import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
-import { regenerate, saveEdit, settleHandover } from '@/handover/edits';
-import { readBlock } from '@/handover/handover-queries';
+import { regenerate, saveEdit } from '@/handover/edits';
+import { settleHandover } from '@/handover/settle-handover';
 import { en } from '@/i18n/en';
 import { NoteDraft } from '@/notes/note-draft';
 import { readNotes } from '@/notes/note-queries';
@@ -8,7 +8,8 @@ import { confirmField, saveField } from '@/patients/record';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
 import { addTemplate, deleteTemplate, restoreDefaultTemplates, saveTemplate } from '@/templates/template-queries';
 import { fullDisk } from '../fakes/database';
-import { FIELDS, flagRank, HANDOVER_FIELDS, HOUR, isActive, listOf, remove } from './model';
+import { blockOf } from '../support/notebook';
+import { FIELDS, flagRank, HANDOVER_FIELDS, HOUR, isActive, latestFirst, listOf, remove } from './model';
 
 function typeField(world) {
   const [patient, field] = [world.pick(world.model.patients), world.pick(FIELDS)];
@@ -45,7 +46,7 @@ function newFollowUp(world, patient) {
   return { text: world.newText(patient), dueAt: hours && new Date(world.now + hours * HOUR).toISOString() };
 }
 
-const entriesOf = async ({ notebook }, { id }) => (await notebook.read((reader) => readBlock(reader, id, en))).entries;
+const entriesOf = async ({ notebook }, { id }) => (await blockOf(notebook, id)).entries;
 
 export const writingActions = {
   async typeAndSwipe(world) {
@@ -70,8 +71,8 @@ export const writingActions = {
   async newNote(world) {
     const [patient, id] = [world.patient(), world.ports.crypto.newId()];
     const { draft, type } = await openNote(world, patient.id, id);
-    const [newest] = [...patient.notes].sort((a, b) => b.createdAt - a.createdAt);
-    const note = { id, title: null, body: newest?.body ?? '', createdAt: world.now };
+    const [newest] = latestFirst(patient);
+    const note = { id, title: null, body: newest?.body ?? '', createdAt: world.now, serial: ++world.serial };
     expect(draft.opened.body).toBe(note.body);
 
     const [start, done] = [world.pick(['type', 'title', 'untouched', 'blank']), world.maybe()];
@@ -138,7 +139,7 @@ export const writingActions = {
 
   async shareHandover(world) {
     const area = world.pick(world.model.areas);
-    const [{ blocks }] = await settleHandover(world.notebook, { areaIds: [area.id] }, en, async () => 'keep');
+    const [{ blocks }] = await settleHandover(world.notebook, { areaIds: [area.id] }, en, { ask: async () => [] });
     const valuesOf = ({ entries }) =>
       Object.fromEntries(Object.values(entries).map((each) => [each.field, each.value]));
     expect(blocks.map(valuesOf)).toMatchObject(
@@ -147,6 +148,7 @@ export const writingActions = {
         summary: patient.handover.summary ?? expect.stringContaining(patient.fields.problems.trim()),
         situationAwareness: Object.values(patient.flags).filter(Boolean).join('\n'),
         ...patient.handover,
+        synthesis: expect.stringMatching(patient.handover.synthesis ? `^($|${patient.mark} )` : '^$'),
       })),
     );
   },

@@ -1,3 +1,4 @@
+import { changeAppState } from './libraries';
 import { setImmediate } from 'node:timers/promises';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -15,7 +16,6 @@ import { privacy } from '@/native/privacy';
 import { reminders } from '@/native/reminders';
 import { share } from '@/native/share';
 import { RoundbookDevice } from '../../modules/roundbook-device';
-import { changeAppState } from './libraries';
 
 const ANDROID = Platform.OS === 'android';
 

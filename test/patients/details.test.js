@@ -85,7 +85,8 @@ test('the same name anywhere, or the same bed in one area, marks both patients',
     'E',
   ]);
   const namesake = await add({ name: 'احمد', bed: 'A1', areaId: await addArea(notebook, 'ICU') });
-  const marked = async (kind) => (await listed()).filter((row) => row[kind]).map(({ name }) => name);
+  const marked = async (kind) =>
+    (await listed()).filter((row) => row.lookalikes.includes(kind)).map(({ name }) => name);
   expect([await marked('sameName'), await marked('sameBed'), await marked('sameMrn')]).toEqual([
     ['أحمد'],
     ['B', 'C'],

@@ -1,12 +1,15 @@
-import { addArea, countOccupants, deleteArea, readAreaProgress } from '@/areas/area-queries';
+import { addArea, deleteArea, readAreaProgress, readOccupants, renameArea } from '@/areas/area-queries';
 import { deletedId, followUp, handover, note, patient } from '@/db/schema';
+import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { deleteDischargedBefore, deletePatient } from '@/patients/delete-patients';
+import { namedInFull } from '@/patients/describe';
 import {
   canUndoDischarge,
   dischargePatient,
   readDischarged,
   readLooseEnds,
+  readReturning,
   searchableSince,
   undoDischarge,
 } from '@/patients/discharge';
@@ -119,9 +122,43 @@ test("a deleted area's patients, discharged ones included, move in order or go w
 
   await deleteArea(notebook, areaId, icu);
   expect(await names(icu)).toEqual(['Z', 'A', 'B']);
-  expect(await notebook.read((reader) => countOccupants(reader, icu))).toEqual({ all: 4, discharged: 1 });
+  const occupants = await notebook.read((reader) => readOccupants(reader, icu));
+  expect(occupants.map(({ status }) => status)).toEqual(['active', 'active', 'active', 'discharged']);
   expect(await rows(handover)).toMatchObject([{ areaId: icu, summary: 'Edited' }]);
 
   await deleteArea(notebook, icu, null);
   expect([await notebook.read(readAreaProgress), await rows(patient)]).toEqual([[], []]);
+});
+
+test('a discharged patient is found by their MRN, and their discharge is not undone into a duplicate', async () => {
+  const { notebook, ids, add, record, names } = await wardOf([{ name: 'Amina', mrn: '00123' }]);
+  const returning = (mrn) => notebook.read((reader) => readReturning(reader, mrn));
+  const undo = await dischargePatient(notebook, ids[0]);
+  expect([await returning(' 00-123'), await returning('123'), await returning('')]).toMatchObject([
+    [{ id: ids[0] }],
+    [],
+    [],
+  ]);
+
+  await add({ name: 'Sam', mrn: '00123' });
+  expect(await returning('00123')).toEqual([]);
+  await expect(undo()).rejects.toThrow('mrnTaken');
+  await expect(undoDischarge(notebook, ids[0], (await record(ids[0])).dischargedAt)).rejects.toThrow('mrnTaken');
+  expect(await names()).toEqual(['Sam']);
+});
+
+test('a discharge made with the clock ahead cannot be undone for ever', () => {
+  expect(canUndoDischarge('2028-01-07T09:00:00.000Z', new Date('2027-01-10'))).toBe(false);
+});
+
+test('a question about patients gives each one’s bed and MRN', () => {
+  const lines = namedInFull(Array(10).fill({ bed: 'A1', name: 'Amina', mrn: '00123' }), en).split('\n');
+  expect([lines[0], lines.at(-1)]).toEqual(['Bed A1 · Amina · MRN 00123', 'and 2 more']);
+});
+
+test('two areas cannot be given one name', async () => {
+  const { notebook, areaId } = await wardOf();
+  await expect(addArea(notebook, ' ward 5')).rejects.toThrow('areaNameTaken');
+  await expect(renameArea(notebook, await addArea(notebook, 'ICU'), 'Ward 5')).rejects.toThrow('areaNameTaken');
+  await expect(renameArea(notebook, areaId, 'WARD 5')).resolves.toBeUndefined();
 });

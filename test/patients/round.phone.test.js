@@ -78,3 +78,23 @@ test('a text too long to save can be discarded from its notice, wherever it was 
   await screen.findByTestId('note-body');
   await waitFor(() => expect(screen.queryByText(/too long to save/)).toBeNull());
 });
+
+test('a tick draws only its own row again, and a key draws no row or page', async () => {
+  const { ports, notebook } = await wardOf(['Amina Haddad', 'Ben Okafor']);
+  await notebook.close();
+  await renderApp(ports);
+  fireEvent.press(await screen.findByTestId('area-row'));
+  const tick = await screen.findByLabelText('Seen: Ben Okafor');
+  // Each row and each page words an age whenever it is drawn.
+  const drawn = jest.spyOn(en.patients, 'ageAndSex');
+  await act(async () => fireEvent.press(tick));
+  await screen.findByText('1 of 2 seen');
+  expect(drawn).toHaveBeenCalledTimes(1);
+
+  fireEvent.press(screen.getByRole('button', { name: /Amina Haddad/ }));
+  await screen.findByTestId('neighbour-page', { includeHiddenElements: true });
+  fireEvent.press(screen.getByText('Past surgical history'));
+  drawn.mockClear();
+  fireEvent.changeText(screen.getByLabelText('Past surgical history'), 'None');
+  expect(drawn).not.toHaveBeenCalled();
+});

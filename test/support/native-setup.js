@@ -3,10 +3,6 @@ require('react-native-gesture-handler/jestSetup');
 // The WebAssembly database needs more of TextDecoder than Expo's has.
 globalThis.TextDecoder = require('node:util').TextDecoder;
 
-// React Native has these, and its jest preset lacks them.
-globalThis.requestIdleCallback = (work) => setTimeout(work);
-globalThis.cancelIdleCallback = (request) => clearTimeout(request);
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -1,8 +1,12 @@
 import { addArea } from '@/areas/area-queries';
+import { handoverBlocks } from '@/handover/blocks';
+import { saveEdit } from '@/handover/edits';
+import { readBlockRows } from '@/handover/handover-queries';
+import { en } from '@/i18n/en';
 import { addPatient } from '@/patients/details';
 import { sortPatients } from '@/patients/order';
 import { readPatient } from '@/patients/patient-row';
-import { readRoster } from '@/patients/roster';
+import { readRosters } from '@/patients/roster';
 import { setUpNotebook } from '@/setup/set-up-notebook';
 import { fakePorts } from '../fakes/ports';
 
@@ -18,7 +22,7 @@ export async function wardOf(patients = [], ports = fakePorts()) {
   for (const details of patients) ids.push(await add(details));
 
   async function listed(id = areaId) {
-    const { area, entries } = await notebook.read((reader) => readRoster(reader, id));
+    const { area, entries } = (await notebook.read(readRosters)).find((roster) => roster.area.id === id);
     return sortPatients(entries, area.sort);
   }
 
@@ -33,4 +37,15 @@ export async function wardOf(patients = [], ports = fakePorts()) {
     record: (id) => notebook.read((reader) => readPatient(reader, id)),
     rows: (table) => notebook.read(({ db }) => db.select().from(table)),
   };
+}
+
+/** A patient's handover block as the screen would show it now. */
+export function blockOf(notebook, id, words = en) {
+  return notebook.read(
+    async (reader) => handoverBlocks(await readBlockRows(reader, id), { words, now: reader.now })[0],
+  );
+}
+
+export async function editHandover(notebook, id, field, text) {
+  return saveEdit(notebook, (await blockOf(notebook, id)).entries[field], text);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { en } from '@/i18n/en';
 import { TEXT_FIELDS } from '@/patients/fields';
-import { fillTemplate, templateValues, unknownPlaceholders } from '@/templates/fill-template';
+import { exportText, fillTemplate, templateValues, unknownPlaceholders } from '@/templates/fill-template';
 import { NOW, patientWith, rightToLeft } from '../documents/plain-rows';
 
 function fill(body, { note = null, followUps = [], ...record } = {}, words = en) {
@@ -41,7 +41,12 @@ test('an empty value is a dash, but blank allergies and resuscitation status rea
 test('an unknown placeholder stays literal, and the editor can name it', () => {
   const body = '{weight} {Name} {constructor} { name } {} {name';
   expect(fill(body)).toBe(body);
-  expect(unknownPlaceholders(`${body} {weight} {mrn}`, en)).toEqual(['{weight}', '{Name}', '{constructor}']);
+  expect(unknownPlaceholders(`${body} {weight} {mrn}`, en)).toEqual([
+    '{weight}',
+    '{Name}',
+    '{constructor}',
+    '{ name }',
+  ]);
 });
 
 test('a note that holds {mrn}, $& or markup stays as typed', () => {
@@ -74,4 +79,30 @@ test.each(Object.values(en.templates.defaults))('$name claims nothing about an e
   expect(unknownPlaceholders(body, en)).toEqual([]);
   const findings = [...fill(body).matchAll(/:\s(.*)/g)].map(([, value]) => value);
   expect(new Set(findings)).toEqual(new Set(['—', 'Not recorded']));
+});
+
+test('an older note says that the sections beside it are today’s', () => {
+  const source = {
+    patient: patientWith({ medications: 'Apixaban' }),
+    areaName: 'Ward 5',
+    followUps: [],
+    note: noteOf('Better'),
+  };
+  const on = (day, body) => exportText(body, source, new Date(`${day}T09:00`), en);
+  expect(on('2027-01-10', '{date}: {note}\n\n{medications}')).toBe(
+    '7 Jan 2027: Better\nThe note is from 7 Jan 2027. The record’s sections are as of 10 Jan 2027.\n\nApixaban',
+  );
+  expect(on('2027-01-07', '{date}: {note}\n{medications}')).toBe('7 Jan 2027: Better\nApixaban');
+  expect(on('2027-01-10', '{date}: {note}')).toBe('7 Jan 2027: Better');
+});
+
+test('after a discharge, the follow-ups that only it closed are still outstanding', () => {
+  const dischargedAt = NOW.toISOString();
+  const closed = (text, doneAt) => ({ text, doneAt, status: 'done', dueAt: null, createdAt: doneAt });
+  const followUps = [closed('Chase histology', dischargedAt), closed('ECG', '2027-01-06T10:00:00.000Z')];
+  expect(fill('{followups}', { status: 'discharged', dischargedAt, followUps })).toBe('Chase histology');
+});
+
+test('a placeholder with a hyphen or spaces is pointed out', () => {
+  expect(unknownPlaceholders('{follow-ups} { bed } {bed} {الاسم}', en)).toEqual(['{follow-ups}', '{ bed }', '{الاسم}']);
 });

@@ -2,6 +2,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { canonicalRecoveryKey, isRecoveryKey } from '@/lock/recovery-key';
 import { usePorts } from '@/ports/use-ports';
+import { useClearOnChange } from '@/ui/use-clear-on-change';
 import { isLongEnough, MIN_PASSPHRASE_LENGTH } from './passphrase';
 
 export interface SecretValues {
@@ -21,9 +22,11 @@ export interface SecretForm {
 export function useSecretForm(): SecretForm {
   const { full } = useWords().backup;
   const ports = usePorts();
-  const { control, getValues, setError, clearErrors, setFocus } = useForm<SecretValues>({
+  const form = useForm<SecretValues>({
     defaultValues: { method: 'passphrase', passphrase: '', repeated: '', recoveryKey: '' },
   });
+  const { control, getValues, setError, clearErrors, setFocus } = form;
+  useClearOnChange(form);
   const refuse = (field: keyof SecretValues, message: string): void =>
     setError(field, { message }, { shouldFocus: true });
 

@@ -20,7 +20,7 @@ const time = z.pipe(
   z.transform((given) => (given.length === OLDEST.length ? given : new Date(given).toISOString())),
 );
 const timeOrOldest = z._default(time, OLDEST);
-const byField = (rule: z.ZodMiniType<string, string>): z.ZodMiniType<Partial<Record<string, string>>> =>
+const byField = <Value>(rule: z.ZodMiniType<Value>): z.ZodMiniType<Partial<Record<string, Value>>> =>
   z.record(text, rule);
 const editTimes = z._default(byField(time), () => ({}));
 
@@ -76,6 +76,7 @@ const ROWS = {
     title: orNull(upTo(LIMITS.noteTitle)),
     copiedFromId: orNull(id),
     noteDate: date,
+    orderedAt: z._default(time, ''),
     createdAt: time,
     updatedAt: timeOrOldest,
     body: text,
@@ -107,6 +108,7 @@ const ROWS = {
       situationAwareness: '',
       synthesis: '',
     })),
+    stamps: z._default(byField(z.object({ at: time, flags: text, sharedAt: z.optional(time) })), () => ({})),
     editTimes,
     editedAt: timeOrOldest,
   }),
@@ -116,6 +118,7 @@ const ROWS = {
     kind: z.enum(TEMPLATE_KINDS),
     body: text,
     edited: z._default(z.boolean(), true),
+    headed: z._default(z.boolean(), true),
     createdAt: timeOrOldest,
     updatedAt: timeOrOldest,
   }),
@@ -158,5 +161,6 @@ export function acceptLine(parsed: unknown): BackupLine {
   if (line.table === 'patient') {
     line.row.dischargedAt = line.row.status === 'active' ? null : (line.row.dischargedAt ?? line.row.updatedAt);
   }
+  if (line.table === 'note') line.row.orderedAt ||= line.row.createdAt;
   return line;
 }

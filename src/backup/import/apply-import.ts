@@ -4,6 +4,7 @@ import { forgetDeleted, purgeLog, readDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
 import { earlierVersion, idAlias, patient, settings, template } from '@/db/schema';
 import type { Words } from '@/i18n/words';
+import { capNotePlaces } from '@/notes/note-order';
 import { markDischarged } from '@/patients/discharge';
 import { readMatches } from '@/patients/matching';
 import type { OpenBackup } from '../file/read-backup';
@@ -123,6 +124,7 @@ async function finishRecords(
   }
   for (const id of idsOf(isDischarged)) await markDischarged(writer, id);
   await relinkCopiedNotes(writer, idsOf(hasOtherId));
+  await capNotePlaces(writer);
   return { added: idsOf(isAdded).length, updated: idsOf(isUpdated).length };
 }
 

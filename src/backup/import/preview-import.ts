@@ -5,8 +5,7 @@ import { readDeleted } from '@/db/deletion';
 import type { Notebook, Reader } from '@/db/notebook';
 import { patient, type Area } from '@/db/schema';
 import { readMatches } from '@/patients/matching';
-import { requireFreeMrn } from '@/patients/patient-row';
-import { InputError } from '@/text/input-error';
+import { isMrnTaken } from '@/patients/patient-row';
 import type { OpenBackup } from '../file/read-backup';
 import type { ReportProgress } from '../progress';
 import type { Landings } from './rules/landing';
@@ -108,7 +107,7 @@ async function rehearse(reader: Reader, backup: OpenBackup, all: Arrival[], repo
       allLost.push(...lost);
       match.changes ||= !same(merged, mine);
       match.movedLater = merged.editTimes.areaId !== mine.editTimes.areaId;
-      if (status === 'discharged' && row.status === 'active') match.mrnTaken = await isTaken(reader, merged.mrn);
+      if (status === 'discharged' && row.status === 'active') match.mrnTaken = await isMrnTaken(reader, merged.mrn);
     }
 
     for (const name of ENTRY_TABLES) {
@@ -123,11 +122,4 @@ async function rehearse(reader: Reader, backup: OpenBackup, all: Arrival[], repo
     }
     for (const { patientId } of await notYetKept(reader, allLost)) pairings.get(patientId)!.changes = true;
   }
-}
-
-function isTaken(reader: Reader, mrn: string | null): Promise<boolean> {
-  return requireFreeMrn(reader, mrn).then(
-    () => false,
-    (error: unknown) => error instanceof InputError || Promise.reject(error),
-  );
 }

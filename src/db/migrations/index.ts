@@ -1,17 +1,19 @@
-import type { SqlConnection } from '@/ports/database';
+import type { Writer } from '../notebook';
 import { createTables } from './001-notebook';
+import { orderAndAge } from './002-order-and-age';
+import type { Migration } from './migration';
 
 /** Entry N takes the schema from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: string[][] = [createTables];
+export const MIGRATIONS: Migration[] = [createTables, orderAndAge];
 
-export async function schemaVersion({ execute }: Pick<SqlConnection, 'execute'>): Promise<number> {
+export async function schemaVersion({ execute }: Pick<Writer, 'execute'>): Promise<number> {
   const [row] = await execute('PRAGMA user_version');
   return Number(row?.[0]);
 }
 
-/** Call it inside a transaction, so that an interrupted upgrade leaves the old version whole. */
-export async function migrate({ execute }: Pick<SqlConnection, 'execute'>, migrations: string[][]): Promise<void> {
-  const pending = migrations.slice(await schemaVersion({ execute }));
-  for (const statement of pending.flat()) await execute(statement);
-  await execute(`PRAGMA user_version = ${migrations.length}`);
+/** It runs in the writer's transaction, so an interrupted upgrade leaves the old version whole. */
+export async function migrate(writer: Writer, migrations: Migration[]): Promise<void> {
+  const pending = migrations.slice(await schemaVersion(writer));
+  for (const step of pending.flat()) await (typeof step === 'string' ? writer.execute(step) : step(writer));
+  await writer.execute(`PRAGMA user_version = ${migrations.length}`);
 }

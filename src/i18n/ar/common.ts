@@ -44,6 +44,7 @@ export const common: Words['common'] = {
     notAnAge: 'اكتب سنوات كاملة، من 0 إلى 130.',
     ageDisagrees: 'العمر لا يوافق تاريخ الميلاد. غيّر أحدهما أو امسحه.',
     mrnTaken: 'هذا الرقم الطبي لمريض منوَّم آخر.',
+    areaNameTaken: 'يوجد قسم آخر بهذا الاسم.',
     notSet: 'غير محدد',
   },
   autosave: {

@@ -15,6 +15,7 @@ export const notes: Words['notes'] = {
   customTitle: 'عنوان الملاحظة',
   copiedFrom: (note) => `منسوخة من ${note}`,
   copyNotFiled: 'تُحفظ حين تعدّلها أو تضغط «تم».',
+  needsText: 'لا تُحفظ ملاحظة بلا نص.',
   startBlank: 'ملاحظة فارغة',
   delete: 'حذف الملاحظة',
   deleted: 'حُذفت الملاحظة',

@@ -12,6 +12,7 @@ export const patients: Words['patients'] = {
   bed: (bed) => `سرير ${bed}`,
   noBed: 'دون سرير',
   mrn: (mrn) => `رقم طبي ${mrn}`,
+  andMore: (more) => `وغيرهم (${more})`,
   notRecorded: 'غير مسجَّل',
   fromLastAdmission: 'من التنويم السابق',
   seen: 'عاينتُ',
@@ -96,6 +97,12 @@ export const patients: Words['patients'] = {
     saveAndAdd: 'حفظ وإضافة آخر',
     added: (patient) => `تمت إضافة ${patient}`,
     moved: (patient, area) => `تم نقل ${patient} إلى ${area}`,
+  },
+  returning: {
+    title: 'هذا الرقم الطبي مسجَّل من قبل',
+    message: 'تحفظ إعادة الإدخال الحساسية والتاريخ الطبي والملاحظات.',
+    readmit: (patient) => `إعادة إدخال ${patient}`,
+    someoneElse: 'إضافة سجل لمريض آخر',
   },
   discharge: {
     action: 'تخريج',

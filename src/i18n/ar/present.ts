@@ -2,7 +2,7 @@ import type { Words } from '../words';
 
 export const present: Words['present'] = {
   latestNote: 'آخر ملاحظة',
-  unchanged: 'دون تغيير عن الملاحظة السابقة',
+  newLines: 'الأسطر الغامقة جديدة منذ الملاحظة السابقة.',
   followUps: 'المتابعات المفتوحة',
   noProblems: 'لم تُسجَّل مشكلات',
   noNote: 'لا ملاحظات بعد',

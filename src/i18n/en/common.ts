@@ -51,6 +51,7 @@ export const common = {
     notAnAge: 'Use whole years, 0 to 130.',
     ageDisagrees: 'This doesn’t fit the date of birth. Change or clear one.',
     mrnTaken: 'Another active patient has this MRN.',
+    areaNameTaken: 'Another area has this name.',
     notSet: 'Not set',
   },
   autosave: {

@@ -13,6 +13,7 @@ export const notes = {
   customTitle: 'Note title',
   copiedFrom: (note: string): string => `Copied from ${note}`,
   copyNotFiled: 'Filed once you edit it or tap Done.',
+  needsText: 'A note with no text isn’t kept.',
   startBlank: 'Start blank',
   delete: 'Delete note',
   deleted: 'Note deleted',

@@ -15,6 +15,7 @@ export const patients = {
   bed: (bed: string): string => `Bed ${bed}`,
   noBed: 'No bed',
   mrn: (mrn: string): string => `MRN ${mrn}`,
+  andMore: (more: number): string => `and ${more} more`,
   notRecorded: 'Not recorded',
   fromLastAdmission: 'From the last admission',
   seen: 'Seen',
@@ -102,6 +103,12 @@ export const patients = {
     saveAndAdd: 'Save and add another',
     added: (patient: string): string => `Added ${patient}`,
     moved: (patient: string, area: string): string => `Moved ${patient} to ${area}`,
+  },
+  returning: {
+    title: 'This MRN was here before',
+    message: 'Readmitting keeps their allergies, history and notes.',
+    readmit: (patient: string): string => `Readmit ${patient}`,
+    someoneElse: 'Add as a different patient',
   },
   discharge: {
     action: 'Discharge',

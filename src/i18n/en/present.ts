@@ -1,6 +1,6 @@
 export const present = {
   latestNote: 'Latest note',
-  unchanged: 'Unchanged from the note before',
+  newLines: 'Lines in bold are new since the note before.',
   followUps: 'Pending follow-ups',
   noProblems: 'None recorded',
   noNote: 'No note yet',

@@ -148,6 +148,10 @@ export const templates = {
     noNote: 'No note',
     manage: 'Edit templates',
     preview: 'Preview',
+    heading: 'Heading on each PDF page',
+    noHeading: 'The PDF holds only the text below.',
+    olderNote: (noteDate: string, recordDate: string): string =>
+      `The note is from ${noteDate}. The record’s sections are as of ${recordDate}.`,
     copy: 'Copy',
     copied: 'Copied',
     share: 'Share',

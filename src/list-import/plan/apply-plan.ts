@@ -8,7 +8,15 @@ import type { Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, handover, patient, type FollowUp, type Patient } from '@/db/schema';
 import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
 import { markDischarged } from '@/patients/discharge';
-import { newPatientRow, nextRoundPosition, revisePatient, type PatientChanges } from '@/patients/patient-row';
+import {
+  newPatientRow,
+  nextRoundPosition,
+  removePatients,
+  revisePatient,
+  storePatients,
+  type PatientChanges,
+  type PlainPatient,
+} from '@/patients/patient-row';
 import { markReadmitted } from '@/patients/readmit';
 import { isProse } from '../table';
 import type { Destination } from './destinations';
@@ -73,7 +81,7 @@ async function rowsAsTheyStand({ db, at }: Writer, ids: readonly string[]): Prom
     .from(followUp)
     .where(and(isAmong(followUp.patientId, ids), eq(followUp.status, 'open')));
   return async (writer) => {
-    await insertRows(writer, patient, patients, 'overwrite');
+    await storePatients(writer, patients, 'overwrite');
     await insertRows(writer, followUp, openJobs, 'overwrite');
     await insertRows(writer, handover, handovers, 'skip');
     await forgetDeleted(writer, idsOf(handovers));
@@ -89,7 +97,7 @@ export async function applyPlan(writer: Writer, plan: Plan): Promise<Reversal> {
   const restore = await rowsAsTheyStand(writer, [...entries.flatMap(({ record }) => record?.id ?? []), ...leaving]);
 
   const places = new Places(writer);
-  const added: Patient[] = [];
+  const added: PlainPatient[] = [];
   const jobs: FollowUp[] = [];
   for (const entry of entries) {
     const { record, listed, destination } = entry;
@@ -98,16 +106,16 @@ export async function applyPlan(writer: Writer, plan: Plan): Promise<Reversal> {
     const patientId = (record ?? added.at(-1)!).id;
     for (const text of entry.jobs) jobs.push(newFollowUpRow(writer, { patientId, text, dueAt: null }));
   }
-  await insertRows(writer, patient, added);
+  await storePatients(writer, added);
   await insertRows(writer, followUp, jobs);
   await keepLostTexts(writer, entries.flatMap(replacedTexts));
   for (const id of leaving) await markDischarged(writer, id);
 
   return async (undoer) => {
     await undoer.db.delete(followUp).where(isAmong(followUp.id, idsOf(jobs)));
-    await undoer.db.delete(patient).where(isAmong(patient.id, idsOf(added)));
+    await removePatients(undoer, isAmong(patient.id, idsOf(added)));
     await restore(undoer);
     await undoer.db.delete(area).where(isAmong(area.id, [...places.newAreas.values()]));
-    await rememberDeleted(undoer, [...idsOf(jobs), ...idsOf(added), ...places.newAreas.values()]);
+    await rememberDeleted(undoer, [...idsOf(jobs), ...places.newAreas.values()]);
   };
 }

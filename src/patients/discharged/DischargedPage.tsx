@@ -25,7 +25,7 @@ export function DischargedPage({ patient }: { patient: PatientSummary }): ReactN
   const leave = (): void => goBack('/discharged');
   return (
     <>
-      <PageBar patient={patient} onBack={leave} onLeft={leave}>
+      <PageBar patient={patient} onBack={leave} onDeleted={leave}>
         <Tag label={dischargedAt ? discharge.when(describeDay(dischargedAt, today, words)) : discharge.status} />
       </PageBar>
       <PatientPage patientId={patient.id} />

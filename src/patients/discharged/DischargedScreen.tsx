@@ -20,6 +20,7 @@ import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 import { deleteDischargedBefore } from '../delete-patients';
+import { namedInFull } from '../describe';
 import { readDischarged, SEARCHABLE_DAYS, searchableSince, type DischargedPatient } from '../discharge';
 import { FoundPatientRow } from '../FoundPatientRow';
 import { leavingActions } from '../patient-actions';
@@ -47,22 +48,20 @@ export function DischargedScreen(): ReactNode {
 }
 
 function DischargedList({ patients }: { patients: DischargedPatient[] }): ReactNode {
-  const {
-    common,
-    search,
-    patients: { discharge, deleting },
-  } = useWords();
+  const words = useWords();
+  const { common, search } = words;
+  const { discharge, deleting } = words.patients;
   const notebook = useNotebook();
   const today = useToday();
   const [query, setQuery] = useState('');
   const terms = searchTerms(query);
   const cutOff = searchableSince(usePorts().clock.now());
-  const old = patients.filter(({ dischargedAt }) => dischargedAt && dischargedAt < cutOff).length;
+  const old = patients.filter(({ dischargedAt }) => dischargedAt && dischargedAt < cutOff);
 
   async function deleteOld(): Promise<void> {
     const question = {
-      title: discharge.deleteOldQuestion(old),
-      message: deleting.warning,
+      title: discharge.deleteOldQuestion(old.length),
+      message: `${namedInFull(old, words)}\n\n${deleting.warning}`,
       confirm: common.delete,
       danger: true,
     };
@@ -73,7 +72,7 @@ function DischargedList({ patients }: { patients: DischargedPatient[] }): ReactN
     <>
       <View className="gap-2 px-gutter pb-2.5">
         <SearchField onSearch={setQuery} />
-        {old > 0 && (
+        {old.length > 0 && (
           <Button small look="caution" icon={Trash} label={discharge.deleteOld(SEARCHABLE_DAYS)} onPress={deleteOld} />
         )}
       </View>

@@ -5,7 +5,7 @@ import { useAreas } from '@/areas/use-areas';
 import { SEXES } from '@/db/schema';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
-import { ALWAYS_LTR } from '@/text/direction';
+import { ALWAYS_LTR, ownDirection } from '@/text/direction';
 import type { InputProblem } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
 import { Choices } from '@/ui/Choices';
@@ -42,6 +42,7 @@ export function DetailText({ control, name, ...rest }: Props<keyof typeof TEXTS>
     <TextField
       {...input}
       {...rest}
+      {...(name === 'bed' && { style: ownDirection(initial) })}
       ref={ref}
       label={words.patients.details[name]}
       defaultValue={initial}

@@ -22,9 +22,9 @@ export function EditPatientScreen({ patientId }: { patientId: string }): ReactNo
   const query = usePatient(patientId);
   const areas = useAreas().data;
 
-  async function save(values: FormValues): Promise<void> {
-    const movedTo = values.areaId !== query.data?.areaId && areas?.find(({ id }) => id === values.areaId);
-    await editDetails(notebook, patientId, values);
+  async function save(values: FormValues, changes: Partial<FormValues>): Promise<void> {
+    const movedTo = areas?.find(({ id }) => id === changes.areaId);
+    await editDetails(notebook, patientId, changes);
     if (movedTo) showToast(form.moved(isolate(values.name, direction), isolate(movedTo.name, direction)));
   }
 

@@ -13,27 +13,16 @@ import { showToast } from '@/ui/toast';
 import { addPatient } from '../details';
 import { BLANK_PATIENT } from '../patient-row';
 import { AllDetails } from './DetailFields';
-import { formValues, useDetailsForm, type FormValues } from './use-details-form';
+import { ReadmitScreen, type Returning } from './ReadmitScreen';
+import { askIfReturning } from './returning-actions';
+import { useDetailsForm } from './use-details-form';
 
 export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
-  const words = useWords();
-  const notebook = useNotebook();
-  const blank = { ...BLANK_PATIENT, areaId, name: '', admittedOn: useToday() };
-  const form = useDetailsForm(blank);
-  const [added, setAdded] = useState(0);
+  const [next, setNext] = useState({ number: 0, areaId });
+  const [returning, setReturning] = useState<Returning>();
   const areaGone = useAreas().data?.every(({ id }) => id !== areaId);
 
-  async function add(values: FormValues): Promise<void> {
-    await addPatient(notebook, values);
-    showToast(words.patients.form.added(isolate(values.name.trim(), words.direction)));
-  }
-
-  async function addAndStartAnother(values: FormValues): Promise<void> {
-    await add(values);
-    form.reset(formValues({ ...blank, areaId: values.areaId }));
-    setAdded(added + 1);
-  }
-
+  if (returning) return <ReadmitScreen {...returning} />;
   if (areaGone)
     return (
       <Screen>
@@ -41,19 +30,52 @@ export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
       </Screen>
     );
   return (
+    <NewPatientForm
+      key={next.number}
+      areaId={next.areaId}
+      onAnother={(chosenId) => setNext({ number: next.number + 1, areaId: chosenId })}
+      onReturning={setReturning}
+    />
+  );
+}
+
+interface FormProps {
+  areaId: string;
+  onAnother(areaId: string): void;
+  onReturning(returning: Returning): void;
+}
+
+function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNode {
+  const words = useWords();
+  const notebook = useNotebook();
+  const today = useToday();
+  const form = useDetailsForm({ ...BLANK_PATIENT, areaId, name: '', admittedOn: today });
+
+  async function save(staysOpen: boolean): Promise<void> {
+    const { mrn, bed, admittedOn, diagnosis, ...values } = form.getValues();
+    const patientId = await askIfReturning(notebook, mrn, today);
+    if (patientId)
+      onReturning({ patientId, stay: { areaId: values.areaId, bed, admittedOn, ...(diagnosis && { diagnosis }) } });
+    if (patientId !== null) return;
+    await form.submit(
+      async (typed) => {
+        await addPatient(notebook, typed);
+        showToast(words.patients.form.added(isolate(typed.name.trim(), words.direction)));
+        if (staysOpen) onAnother(typed.areaId);
+      },
+      { staysOpen },
+    );
+  }
+
+  return (
     <Screen aboveKeyboard>
       <Header title={words.patients.form.newTitle} onBack={() => goBack(`/area/${areaId}`)} />
-      <ScreenBody key={added}>
+      <ScreenBody>
         <AllDetails control={form.control} autoFocus />
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          look="secondary"
-          label={words.patients.form.saveAndAdd}
-          onPress={() => form.submit(addAndStartAnother, { staysOpen: true })}
-          className="grow"
-        />
-        <Button label={words.common.save} onPress={() => form.submit(add)} className="grow-[2]" />
+        <Button look="secondary" label={words.patients.form.saveAndAdd} onPress={() => save(true)} className="grow" />
+        <Button label={words.common.save} onPress={() => save(false)} className="grow-[2]" />
       </ScreenFooter>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useToday } from '@/time/use-now';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
-import { readmitPatient } from '../readmit';
+import { readmitPatient, type Readmission } from '../readmit';
 import { usePatient } from '../use-patient';
 import { BedAndMrn, DetailChoice, DetailDate, DetailText } from './DetailFields';
 import { StoredPatientForm } from './StoredPatientForm';
@@ -25,7 +25,13 @@ function stayFields(control: Control<FormValues>): ReactNode {
   );
 }
 
-export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
+export interface Returning {
+  patientId: string;
+  /** What has been typed about the new stay already. */
+  stay?: Readmission;
+}
+
+export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
   const {
     direction,
     patients: { discharge },
@@ -49,7 +55,7 @@ export function ReadmitScreen({ patientId }: { patientId: string }): ReactNode {
         {(patient) => (
           <StoredPatientForm
             title={discharge.readmit}
-            initial={{ ...patient, bed: null, admittedOn: today }}
+            initial={{ ...patient, bed: null, admittedOn: today, ...stay }}
             submitLabel={discharge.readmit}
             save={save}
             fields={stayFields}

@@ -3,17 +3,17 @@ import type { Control } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
 import { Header } from '@/ui/Header';
-import { goBack } from '@/ui/navigation';
+import { goBack, useVisit } from '@/ui/navigation';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { bedAndName } from '../describe';
 import type { Details } from '../details';
-import { useDetailsForm, type FormValues } from './use-details-form';
+import { useDetailsForm, type FormValues, type SaveDetails } from './use-details-form';
 
 interface Props {
   title: string;
   initial: Details;
   submitLabel: string;
-  save(values: FormValues): Promise<unknown>;
+  save: SaveDetails;
   fields(control: Control<FormValues>): ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function StoredPatientForm({ title, initial, submitLabel, save, fields }:
   return (
     <>
       <Header eyebrow={bedAndName(initial, useWords())} title={title} onBack={goBack} />
-      <ScreenBody>{fields(form.control)}</ScreenBody>
+      <ScreenBody key={useVisit()}>{fields(form.control)}</ScreenBody>
       <ScreenFooter>
         <Button label={submitLabel} onPress={() => form.submit(save)} className="grow" />
       </ScreenFooter>

@@ -1,35 +1,28 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { goBack } from '@/ui/navigation';
+import { useClearOnChange } from '@/ui/use-clear-on-change';
 import { useDiscardQuestion } from '@/ui/use-discard-question';
 import { useSubmit } from '@/ui/use-submit';
-import type { Details, TypedDetails } from '../details';
+import { asTyped, type Details, type TypedDetails } from '../details';
+import { differences } from '../patient-row';
 
 export type FormValues = Required<TypedDetails>;
 
-export interface DetailsForm extends Pick<UseFormReturn<FormValues>, 'control' | 'reset'> {
-  /** Runs `save` on the values, and then leaves unless it `staysOpen`. Refused input is shown beside its fields. */
-  submit(save: (values: FormValues) => Promise<unknown>, options?: { staysOpen: boolean }): Promise<void>;
+/** Gets every value, and those that the user changed. */
+export type SaveDetails = (values: FormValues, changes: Partial<FormValues>) => Promise<unknown>;
+
+export interface DetailsForm extends Pick<UseFormReturn<FormValues>, 'control' | 'getValues'> {
+  /** Saves, and then leaves unless it `staysOpen`. Refused input is shown beside its fields. */
+  submit(save: SaveDetails, options?: { staysOpen: boolean }): Promise<void>;
 }
 
-export function formValues({ areaId, name, mrn, bed, dob, ageYears, sex, admittedOn, diagnosis }: Details): FormValues {
-  return {
-    areaId,
-    name,
-    mrn: mrn ?? '',
-    bed: bed ?? '',
-    dob,
-    ageYears: dob ? '' : String(ageYears ?? ''),
-    sex,
-    admittedOn,
-    diagnosis: diagnosis ?? '',
-  };
-}
-
+/** Fields that the user hasn't changed follow `initial`. */
 export function useDetailsForm(initial: Details): DetailsForm {
-  const { control, reset, getValues, setError, clearErrors, formState } = useForm<FormValues>({
-    defaultValues: formValues(initial),
-  });
-  const liftGuard = useDiscardQuestion(formState.isDirty);
+  const form = useForm<FormValues>({ values: asTyped(initial), resetOptions: { keepDirtyValues: true } });
+  const { control, getValues, setError, clearErrors } = form;
+  const changes = (): Partial<FormValues> => differences(asTyped(initial), getValues());
+  const liftGuard = useDiscardQuestion(Object.values(form.formState.dirtyFields).some(Boolean));
+  useClearOnChange(form);
   const submitOnce = useSubmit((problems) => {
     for (const [index, [field, type]] of Object.entries(problems).entries()) {
       setError(field as keyof FormValues, { type }, { shouldFocus: index === 0 });
@@ -39,11 +32,11 @@ export function useDetailsForm(initial: Details): DetailsForm {
   const submit: DetailsForm['submit'] = (save, options) =>
     submitOnce(async () => {
       clearErrors();
-      await save(getValues());
+      await save(getValues(), changes());
       if (options?.staysOpen) return;
       liftGuard();
       goBack(`/area/${initial.areaId}`);
     }, options);
 
-  return { control, reset, submit };
+  return { control, getValues, submit };
 }

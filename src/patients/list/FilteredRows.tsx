@@ -1,24 +1,33 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { matchesSearch, searchTerms } from '@/search/search-key';
+import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
-import { NarrowingList } from '@/ui/NarrowingList';
+import { List } from '@/ui/List';
 import { SwipeArea } from '@/ui/SwipeRows';
-import type { RosterEntry } from '../roster';
+import { showToast } from '@/ui/toast';
+import { sortPatients } from '../order';
+import type { Roster, RosterEntry } from '../roster';
+import { useTick } from '../use-seen';
 import { ListTools, type ListFilter } from './ListTools';
-import { PatientRow, SeenIdsContext } from './PatientRow';
+import { PatientRow } from './PatientRow';
+
+/** The patient who was tapped, and the filter that the round then follows. */
+export interface RoundStart {
+  patientId: string;
+  unseenOnly?: boolean;
+}
 
 export interface RowsProps {
-  area: Area;
-  sorted: RosterEntry[];
+  roster: Roster;
   seenIds: ReadonlySet<string>;
-  selectedId: string | null;
-  onOpen(id: string): void;
+  selectedId: string | undefined;
+  onOpen(start: RoundStart): void;
   onReorder(id: string): void;
 }
 
@@ -29,7 +38,7 @@ export function FilteredRows(props: RowsProps): ReactNode {
   );
 
   // A search that is left on would hide whoever has just been added.
-  const listed = props.sorted.length;
+  const listed = props.roster.entries.length;
   const listedBefore = useRef(listed);
   useEffect(() => {
     const { query, searchesDropped } = filter.getState();
@@ -39,18 +48,16 @@ export function FilteredRows(props: RowsProps): ReactNode {
 
   return (
     <>
-      <ListTools area={props.area} filter={filter} />
+      <ListTools area={props.roster.area} filter={filter} />
       <SwipeArea>
-        <SeenIdsContext value={props.seenIds}>
-          <MatchingRows {...props} filter={filter} />
-        </SeenIdsContext>
+        <MatchingRows {...props} filter={filter} />
       </SwipeArea>
     </>
   );
 }
 
 function MatchingRows({
-  sorted,
+  roster: { area, entries },
   seenIds,
   selectedId,
   onOpen,
@@ -60,6 +67,7 @@ function MatchingRows({
   const words = useWords();
   const today = useToday();
   const { query, unseenOnly } = useStore(filter);
+  const sorted = useMemo(() => sortPatients(entries, area.sort), [entries, area.sort]);
   const shown = useMemo(() => {
     const terms = searchTerms(query);
     // A search looks past the filter: "no one matches" must never be said of a patient who is on the list.
@@ -67,28 +75,32 @@ function MatchingRows({
     return unseenOnly ? sorted.filter(({ id }) => !seenIds.has(id)) : sorted;
   }, [sorted, query, unseenOnly, seenIds]);
 
-  const renderRow = useCallback(
-    (patient: RosterEntry) => (
-      <PatientRow
-        patient={patient}
-        today={today}
-        selected={patient.id === selectedId}
-        onOpen={onOpen}
-        onReorder={onReorder}
-      />
-    ),
-    [today, selectedId, onOpen, onReorder],
-  );
+  const tick = useTick();
+  const open = useLatestCallback((patientId: string) => onOpen({ patientId, unseenOnly }));
+  const tickRow = useLatestCallback(async (patient: RosterEntry, seen: boolean) => {
+    await tick(patient, seen);
+    // The row has gone, so a slip can't be put right with a second tap.
+    if (seen && unseenOnly)
+      showToast(words.patients.seenLabel(isolate(patient.name, words.direction)), { undo: () => tick(patient, false) });
+  });
 
   return (
-    <NarrowingList
-      items={sorted}
-      shown={shown}
+    <List
+      data={shown}
       filterKey={`${unseenOnly} ${query}`}
       selectedId={selectedId}
-      rowTestID="patient-row"
-      renderRow={renderRow}
-      empty={
+      renderItem={({ item }) => (
+        <PatientRow
+          patient={item}
+          today={today}
+          seen={seenIds.has(item.id)}
+          selected={item.id === selectedId}
+          onOpen={open}
+          onTick={tickRow}
+          onReorder={onReorder}
+        />
+      )}
+      ListEmptyComponent={
         query.trim() ? (
           <EmptyState icon={SearchX} {...words.search.noMatch} />
         ) : (

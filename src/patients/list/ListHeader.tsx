@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -22,12 +22,13 @@ interface Props {
   patients: number;
   seen: number;
   onReorder(): void;
+  onBack(): void;
 }
 
-export const ListHeader = memo(function ListHeader({ area, patients, seen, onReorder }: Props): ReactNode {
+export const ListHeader = memo(function ListHeader({ area, patients, seen, onReorder, onBack }: Props): ReactNode {
   const words = useWords();
   const { list, form, discharge } = words.patients;
-  const navigation = useNavigation();
+
   const notebook = useNotebook();
   const { printList } = useHandoverCommands({ areaIds: [area.id], flaggedOnly: false });
 
@@ -51,8 +52,7 @@ export const ListHeader = memo(function ListHeader({ area, patients, seen, onReo
     <Header
       title={area.name}
       eyebrow={patients > 0 ? list.progress(seen, patients) : words.areas.patients(0)}
-      // This screen's own Back, since the router's would only close the page beside the list.
-      onBack={() => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'))}
+      onBack={onBack}
       actions={
         <>
           <IconButton icon={Ellipsis} label={list.options} onPress={showOptions} />

@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { attempt } from '@/ui/attempt';
@@ -8,39 +8,35 @@ import { useReadPagesAhead } from '../page/use-page-content';
 import { leavingActions } from '../patient-actions';
 import { PatientLink } from '../PatientLink';
 import type { RosterEntry } from '../roster';
-import { useTick } from '../use-seen';
 
 interface Props {
   patient: RosterEntry;
   today: string;
+  seen: boolean;
   selected: boolean;
+  onTick(patient: RosterEntry, seen: boolean): unknown;
   onOpen(id: string): void;
   onReorder(id: string): void;
 }
 
-/** Ticks reach the rows past their list, which a tick then doesn't redraw. */
-export const SeenIdsContext = createContext<ReadonlySet<string>>(new Set());
-
-export function PatientRow(props: Props): ReactNode {
-  return <TickedRow {...props} seen={useContext(SeenIdsContext).has(props.patient.id)} />;
-}
-
-const TickedRow = memo(function TickedRow({
-  seen,
+export const PatientRow = memo(function PatientRow({
   patient,
   today,
+  seen,
   selected,
   onOpen,
+  onTick,
   onReorder,
-}: Props & { seen: boolean }): ReactNode {
+}: Props): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
-  const tick = useTick();
+
   const readPagesAhead = useReadPagesAhead();
   const swipe = useRowSwipe();
   const actions = leavingActions(notebook, patient);
   return (
     <SwipeRow
+      testID="patient-row"
       rowId={patient.id}
       actions={actions}
       className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
@@ -62,7 +58,7 @@ const TickedRow = memo(function TickedRow({
       <Checkbox
         label={words.patients.seenLabel(patient.name)}
         checked={seen}
-        onChange={(checked) => tick(patient, checked)}
+        onChange={(checked) => onTick(patient, checked)}
       />
     </SwipeRow>
   );

@@ -9,7 +9,7 @@ import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { BedBadge } from '../BedBadge';
 import { flagGroup } from '../order';
-import { reorderPatients, type Roster } from '../roster';
+import { movePatient, type Roster } from '../roster';
 
 export function ReorderPatients({
   roster,
@@ -46,7 +46,7 @@ export function ReorderPatients({
       <ReorderList
         groups={groups}
         startId={startId}
-        onReorder={(ids) => reorderPatients(notebook, ids)}
+        onMove={(id, passedId) => movePatient(notebook, id, passedId)}
         renderItem={({ bed, name }) => (
           <>
             <BedBadge bed={bed} />

@@ -18,12 +18,12 @@ import type { PatientSummary } from '../roster';
 interface Props {
   patient: PatientSummary;
   onBack?(): void;
-  /** Runs once the patient has been discharged or deleted from here. */
-  onLeft?(): void;
+
+  onDeleted?(): void;
   children?: ReactNode;
 }
 
-export function PageBar({ patient, onBack, onLeft, children }: Props): ReactNode {
+export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactNode {
   const words = useWords();
   const { page, form, list } = words.patients;
   const notebook = useNotebook();
@@ -40,7 +40,7 @@ export function PageBar({ patient, onBack, onLeft, children }: Props): ReactNode
           icon: Presentation,
           run: () => router.push(`/area/${areaId}/present?patientId=${id}`),
         },
-        ...leavingActions(notebook, patient, onLeft),
+        ...leavingActions(notebook, patient, onDeleted),
       ],
     });
 

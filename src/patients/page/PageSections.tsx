@@ -1,4 +1,3 @@
-import Users from 'lucide-react-native/icons/users';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -10,9 +9,9 @@ import { CARD } from '@/ui/Card';
 import { CARET_CLEARANCE } from '@/ui/layout';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { SectionLabel } from '@/ui/Rows';
-import { Tag } from '@/ui/Tag';
 import { VITALS, type TextField } from '../fields';
-import { LOOKALIKES, type RosterEntry } from '../roster';
+import { LookalikeTags } from '../LookalikeTags';
+import type { RosterEntry } from '../roster';
 import { FlagToggles } from './FlagToggles';
 import { RecordField } from './RecordField';
 import type { PageContent } from './use-page-content';
@@ -53,7 +52,7 @@ export const PageSections = memo(function PageSections({
   // What lies below the history is mostly off screen, so it follows a moment later.
   const whole = useDeferredValue(true, false);
   const { id, diagnosis, carriedOver, status } = patient;
-  const lookalikes = LOOKALIKES.filter((kind) => entry?.[kind]);
+  const lookalikes = entry?.lookalikes ?? [];
   const field = (name: TextField): ReactNode => (
     <RecordField key={name} patientId={id} field={name} stored={patient[name]} carried={carriedOver.includes(name)} />
   );
@@ -75,9 +74,7 @@ export const PageSections = memo(function PageSections({
       <View className="gap-2.5 px-gutter pb-6">
         {lookalikes.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5">
-            {lookalikes.map((kind) => (
-              <Tag key={kind} icon={Users} label={words.lookalikes[kind]} />
-            ))}
+            <LookalikeTags kinds={lookalikes} />
           </View>
         )}
         {!!diagnosis && (

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
 import { Loaded } from '@/ui/Loaded';
-import { useFindableId } from '@/ui/parked';
 import type { RosterEntry } from '../roster';
 import { PageSections } from './PageSections';
 import { PatientHeading } from './PatientHeading';
@@ -19,11 +18,11 @@ interface Props {
 /** The name and the text beneath it come from one record and move together, so they can't be mismatched. */
 export const PatientPage = memo(function PatientPage({ patientId, entry, seen, current = true }: Props): ReactNode {
   const query = usePageContent(patientId);
-  const testID = useFindableId(current ? 'patient-page' : 'neighbour-page');
+
   return (
     <Loaded query={query}>
       {({ patient, versions, ...content }) => (
-        <View testID={testID} className="flex-1">
+        <View testID={current ? 'patient-page' : 'neighbour-page'} className="flex-1">
           <PatientHeading patient={patient} seen={seen} />
           <EarlierVersionsOf patient={patient} versions={versions}>
             <PageSections {...content} patient={patient} entry={entry} />

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
 import { useWords } from '@/i18n/use-words';
@@ -10,47 +10,47 @@ import { Button, IconButton } from '@/ui/Button';
 import { Pager } from '@/ui/Pager';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useOverlayFocus } from '@/ui/use-overlay-focus';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
 import { useReadPagesAhead } from '../page/use-page-content';
-import type { Roster } from '../roster';
+import type { RosterEntry } from '../roster';
 import { useTick } from '../use-seen';
 import { showEndOfRound } from './round-actions';
 
-export interface PagerProps {
-  roster: Roster;
+interface Props {
+  current: RosterEntry;
+  areaName: string;
+  entries: ReadonlyMap<string, RosterEntry>;
   order: readonly string[];
-  currentId: string;
-  /** Leaves the pages out, and keeps what surrounds them. */
-  blank: boolean;
-  /** Where a screen reader starts. */
-  startRef: Ref<View>;
   seenIds: ReadonlySet<string>;
   width: number;
   onTurn(id: string): void;
   /** Absent where the list is already in view. */
   onClose?(): void;
+  onDeleted?(): void;
 }
 
-export const PatientPager = memo(function PatientPager({
-  roster,
+export function PatientPager({
+  current,
+  areaName,
+  entries,
   order,
-  currentId,
-  blank,
-  startRef,
   seenIds,
   width,
   onTurn,
   onClose,
-}: PagerProps): ReactNode {
+  onDeleted,
+}: Props): ReactNode {
   const words = useWords();
   const { page } = words.patients;
   const tick = useTick();
-  const entries = useMemo(() => new Map(roster.entries.map((entry) => [entry.id, entry])), [roster.entries]);
-  const current = entries.get(currentId)!;
+  const start = useOverlayFocus(!!onClose);
+  const currentId = current.id;
   const index = order.indexOf(currentId);
   const [previousId, nextId] = [order[index - 1], order[index + 1]];
-  const lastUnseen = !seenIds.has(currentId) && seenIds.size === order.length - 1;
+  const unseenIds = order.filter((id) => id !== currentId && !seenIds.has(id));
+  const lastUnseen = !seenIds.has(currentId) && unseenIds.length === 0;
   const onwardId = lastUnseen ? undefined : nextId;
 
   const readPagesAhead = useReadPagesAhead();
@@ -62,14 +62,17 @@ export const PatientPager = memo(function PatientPager({
   async function tickAndTurn(): Promise<void> {
     if (onwardId) onTurn(onwardId);
     await tick(current, true);
-    if (onwardId) return;
-    const unseen = order.filter((id) => id !== currentId && !seenIds.has(id)).map((id) => entries.get(id)!);
-    await showEndOfRound(unseen, onTurn, onClose);
+    if (!onwardId)
+      await showEndOfRound(
+        unseenIds.map((id) => entries.get(id)!),
+        onTurn,
+        onClose,
+      );
   }
 
   return (
     <>
-      <PageBar patient={current} onBack={onClose}>
+      <PageBar patient={current} onBack={onClose} onDeleted={onDeleted}>
         <IconButton
           repeatable
           look="quiet"
@@ -79,9 +82,9 @@ export const PatientPager = memo(function PatientPager({
           disabled={!previousId}
           onPress={() => previousId && onTurn(previousId)}
         />
-        <View ref={startRef} accessible tabIndex={-1} className="shrink">
+        <View ref={start} accessible tabIndex={-1} className="shrink">
           <Text variant="label" tone="accent-ink" align="center" numberOfLines={1}>
-            {roster.area.name}
+            {areaName}
           </Text>
           <Text testID="page-position" variant="caption" tone="soft" align="center">
             {page.position(index + 1, order.length)}
@@ -101,11 +104,11 @@ export const PatientPager = memo(function PatientPager({
         ids={order}
         currentId={currentId}
         onTurn={onTurn}
-        onSwipeBack={onClose}
+
         width={width}
-        renderPage={(id, shown) =>
-          !blank && <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
-        }
+        renderPage={(id, shown) => (
+          <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
+        )}
       />
       <ScreenFooter>
         <NewNoteButton patientId={currentId} />
@@ -120,4 +123,4 @@ export const PatientPager = memo(function PatientPager({
       </ScreenFooter>
     </>
   );
-});
+}

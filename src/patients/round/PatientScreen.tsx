@@ -3,19 +3,26 @@ import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { DischargedPage } from '../discharged/DischargedPage';
 import { usePageContent } from '../page/use-page-content';
+import { useRosters } from '../use-patient';
 import { RoundScreen } from './RoundScreen';
 
-export function PatientScreen({ patientId }: { patientId: string }): ReactNode {
-  const query = usePageContent(patientId);
-  // The round stays in the area where it began, even if its first patient is then moved or discharged.
-  const [areaId, setAreaId] = useState<string>();
-  if (!areaId && query.data?.patient.status === 'active') setAreaId(query.data.patient.areaId);
+/** A patient who was opened by name, as from Search. The page follows them to another area, and out of hospital. */
+export function PatientScreen({ patientId: firstId }: { patientId: string }): ReactNode {
+  const [patientId, setPatientId] = useState(firstId);
+  const page = usePageContent(patientId);
+  const rosters = useRosters();
+  const home = rosters.data?.find(({ entries }) => entries.some(({ id }) => id === patientId))?.area;
 
-  if (areaId) return <RoundScreen areaId={areaId} patientId={patientId} />;
+  if (home)
+    return <RoundScreen key={home.id} areaId={home.id} start={{ patientId }} byName={{ onTurn: setPatientId }} />;
   return (
     <Screen>
-      <Loaded alone query={query}>
-        {({ patient }) => <DischargedPage patient={patient} />}
+      <Loaded alone query={rosters}>
+        {() => (
+          <Loaded alone query={page}>
+            {({ patient }) => patient.dischargedAt && <DischargedPage patient={patient} />}
+          </Loaded>
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
-import { Loaded } from '@/ui/Loaded';
+import { Gone, Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
-import { useRoster } from '../use-patient';
+import { useRosters } from '../use-patient';
 import { useSeenIds } from '../use-seen';
-import { RoundPanes } from './RoundPanes';
+import { RoundPanes, type PanesProps } from './RoundPanes';
 
-/** An area's list and its patients' pages. It opens on `patientId`'s page if there is one. */
-export function RoundScreen({ areaId, patientId }: { areaId: string; patientId?: string }): ReactNode {
+/** An area's list and its patients' pages. It opens on a page if it is given a `start`. */
+export function RoundScreen(props: Omit<PanesProps, 'rosters' | 'seenIds'>): ReactNode {
   // Asked for first, so that the list never shows without its ticks.
-  const seenIds = useSeenIds(areaId);
-  const query = useRoster(areaId);
+  const seenIds = useSeenIds();
   return (
     <Screen width="full">
-      <Loaded alone query={query}>
-        {(roster) => <RoundPanes roster={roster} seenIds={seenIds} openedId={patientId} />}
+      <Loaded alone query={useRosters()}>
+        {(rosters) =>
+          rosters.some(({ area }) => area.id === props.areaId) ? (
+            <RoundPanes {...props} rosters={rosters} seenIds={seenIds} />
+          ) : (
+            <Gone />
+          )
+        }
       </Loaded>
     </Screen>
   );

@@ -5,6 +5,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import type { Template } from '@/db/schema';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
+import { headingLine } from '@/documents/note-html';
 import { useWords } from '@/i18n/use-words';
 import { noteHeading } from '@/notes/note-reading';
 import { bedAndName } from '@/patients/describe';
@@ -16,11 +17,12 @@ import { Header } from '@/ui/Header';
 import { useIsWide } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
-import { RowGroup } from '@/ui/Rows';
+import { RowGroup, SwitchRow } from '@/ui/Rows';
 import { Screen } from '@/ui/Screen';
 import { NoTemplates } from '../NoTemplates';
 import { Preview } from '../Preview';
 import { PreviewPanes } from '../PreviewPanes';
+import { setTemplateHeading } from '../template-queries';
 import { chosenNote, filledNote, readExportChoices, type ExportChoices, type NoteChoice } from './export-queries';
 import { ExportButtons } from './ExportButtons';
 import { PickerList, PickerRow, type Picker } from './OptionPicker';
@@ -60,7 +62,20 @@ function ExportForm({ choices, template }: { choices: ExportChoices; template: T
   const today = useToday();
   const wide = useIsWide();
   const [noteChoice, setNoteChoice] = useState<NoteChoice>();
-  const { text } = filledNote(choices, noteChoice, noonOn(today), words);
+  const now = noonOn(today);
+  const filled = filledNote(choices, noteChoice, now, words);
+  const preview = (
+    <Preview label={labels.preview} text={filled.text}>
+      <RowGroup>
+        <SwitchRow
+          label={labels.heading}
+          detail={filled.headed ? headingLine(filled, { words, now }) : labels.noHeading}
+          value={filled.headed}
+          onChange={(headed) => setTemplateHeading(notebook, template.id, headed)}
+        />
+      </RowGroup>
+    </Preview>
+  );
 
   const templatePicker: Picker<string> = {
     title: labels.template,
@@ -82,7 +97,7 @@ function ExportForm({ choices, template }: { choices: ExportChoices; template: T
 
   return (
     <>
-      <PreviewPanes preview={<Preview label={labels.preview} text={text} />}>
+      <PreviewPanes preview={preview}>
         {wide ? (
           <>
             <PickerList {...templatePicker} />

@@ -6,7 +6,7 @@ import type { Words } from '@/i18n/words';
 import { readNotes } from '@/notes/note-queries';
 import { readPatient } from '@/patients/patient-row';
 import { readSettings } from '@/settings/settings-queries';
-import { fillTemplate, templateValues, type TemplateSource } from '../fill-template';
+import { exportText, type TemplateSource } from '../fill-template';
 import { readTemplates } from '../template-queries';
 
 export interface ExportChoices extends Omit<TemplateSource, 'note'> {
@@ -46,11 +46,12 @@ export function chosenNote(notes: readonly Note[], choice: NoteChoice): Note | n
 
 export function filledNote(choices: ExportChoices, choice: NoteChoice, now: Date, words: Words): FilledNote {
   const { patient, areaName, notes, template } = choices;
-  const values = templateValues({ ...choices, note: chosenNote(notes, choice) }, now, words);
+
   return {
     patient,
     areaName,
     templateName: template?.name ?? '',
-    text: fillTemplate(template?.body ?? '', values, words),
+    headed: template?.headed ?? true,
+    text: exportText(template?.body ?? '', { ...choices, note: chosenNote(notes, choice) }, now, words),
   };
 }

@@ -87,6 +87,22 @@ class AppDriver {
     return this.panel.getByRole('button', { name: 'Return to app' }).dispatchEvent('click');
   }
 
+  /** Two taps on one spot. The page times the second, so a busy machine can't stretch them into two single taps. */
+  async doubleTap(target, gapMs = 150) {
+    await this.page.evaluate((delay) => {
+      window.secondTap = new Promise((done) => {
+        const again = ({ clientX, clientY }) =>
+          setTimeout(() => {
+            const click = new MouseEvent('click', { bubbles: true, detail: 1, clientX, clientY });
+            done(document.elementFromPoint(clientX, clientY).dispatchEvent(click));
+          }, delay);
+        addEventListener('click', again, { once: true, capture: true });
+      });
+    }, gapMs);
+    await target.tap();
+    await this.page.evaluate(() => window.secondTap);
+  }
+
   /** A real touch drag by `dx` and `dy`. It starts at `from`, a share of the target's width and height. */
   async drag(target, { dx = 0, dy = 0, from = [0.5, 0.5], ms = 120, holdMs = 0, restMs = 0 }) {
     await this.page.getByTestId('tap-shield').waitFor({ state: 'detached' });

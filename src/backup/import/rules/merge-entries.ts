@@ -21,7 +21,8 @@ export const ENTRY_RULES: { [Table in EntryTable]: EntryRule<BackupRow<Table>> }
       // A note that was caught blank while being rewritten is hidden, and would hide its earlier version too.
       const theirsWins = !isBlank(theirs.body) && (replace || theirs.updatedAt > mine.updatedAt || isBlank(mine.body));
       const { kind, title, body, updatedAt } = theirs;
-      return theirsWins ? { ...mine, kind, title, body, updatedAt } : mine;
+      const orderedAt = theirs.orderedAt < mine.orderedAt ? theirs.orderedAt : mine.orderedAt;
+      return { ...mine, orderedAt, ...(theirsWins && { kind, title, body, updatedAt }) };
     },
     texts: ({ title, body, updatedAt }) => [
       { field: 'title', text: title, editedAt: updatedAt },
@@ -42,12 +43,18 @@ export const ENTRY_RULES: { [Table in EntryTable]: EntryRule<BackupRow<Table>> }
 
   handover: {
     merge(mine, theirs, replace) {
-      const merged = { ...mine, editedFrom: { ...mine.editedFrom }, editTimes: { ...mine.editTimes } };
+      const merged = {
+        ...mine,
+        editedFrom: { ...mine.editedFrom },
+        stamps: { ...mine.stamps },
+        editTimes: { ...mine.editTimes },
+      };
       for (const field of HANDOVER_FIELDS) {
         const onlyTheyEdited = field in theirs.editedFrom && !(field in mine.editedFrom) && !mine.editTimes[field];
         if (!replace && !onlyTheyEdited && lastEditor({ mine, theirs }, [field]) === 'mine') continue;
         Object.assign(merged, { [field]: theirs[field] });
         merged.editedFrom[field] = theirs.editedFrom[field];
+        merged.stamps[field] = theirs.stamps[field];
         merged.editTimes[field] = theirs.editTimes[field];
       }
       return { ...merged, editedAt: laterOf(mine.editedAt, theirs.editedAt) };

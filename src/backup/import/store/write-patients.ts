@@ -1,8 +1,8 @@
-import { insertRows, isAmong } from '@/db/batches';
+import { isAmong } from '@/db/batches';
 import { forgetDeleted } from '@/db/deletion';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type Patient } from '@/db/schema';
-import { derivedKeys } from '@/patients/patient-row';
+import { storePatients } from '@/patients/patient-row';
 import type { BackupKind } from '../../file/header';
 import { choiceFor, fateOf, type Choices } from '../rules/choices';
 import { hasOtherId, type Landing } from '../rules/landing';
@@ -42,7 +42,7 @@ export async function writePatients(
   { kind, arrivals, choices, areas }: Decisions,
 ): Promise<Landing[]> {
   const stored = await readMatched(writer, rows, arrivals);
-  const [added, updated]: [Patient[], Patient[]] = [[], []];
+  const [added, updated]: [PatientRow[], PatientRow[]] = [[], []];
   const lost: LostText[] = [];
 
   const landings = rows.flatMap((theirs): Landing[] => {
@@ -54,14 +54,14 @@ export async function writePatients(
     let row: PatientRow;
     if (fate === 'add' || fate === 'keepBoth') {
       row = { ...theirs, ...place, id: fate === 'add' ? theirs.id : writer.newId() };
-      added.push({ ...row, ...derivedKeys(row) });
+      added.push(row);
     } else {
       const mine = stored.get(arrival.match!.id)!;
       if (!same(briefOf(mine), arrival.match!.mine)) throw new OutdatedPreview();
       const outcome = mergePatient(mine, theirs, { ...choice, replace: fate === 'replace' }, { kind, ...place });
       row = outcome.merged;
       lost.push(...outcome.lost);
-      if (!same(row, mine)) updated.push({ ...row, ...derivedKeys(row) });
+      if (!same(row, mine)) updated.push(row);
     }
     const { id, areaId, status } = row;
     return [{ id, areaId, status, fate, theirs: arrival.theirs, match: arrival.match, undelete: choice.undelete }];
@@ -70,8 +70,8 @@ export async function writePatients(
   const aliases = landings.filter(hasOtherId).map(({ id, theirs }) => ({ foreignId: theirs.id, localId: id }));
   const undeleted = landings.flatMap(({ id, undelete }) => (undelete ? id : []));
   await areas.prepare(landings.map(({ areaId }) => areaId));
-  await insertRows(writer, patient, added);
-  await insertRows(writer, patient, updated, 'overwrite');
+  await storePatients(writer, added);
+  await storePatients(writer, updated, 'overwrite');
   await rememberAliases(writer, aliases);
   await keepLostTexts(writer, lost);
   if (undeleted.length > 0) await forgetDeleted(writer, undeleted);

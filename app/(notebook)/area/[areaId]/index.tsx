@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RoundScreen } from '@/patients/round/RoundScreen';
 
-export default function RoundLayout(): ReactNode {
+export default function ListRoute(): ReactNode {
   const { areaId } = useLocalSearchParams<{ areaId: string }>();
   return <RoundScreen key={areaId} areaId={areaId} />;
 }

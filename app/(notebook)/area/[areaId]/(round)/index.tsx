@@ -1,4 +1,0 @@
-/** The layout draws the list. */
-export default function ListRoute(): null {
-  return null;
-}
