@@ -2,6 +2,17 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const LAYERS = require('./layers');
+
+const ONE_WAY = LAYERS.flatMap((layer, depth) =>
+  layer.map((folder) => ({
+    target: `src/${folder}`,
+    from: 'src',
+    except: [folder, ...LAYERS.slice(depth + 1).flat()],
+    message: 'A folder imports only from those below it in layers.js.',
+  })),
+);
+
 const forbid = (message, ...group) => ({ group, message, allowTypeImports: true });
 
 const TOOLING = { regex: '(^|/)(dev|test|bench|companion)/', message: 'Shipped code stands without its tooling.' };
@@ -31,7 +42,7 @@ const VIEW_LAYER = forbid(
   '!@/ui/palette',
   '**/use-*',
 );
-const FEATURES = { regex: '^@/(?!i18n/|ports|text/)', message: 'The kit knows no feature.' };
+
 const UNCOVERABLE = {
   group: ['react-native'],
   importNames: ['Modal', 'Alert'],
@@ -72,6 +83,17 @@ const EVERYWHERE = [
 ];
 const COLOUR_LITERAL = { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a palette role.' };
 
+const OWN_CLOCK = {
+  selector:
+    "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
+  message: 'Take time and randomness from the ports.',
+};
+const PATIENT_WRITE = {
+  selector:
+    "CallExpression:matches([callee.property.name=/^(insert|update|delete)$/], [callee.name='insertRows']) > Identifier[name='patient']",
+  message: 'Every change to a patient goes through patient-row.ts.',
+};
+
 /** Modules named like this may use React. Every other `.ts` file in a feature is a rule or a query. */
 const VIEW_HELPERS = ['src/**/use-*.ts', 'src/**/*-actions.ts', 'src/**/*-looks.ts', 'src/shell/**'];
 
@@ -100,6 +122,7 @@ module.exports = defineConfig([
     rules: {
       ...imports(ADAPTERS, DEVICE_MODULES, RAW_CONTROLS, SQL),
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: ONE_WAY }],
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
@@ -112,22 +135,14 @@ module.exports = defineConfig([
         'Buffer',
         'localStorage',
       ],
-      'no-restricted-syntax': [
-        'error',
-        ...EVERYWHERE,
-        COLOUR_LITERAL,
-        {
-          selector:
-            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
-          message: 'Take time and randomness from the ports.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...EVERYWHERE, COLOUR_LITERAL, OWN_CLOCK, PATIENT_WRITE],
     },
   },
+  { files: ['src/patients/patient-row.ts'], rules: { 'no-restricted-syntax': ['error', ...EVERYWHERE, OWN_CLOCK] } },
   { files: ['src/**/*.ts'], ignores: VIEW_HELPERS, rules: imports(ADAPTERS, DEVICE_MODULES, VIEW_LAYER) },
   {
     files: ['src/ui/**/*.ts?(x)'],
-    rules: { ...imports(FEATURES, DEVICE_MODULES, SQL), 'no-restricted-syntax': ['error', ...EVERYWHERE] },
+    rules: { ...imports(DEVICE_MODULES, SQL), 'no-restricted-syntax': ['error', ...EVERYWHERE] },
   },
   {
     files: ['src/native/**/*.ts?(x)', 'index.ts'],

@@ -1,7 +1,7 @@
-import type { BackupHeader } from '@/backup/file/header';
-import type { OpenBackup } from '@/backup/file/read-backup';
-import { byTable, type BackupLine, type BackupRow, type FileTables } from '@/backup/file/rows';
-import type { ReportProgress } from '@/backup/progress';
+import type { BackupHeader } from '@/backup-file/header';
+import type { ReportProgress } from '@/backup-file/progress';
+import type { OpenBackup } from '@/backup-file/read-backup';
+import { byTable, type BackupLine, type BackupRow, type FileTables } from '@/backup-file/rows';
 import type { Patient } from '@/db/schema';
 import { newestFirst } from '@/notes/note-order';
 import { lookalikesAmong, type Lookalike } from '@/patients/lookalikes';

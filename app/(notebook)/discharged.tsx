@@ -1,1 +1,1 @@
-export { DischargedScreen as default } from '@/patients/discharged/DischargedScreen';
+export { DischargedScreen as default } from '@/round/discharged/DischargedScreen';

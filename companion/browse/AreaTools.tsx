@@ -1,6 +1,6 @@
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { BackupRow } from '@/backup/file/rows';
+import type { BackupRow } from '@/backup-file/rows';
 import { AREA_SORTS } from '@/db/schema';
 import { areaHandovers } from '@/handover/blocks';
 import { handoverHtml } from '@/handover/handover-html';

@@ -7,7 +7,7 @@ import { isBlank } from '@/text/typed-text';
 import type { Contents } from '../contents';
 import { EmptyState } from '../kit/EmptyState';
 import { PatientPane, type PaneChoices } from '../patient/PatientPane';
-import { entriesIn, listHolding, type View } from './listing';
+import { itemsIn, listHolding, type View } from './listing';
 import { ListPane } from './ListPane';
 import { Sidebar } from './Sidebar';
 
@@ -22,8 +22,8 @@ export function BrowseScreen({ contents, onClose }: { contents: Contents; onClos
   const [now, setNow] = useState(() => new Date());
 
   const view = useMemo((): View => (isBlank(typed) ? place : { kind: 'search', typed }), [place, typed]);
-  const entries = useMemo(() => entriesIn(contents, view), [contents, view]);
-  const selected = entries.find(({ id }) => id === selectedId) ?? entries[0];
+  const items = useMemo(() => itemsIn(contents, view), [contents, view]);
+  const selected = items.find(({ id }) => id === selectedId) ?? items[0];
 
   const show = useLatestCallback((next: View) => {
     if (selected) select(selected.id);
@@ -47,7 +47,7 @@ export function BrowseScreen({ contents, onClose }: { contents: Contents; onClos
       <Sidebar contents={contents} view={view === place ? place : null} onView={show} onClose={onClose} />
       <main className="md:grid md:grid-cols-[22rem_minmax(0,1fr)] md:grid-rows-1">
         <ListPane
-          {...{ contents, view, entries, selected, typed, now }}
+          {...{ contents, view, items, selected, typed, now }}
           onView={show}
           onType={search}
           onSelect={select}

@@ -6,15 +6,15 @@ import { MAX_HITS } from '@/search/search-patients';
 import type { Contents } from '../contents';
 import { EmptyState, type EmptyStateProps } from '../kit/EmptyState';
 import { AreaPrinting, AreaSort } from './AreaTools';
-import { EntryList } from './EntryList';
-import type { Entry, View } from './listing';
+import { ItemList } from './ItemList';
+import type { ListItem, View } from './listing';
 import { SearchField } from './SearchField';
 
 interface Props {
   contents: Contents;
   view: View;
-  entries: Entry[];
-  selected: Entry | undefined;
+  items: ListItem[];
+  selected: ListItem | undefined;
   typed: string;
   now: Date;
   onView(view: View): void;
@@ -37,17 +37,7 @@ function describe(view: View, words: Words): { title: string; empty: EmptyStateP
   }
 }
 
-export function ListPane({
-  contents,
-  view,
-  entries,
-  selected,
-  typed,
-  now,
-  onView,
-  onType,
-  onSelect,
-}: Props): ReactNode {
+export function ListPane({ contents, view, items, selected, typed, now, onView, onType, onSelect }: Props): ReactNode {
   const words = useWords();
   const list = useRef<HTMLUListElement>(null);
   const { title, empty } = describe(view, words);
@@ -66,7 +56,7 @@ export function ListPane({
       <div className="flex flex-col gap-2.5 px-gutter pb-2 pt-5">
         <div>
           <p role="status" className="font-strong text-label text-accent-ink">
-            {tally(entries.length)}
+            {tally(items.length)}
           </p>
           <h1 className="font-heavy text-title">
             <bdi>{title}</bdi>
@@ -78,11 +68,11 @@ export function ListPane({
         )}
       </div>
       {selected ? (
-        <EntryList ref={list} label={title} entries={entries} selected={selected} now={now} onSelect={onSelect} />
+        <ItemList ref={list} label={title} items={items} selected={selected} now={now} onSelect={onSelect} />
       ) : (
         <EmptyState {...empty} />
       )}
-      {view.kind === 'search' && entries.length === MAX_HITS && (
+      {view.kind === 'search' && items.length === MAX_HITS && (
         <p className="border-t border-line px-gutter py-3 text-caption text-soft">{words.search.more(MAX_HITS)}</p>
       )}
       {view.kind === 'area' && selected && <AreaPrinting contents={contents} area={view.area} />}

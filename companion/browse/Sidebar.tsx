@@ -7,7 +7,7 @@ import type { Contents } from '../contents';
 import { Brand } from '../kit/Brand';
 import { Button } from '../kit/Button';
 import { LanguageSwitch } from '../kit/LanguageSwitch';
-import { entriesIn, type View } from './listing';
+import { itemsIn, type View } from './listing';
 
 interface Props {
   contents: Contents;
@@ -42,7 +42,7 @@ export const Sidebar = memo(function Sidebar({ contents, view: current, onView, 
         <span className="flex-1">
           <bdi>{label}</bdi>
         </span>
-        <span className="shrink-0 text-label">{entriesIn(contents, view).length}</span>
+        <span className="shrink-0 text-label">{itemsIn(contents, view).length}</span>
       </button>
     );
   }

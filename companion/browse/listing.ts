@@ -1,8 +1,8 @@
-import type { BackupRow } from '@/backup/file/rows';
+import type { BackupRow } from '@/backup-file/rows';
 import { sortByDue } from '@/follow-ups/due';
 import { sortPatients } from '@/patients/order';
-import { matchesSearch, searchTerms } from '@/search/search-key';
 import { MAX_HITS } from '@/search/search-patients';
+import { matchesSearch, searchTerms } from '@/text/search-key';
 import type { Chart, Contents } from '../contents';
 
 export type View =
@@ -12,7 +12,7 @@ export type View =
   | { kind: 'search'; typed: string };
 
 /** A row of the list: a patient, or one of their follow-ups. */
-export interface Entry {
+export interface ListItem {
   id: string;
   patient: Chart;
   followUp?: BackupRow<'followUp'>;
@@ -20,7 +20,7 @@ export interface Entry {
   inOwnList?: boolean;
 }
 
-const entryOf = (patient: Chart): Entry => ({ id: patient.id, patient });
+const itemOf = (patient: Chart): ListItem => ({ id: patient.id, patient });
 
 function listOf({ patients }: Contents, { id, sort }: BackupRow<'area'>): Chart[] {
   const here = patients.filter(({ areaId, status }) => areaId === id && status === 'active');
@@ -39,12 +39,12 @@ export function listHolding({ areas }: Contents, { areaId, status }: Chart, pref
   return { kind: 'area', area: areas.find(({ id }) => id === areaId)! };
 }
 
-export function entriesIn(contents: Contents, view: View): Entry[] {
+export function itemsIn(contents: Contents, view: View): ListItem[] {
   switch (view.kind) {
     case 'area':
-      return listOf(contents, view.area).map((patient) => ({ ...entryOf(patient), inOwnList: true }));
+      return listOf(contents, view.area).map((patient) => ({ ...itemOf(patient), inOwnList: true }));
     case 'discharged':
-      return latestDischargedFirst(contents).map(entryOf);
+      return latestDischargedFirst(contents).map(itemOf);
     case 'followUps': {
       const all = contents.patients.flatMap((patient) =>
         patient.followUps.map((followUp) => ({ id: followUp.id, dueAt: followUp.dueAt, patient, followUp })),
@@ -60,7 +60,7 @@ export function entriesIn(contents: Contents, view: View): Entry[] {
       return everyone
         .filter(({ searchKey }) => matchesSearch(searchKey, terms))
         .slice(0, MAX_HITS)
-        .map(entryOf);
+        .map(itemOf);
     }
   }
 }

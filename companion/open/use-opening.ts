@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { problemOf, type BackupProblem } from '@/backup/file/backup-error';
-import type { BackupHeader, ReadableFile } from '@/backup/file/header';
-import { openBackup, readHeader } from '@/backup/file/read-backup';
+import { problemOf, type BackupProblem } from '@/backup-file/backup-error';
+import type { BackupHeader, ReadableFile } from '@/backup-file/header';
+import { openBackup, readHeader } from '@/backup-file/read-backup';
 import { readContents, type Contents } from '../contents';
 
 interface Status {

@@ -1,6 +1,6 @@
 import { Check, Clock, Flag, TriangleAlert, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { BackupRow } from '@/backup/file/rows';
+import type { BackupRow } from '@/backup-file/rows';
 import { describeDue, isOverdue } from '@/follow-ups/due';
 import { useWords } from '@/i18n/use-words';
 import { flagLines } from '@/patients/describe';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
-import { confirmDiscard } from '@/ui/confirm';
+import { confirmDiscard } from '@/ui/overlays/confirm';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { useDrafts } from './use-drafts';

@@ -10,15 +10,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Settings } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
-import { useLastBackup } from '@/settings/use-last-backup';
-import { useSettings } from '@/settings/use-settings';
+import { useLastBackup } from '@/preferences/use-last-backup';
+import { useSettings } from '@/preferences/use-settings';
 import { Banner } from '@/ui/Banner';
 import { Header } from '@/ui/Header';
 import { useIsWide } from '@/ui/layout';
+import { Row, RowGroup } from '@/ui/lists/Rows';
 import { goBack } from '@/ui/navigation';
-import { Row, RowGroup } from '@/ui/Rows';
+import { PointList } from '@/ui/PointList';
 import { Screen, ScreenBody } from '@/ui/Screen';
-import { Points } from './create/Points';
 import { useBackupDue } from './create/use-backup-due';
 
 function LastBackup({ settings }: { settings: Settings }): ReactNode {
@@ -73,10 +73,10 @@ export function BackupScreen(): ReactNode {
             </RowGroup>
           </View>
         </View>
-        <Points
+        <PointList
           points={[
-            [HardDrive, notKeptHere],
-            [Monitor, home.companion],
+            { icon: HardDrive, message: notKeptHere },
+            { icon: Monitor, message: home.companion },
           ]}
         />
       </ScreenBody>

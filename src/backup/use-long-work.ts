@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
+import type { ReportProgress } from '@/backup-file/progress';
 import { usePorts } from '@/ports/use-ports';
-import type { ReportProgress } from './progress';
 
 const REDRAW_MS = 80;
 

@@ -13,3 +13,6 @@ export function editTime(at: string, previous: string | undefined): string {
 export function editTimeOver(previous: SQLiteColumn, at: string): SQL {
   return sql`max(${at}, strftime('%Y-%m-%dT%H:%M:%fZ', ${previous}, '+0.001 seconds'))`;
 }
+
+/** Stands in for a missing time. */
+export const OLDEST = '1970-01-01T00:00:00.000Z';

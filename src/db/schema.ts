@@ -10,6 +10,8 @@ export const AREA_SORTS = ['round', 'bed'] as const;
 export const SEXES = ['M', 'F', 'other', 'unknown'] as const;
 export const NOTE_KINDS = ['round', 'event', 'followup', 'custom'] as const;
 export const SEVERITIES = ['stable', 'watcher', 'unstable'] as const;
+export const WRITTEN_FIELDS = ['summary', 'actionList', 'situationAwareness', 'synthesis'] as const;
+export const HANDOVER_FIELDS = ['illnessSeverity', ...WRITTEN_FIELDS] as const;
 export const TEMPLATE_KINDS = ['daily', 'brief', 'discharge', 'custom'] as const;
 
 /** When each of a row's fields was last edited. A field with no time counts as oldest in a merge. */

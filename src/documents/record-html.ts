@@ -1,8 +1,8 @@
 import type { Note } from '@/db/schema';
 import { noteTitle } from '@/notes/note-reading';
 import { flagLines } from '@/patients/describe';
-import { isVital, TEXT_FIELDS } from '@/patients/fields';
 import type { PlainPatient } from '@/patients/patient-row';
+import { isSafetyField, TEXT_FIELDS } from '@/tables/patient-fields';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
@@ -17,7 +17,7 @@ export interface WholeRecord {
   notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
 }
 
-export const SECTIONS = TEXT_FIELDS.filter((field) => !isVital(field));
+export const SECTIONS = TEXT_FIELDS.filter((field) => !isSafetyField(field));
 
 const STYLE = `
 main { font-size: 10pt }

@@ -2,8 +2,8 @@ import type { FollowUp } from '@/db/schema';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
-import { VITALS, type TextField } from '@/patients/fields';
 import type { PlainPatient } from '@/patients/patient-row';
+import { SAFETY_FIELDS, type TextField } from '@/tables/patient-fields';
 import { joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 
@@ -57,7 +57,7 @@ export function identityFacts(patient: PlainPatient, today: string, words: Words
 
 /** Allergies and resuscitation status, each on one line. */
 export function safetyFacts(patient: PlainPatient, words: Words): { label: string; text: string }[] {
-  return VITALS.map((field) => ({
+  return SAFETY_FIELDS.map((field) => ({
     label: words.patients.fields[field],
     text: safetyText({ ...patient, [field]: onOneLine(patient[field], words) }, field, words),
   }));

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDrafts } from '@/autosave/use-drafts';
 import { useWords } from '@/i18n/use-words';
-import { showToast } from '@/ui/toast';
+import { showToast } from '@/ui/overlays/toast';
 
 export type Channel = 'copy' | 'text' | 'pdf';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
-import { Field } from '@/ui/Field';
+import { Field } from '@/ui/forms/Field';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { dueChoices } from './due-choices';

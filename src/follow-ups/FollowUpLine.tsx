@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/Button';
-import { Tick } from '@/ui/Checkbox';
+import { Tick } from '@/ui/forms/Checkbox';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';

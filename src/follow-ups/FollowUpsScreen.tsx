@@ -6,7 +6,7 @@ import { useWords } from '@/i18n/use-words';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { useIsWide } from '@/ui/layout';
-import { List } from '@/ui/List';
+import { List } from '@/ui/lists/List';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';

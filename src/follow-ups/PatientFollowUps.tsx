@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
-import { RowGroup } from '@/ui/Rows';
+import { RowGroup } from '@/ui/lists/Rows';
 import type { OpenFollowUp } from './follow-up-queries';
 import { FollowUpLine } from './FollowUpLine';
 import { useMinute } from './use-follow-ups';

@@ -7,9 +7,9 @@ import { currentWords } from '@/i18n/use-words';
 import { whenUnlocked } from '@/lock/lock-store';
 import { usePorts } from '@/ports/use-ports';
 import { attempt } from '@/ui/attempt';
-import { useOpenQuestion } from '@/ui/confirm';
-import { useOpenSheet } from '@/ui/sheet';
-import { showToast } from '@/ui/toast';
+import { useOpenQuestion } from '@/ui/overlays/confirm';
+import { useOpenSheet } from '@/ui/overlays/sheet';
+import { showToast } from '@/ui/overlays/toast';
 import { readRemindedPatientId } from './reminder-queries';
 
 /** Opens the patient of a tapped reminder after unlock, on top of whatever screen was in use. */

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
-import { RowGroup, TickRow } from '@/ui/Rows';
+import { RowGroup, TickRow } from '@/ui/lists/Rows';
 
 interface Props {
   areas: readonly Area[];

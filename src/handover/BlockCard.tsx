@@ -2,9 +2,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDrafts } from '@/autosave/use-drafts';
-import { EarlierVersionsOf } from '@/backup/EarlierVersionsButton';
-import { readEarlierVersions } from '@/backup/import/store/earlier-versions';
+import { WRITTEN_FIELDS } from '@/db/schema';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
+import { EarlierVersionsOf } from '@/earlier-versions/EarlierVersionsButton';
+import { readEarlierVersions } from '@/earlier-versions/version-queries';
 import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
@@ -15,7 +16,7 @@ import { CARD } from '@/ui/Card';
 import { classes } from '@/ui/classes';
 import { Loaded } from '@/ui/Loaded';
 import { BlockHeading } from './BlockHeading';
-import { entriesOf, handoverBlocks, WRITTEN_FIELDS, type Block } from './blocks';
+import { blockFieldsOf, handoverBlocks, type Block } from './blocks';
 import { askToRegenerate } from './handover-actions';
 import { readBlockRows } from './handover-queries';
 import { SeverityField } from './SeverityField';
@@ -51,7 +52,7 @@ export const BlockCard = memo(function BlockCard({ listed, wide }: Props): React
       <Loaded query={query}>
         {(block) => (
           <EarlierVersionsOf patient={listed} versions={versions}>
-            <BlockFields block={block} listed={listed} wide={wide} />
+            <BlockBody block={block} listed={listed} wide={wide} />
           </EarlierVersionsOf>
         )}
       </Loaded>
@@ -59,7 +60,7 @@ export const BlockCard = memo(function BlockCard({ listed, wide }: Props): React
   );
 });
 
-function BlockFields({ block, listed, wide }: Props & { block: Block }): ReactNode {
+function BlockBody({ block, listed, wide }: Props & { block: Block }): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
   const drafts = useDrafts();
@@ -69,12 +70,12 @@ function BlockFields({ block, listed, wide }: Props & { block: Block }): ReactNo
     <View className={wide ? '-mt-px flex-row flex-wrap' : undefined}>
       <View className={classes('flex-row', first)}>
         <BlockHeading patient={patient} listed={listed} />
-        {entriesOf(block).some(({ state }) => state !== 'generated') && (
+        {blockFieldsOf(block).some(({ state }) => state !== 'generated') && (
           <IconButton
             look="quiet"
             icon={RotateCcw}
             label={words.handover.regenerate.onePatient(bedAndName(patient, words))}
-            onPress={() => askToRegenerate(notebook, drafts, entriesOf(block))}
+            onPress={() => askToRegenerate(notebook, drafts, blockFieldsOf(block))}
             className="absolute end-2 top-3.5"
           />
         )}

@@ -8,8 +8,8 @@ import { useWords } from '@/i18n/use-words';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { EmptyState } from '@/ui/EmptyState';
 import { CARET_CLEARANCE, useIsWide } from '@/ui/layout';
-import { List } from '@/ui/List';
-import { SectionLabel } from '@/ui/Rows';
+import { List } from '@/ui/lists/List';
+import { SectionLabel } from '@/ui/lists/Rows';
 import { BlockCard } from './BlockCard';
 
 const scrollAboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (

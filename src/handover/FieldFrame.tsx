@@ -6,12 +6,12 @@ import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { Text } from '@/ui/Text';
-import type { Entry } from './blocks';
+import type { BlockField } from './blocks';
 import { keepEdits } from './edits';
 import { askToRegenerate, draftKeyOf } from './handover-actions';
 import { OutdatedNotice, SetAsideNotice } from './Outdated';
 
-export function FieldHeading({ entry, active }: { entry: Entry; active?: boolean }): ReactNode {
+export function FieldHeading({ entry, active }: { entry: BlockField; active?: boolean }): ReactNode {
   const { handover, direction } = useWords();
   return (
     <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-2">
@@ -27,7 +27,7 @@ export function FieldHeading({ entry, active }: { entry: Entry; active?: boolean
 }
 
 /** A field's place in its block, with the mark that an outdated edit carries. */
-export function FieldFrame({ entry, children }: { entry: Entry; children: ReactNode }): ReactNode {
+export function FieldFrame({ entry, children }: { entry: BlockField; children: ReactNode }): ReactNode {
   const notebook = useNotebook();
   const drafts = useDrafts();
   const keep = (): Promise<void> => keepEdits(notebook, [entry]);

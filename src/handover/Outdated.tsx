@@ -10,9 +10,9 @@ import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
-import type { Entry, Severity } from './blocks';
+import type { BlockField, Severity } from './blocks';
 
-export function EditVersion({ entry, which }: { entry: Entry; which: 'value' | 'generated' }): ReactNode {
+export function EditVersion({ entry, which }: { entry: BlockField; which: 'value' | 'generated' }): ReactNode {
   const { outdated, severities } = useWords().handover;
   const text = entry.field === 'illnessSeverity' ? severities[entry[which] as Severity] : entry[which].trim();
   return (
@@ -25,7 +25,7 @@ export function EditVersion({ entry, which }: { entry: Entry; which: 'value' | '
   );
 }
 
-export function WhyOutdated({ entry: { edit } }: { entry: Entry }): ReactNode {
+export function WhyOutdated({ entry: { edit } }: { entry: BlockField }): ReactNode {
   const words = useWords();
   const time = describeTime(edit!.at, useToday(), words);
   return (
@@ -44,7 +44,7 @@ export function OutdatedNotice({
   onKeep,
   onRegenerate,
 }: {
-  entry: Entry;
+  entry: BlockField;
   onKeep(): unknown;
   onRegenerate(): unknown;
 }): ReactNode {
@@ -62,7 +62,7 @@ export function OutdatedNotice({
 }
 
 /** It leaves the old read-back's words out, so that nobody takes them for today's. */
-export function SetAsideNotice({ entry, onUndo }: { entry: Entry; onUndo(): unknown }): ReactNode {
+export function SetAsideNotice({ entry, onUndo }: { entry: BlockField; onUndo(): unknown }): ReactNode {
   const words = useWords();
   return (
     <View testID="handover-set-aside" className="flex-row items-center gap-2 bg-well ps-card">

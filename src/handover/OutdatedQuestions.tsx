@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { Button } from '@/ui/Button';
-import { Choices } from '@/ui/Choices';
-import { RowGroup } from '@/ui/Rows';
+import { Choices } from '@/ui/forms/Choices';
+import { RowGroup } from '@/ui/lists/Rows';
 import { Text } from '@/ui/Text';
-import type { Entry } from './blocks';
+import type { BlockField } from './blocks';
 import { EditVersion, WhyOutdated } from './Outdated';
 import type { OutdatedEdit } from './settle-handover';
 
@@ -15,7 +15,7 @@ type Verdict = 'keep' | 'regenerate';
 interface Props {
   outdated: OutdatedEdit[];
   /** Gets the edits to regenerate. */
-  onAnswer(unwanted: Entry[]): void;
+  onAnswer(unwanted: BlockField[]): void;
 }
 
 /** A sheet's content, asked before sharing. No answer is chosen in advance. */

@@ -11,7 +11,7 @@ import { Icon } from '@/ui/Icon';
 import { TINTS } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import type { Entry } from './blocks';
+import type { BlockField } from './blocks';
 import { chooseSeverity } from './edits';
 import { FieldFrame, FieldHeading } from './FieldFrame';
 
@@ -21,7 +21,11 @@ const LOOKS = {
   unstable: { ...FLAG_LOOKS.unstable, border: 'border-danger' },
 } as const;
 
-export const SeverityField = memo(function SeverityField({ entry }: { entry: Entry<'illnessSeverity'> }): ReactNode {
+export const SeverityField = memo(function SeverityField({
+  entry,
+}: {
+  entry: BlockField<'illnessSeverity'>;
+}): ReactNode {
   const { fields, severities } = useWords().handover;
   const notebook = useNotebook();
   return (

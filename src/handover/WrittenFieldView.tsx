@@ -2,14 +2,14 @@ import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import { useLatestText } from '@/autosave/use-drafts';
-import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import { useNotebook } from '@/db/use-notebook';
+import { EarlierVersionsButton } from '@/earlier-versions/EarlierVersionsButton';
 import { useWords } from '@/i18n/use-words';
 import { isBlank } from '@/text/typed-text';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import type { Entry, WrittenField } from './blocks';
+import type { BlockField, WrittenField } from './blocks';
 import { saveEdit } from './edits';
 import { FieldFrame, FieldHeading } from './FieldFrame';
 import { draftKeyOf } from './handover-actions';
@@ -17,11 +17,15 @@ import { keepsOldLine } from './staleness';
 import { useTypingIn } from './use-typing';
 
 /** Plain text until it is tapped, so that a scroll never lands in an input and an unedited field can follow the record. */
-export const WrittenFieldView = memo(function WrittenFieldView({ entry }: { entry: Entry<WrittenField> }): ReactNode {
+export const WrittenFieldView = memo(function WrittenFieldView({
+  entry,
+}: {
+  entry: BlockField<WrittenField>;
+}): ReactNode {
   const { fields, hints } = useWords().handover;
   const notebook = useNotebook();
   // An edit is based on the record as it was shown at the tap, even if the record changes before the save lands.
-  const [opened, setOpened] = useState<Entry | null>(null);
+  const [opened, setOpened] = useState<BlockField | null>(null);
   // Once the old lines have gone, whatever is typed is new, however like them it reads.
   const oldText = useRef('');
   const key = draftKeyOf(entry);

@@ -1,4 +1,4 @@
-import { SEVERITIES, type Area, type Handover } from '@/db/schema';
+import { HANDOVER_FIELDS, SEVERITIES, type Area, type Handover, type WRITTEN_FIELDS } from '@/db/schema';
 import type { PrintContext } from '@/documents/document-frame';
 import {
   followUpsText,
@@ -9,16 +9,13 @@ import {
   type PlainFollowUp,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
-import { FLAG_REASONS, FLAGS } from '@/patients/fields';
 import type { Lookalike } from '@/patients/lookalikes';
 import { bedSortKeyOf, sortPatients } from '@/patients/order';
 import type { PlainPatient } from '@/patients/patient-row';
+import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 import { stalenessOf, type Grounds, type Staleness } from './staleness';
-
-export const WRITTEN_FIELDS = ['summary', 'actionList', 'situationAwareness', 'synthesis'] as const;
-export const HANDOVER_FIELDS = ['illnessSeverity', ...WRITTEN_FIELDS] as const;
 
 export type WrittenField = (typeof WRITTEN_FIELDS)[number];
 export type HandoverField = (typeof HANDOVER_FIELDS)[number];
@@ -27,7 +24,7 @@ export type Severity = Handover['illnessSeverity'];
 type Edits = Pick<Handover, HandoverField | 'patientId' | 'editedFrom' | 'stamps' | 'editTimes' | 'editedAt'>;
 
 /** One field of one patient's block. */
-export interface Entry<Field extends HandoverField = HandoverField> {
+export interface BlockField<Field extends HandoverField = HandoverField> {
   patientId: string;
   field: Field;
   /** The edit if there is one, or else `generated`. */
@@ -44,7 +41,7 @@ export type MarkedPatient = PlainPatient & { lookalikes: readonly Lookalike[] };
 
 export interface Block {
   patient: MarkedPatient;
-  entries: { [Field in HandoverField]: Entry<Field> };
+  entries: { [Field in HandoverField]: BlockField<Field> };
 }
 
 export interface HandoverRows {
@@ -73,7 +70,11 @@ function blockOf(
   edits: Edits | undefined,
   { words, now }: Moment,
 ): Block {
-  function entry<Field extends HandoverField>(field: Field, generated: Handover[Field], source: string): Entry<Field> {
+  function entry<Field extends HandoverField>(
+    field: Field,
+    generated: Handover[Field],
+    source: string,
+  ): BlockField<Field> {
     const grounds = { source, flags: flagging };
     const plain = { patientId: patient.id, field, value: generated, generated, grounds };
     const editedFrom = edits?.editedFrom[field];
@@ -134,7 +135,7 @@ export function areaHandovers(
   });
 }
 
-export function entriesOf({ entries }: Block): Entry[] {
+export function blockFieldsOf({ entries }: Block): BlockField[] {
   return HANDOVER_FIELDS.map((field) => entries[field]);
 }
 
@@ -146,7 +147,10 @@ export function outgoingSeverity({ entries: { illnessSeverity } }: Block): Sever
 }
 
 /** What follows an outdated edit: a warning, and what the record says. */
-export function caveatOf({ generated, state, edit }: Entry, words: Words): { warning: string; record: string } | null {
+export function caveatOf(
+  { generated, state, edit }: BlockField,
+  words: Words,
+): { warning: string; record: string } | null {
   if (state !== 'outdated') return null;
   const { written, recordSays, recordSilent } = words.handover.outdated;
   return {

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm/sql';
 import { editTime } from '@/db/edit-time';
 import type { Notebook, Writer } from '@/db/notebook';
 import { handover, patient, type EditStamp, type Handover } from '@/db/schema';
-import type { Entry, HandoverField } from './blocks';
+import type { BlockField, HandoverField } from './blocks';
 
 const UNEDITED: Pick<Handover, HandoverField> = {
   illnessSeverity: 'stable',
@@ -19,9 +19,9 @@ export interface StoredEdit {
 }
 
 /** A field's next edit, given the one that is stored. Null means none, so that the field follows the record. */
-type Revision = (stored: StoredEdit | null, entry: Entry, at: string) => StoredEdit | null;
+type Revision = (stored: StoredEdit | null, entry: BlockField, at: string) => StoredEdit | null;
 
-async function reviseEdit({ db, at, newId }: Writer, entry: Entry, revise: Revision): Promise<void> {
+async function reviseEdit({ db, at, newId }: Writer, entry: BlockField, revise: Revision): Promise<void> {
   const { patientId, field } = entry;
   const [owner] = await db.select({ areaId: patient.areaId }).from(patient).where(eq(patient.id, patientId));
   // A save that was still waiting when its patient was deleted must not fail for ever.
@@ -56,7 +56,7 @@ async function reviseEdit({ db, at, newId }: Writer, entry: Entry, revise: Revis
     .onConflictDoUpdate({ target: handover.patientId, set: changes });
 }
 
-export function reviseEdits(notebook: Notebook, entries: readonly Entry[], revise: Revision): Promise<void> {
+export function reviseEdits(notebook: Notebook, entries: readonly BlockField[], revise: Revision): Promise<void> {
   return notebook.write(
     async (writer) => {
       for (const entry of entries) await reviseEdit(writer, entry, revise);

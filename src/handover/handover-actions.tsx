@@ -1,17 +1,21 @@
 import type { Drafts } from '@/autosave/drafts';
 import type { Notebook, Undo } from '@/db/notebook';
 import { currentWords } from '@/i18n/use-words';
-import { confirm } from '@/ui/confirm';
-import { openSheet } from '@/ui/sheet';
-import { showToast } from '@/ui/toast';
-import type { Entry } from './blocks';
+import { confirm } from '@/ui/overlays/confirm';
+import { openSheet } from '@/ui/overlays/sheet';
+import { showToast } from '@/ui/overlays/toast';
+import type { BlockField } from './blocks';
 import { regenerate } from './edits';
 import { OutdatedQuestions } from './OutdatedQuestions';
 import type { OutdatedEdit } from './settle-handover';
 
-export const draftKeyOf = ({ patientId, field }: Entry): string => `handover:${patientId}:${field}`;
+export const draftKeyOf = ({ patientId, field }: BlockField): string => `handover:${patientId}:${field}`;
 
-export async function askToRegenerate(notebook: Notebook, drafts: Drafts, entries: readonly Entry[]): Promise<void> {
+export async function askToRegenerate(
+  notebook: Notebook,
+  drafts: Drafts,
+  entries: readonly BlockField[],
+): Promise<void> {
   const words = currentWords().handover.regenerate;
   const edited = entries.filter(
     (entry) => entry.state !== 'generated' || drafts.unsaved(draftKeyOf(entry)) !== undefined,
@@ -28,9 +32,9 @@ export function offerUndo(undo: Undo): void {
   showToast(currentWords().handover.regenerate.done, { undo });
 }
 
-export function askKeepOrRegenerate(outdated: OutdatedEdit[]): Promise<Entry[] | undefined> {
+export function askKeepOrRegenerate(outdated: OutdatedEdit[]): Promise<BlockField[] | undefined> {
   const { question, hint } = currentWords().handover.outdated;
-  return openSheet<Entry[]>({
+  return openSheet<BlockField[]>({
     title: question(outdated.length),
     subtitle: hint,
     render: (close) => <OutdatedQuestions outdated={outdated} onAnswer={close} />,

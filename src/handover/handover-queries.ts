@@ -2,8 +2,8 @@ import { and, eq, inArray, ne, type SQL } from 'drizzle-orm/sql';
 import type { Reader } from '@/db/notebook';
 import { followUp, handover, patient, type Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
-import type { Flag } from '@/patients/fields';
 import { readRosters, type RosterEntry } from '@/patients/roster';
+import type { Flag } from '@/tables/patient-fields';
 import { areaHandovers, type AreaHandover, type HandoverRows } from './blocks';
 
 export interface Scope {

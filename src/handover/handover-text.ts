@@ -1,18 +1,11 @@
+import { WRITTEN_FIELDS } from '@/db/schema';
 import type { PrintContext } from '@/documents/document-frame';
 import { fullTime, safetyFacts } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { bedText } from '@/patients/describe';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
-import {
-  blockFacts,
-  caveatOf,
-  outgoingSeverity,
-  WRITTEN_FIELDS,
-  type AreaHandover,
-  type Block,
-  type WrittenField,
-} from './blocks';
+import { blockFacts, caveatOf, outgoingSeverity, type AreaHandover, type Block, type WrittenField } from './blocks';
 
 export interface HandoverContext extends Pick<PrintContext, 'words' | 'now'> {
   /** Tells the reader that other patients were left out. */

@@ -1,8 +1,8 @@
 import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/document-frame';
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
 import { filledLines, sectionText } from '@/documents/record-text';
-import { FLAG_REASONS, FLAGS } from '@/patients/fields';
 import type { PageSetup } from '@/ports/print';
+import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
 import { blockFacts, type AreaHandover, type Block } from './blocks';
 import type { HandoverContext } from './handover-text';
 

@@ -1,18 +1,18 @@
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Words } from '@/i18n/words';
 import type { PlainPatient } from '@/patients/patient-row';
-import { entriesOf, type AreaHandover, type Entry } from './blocks';
+import { blockFieldsOf, type AreaHandover, type BlockField } from './blocks';
 import { keepEdits, markShared, regenerate } from './edits';
 import { readHandover, type Scope } from './handover-queries';
 
 export interface OutdatedEdit {
   patient: PlainPatient;
-  entry: Entry;
+  entry: BlockField;
 }
 
 interface User {
   /** Resolves with the edits to regenerate. The rest are kept. */
-  ask(outdated: OutdatedEdit[]): Promise<Entry[] | undefined>;
+  ask(outdated: OutdatedEdit[]): Promise<BlockField[] | undefined>;
   offerUndo(undo: Undo): void;
 }
 
@@ -26,7 +26,7 @@ export async function settleHandover(
   const areas = await notebook.read((reader) => readHandover(reader, scope, words));
   const all = areas
     .flatMap(({ blocks }) => blocks)
-    .flatMap((block) => entriesOf(block).map((entry) => ({ patient: block.patient, entry })));
+    .flatMap((block) => blockFieldsOf(block).map((entry) => ({ patient: block.patient, entry })));
   const outdated = all.filter(({ entry }) => entry.state === 'outdated');
   if (outdated.length === 0) {
     await markShared(

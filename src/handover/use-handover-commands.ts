@@ -4,7 +4,7 @@ import { sharePdf } from '@/documents/share-pdf';
 import { useOutput, type Channel } from '@/documents/use-output';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
-import { entriesOf, type AreaHandover } from './blocks';
+import { blockFieldsOf, type AreaHandover } from './blocks';
 import { askKeepOrRegenerate, askToRegenerate, offerUndo } from './handover-actions';
 import { handoverHtml } from './handover-html';
 import { readHandover, type Scope } from './handover-queries';
@@ -45,7 +45,7 @@ export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Ch
         await sharePdf(ports, 'patient-list', words, (context) => listHtml(areas, { ...context, flaggedOnly }));
       }),
     async regenerateAll() {
-      const entries = (await read()).flatMap(({ blocks }) => blocks.flatMap(entriesOf));
+      const entries = (await read()).flatMap(({ blocks }) => blocks.flatMap(blockFieldsOf));
       await askToRegenerate(notebook, drafts, entries);
     },
   };

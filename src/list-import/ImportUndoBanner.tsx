@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { Button, IconButton } from '@/ui/Button';
+import { showToast } from '@/ui/overlays/toast';
 import { Text } from '@/ui/Text';
-import { showToast } from '@/ui/toast';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { lastImport } from './last-import';
 

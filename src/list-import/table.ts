@@ -1,4 +1,4 @@
-import { TEXT_FIELDS } from '@/patients/fields';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { ListRefusal } from './refusal';
 
 /** Free text, which several columns may feed. */

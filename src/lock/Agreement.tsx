@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Tick } from '@/ui/Checkbox';
+import { Tick } from '@/ui/forms/Checkbox';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 

@@ -2,8 +2,8 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
-import { SwitchRow } from '@/ui/Rows';
-import { showToast } from '@/ui/toast';
+import { SwitchRow } from '@/ui/lists/Rows';
+import { showToast } from '@/ui/overlays/toast';
 import { askFace } from './lock-store';
 import { useFaceAvailable } from './use-face-available';
 

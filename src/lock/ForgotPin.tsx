@@ -4,15 +4,15 @@ import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { useAbsences } from '@/ports/use-presence';
-import { changeSettings } from '@/settings/settings-queries';
+import { changeSettings } from '@/preferences/settings-queries';
+import { isRecoveryKey } from '@/secrets/recovery-key';
 import { ALWAYS_LTR } from '@/text/direction';
 import { Button } from '@/ui/Button';
-import { TextField } from '@/ui/Field';
+import { TextField } from '@/ui/forms/Field';
 import { useIsWide } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { NewPin } from './NewPin';
 import { withPin } from './pin';
-import { isRecoveryKey } from './recovery-key';
 import { StepScreen } from './StepScreen';
 import { useTask } from './use-task';
 

@@ -6,7 +6,7 @@ import { useDrafts } from '@/autosave/use-drafts';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { useHardwareBack } from '@/ui/navigation';
-import { withdrawDestructive } from '@/ui/Overlays';
+import { withdrawDestructive } from '@/ui/overlays/Overlays';
 import { askFace, tellLock } from './lock-store';
 import { PinChallenge } from './PinChallenge';
 import { useFaceAvailable } from './use-face-available';

@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
-import { useSettings } from '@/settings/use-settings';
+import { useSettings } from '@/preferences/use-settings';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
 import { ForgotPin } from './ForgotPin';

@@ -4,7 +4,7 @@ import type { Words } from '@/i18n/words';
 import type { Ports } from '@/ports';
 import type { AppPresence } from '@/ports/app-state';
 import type { ClockPort } from '@/ports/clock';
-import { readSettings } from '@/settings/settings-queries';
+import { readSettings } from '@/preferences/settings-queries';
 import { AT_LAUNCH, nextLockState, type LockEvent, type LockState, type Moment } from './lock-rules';
 
 export const lockStore = createStore<LockState>(() => AT_LAUNCH);

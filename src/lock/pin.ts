@@ -1,8 +1,8 @@
 import { base64 } from '@scure/base';
 import type { Settings } from '@/db/schema';
 import type { CryptoPort } from '@/ports/crypto';
+import { SALT_BYTES, stretch } from '@/secrets/stretch';
 import { NO_LOCK } from './lock-rules';
-import { SALT_BYTES, stretch } from './stretch';
 
 export const PIN_DIGITS = { min: 4, max: 8 };
 

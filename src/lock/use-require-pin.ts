@@ -1,7 +1,7 @@
 import { createElement, useCallback } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { currentWords } from '@/i18n/use-words';
-import { readSettings } from '@/settings/settings-queries';
+import { readSettings } from '@/preferences/settings-queries';
 import { PinChallenge } from './PinChallenge';
 import { openPrompt } from './use-prompt';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EarlierVersionsButton } from '@/backup/EarlierVersionsButton';
 import type { Note } from '@/db/schema';
+import { EarlierVersionsButton } from '@/earlier-versions/EarlierVersionsButton';
 import { useWords } from '@/i18n/use-words';
 import { describeTime } from '@/time/describe-time';
 import { CARD } from '@/ui/Card';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { NOTE_KINDS } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { LIMITS } from '@/text/limits';
-import { Choices } from '@/ui/Choices';
-import { TextField } from '@/ui/Field';
+import { Choices } from '@/ui/forms/Choices';
+import { TextField } from '@/ui/forms/Field';
 import type { NoteDraft } from './note-draft';
 
 export const NoteKindPicker = memo(function NoteKindPicker({

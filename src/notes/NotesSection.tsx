@@ -7,7 +7,7 @@ import { useWords } from '@/i18n/use-words';
 import { useClockValue, useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { CARD } from '@/ui/Card';
-import { SectionLabel } from '@/ui/Rows';
+import { SectionLabel } from '@/ui/lists/Rows';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useStartNote } from './NewNoteButton';

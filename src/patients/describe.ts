@@ -2,10 +2,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import type { Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
+import { FLAG_REASONS, FLAGS, type Flag } from '@/tables/patient-fields';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
-import { FLAG_REASONS, FLAGS, type Flag } from './fields';
 
 export interface Age {
   unit: 'years' | 'months' | 'days';

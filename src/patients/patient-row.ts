@@ -4,10 +4,10 @@ import { rememberDeleted } from '@/db/deletion';
 import { editTime } from '@/db/edit-time';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
-import { searchKeyOf } from '@/search/search-key';
+import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
 import { fold, foldCode } from '@/text/fold';
 import { InputError } from '@/text/input-error';
-import { TEXT_FIELDS, type TextField } from './fields';
+import { searchKeyOf } from '@/text/search-key';
 import { bedSortKeyOf } from './order';
 
 // Every write to a patient goes through here, so that derived keys and edit times can't fall out of step.

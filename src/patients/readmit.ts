@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm/sql';
 import { rememberDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
 import { handover, type Patient } from '@/db/schema';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { isBlank } from '@/text/typed-text';
 import { acceptDetails } from './details';
-import { TEXT_FIELDS } from './fields';
 import { nextRoundPosition, readPatient, requireFreeMrn, revisePatient } from './patient-row';
 
 export type Readmission = Pick<Patient, 'areaId'> & Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis'>>;

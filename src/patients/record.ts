@@ -1,8 +1,8 @@
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
+import { FLAG_REASONS, type Flag, type TextField } from '@/tables/patient-fields';
 import { accept, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
-import { FLAG_REASONS, type Flag, type TextField } from './fields';
 import { revisePatient, type PatientChanges } from './patient-row';
 
 function reviewed({ carriedOver }: Patient, field: TextField): PatientChanges {

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm/sql';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { patient, settings } from '@/db/schema';
-import { readSettings } from '@/settings/settings-queries';
+import { readSettings } from '@/preferences/settings-queries';
 import { roundDay } from '@/time/calendar';
 import { resetTicks, revisePatient } from './patient-row';
 

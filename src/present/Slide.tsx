@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { usePageContent } from '@/patients/page/use-page-content';
+import { usePageContent } from '@/round/page/use-page-content';
 import { classes } from '@/ui/classes';
 import { useBottomClearance } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';

@@ -8,7 +8,7 @@ import { listingOf, placeAt } from '@/patients/round-place';
 import { useRoundPlace } from '@/patients/use-round-place';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Pager } from '@/ui/Pager';
+import { Pager } from '@/ui/pager/Pager';
 import { Slide } from './Slide';
 import { RAIL_WIDTH, SlideControls } from './SlideControls';
 import { useStage } from './use-stage';

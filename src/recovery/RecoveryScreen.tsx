@@ -7,15 +7,15 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { OpenProblem } from '@/db/open-notebook';
+import { useSession } from '@/db/use-session';
 import { useWords } from '@/i18n/use-words';
 import { StepScreen } from '@/lock/StepScreen';
 import { usePorts } from '@/ports/use-ports';
-import { LanguageSwitch } from '@/settings/LanguageSwitch';
-import { PointList } from '@/setup/PointList';
+import { LanguageSwitch } from '@/preferences/LanguageSwitch';
 import { SetupScreen, type SetupPurpose } from '@/setup/SetupScreen';
-import { useSession } from '@/shell/session';
 import { Button } from '@/ui/Button';
 import type { Glyph } from '@/ui/Icon';
+import { PointList } from '@/ui/PointList';
 
 const ICONS: Record<OpenProblem, Glyph> = {
   'missing-key': KeyRound,

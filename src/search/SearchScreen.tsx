@@ -10,13 +10,13 @@ import { FoundPatientRow } from '@/patients/FoundPatientRow';
 import { isBlank } from '@/text/typed-text';
 import { useToday } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
+import { SearchField } from '@/ui/forms/SearchField';
 import { Header } from '@/ui/Header';
 import type { InputHandle } from '@/ui/Input';
 import { useIsWide } from '@/ui/layout';
-import { List } from '@/ui/List';
+import { List } from '@/ui/lists/List';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
-import { SearchField } from '@/ui/SearchField';
 import { Text } from '@/ui/Text';
 import { MAX_HITS, searchPatients } from './search-patients';
 

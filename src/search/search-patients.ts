@@ -4,7 +4,7 @@ import { area, patient } from '@/db/schema';
 import { searchableSince } from '@/patients/discharge';
 import { SUMMARY_COLUMNS, type PatientSummary } from '@/patients/roster';
 import { LIMITS } from '@/text/limits';
-import { searchTerms } from './search-key';
+import { searchTerms } from '@/text/search-key';
 
 type SearchHit = PatientSummary & { areaName: string };
 

@@ -9,9 +9,9 @@ import type { Settings } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { Notice } from '@/setup/Notice';
-import { PointList } from '@/setup/PointList';
-import { Row, RowGroup } from '@/ui/Rows';
-import { openSheet } from '@/ui/sheet';
+import { Row, RowGroup } from '@/ui/lists/Rows';
+import { openSheet } from '@/ui/overlays/sheet';
+import { PointList } from '@/ui/PointList';
 
 export function AboutRows({ settings }: { settings: Settings }): ReactNode {
   const words = useWords();

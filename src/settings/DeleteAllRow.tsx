@@ -1,19 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { Settings } from '@/db/schema';
+import { useSession } from '@/db/use-session';
 import { useWords } from '@/i18n/use-words';
 import { useRequirePin } from '@/lock/use-require-pin';
 import { usePorts } from '@/ports/use-ports';
-import { useSession } from '@/shell/session';
+import { useLastBackup } from '@/preferences/use-last-backup';
 import { fold } from '@/text/fold';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { TextField } from '@/ui/Field';
-import { Row, RowGroup } from '@/ui/Rows';
-import { openSheet } from '@/ui/sheet';
+import { TextField } from '@/ui/forms/Field';
+import { Row, RowGroup } from '@/ui/lists/Rows';
+import { openSheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/Text';
 import { orderDeletion } from './delete-all';
-import { useLastBackup } from './use-last-backup';
 
 export function DeleteAllRow({ settings }: { settings: Settings }): ReactNode {
   const { label } = useWords().settings.deleteAll;

@@ -5,8 +5,8 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactNode } from 'react';
 import type { Settings } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
-import { Row, RowGroup } from '@/ui/Rows';
-import { useLastBackup } from './use-last-backup';
+import { useLastBackup } from '@/preferences/use-last-backup';
+import { Row, RowGroup } from '@/ui/lists/Rows';
 
 export function NotebookRows({ settings }: { settings: Settings }): ReactNode {
   const { settings: words, templates } = useWords();

@@ -9,13 +9,13 @@ import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useWords } from '@/i18n/use-words';
 import { setSeenResetTime } from '@/patients/seen';
 import { usePorts } from '@/ports/use-ports';
+import { changeDisplay } from '@/preferences/display-actions';
 import { Button } from '@/ui/Button';
-import { DateField } from '@/ui/Field';
-import { choose, type Option } from '@/ui/menu';
-import { Row, RowGroup } from '@/ui/Rows';
-import { openSheet } from '@/ui/sheet';
+import { DateField } from '@/ui/forms/Field';
+import { Row, RowGroup } from '@/ui/lists/Rows';
+import { choose, type Option } from '@/ui/overlays/menu';
+import { openSheet } from '@/ui/overlays/sheet';
 import { useAppearance, type Appearance } from '@/ui/theme';
-import { changeDisplay } from './display-actions';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 

@@ -10,16 +10,16 @@ import { FaceUnlockRow } from '@/lock/FaceUnlockRow';
 import { AUTO_LOCK_SECONDS } from '@/lock/lock-rules';
 import { NewPin } from '@/lock/NewPin';
 import { WITHOUT_PIN, withPin } from '@/lock/pin';
-import { newRecoveryKey, storeRecoveryVerifier } from '@/lock/recovery-key';
 import { RecoveryKeyStep } from '@/lock/RecoveryKeyStep';
 import { openPrompt } from '@/lock/use-prompt';
 import { useRequirePin } from '@/lock/use-require-pin';
 import { usePorts } from '@/ports/use-ports';
+import { changeSettings, readSettings } from '@/preferences/settings-queries';
+import { newRecoveryKey, storeRecoveryVerifier } from '@/secrets/recovery-key';
 import { Banner } from '@/ui/Banner';
-import { choose } from '@/ui/menu';
-import { Row, RowGroup, SwitchRow } from '@/ui/Rows';
-import { showToast } from '@/ui/toast';
-import { changeSettings, readSettings } from './settings-queries';
+import { Row, RowGroup, SwitchRow } from '@/ui/lists/Rows';
+import { choose } from '@/ui/overlays/menu';
+import { showToast } from '@/ui/overlays/toast';
 
 export function SecurityRows({ settings }: { settings: Settings }): ReactNode {
   const { lockEnabled, biometricEnabled, autoLockSeconds } = settings;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { LockNowButton } from '@/lock/LockNowButton';
+import { useSettings } from '@/preferences/use-settings';
 import { classes } from '@/ui/classes';
 import { Header } from '@/ui/Header';
 import { useIsWide } from '@/ui/layout';
@@ -12,7 +13,6 @@ import { DeleteAllRow } from './DeleteAllRow';
 import { NotebookRows } from './NotebookRows';
 import { PreferenceRows } from './PreferenceRows';
 import { SecurityRows } from './SecurityRows';
-import { useSettings } from './use-settings';
 
 export function SettingsScreen(): ReactNode {
   const { common } = useWords();

@@ -1,7 +1,7 @@
 import { databaseKeyItem, databaseName, lastSlot, slotItems, UNFINISHED_SLOT_ITEM } from '@/db/slots';
 import { PIN_ATTEMPTS_ITEM } from '@/lock/pin-guard';
 import type { Ports } from '@/ports';
-import { DISPLAY_ITEM } from './display-preferences';
+import { DISPLAY_ITEM } from '@/preferences/display-preferences';
 
 /** Holds the number of slots to delete, from the user's confirmation until nothing else is left. */
 const DELETING_ITEM = 'deleting-slots';

@@ -6,7 +6,7 @@ import { FaceUnlockRow } from '@/lock/FaceUnlockRow';
 import { NewPin } from '@/lock/NewPin';
 import { StepScreen } from '@/lock/StepScreen';
 import { Button } from '@/ui/Button';
-import { RowGroup, SwitchRow } from '@/ui/Rows';
+import { RowGroup, SwitchRow } from '@/ui/lists/Rows';
 import type { LockChoice } from './set-up-notebook';
 
 interface Props {

@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
-import { PointList } from './PointList';
+import { PointList } from '@/ui/PointList';
 
 /** The responsibility notice. */
 export function Notice(): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { Agreement } from '@/lock/Agreement';
 import { StepScreen } from '@/lock/StepScreen';
-import { LanguageSwitch } from '@/settings/LanguageSwitch';
+import { LanguageSwitch } from '@/preferences/LanguageSwitch';
 import { Button } from '@/ui/Button';
 import { useIsWide } from '@/ui/layout';
 import { Notice } from './Notice';

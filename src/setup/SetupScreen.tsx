@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useSession } from '@/db/use-session';
 import { useWords } from '@/i18n/use-words';
-import { newRecoveryKey } from '@/lock/recovery-key';
 import { RecoveryKeyStep } from '@/lock/RecoveryKeyStep';
 import { usePorts } from '@/ports/use-ports';
-import { useSession } from '@/shell/session';
+import { newRecoveryKey } from '@/secrets/recovery-key';
 import { Banner } from '@/ui/Banner';
 import { LockStep } from './LockStep';
 import { NoticeStep } from './NoticeStep';

@@ -2,8 +2,8 @@ import type { Notebook, Writer } from '@/db/notebook';
 import { createNotebook } from '@/db/open-notebook';
 import { settings } from '@/db/schema';
 import { WITHOUT_PIN, withPin } from '@/lock/pin';
-import { storeRecoveryVerifier } from '@/lock/recovery-key';
 import type { StoragePorts } from '@/ports';
+import { storeRecoveryVerifier } from '@/secrets/recovery-key';
 import { seedDefaultTemplates } from '@/templates/template-queries';
 
 export interface LockChoice {

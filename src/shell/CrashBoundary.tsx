@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { currentWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
-import { withdrawQuestion } from '@/ui/confirm';
 import { EmptyState } from '@/ui/EmptyState';
+import { withdrawQuestion } from '@/ui/overlays/confirm';
+import { closeSheet } from '@/ui/overlays/sheet';
 import { Screen } from '@/ui/Screen';
-import { closeSheet } from '@/ui/sheet';
 
 /** Drafts are held above this boundary, so they are still saved when a screen fails to draw. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {

@@ -2,8 +2,8 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Opening } from '@/db/open-notebook';
+import { useSession } from '@/db/use-session';
 import { usePalette } from '@/ui/theme';
-import { useSession } from './session';
 
 interface Props {
   phase: Opening['phase'];

@@ -6,17 +6,17 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Drafts } from '@/autosave/drafts';
 import { DraftsContext } from '@/autosave/use-drafts';
 import { NotebookProvider } from '@/db/NotebookProvider';
+import { SessionContext, type Session } from '@/db/use-session';
 import { followPresence } from '@/lock/lock-store';
 import { LockLayer } from '@/lock/LockLayer';
 import { PrivacyCover } from '@/lock/PrivacyCover';
 import { usePorts } from '@/ports/use-ports';
 import { Loading } from '@/ui/Loaded';
-import { Overlays } from '@/ui/Overlays';
+import { Overlays } from '@/ui/overlays/Overlays';
 import { TapShield } from '@/ui/TapShield';
 import { ThemeRoot } from '@/ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { FONTS } from './fonts';
-import { SessionContext, type Session } from './session';
 import { useStartUp } from './use-start-up';
 
 export function RootLayout(): ReactNode {

@@ -2,12 +2,12 @@ import type { Href } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import type { Drafts } from '@/autosave/drafts';
 import type { Opening } from '@/db/open-notebook';
+import type { Session } from '@/db/use-session';
 import { closePrompt } from '@/lock/use-prompt';
 import { usePorts } from '@/ports/use-ports';
-import { loadDisplay } from '@/settings/display-actions';
-import { withdrawQuestion } from '@/ui/confirm';
-import { closeSheet } from '@/ui/sheet';
-import type { Session } from './session';
+import { loadDisplay } from '@/preferences/display-actions';
+import { withdrawQuestion } from '@/ui/overlays/confirm';
+import { closeSheet } from '@/ui/overlays/sheet';
 import { shutDown, startAfterSetup, startUp } from './start-up';
 
 const HOMES = { 'first-run': '/welcome', recovery: '/recovery' } as const;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { isBlank } from '@/text/typed-text';
 import { Card } from '@/ui/Card';
+import { SectionLabel } from '@/ui/lists/Rows';
 import { Paragraphs } from '@/ui/Paragraphs';
-import { SectionLabel } from '@/ui/Rows';
 import { Text } from '@/ui/Text';
 
 export function Preview({ label, text, children }: { label: string; text: string; children?: ReactNode }): ReactNode {

@@ -3,7 +3,7 @@ import { AutosaveInput } from '@/autosave/AutosaveInput';
 import type { DraftTarget } from '@/autosave/drafts';
 import { useDrafts } from '@/autosave/use-drafts';
 import { useWords } from '@/i18n/use-words';
-import { Field } from '@/ui/Field';
+import { Field } from '@/ui/forms/Field';
 import { useIsWide } from '@/ui/layout';
 import type { Placeholder } from './fill-template';
 import { PlaceholderButtons } from './PlaceholderButtons';

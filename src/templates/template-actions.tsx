@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { Notebook } from '@/db/notebook';
 import type { Template } from '@/db/schema';
 import { currentWords } from '@/i18n/use-words';
-import { confirm } from '@/ui/confirm';
-import { openMenu } from '@/ui/menu';
-import { openSheet } from '@/ui/sheet';
-import { TextPrompt } from '@/ui/TextPrompt';
-import { showToast } from '@/ui/toast';
+import { TextPrompt } from '@/ui/forms/TextPrompt';
+import { confirm } from '@/ui/overlays/confirm';
+import { openMenu } from '@/ui/overlays/menu';
+import { openSheet } from '@/ui/overlays/sheet';
+import { showToast } from '@/ui/overlays/toast';
 import { DEFAULT_TEMPLATES } from './default-templates';
 import {
   addTemplate,

@@ -14,7 +14,7 @@ import { usePorts } from '@/ports/use-ports';
 import { hasArabic } from '@/text/direction';
 import { classes } from './classes';
 import { useIsConcealed } from './Concealable';
-import { SheetTypingContext } from './sheet';
+import { SheetTypingContext } from './overlays/sheet';
 import { usePalette } from './theme';
 
 export type InputHandle = Pick<TextInput, 'focus' | 'blur' | 'clear' | 'isFocused'>;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
-import { useFooterMeasure } from './footer-heights';
 import { useBottomClearance } from './layout';
+import { useFooterMeasure } from './overlays/footer-heights';
 
 const WIDTHS = { column: 'max-w-column', wide: 'max-w-wide', full: '' };
 const FILL = { flex: 1 };

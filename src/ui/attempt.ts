@@ -1,6 +1,6 @@
 import { currentWords } from '@/i18n/use-words';
 import { InputError } from '@/text/input-error';
-import { showToast } from './toast';
+import { showToast } from './overlays/toast';
 
 /** Runs what the user asked for, and tells them if it fails. The error isn't logged, as it could quote patient text. */
 export async function attempt(action: () => unknown): Promise<void> {

@@ -1,12 +1,12 @@
 import { randomUUID, webcrypto } from 'node:crypto';
+import { openBackup } from '@/backup-file/read-backup';
+import { BACKUP_TABLES } from '@/backup-file/rows';
 import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
-import { openBackup } from '@/backup/file/read-backup';
-import { BACKUP_TABLES } from '@/backup/file/rows';
-import { applyImport } from '@/backup/import/apply-import';
-import { previewImport } from '@/backup/import/preview-import';
-import { NO_CHOICES, withChoice } from '@/backup/import/rules/choices';
 import * as schema from '@/db/schema';
 import { en } from '@/i18n/en';
+import { applyImport } from '@/merge/apply-import';
+import { previewImport } from '@/merge/preview-import';
+import { NO_CHOICES, withChoice } from '@/merge/rules/choices';
 import { saveNote } from '@/notes/note-queries';
 import { saveField } from '@/patients/record';
 import { fakeClock, fakePorts } from '../fakes/ports';

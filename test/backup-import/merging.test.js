@@ -1,8 +1,8 @@
-import { fateOf, NO_CHOICES } from '@/backup/import/rules/choices';
-import { contains } from '@/backup/import/rules/lost-text';
-import { groupOf } from '@/backup/import/rules/preview';
 import { earlierVersion, followUp, handover } from '@/db/schema';
+import { contains } from '@/earlier-versions/lost-text';
 import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { fateOf, NO_CHOICES } from '@/merge/rules/choices';
+import { groupOf } from '@/merge/rules/preview';
 import { deleteNote, readNotes } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';

@@ -1,11 +1,11 @@
 import { addArea, deleteArea, renameArea } from '@/areas/area-queries';
-import { openBackup } from '@/backup/file/read-backup';
-import { startBackup } from '@/backup/file/write-backup';
+import { openBackup } from '@/backup-file/read-backup';
+import { startBackup } from '@/backup-file/write-backup';
 import { template } from '@/db/schema';
 import { en } from '@/i18n/en';
 import { movePatient } from '@/patients/roster';
 import { setSeenResetTime } from '@/patients/seen';
-import { changeSettings, readSettings } from '@/settings/settings-queries';
+import { changeSettings, readSettings } from '@/preferences/settings-queries';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
 import { addTemplate, deleteTemplate, restoreDefaultTemplates, saveTemplate } from '@/templates/template-queries';
 import { MemoryFile } from '../fakes/files';

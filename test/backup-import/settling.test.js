@@ -1,16 +1,9 @@
 import { addArea, deleteArea } from '@/areas/area-queries';
-import {
-  fateOf,
-  followsForAll,
-  needsChecking,
-  NO_CHOICES,
-  unconfirmedByName,
-  withChoice,
-} from '@/backup/import/rules/choices';
-import { groupOf } from '@/backup/import/rules/preview';
-import { OutdatedPreview } from '@/backup/import/store/outdated-preview';
 import { handover, note } from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
+import { fateOf, followsForAll, needsChecking, NO_CHOICES, unconfirmedByName, withChoice } from '@/merge/rules/choices';
+import { groupOf } from '@/merge/rules/preview';
+import { OutdatedPreview } from '@/merge/store/outdated-preview';
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
 import { movePatient } from '@/patients/roster';

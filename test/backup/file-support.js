@@ -1,5 +1,5 @@
 import { webcrypto } from 'node:crypto';
-import { openBackup } from '@/backup/file/read-backup';
+import { openBackup } from '@/backup-file/read-backup';
 import { MemoryFile } from '../fakes/files';
 
 const real = webcrypto.subtle;

@@ -1,8 +1,9 @@
 import { createCipheriv, pbkdf2Sync } from 'node:crypto';
 import { getTableColumns } from 'drizzle-orm/utils';
 import fc from 'fast-check';
-import { openBackup, readHeader } from '@/backup/file/read-backup';
-import { BACKUP_TABLES, fieldsOf, OLDEST } from '@/backup/file/rows';
+import { openBackup, readHeader } from '@/backup-file/read-backup';
+import { BACKUP_TABLES, fieldsOf } from '@/backup-file/rows';
+import { OLDEST } from '@/db/edit-time';
 import * as schema from '@/db/schema';
 import { en } from '@/i18n/en';
 import { MemoryFile } from '../fakes/files';

@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { deletePatient } from '@/patients/delete-patients';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -6,7 +6,7 @@ import { deleteNote, saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
 import { afterKill } from '../fakes/database';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { editHandover, wardOf } from '../support/notebook';
 import { decryptedFiles } from './decrypt';
 

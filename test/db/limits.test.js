@@ -1,10 +1,10 @@
 import { addArea, renameArea } from '@/areas/area-queries';
 import { Drafts } from '@/autosave/drafts';
+import { WRITTEN_FIELDS } from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
-import { WRITTEN_FIELDS } from '@/handover/blocks';
 import { saveEdit } from '@/handover/edits';
-import { TEXT_FIELDS } from '@/patients/fields';
 import { raiseFlag } from '@/patients/record';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { addTemplate } from '@/templates/template-queries';
 import { LIMITS } from '@/text/limits';
 import { colleagues, doctors } from '../backup-import/doctors';

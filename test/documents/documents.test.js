@@ -7,7 +7,7 @@ import { handoverHtml } from '@/handover/handover-html';
 import { handoverText } from '@/handover/handover-text';
 import { listHtml } from '@/handover/list-html';
 import { en } from '@/i18n/en';
-import { TEXT_FIELDS } from '@/patients/fields';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { fakePorts } from '../fakes/ports';
 import { NOW, patientWith, rightToLeft } from './plain-rows';
 

@@ -11,7 +11,7 @@ import {
 } from '@/follow-ups/follow-up-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 
 const at = (time) => new Date(`2027-01-07T${time}`).toISOString();

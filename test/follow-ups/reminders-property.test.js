@@ -5,7 +5,7 @@ import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/f
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 

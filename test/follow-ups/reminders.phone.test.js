@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { router } from 'expo-router';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { withPin } from '@/lock/pin';
-import { changeSettings } from '@/settings/settings-queries';
+import { changeSettings } from '@/preferences/settings-queries';
 import { fullDisk } from '../fakes/database';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

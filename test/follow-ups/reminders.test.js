@@ -5,7 +5,7 @@ import { saveNote } from '@/notes/note-queries';
 import { editDetails } from '@/patients/details';
 import { raiseFlag, saveField } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 

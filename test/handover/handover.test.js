@@ -1,7 +1,7 @@
 import { addArea, setAreaSort } from '@/areas/area-queries';
 import { handover } from '@/db/schema';
 import { addFollowUp, completeFollowUp } from '@/follow-ups/follow-up-queries';
-import { entriesOf } from '@/handover/blocks';
+import { blockFieldsOf } from '@/handover/blocks';
 import { chooseSeverity, keepEdits, regenerate, saveEdit } from '@/handover/edits';
 import { readHandover } from '@/handover/handover-queries';
 import { handoverText } from '@/handover/handover-text';
@@ -155,7 +155,7 @@ test('readmission clears edits and marks old text, and a change of language outd
   await addFollowUp(notebook, id, { text: 'Repeat K', dueAt: TWO_PM });
   await edit('summary', 'Back again');
   await edit('actionList', 'Repeat K and gas');
-  const states = entriesOf(await block(id, rightToLeft)).map(({ state }) => state);
+  const states = blockFieldsOf(await block(id, rightToLeft)).map(({ state }) => state);
   expect(states).toEqual(['generated', 'edited', 'edited', 'generated', 'generated']);
 });
 
@@ -241,7 +241,7 @@ test('a change of flag outdates every edit, and Regenerate also drops one that t
   expect((await entry('actionList')).edit.staleness).toBe('flags');
   await regenerate(
     notebook,
-    entriesOf(await block()).filter(({ state }) => state !== 'generated'),
+    blockFieldsOf(await block()).filter(({ state }) => state !== 'generated'),
   );
   await clearFlag(notebook, id, 'followFlag');
   expect(await entry('illnessSeverity')).toMatchObject({ value: 'stable', state: 'generated' });
@@ -265,7 +265,7 @@ test('Undo of Regenerate brings back each edit but those made since', async () =
   const { notebook, block, entry, edit } = await handoverOf();
   await edit('summary', 'Improving');
   await edit('actionList', 'Call the son');
-  const undo = await regenerate(notebook, entriesOf(await block()));
+  const undo = await regenerate(notebook, blockFieldsOf(await block()));
   await edit('actionList', 'Repeat K');
   await undo();
   expect([(await entry('summary')).value, (await entry('actionList')).value]).toEqual(['Improving', 'Repeat K']);

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { LayoutRoot } from '@/native/LayoutRoot';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeXlsx } from 'hucre/xlsx';
 import { fullDisk } from '../fakes/database';
-import { quickPorts } from '../lock/quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -4,17 +4,17 @@ import { followPresence, tellLock } from '@/lock/lock-store';
 import { withPin } from '@/lock/pin';
 import { PIN_ATTEMPTS_ITEM } from '@/lock/pin-guard';
 import { PrivacyCover } from '@/lock/PrivacyCover';
-import { isRecoveryKey } from '@/lock/recovery-key';
 import { StepScreen } from '@/lock/StepScreen';
 import { closePrompt, openPrompt } from '@/lock/use-prompt';
 import { PortsContext } from '@/ports/use-ports';
-import { changeSettings } from '@/settings/settings-queries';
-import { TextField } from '@/ui/Field';
-import { showToast } from '@/ui/toast';
+import { changeSettings } from '@/preferences/settings-queries';
+import { isRecoveryKey } from '@/secrets/recovery-key';
+import { TextField } from '@/ui/forms/Field';
+import { showToast } from '@/ui/overlays/toast';
 import { redirectSystemPath } from '../../app/+native-intent';
+import { quickPorts } from '../fakes/quick-ports';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
-import { quickPorts } from './quick-ports';
 
 const MOUNTED = { includeHiddenElements: true };
 

@@ -2,9 +2,9 @@ import { pbkdf2Sync } from 'node:crypto';
 import { waitLeftMs } from '@/lock/attempts';
 import { isPin, pinLength, WITHOUT_PIN, withPin } from '@/lock/pin';
 import { PinGuard } from '@/lock/pin-guard';
-import { isRecoveryKey, newRecoveryKey, storeRecoveryVerifier } from '@/lock/recovery-key';
+import { isRecoveryKey, newRecoveryKey, storeRecoveryVerifier } from '@/secrets/recovery-key';
 import { fakeClock, fakePorts } from '../fakes/ports';
-import { quickPorts } from './quick-ports';
+import { quickPorts } from '../fakes/quick-ports';
 
 async function guarded() {
   const ports = quickPorts();

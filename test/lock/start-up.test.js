@@ -4,15 +4,15 @@ import { template } from '@/db/schema';
 import { databaseKeyItem, databaseName, recoveryVerifierItem } from '@/db/slots';
 import { followPresence, lockStore, tellLock, whenUnlocked } from '@/lock/lock-store';
 import { PIN_ATTEMPTS_ITEM } from '@/lock/pin-guard';
-import { isRecoveryKey } from '@/lock/recovery-key';
+import { storeDisplay } from '@/preferences/display-preferences';
+import { changeSettings, readSettings } from '@/preferences/settings-queries';
+import { isRecoveryKey } from '@/secrets/recovery-key';
 import { orderDeletion } from '@/settings/delete-all';
-import { storeDisplay } from '@/settings/display-preferences';
-import { changeSettings, readSettings } from '@/settings/settings-queries';
 import { setUpNotebook } from '@/setup/set-up-notebook';
 import { shutDown, startAfterSetup, startUp } from '@/shell/start-up';
 import { fullDisk } from '../fakes/database';
+import { quickPorts } from '../fakes/quick-ports';
 import { RECOVERY_KEY, wardOf } from '../support/notebook';
-import { quickPorts } from './quick-ports';
 
 const CHOICES = { recoveryKey: '1111-2222-3333-4444-5555-6666', lock: { pin: '1234', faceUnlock: false } };
 

@@ -1,6 +1,6 @@
 import { readAreaProgress } from '@/areas/area-queries';
-import { readEarlierVersions } from '@/backup/import/store/earlier-versions';
 import * as schema from '@/db/schema';
+import { readEarlierVersions } from '@/earlier-versions/version-queries';
 import { readOpenFollowUps } from '@/follow-ups/follow-up-queries';
 import { readNotes } from '@/notes/note-queries';
 import { sortPatients } from '@/patients/order';

@@ -1,5 +1,4 @@
 import { changeAppState } from './libraries';
-import './compiled-styles';
 import path from 'node:path';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
@@ -9,13 +8,14 @@ import requireContext from 'expo-router/build/testing-library/require-context-po
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { devicePorts } from '@/native';
-import { DateField, TextField } from '@/ui/Field';
+import { DateField, TextField } from '@/ui/forms/Field';
+import { openSheet } from '@/ui/overlays/sheet';
 import { PALETTES } from '@/ui/palette';
-import { openSheet } from '@/ui/sheet';
 import { useAppearance } from '@/ui/theme';
 import { wardOf } from '../support/notebook';
-import '../support/render-app';
 import { openDialogs } from './date-dialogs';
+import './compiled-styles';
+import '../support/render-app';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 

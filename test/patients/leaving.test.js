@@ -41,6 +41,7 @@ async function busyWard() {
       ...texts,
       editedFrom: { summary: '' },
       editTimes: {},
+      stamps: {},
       editedAt: writer.at,
     });
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { dischargePatient } from '@/patients/discharge';
-import { matchesSearch, searchKeyOf, searchTerms } from '@/search/search-key';
 import { searchPatients } from '@/search/search-patients';
+import { matchesSearch, searchKeyOf, searchTerms } from '@/text/search-key';
 import { wardOf } from '../support/notebook';
 
 const PATIENTS = [

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { en } from '@/i18n/en';
-import { TEXT_FIELDS } from '@/patients/fields';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { exportText, fillTemplate, templateValues, unknownPlaceholders } from '@/templates/fill-template';
 import { NOW, patientWith, rightToLeft } from '../documents/plain-rows';
 

@@ -1,7 +1,7 @@
 import { deletedId } from '@/db/schema';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
-import { changeSettings } from '@/settings/settings-queries';
+import { changeSettings } from '@/preferences/settings-queries';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
 import { filledNote, readExportChoices } from '@/templates/export/export-queries';
 import {

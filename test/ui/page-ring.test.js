@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { idInSlot, moveRing, SLOTS } from '@/ui/page-ring';
+import { idInSlot, moveRing, SLOTS } from '@/ui/pager/page-ring';
 
 const ids = [...'abcdef'];
 const slotsOf = (ring) => SLOTS.map((slot) => idInSlot(ring, ids, slot));

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openPrompt, closePrompt } from '@/lock/use-prompt';
-import { showToast } from '@/ui/toast';
+import { closePrompt, openPrompt } from '@/lock/use-prompt';
+import { showToast } from '@/ui/overlays/toast';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -1,1 +1,1 @@
-export { AreasScreen as default } from '@/areas/AreasScreen';
+export { AreasScreen as default } from '@/home/AreasScreen';

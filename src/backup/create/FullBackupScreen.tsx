@@ -6,17 +6,17 @@ import type { ReactNode } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
-import { changeSettings } from '@/settings/settings-queries';
+import { changeSettings } from '@/preferences/settings-queries';
 import { attempt } from '@/ui/attempt';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { goBack } from '@/ui/navigation';
+import { PointList } from '@/ui/PointList';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { makeFullBackup } from './make-files';
 import { OutgoingFooter } from './OutgoingFooter';
-import { Points } from './Points';
 import { SecretFields } from './SecretFields';
 import { useOutgoingFile } from './use-outgoing-file';
 import { useSecretForm } from './use-secret-form';
@@ -47,10 +47,10 @@ export function FullBackupScreen(): ReactNode {
               onNext={form.focusRepeat}
               onSubmit={make}
             />
-            <Points
+            <PointList
               points={[
-                [KeyRound, full.opensWith],
-                [HardDrive, notKeptHere],
+                { icon: KeyRound, message: full.opensWith },
+                { icon: HardDrive, message: notKeptHere },
               ]}
             />
           </>

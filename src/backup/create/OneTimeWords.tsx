@@ -7,9 +7,9 @@ import { useWords } from '@/i18n/use-words';
 import { ALWAYS_LTR } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
+import { PointList } from '@/ui/PointList';
 import { ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Points } from './Points';
 
 export function OneTimeWords({ passphrase, patients }: { passphrase: string; patients: number }): ReactNode {
   const { share } = useWords().backup;
@@ -42,10 +42,10 @@ export function OneTimeWords({ passphrase, patients }: { passphrase: string; pat
         </View>
       </Card>
       <Banner tint="warn" icon={Split} {...share.anotherRoute} />
-      <Points
+      <PointList
         points={[
-          [EyeOff, share.shownOnce],
-          [FileInput, share.howToOpen],
+          { icon: EyeOff, message: share.shownOnce },
+          { icon: FileInput, message: share.howToOpen },
         ]}
       />
     </ScreenBody>

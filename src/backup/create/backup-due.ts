@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Reader } from '@/db/notebook';
-import { readSettings } from '@/settings/settings-queries';
+import { readSettings } from '@/preferences/settings-queries';
 
 const QUIET_DAYS = 7;
 /** Work happens in a table's newest rows, and looking no further keeps a large notebook as quick as a small one. */

@@ -1,13 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { BackupError, problemOf } from '@/backup-file/backup-error';
+import type { ReportProgress } from '@/backup-file/progress';
+import { openBackup } from '@/backup-file/read-backup';
+import { countRows, pagesOf, patientsOnly, WHOLE_NOTEBOOK, type Selection } from '@/backup-file/snapshot';
+import { startBackup, type Sealing } from '@/backup-file/write-backup';
 import type { Notebook } from '@/db/notebook';
-import { readRecoveryVerifier } from '@/lock/recovery-key';
 import type { Ports } from '@/ports';
 import type { TemporaryFile } from '@/ports/files';
-import { BackupError, problemOf } from '../file/backup-error';
-import { openBackup } from '../file/read-backup';
-import { startBackup, type Sealing } from '../file/write-backup';
-import type { ReportProgress } from '../progress';
-import { countRows, pagesOf, patientsOnly, WHOLE_NOTEBOOK, type Selection } from './snapshot';
+import { readRecoveryVerifier } from '@/secrets/recovery-key';
 
 type FilePorts = Pick<Ports, 'clock' | 'crypto' | 'database' | 'device' | 'files' | 'keyStore'>;
 

@@ -3,13 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDrafts } from '@/autosave/use-drafts';
+import { BackupError, problemOf } from '@/backup-file/backup-error';
+import type { ReportProgress } from '@/backup-file/progress';
 import { useWords } from '@/i18n/use-words';
 import { useRequirePin } from '@/lock/use-require-pin';
 import type { TemporaryFile } from '@/ports/files';
 import { usePorts } from '@/ports/use-ports';
-import { confirm, type Question } from '@/ui/confirm';
-import { BackupError, problemOf } from '../file/backup-error';
-import type { ReportProgress } from '../progress';
+import { confirm, type Question } from '@/ui/overlays/confirm';
 import { useLongWork, type LongWork } from '../use-long-work';
 
 /** A share sheet doesn't report whether anything was sent, so a file is only ever known to have been offered. */

@@ -1,8 +1,8 @@
 import { useForm, type Control } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
-import { canonicalRecoveryKey, isRecoveryKey } from '@/lock/recovery-key';
 import { usePorts } from '@/ports/use-ports';
-import { useClearOnChange } from '@/ui/use-clear-on-change';
+import { canonicalRecoveryKey, isRecoveryKey } from '@/secrets/recovery-key';
+import { useClearOnChange } from '@/ui/forms/use-clear-on-change';
 import { isLongEnough, MIN_PASSPHRASE_LENGTH } from './passphrase';
 
 export interface SecretValues {

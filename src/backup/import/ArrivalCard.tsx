@@ -2,16 +2,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { choiceFor, fateOf, isDoubtful, withChoice, type PatientChoice } from '@/merge/rules/choices';
+import type { Arrival, Brief } from '@/merge/rules/preview';
 import { BedBadge } from '@/patients/BedBadge';
-import { Nameplate } from '@/patients/Nameplate';
 import { ageAndSex, mrnLabel } from '@/patients/describe';
+import { Nameplate } from '@/patients/Nameplate';
 import { noonOn } from '@/time/calendar';
-import { TickRow } from '@/ui/Rows';
+import { TickRow } from '@/ui/lists/Rows';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { MatchQuestions } from './MatchQuestions';
-import { choiceFor, fateOf, isDoubtful, withChoice, type PatientChoice } from './rules/choices';
-import type { Arrival, Brief } from './rules/preview';
 import type { ImportFlow } from './use-import';
 
 interface Props extends Pick<ImportFlow, 'choices' | 'setChoices'> {

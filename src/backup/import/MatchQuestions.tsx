@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { isDoubtful, WAYS, type PatientChoice } from '@/merge/rules/choices';
+import { differingVitals, type Vital } from '@/merge/rules/merge-patient';
+import type { Arrival, Pairing } from '@/merge/rules/preview';
 import { safetyText } from '@/patients/describe';
 import { isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
-import { Choices } from '@/ui/Choices';
-import { TickRow } from '@/ui/Rows';
+import { Choices } from '@/ui/forms/Choices';
+import { TickRow } from '@/ui/lists/Rows';
 import { Text } from '@/ui/Text';
-import { isDoubtful, WAYS, type PatientChoice } from './rules/choices';
-import { differingVitals, type Vital } from './rules/merge-patient';
-import type { Arrival, Pairing } from './rules/preview';
 
 interface Props {
   arrival: Arrival & { match: Pairing };

@@ -3,21 +3,6 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAreas } from '@/areas/use-areas';
 import { useWords } from '@/i18n/use-words';
-import { joinFields } from '@/text/direction';
-import { useToday } from '@/time/use-now';
-import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { Concealable } from '@/ui/Concealable';
-import { confirm } from '@/ui/confirm';
-import { List } from '@/ui/List';
-import { choose } from '@/ui/menu';
-import { SectionLabel } from '@/ui/Rows';
-import { ScreenFooter } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
-import { useAnnouncement } from '@/ui/use-announcement';
-import { LongWorkView } from '../LongWorkView';
-import { ArrivalCard } from './ArrivalCard';
-import { PreviewSummary } from './PreviewSummary';
 import {
   chosenArea,
   fateOf,
@@ -26,9 +11,24 @@ import {
   unconfirmedByName,
   WAYS,
   withChoice,
-} from './rules/choices';
-import type { Arrival, Preview } from './rules/preview';
-import { previewItems } from './rules/preview-items';
+} from '@/merge/rules/choices';
+import type { Arrival, Preview } from '@/merge/rules/preview';
+import { previewItems } from '@/merge/rules/preview-items';
+import { joinFields } from '@/text/direction';
+import { useToday } from '@/time/use-now';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Concealable } from '@/ui/Concealable';
+import { List } from '@/ui/lists/List';
+import { SectionLabel } from '@/ui/lists/Rows';
+import { confirm } from '@/ui/overlays/confirm';
+import { choose } from '@/ui/overlays/menu';
+import { ScreenFooter } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { LongWorkView } from '../LongWorkView';
+import { ArrivalCard } from './ArrivalCard';
+import { PreviewSummary } from './PreviewSummary';
 import type { ImportFlow } from './use-import';
 
 export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Preview }): ReactNode {

@@ -3,14 +3,14 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
+import { chosenArea, needsChecking } from '@/merge/rules/choices';
+import { groupOf, type IncomingArea, type Preview } from '@/merge/rules/preview';
 import { isolate } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { CARD } from '@/ui/Card';
-import { choose, type Option } from '@/ui/menu';
-import { Row, RowGroup, TickRow } from '@/ui/Rows';
+import { Row, RowGroup, TickRow } from '@/ui/lists/Rows';
+import { choose, type Option } from '@/ui/overlays/menu';
 import { Text } from '@/ui/Text';
-import { chosenArea, needsChecking } from './rules/choices';
-import { groupOf, type IncomingArea, type Preview } from './rules/preview';
 import type { ImportFlow } from './use-import';
 
 const COUNTED = ['new', 'matched', 'unchanged'] as const;

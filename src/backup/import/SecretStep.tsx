@@ -1,18 +1,18 @@
 import Eye from 'lucide-react-native/icons/eye';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
+import type { BackupHeader } from '@/backup-file/header';
 import { useWords } from '@/i18n/use-words';
 import type { TemporaryFile } from '@/ports/files';
 import { ALWAYS_LTR } from '@/text/direction';
 import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Choices';
-import { TextField } from '@/ui/Field';
-import { Row, RowGroup } from '@/ui/Rows';
+import { Chip } from '@/ui/forms/Choices';
+import { TextField } from '@/ui/forms/Field';
+import { Row, RowGroup } from '@/ui/lists/Rows';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import type { BackupHeader } from '../file/header';
 import { LongWorkView } from '../LongWorkView';
 import type { ImportFlow } from './use-import';
 

@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDrafts } from '@/autosave/use-drafts';
+import { BackupError, problemOf } from '@/backup-file/backup-error';
+import type { BackupHeader } from '@/backup-file/header';
+import { openBackup, readHeader, type OpenBackup } from '@/backup-file/read-backup';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
+import { applyImport, type ImportResult } from '@/merge/apply-import';
+import { previewImport } from '@/merge/preview-import';
+import { NO_CHOICES, type Choices } from '@/merge/rules/choices';
+import type { Preview } from '@/merge/rules/preview';
+import { OutdatedPreview } from '@/merge/store/outdated-preview';
 import type { TemporaryFile } from '@/ports/files';
 import { usePorts } from '@/ports/use-ports';
-import { BackupError, problemOf } from '../file/backup-error';
-import type { BackupHeader } from '../file/header';
-import { openBackup, readHeader, type OpenBackup } from '../file/read-backup';
 import { useLongWork, type LongWork } from '../use-long-work';
-import { applyImport, type ImportResult } from './apply-import';
-import { previewImport } from './preview-import';
-import { NO_CHOICES, type Choices } from './rules/choices';
-import type { Preview } from './rules/preview';
-import { OutdatedPreview } from './store/outdated-preview';
 
 export type ImportStep =
   | { name: 'pick' }

@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm/sql';
 import { insertArea } from '@/areas/area-queries';
-import { lostTexts, type LostText } from '@/backup/import/rules/lost-text';
-import { keepLostTexts } from '@/backup/import/store/earlier-versions';
 import { insertRows, isAmong } from '@/db/batches';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, handover, patient, type FollowUp, type Patient } from '@/db/schema';
+import { lostTexts, type LostText } from '@/earlier-versions/lost-text';
+import { keepLostTexts } from '@/earlier-versions/version-queries';
 import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
 import { markDischarged } from '@/patients/discharge';
 import {
@@ -20,7 +20,7 @@ import {
 import { markReadmitted } from '@/patients/readmit';
 import { isProse } from '../table';
 import type { Destination } from './destinations';
-import { outcomeOf, type Entry, type Plan } from './plan-import';
+import { outcomeOf, type Plan, type PlannedPatient } from './plan-import';
 
 /** Puts back every row that a plan touched. Right only while nothing else has been edited. */
 export type Reversal = (writer: Writer) => Promise<void>;
@@ -43,7 +43,7 @@ class Places {
   }
 }
 
-function replacedTexts({ record, differences, listed }: Entry): LostText[] {
+function replacedTexts({ record, differences, listed }: PlannedPatient): LostText[] {
   if (!record) return [];
   const replaced = differences.filter(({ field, on }) => on && isProse(field));
   const sides = [listed.values, record].map((side) =>
@@ -52,7 +52,7 @@ function replacedTexts({ record, differences, listed }: Entry): LostText[] {
   return lostTexts({ patientId: record.id, ownerId: record.id }, sides);
 }
 
-async function updateRecord(writer: Writer, record: Patient, entry: Entry, places: Places): Promise<void> {
+async function updateRecord(writer: Writer, record: Patient, entry: PlannedPatient, places: Places): Promise<void> {
   const { listed, destination, bed, moves, fills, differences } = entry;
   const fields: string[] = [...fills, ...differences.flatMap(({ field, on }) => (on ? field : []))];
   const taken: PatientChanges = Object.fromEntries(

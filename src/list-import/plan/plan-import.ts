@@ -22,7 +22,7 @@ export const ENTRY_KINDS = ['unsure', 'back', 'changed', 'moved', 'new', 'same']
 
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export interface Entry {
+export interface PlannedPatient {
   kind: EntryKind;
   listed: ListedPatient;
   destination: Destination;
@@ -42,7 +42,7 @@ export interface Entry {
 }
 
 export interface Plan {
-  entries: Entry[];
+  entries: PlannedPatient[];
   /** Active in one of the list's areas, but not on the list. */
   unlisted: { patient: ActivePatient; discharge: Tick }[];
   destinations: Destination[];
@@ -57,7 +57,7 @@ function withoutMrn({ values: { mrn = '', ...values }, remarks, ...listed }: Lis
   return { ...listed, values, remarks: [...remarks, { role: 'mrn', written: mrn, cause: 'mrnTaken' }] };
 }
 
-function newEntry(listed: ListedPatient, destination: Destination, { ticks }: Decisions): Entry {
+function newEntry(listed: ListedPatient, destination: Destination, { ticks }: Decisions): PlannedPatient {
   const key = `add:${listed.line}`;
   return {
     kind: listed.doubt ? 'unsure' : 'new',
@@ -73,7 +73,12 @@ function newEntry(listed: ListedPatient, destination: Destination, { ticks }: De
   };
 }
 
-function matchedEntry(asNew: Entry, match: KnownMatch, nameIsShared: boolean, decisions: Decisions): Entry {
+function matchedEntry(
+  asNew: PlannedPatient,
+  match: KnownMatch,
+  nameIsShared: boolean,
+  decisions: Decisions,
+): PlannedPatient {
   const { listed, destination } = asNew;
   const { record } = match;
   const tick = <State>(topic: string, usual: State): Tick<boolean | State> => {
@@ -138,14 +143,14 @@ export function planImport(preview: Preview, thisAreaId: string, decisions: Deci
     if (!matchedIds.has(each.id)) unmatched.set(name, each);
   }
 
-  const entries = patients.map((listed, index): Entry => {
+  const entries = patients.map((listed, index): PlannedPatient => {
     const [match, name] = [matches[index], nameKey(listed.values.name)];
     const asNew = newEntry(listed, destinations.get(destinationKey(listed.ward))!, decisions);
     if (!match) return { ...asNew, namesake: unmatched.get(name) };
     return matchedEntry(asNew, match, (bearers.get(name) ?? 0) > 1, decisions);
   });
 
-  const crossedOff = ({ included, listed: { doubt } }: Entry): boolean =>
+  const crossedOff = ({ included, listed: { doubt } }: PlannedPatient): boolean =>
     !included.on && (doubt === 'struck' || doubt === 'hidden' || doubt === 'gone');
   const listedIds = new Set(entries.map((entry) => !crossedOff(entry) && entry.record?.id));
   const areaIds = new Set([...destinations.values()].map(({ areaId }) => areaId));
@@ -158,7 +163,7 @@ export function planImport(preview: Preview, thisAreaId: string, decisions: Deci
   return { entries, unlisted, destinations: [...destinations.values()] };
 }
 
-export function outcomeOf({ included, record, moves, fills, differences, jobs }: Entry): keyof Tally | null {
+export function outcomeOf({ included, record, moves, fills, differences, jobs }: PlannedPatient): keyof Tally | null {
   if (!included.on) return null;
   if (!record) return 'added';
   if (record.status === 'discharged') return 'readmitted';

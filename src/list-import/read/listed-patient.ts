@@ -1,5 +1,5 @@
 import type { Details } from '@/patients/details';
-import type { TextField } from '@/patients/fields';
+import type { TextField } from '@/tables/patient-fields';
 import type { Doubt, Role } from '../table';
 
 /** Only what the list gives: a blank cell leaves its field out. */

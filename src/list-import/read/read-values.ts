@@ -1,6 +1,6 @@
 import { isTooLong } from '@/db/text-size';
 import { acceptDetails, ageDisagrees, type TypedDetails } from '@/patients/details';
-import { TEXT_FIELDS } from '@/patients/fields';
+import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { InputError } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
 import type { Role, Written } from '../table';

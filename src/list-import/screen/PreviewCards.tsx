@@ -8,8 +8,8 @@ import { BLANK_PATIENT } from '@/patients/patient-row';
 import type { PatientSummary } from '@/patients/roster';
 import { joinFields } from '@/text/direction';
 import { CARD } from '@/ui/Card';
-import { Choices } from '@/ui/Choices';
-import type { Entry, Plan } from '../plan/plan-import';
+import { Choices } from '@/ui/forms/Choices';
+import type { Plan, PlannedPatient } from '../plan/plan-import';
 import type { ListedField } from '../read/listed-patient';
 import { excerpt, remarkText, roleLabel, valueText } from './describe-list';
 import { CardHead, Caution, Difference, Value, type OnTick } from './PreviewParts';
@@ -41,7 +41,7 @@ function inFull(known: PatientSummary, { areas, today }: Shared, words: Words): 
 }
 
 /** One listed patient, as they would be stored. */
-export function EntryCard({ entry, ...shared }: Shared & { entry: Entry }): ReactNode {
+export function EntryCard({ entry, ...shared }: Shared & { entry: PlannedPatient }): ReactNode {
   const words = useWords();
   const { listImport, direction } = words;
   const { areas, areaId, today, onTick } = shared;

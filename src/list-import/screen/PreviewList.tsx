@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { useToday } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
-import { SectionLabel } from '@/ui/Rows';
+import { List } from '@/ui/lists/List';
+import { SectionLabel } from '@/ui/lists/Rows';
 import { Tag, type Tint } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { ENTRY_KINDS, type Entry, type EntryKind, type Plan } from '../plan/plan-import';
+import { ENTRY_KINDS, type EntryKind, type Plan, type PlannedPatient } from '../plan/plan-import';
 import type { Preview } from '../plan/read-preview';
 import type { SkippedRow } from '../read/read-list';
 import { excerpt } from './describe-list';
@@ -17,12 +17,12 @@ import type { OnTick } from './PreviewParts';
 
 type Section = EntryKind | 'unlisted' | 'skipped';
 type Heading = { section: Section; size: number };
-type Item = { id: string } & (Heading | { entry: Entry } | Plan['unlisted'][number] | SkippedRow);
+type Item = { id: string } & (Heading | { entry: PlannedPatient } | Plan['unlisted'][number] | SkippedRow);
 
 const SECTION_TINTS: Partial<Record<Section, Tint>> = { unsure: 'warn', back: 'warn', new: 'accent' };
 
 /** Within a section, differing allergies come first and warnings next. Answering a card never moves it. */
-function urgency({ kind, differences, listed, samePerson }: Entry): number {
+function urgency({ kind, differences, listed, samePerson }: PlannedPatient): number {
   if (kind === 'unsure') return 0;
   if (!samePerson && differences.some(({ field }) => field === 'allergies')) return 2;
   return Number(listed.remarks.length > 0);

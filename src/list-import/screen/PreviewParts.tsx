@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import type { Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
-import { isVital } from '@/patients/fields';
 import { Nameplate } from '@/patients/Nameplate';
+import { isSafetyField } from '@/tables/patient-fields';
 import { isolate } from '@/text/direction';
-import { Checkbox, Tick as TickMark } from '@/ui/Checkbox';
 import { classes } from '@/ui/classes';
+import { Checkbox, Tick as TickMark } from '@/ui/forms/Checkbox';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text, type Tone } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import type { Entry, Tick } from '../plan/plan-import';
+import type { PlannedPatient, Tick } from '../plan/plan-import';
 import type { ListedValues } from '../read/listed-patient';
 import { roleLabel, valueText } from './describe-list';
 
@@ -62,7 +62,7 @@ export function Caution({ children }: { children: string }): ReactNode {
 }
 
 interface DifferenceProps {
-  difference: Entry['differences'][number];
+  difference: PlannedPatient['differences'][number];
   record: Patient;
   values: ListedValues;
   onTick: OnTick;
@@ -72,7 +72,7 @@ interface DifferenceProps {
 export function Difference({ difference: { field, key, on }, record, values, onTick }: DifferenceProps): ReactNode {
   const words = useWords();
   const { difference } = words.listImport;
-  const grave = isVital(field);
+  const grave = isSafetyField(field);
   const shown = (source: Partial<Patient>): string => isolate(valueText(field, source, words), words.direction);
   return (
     <Touchable

@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/Button';
 import { classes } from '@/ui/classes';
 import { Icon } from '@/ui/Icon';
 import { INPUT_BOX } from '@/ui/Input';
-import { openSheet, SheetTypingContext } from '@/ui/sheet';
+import { openSheet, SheetTypingContext } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { askInDialogs } from './android-dialogs';

@@ -9,8 +9,8 @@ import { useOutput, type Channel } from '@/documents/use-output';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { Button } from '@/ui/Button';
+import { showToast } from '@/ui/overlays/toast';
 import { ScreenFooter } from '@/ui/Screen';
-import { showToast } from '@/ui/toast';
 import { filledNote, readExportChoices, type NoteChoice } from './export-queries';
 
 export function ExportButtons({ patientId, noteChoice }: { patientId: string; noteChoice: NoteChoice }): ReactNode {

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Icon, type Glyph } from '@/ui/Icon';
-import { choose, type Option } from '@/ui/menu';
-import { Row, RowGroup } from '@/ui/Rows';
+import { Row, RowGroup } from '@/ui/lists/Rows';
+import { choose, type Option } from '@/ui/overlays/menu';
 
 export interface Picker<Value> {
   title: string;

@@ -5,7 +5,7 @@ import type { FilledNote } from '@/documents/note-html';
 import type { Words } from '@/i18n/words';
 import { readNotes } from '@/notes/note-queries';
 import { readPatient } from '@/patients/patient-row';
-import { readSettings } from '@/settings/settings-queries';
+import { readSettings } from '@/preferences/settings-queries';
 import { exportText, type TemplateSource } from '../fill-template';
 import { readTemplates } from '../template-queries';
 

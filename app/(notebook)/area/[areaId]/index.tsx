@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RoundScreen } from '@/patients/round/RoundScreen';
+import { RoundScreen } from '@/round/RoundScreen';
 
 export default function ListRoute(): ReactNode {
   const { areaId } = useLocalSearchParams<{ areaId: string }>();

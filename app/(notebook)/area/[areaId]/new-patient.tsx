@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { NewPatientScreen } from '@/patients/form/NewPatientScreen';
+import { NewPatientScreen } from '@/admission/NewPatientScreen';
 
 export default function NewPatientRoute(): ReactNode {
   const { areaId } = useLocalSearchParams<{ areaId: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EditPatientScreen } from '@/patients/form/EditPatientScreen';
+import { EditPatientScreen } from '@/admission/EditPatientScreen';
 
 export default function EditPatientRoute(): ReactNode {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();

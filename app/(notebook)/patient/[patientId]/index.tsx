@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PatientScreen } from '@/patients/round/PatientScreen';
+import { PatientScreen } from '@/round/PatientScreen';
 
 export default function PatientRoute(): ReactNode {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ReadmitScreen } from '@/patients/form/ReadmitScreen';
+import { ReadmitScreen } from '@/admission/ReadmitScreen';
 
 export default function ReadmitRoute(): ReactNode {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();

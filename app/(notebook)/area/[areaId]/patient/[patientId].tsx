@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RoundScreen } from '@/patients/round/RoundScreen';
+import { RoundScreen } from '@/round/RoundScreen';
 
 export default function RoundRoute(): ReactNode {
   const { areaId, patientId, unseen } = useLocalSearchParams<{ areaId: string; patientId: string; unseen?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { NoteEditorScreen } from '@/notes/NoteEditorScreen';
+import { NoteEditorScreen } from '@/round/note/NoteEditorScreen';
 
 export default function NoteEditorRoute(): ReactNode {
   const { patientId, noteId } = useLocalSearchParams<{ patientId: string; noteId: string }>();

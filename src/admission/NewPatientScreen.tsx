@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useAreas } from '@/areas/use-areas';
+import { useNotebook } from '@/db/use-notebook';
+import { useWords } from '@/i18n/use-words';
+import { addPatient } from '@/patients/details';
+import { BLANK_PATIENT } from '@/patients/patient-row';
+import { isolate } from '@/text/direction';
+import { useToday } from '@/time/use-now';
+import { Button } from '@/ui/Button';
+import { Header } from '@/ui/Header';
+import { Gone } from '@/ui/Loaded';
+import { goBack } from '@/ui/navigation';
+import { showToast } from '@/ui/overlays/toast';
+import { Screen, ScreenBody, ScreenFooter } from '@/ui/Screen';
+import { AllDetails } from './DetailFields';
+import { ReadmitScreen, type Returning } from './ReadmitScreen';
+import { askIfReturning } from './returning-actions';
+import { useDetailsForm } from './use-details-form';
+
+export function NewPatientScreen({ areaId }: { areaId: string }): ReactNode {
+  const [next, setNext] = useState({ number: 0, areaId });
+  const [returning, setReturning] = useState<Returning>();
+  const areaGone = useAreas().data?.every(({ id }) => id !== areaId);
+
+  if (returning) return <ReadmitScreen {...returning} />;
+  if (areaGone)
+    return (
+      <Screen>
+        <Gone />
+      </Screen>
+    );
+  return (
+    <NewPatientForm
+      key={next.number}
+      areaId={next.areaId}
+      onAnother={(chosenId) => setNext({ number: next.number + 1, areaId: chosenId })}
+      onReturning={setReturning}
+    />
+  );
+}
+
+interface FormProps {
+  areaId: string;
+  onAnother(areaId: string): void;
+  onReturning(returning: Returning): void;
+}
+
+function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNode {
+  const words = useWords();
+  const notebook = useNotebook();
+  const today = useToday();
+  const form = useDetailsForm({ ...BLANK_PATIENT, areaId, name: '', admittedOn: today });
+
+  async function save(staysOpen: boolean): Promise<void> {
+    const { mrn, bed, admittedOn, diagnosis, ...values } = form.getValues();
+    const patientId = await askIfReturning(notebook, mrn, today);
+    if (patientId)
+      onReturning({ patientId, stay: { areaId: values.areaId, bed, admittedOn, ...(diagnosis && { diagnosis }) } });
+    if (patientId !== null) return;
+    await form.submit(
+      async (typed) => {
+        await addPatient(notebook, typed);
+        showToast(words.patients.form.added(isolate(typed.name.trim(), words.direction)));
+        if (staysOpen) onAnother(typed.areaId);
+      },
+      { staysOpen },
+    );
+  }
+
+  return (
+    <Screen aboveKeyboard>
+      <Header title={words.patients.form.newTitle} onBack={() => goBack(`/area/${areaId}`)} />
+      <ScreenBody>
+        <AllDetails control={form.control} autoFocus />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button look="secondary" label={words.patients.form.saveAndAdd} onPress={() => save(true)} className="grow" />
+        <Button label={words.common.save} onPress={() => save(false)} className="grow-[2]" />
+      </ScreenFooter>
+    </Screen>
+  );
+}

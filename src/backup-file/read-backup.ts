@@ -1,0 +1,79 @@
+import { base64 } from '@scure/base';
+import type { Subtle } from '@/ports/crypto';
+import { canonicalRecoveryKey } from '@/secrets/recovery-key';
+import { stretch } from '@/secrets/stretch';
+import { BackupError } from './backup-error';
+import { chunkCipher, LENGTH_BYTES, MAX_CHUNK_BYTES, unwrapKey } from './cipher';
+import { readBytes, readHeaderLine, type BackupHeader, type ReadableFile } from './header';
+import { parseJsonLines } from './json';
+import { relationCheck } from './relations';
+import { acceptLine, type BackupLine } from './rows';
+
+const RECOVERY_KEY_SHAPE = /^[0-9A-Z]{24}$/;
+
+export interface BackupChunk {
+  lines: BackupLine[];
+  /** How much of the file has been read, from 0 to 1. */
+  fraction: number;
+}
+
+export interface OpenBackup {
+  header: BackupHeader;
+  /** Reads the file afresh on each call. Damage may lie in any chunk, so keep nothing until the last has come. */
+  chunks(): AsyncIterable<BackupChunk>;
+}
+
+/** Tells what a file claims to be, without a secret. Only opening it proves that. */
+export async function readHeader(file: ReadableFile): Promise<BackupHeader> {
+  return (await readHeaderLine(file)).header;
+}
+
+/** `secret` is a passphrase, a recovery key or a share file's words, as typed. A wrong one is refused here. */
+export async function openBackup(subtle: Subtle, file: ReadableFile, secret: string): Promise<OpenBackup> {
+  const { header, bytes } = await readHeaderLine(file);
+  const cipher = await chunkCipher(subtle, await fileKey(subtle, header, secret), bytes);
+  const [start, size] = [bytes.length + 1, file.size];
+  let relationsHold = false;
+
+  async function openChunk(offset: number, index: number): Promise<{ plain: Uint8Array; end: number }> {
+    const prefix = await readBytes(file, offset, LENGTH_BYTES);
+    const length = new DataView(prefix.buffer, prefix.byteOffset).getUint32(0);
+    if (length > MAX_CHUNK_BYTES) throw new BackupError('cannotOpen');
+    const end = offset + LENGTH_BYTES + length;
+    const plain = await cipher.open({ index, last: end === size }, await readBytes(file, end - length, length));
+    if (!plain) throw new BackupError('cannotOpen');
+    return { plain, end };
+  }
+
+  async function* chunks(): AsyncIterable<BackupChunk> {
+    // The check holds every id in memory, and authenticated chunks can't differ from one reading to the next.
+    const check = relationsHold ? null : relationCheck(header.kind);
+    for (let offset = start, index = 0; offset < size; index += 1) {
+      const { plain, end } = await openChunk(offset, index);
+      const lines = parseJsonLines(plain, 'invalidRows').map(acceptLine);
+      if (check) lines.forEach(check);
+      offset = end;
+      yield { lines, fraction: end / size };
+    }
+    relationsHold = true;
+  }
+
+  await openChunk(start, 0);
+  return { header, chunks };
+}
+
+async function fileKey(subtle: Subtle, header: BackupHeader, secret: string): Promise<Uint8Array<ArrayBuffer>> {
+  const { kind, salt, recovery } = header;
+  const recoveryKey = canonicalRecoveryKey(secret);
+  if (recovery && RECOVERY_KEY_SHAPE.test(recoveryKey)) {
+    const verifier = await stretch(subtle, recoveryKey, base64.decode(recovery.salt));
+    const unwrapped = await unwrapKey(subtle, verifier, base64.decode(recovery.wrappedKey));
+    // Otherwise it may be a passphrase that happens to have a recovery key's shape.
+    if (unwrapped) return unwrapped;
+  }
+  return stretch(subtle, kind === 'share' ? canonicalWords(secret) : secret, base64.decode(salt));
+}
+
+function canonicalWords(typed: string): string {
+  return (typed.toLowerCase().match(/\p{L}+/gu) ?? []).join(' ');
+}

@@ -1,0 +1,58 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { EarlierVersion } from '@/db/schema';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { describeTime } from '@/time/describe-time';
+import { useToday } from '@/time/use-now';
+import { IconButton } from '@/ui/Button';
+import { CARD } from '@/ui/Card';
+import { showToast } from '@/ui/overlays/toast';
+import { Paragraphs } from '@/ui/Paragraphs';
+import { Text } from '@/ui/Text';
+
+export function EarlierVersionList({ versions }: { versions: readonly EarlierVersion[] }): ReactNode {
+  const words = useWords();
+  const { clipboard } = usePorts();
+  const today = useToday();
+  const { earlier } = words.fileImport;
+  const labels: Partial<Record<string, string>> = {
+    ...words.patients.details,
+    ...words.patients.fields,
+    ...earlier.fields,
+  };
+
+  async function copy(text: string): Promise<void> {
+    await clipboard.write(text);
+    showToast(earlier.copied);
+  }
+
+  return (
+    <View className="gap-2.5">
+      <Text variant="caption" tone="soft">
+        {earlier.explanation}
+      </Text>
+      {versions.map(({ id, field, editedAt, text }) => (
+        <View key={id} testID="earlier-version" className={`${CARD} pb-3.5 pt-1.5`}>
+          <View className="flex-row items-center pe-1.5 ps-card">
+            <View className="flex-1">
+              <Text variant="label" tone="accent-ink">
+                {labels[field]}
+              </Text>
+              {!!editedAt && (
+                <Text variant="caption" tone="faint">
+                  {describeTime(editedAt, today, words)}
+                </Text>
+              )}
+            </View>
+            <IconButton look="quiet" icon={Copy} label={earlier.copy} onPress={() => copy(text)} />
+          </View>
+          <View className="px-card">
+            <Paragraphs>{text.trimEnd()}</Paragraphs>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { router, useFocusEffect } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+import { useWords } from '@/i18n/use-words';
+import type { Roster } from '@/patients/roster';
+import { listingOf, placeAt, type RoundPlace } from '@/patients/round-place';
+import { useRoundPlace } from '@/patients/use-round-place';
+import { EmptyState } from '@/ui/EmptyState';
+import { useIsWide } from '@/ui/layout';
+import { goBack } from '@/ui/navigation';
+import type { RoundStart } from './list/FilteredRows';
+import { PatientList } from './list/PatientList';
+import { PatientPager } from './PatientPager';
+
+const LIST_PANE_WIDTH = 372;
+
+export interface PanesProps {
+  rosters: Roster[];
+  seenIds: ReadonlySet<string>;
+  areaId: string;
+  /** Present where the route is a patient's page, and absent where it is the list. */
+  start?: RoundStart;
+  /** Present where the page was opened by name, and not from the list. */
+  byName?: { onTurn(id: string): void };
+}
+
+/** One tree for both widths, so that rotating keeps the patient, the caret and the draft. */
+export function RoundPanes({ rosters, seenIds, areaId, start, byName }: PanesProps): ReactNode {
+  const words = useWords();
+  const areaOf = (id: string): Roster => rosters.find(({ area }) => area.id === id)!;
+  const listing = useMemo(() => listingOf(rosters, areaId), [rosters, areaId]);
+  const roomForTwo = useIsWide();
+
+  const placeFor = ({ patientId, unseenOnly }: RoundStart): RoundPlace =>
+    placeAt(listing, patientId, (id) => !unseenOnly || !seenIds.has(id));
+  const { current, order, turnTo, startAt } = useRoundPlace(listing, () => {
+    const firstUnseen = listing.listed.find((id) => !seenIds.has(id)) ?? listing.listed[0];
+    return start ? placeFor(start) : placeAt(listing, roomForTwo ? firstUnseen : undefined);
+  });
+
+  const wide = roomForTwo && (listing.listed.length > 0 || !!current);
+  const { left, right } = useSafeAreaInsets();
+  const pageWidth = useWindowDimensions().width - 2 * Math.max(left, right) - (wide ? LIST_PANE_WIDTH : 0);
+
+  // These never change, so that a change to the list doesn't redraw every row.
+  const open = useLatestCallback((chosen: RoundStart) => {
+    Keyboard.dismiss();
+    if (!wide) return router.push(`/area/${areaId}/patient/${chosen.patientId}${chosen.unseenOnly ? '?unseen=1' : ''}`);
+    startAt(placeFor(chosen));
+    byName?.onTurn(chosen.patientId);
+  });
+  const turn = useLatestCallback((id: string) => {
+    turnTo(id);
+    byName?.onTurn(id);
+  });
+  const closePage = useLatestCallback(() => (start ? goBack(`/area/${areaId}`) : turnTo(undefined)));
+  // A page that was opened from the list has that list beneath it, too.
+  const leave = useLatestCallback(() => (start && !byName ? router.dismissTo('/') : goBack()));
+
+  // A tablet that is turned upright shows the selected page in the list's place, and Back uncovers the list.
+  usePreventRemove(!start && !wide && !!current, closePage);
+  const emptied = !!start && !current;
+  useFocusEffect(useCallback(() => (emptied ? closePage() : undefined), [emptied, closePage]));
+
+  return (
+    <View className="flex-1 flex-row">
+      {(wide || !start) && (
+        <View
+          className={wide ? 'border-e border-line' : current ? 'hidden' : 'flex-1'}
+          style={wide && { width: LIST_PANE_WIDTH }}
+        >
+          <PatientList
+            roster={areaOf(areaId)}
+            seenIds={seenIds}
+            selectedId={current?.id}
+            onOpen={open}
+            onBack={leave}
+          />
+        </View>
+      )}
+      {(wide || current) && (
+        <View className="flex-1">
+          {current ? (
+            <PatientPager
+              current={current}
+              areaName={areaOf(current.areaId).area.name}
+              entries={listing.active}
+              order={order}
+              seenIds={seenIds}
+              width={pageWidth}
+              onTurn={turn}
+              onClose={wide ? undefined : closePage}
+              onDeleted={byName && closePage}
+            />
+          ) : (
+            <EmptyState icon={Stethoscope} {...words.patients.list.choose} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useWords } from '@/i18n/use-words';
+import { usePorts } from '@/ports/use-ports';
+import { usePresence } from '@/ports/use-presence';
+import { useIsConcealed } from '../Concealable';
+import { Icon } from '../Icon';
+import { useBottomClearance } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../use-announcement';
+import { useTallestFooter } from './footer-heights';
+import { hideToast, type ToastOptions } from './toast';
+
+const SHOWN_MS = { passing: 2500, lasting: 8000, underScreenReader: 60_000 };
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+function Message({ message, undo, failure }: ToastOptions & { message?: string }): ReactNode {
+  const words = useWords();
+  const { screenReader } = usePorts();
+  const concealed = useIsConcealed();
+  const text = useRef<View>(null);
+  const [listening, setListening] = useState<boolean>();
+  const lasting = !!undo || !!failure;
+  const tone = failure ? 'on-danger' : 'on-toast';
+  const shownMs = SHOWN_MS[lasting ? (listening ? 'underScreenReader' : 'lasting') : 'passing'];
+
+  useEffect(() => void screenReader.isOn().then(setListening), [screenReader]);
+  const inView = usePresence() === 'active' && !concealed;
+  useEffect(() => {
+    if (!inView) return;
+    const timer = setTimeout(hideToast, shownMs);
+    return () => clearTimeout(timer);
+  }, [shownMs, inView]);
+
+  // Taking the focus speaks the message too, and leaves Undo one swipe away.
+  const takesFocus = !!undo && listening;
+  useAnnouncement(takesFocus === false && message);
+  useEffect(() => {
+    if (takesFocus && !concealed && text.current) screenReader.focus(text.current);
+  }, [screenReader, takesFocus, concealed]);
+
+  return (
+    <View pointerEvents={lasting ? 'box-none' : 'none'} className="w-full max-w-column items-center px-gutter">
+      <View
+        role={failure ? 'alert' : 'status'}
+        className={`min-h-12 max-w-full flex-row items-center rounded-card ${failure ? 'bg-danger' : 'bg-toast'}`}
+      >
+        <View
+          ref={text}
+          accessible
+          accessibilityHint={undo && words.common.undoNext}
+          className={`shrink py-3 ps-card ${lasting ? 'pe-1' : 'pe-card'}`}
+        >
+          <Text variant="label" tone={tone}>
+            {message}
+          </Text>
+        </View>
+        {undo && (
+          <Touchable
+            className="min-h-12 justify-center px-2.5"
+            onPress={() => {
+              hideToast();
+              return undo();
+            }}
+          >
+            <Text weight="strong" tone="toast-action">
+              {words.common.undo}
+            </Text>
+          </Touchable>
+        )}
+        {lasting && (
+          <Touchable
+            aria-label={words.common.dismiss}
+            onPress={hideToast}
+            className="h-12 w-11 items-center justify-center"
+          >
+            <Icon glyph={X} tone={tone} size={16} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+// The library parks its last toast off screen, where a name could still be read and Undo still reached.
+const CONFIG: ToastConfig = {
+  message: ({ isVisible, text1, props: { id, ...options } }) =>
+    isVisible && <Message key={id} message={text1} {...options} />,
+};
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      autoHide={false}
+      bottomOffset={Math.max(useBottomClearance(true) - 8, useTallestFooter() + 8)}
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+    />
+  );
+}
