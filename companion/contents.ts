@@ -1,16 +1,19 @@
 import type { BackupHeader } from '@/backup-file/header';
 import type { ReportProgress } from '@/backup-file/progress';
 import type { OpenBackup } from '@/backup-file/read-backup';
-import { byTable, type BackupLine, type BackupRow, type FileTables } from '@/backup-file/rows';
+import { byTable, type BackupLine, type FileTables } from '@/backup-file/rows';
 import type { Patient } from '@/db/schema';
 import { newestFirst } from '@/notes/note-order';
 import { lookalikesAmong, type Lookalike } from '@/patients/lookalikes';
 import { derivedKeys } from '@/patients/patient-row';
+import { PATIENT_TABLES, type BackupRow, type PatientTable } from '@/tables';
+import type { OwnRow } from '@/tables/declaration';
 import { isBlank } from '@/text/typed-text';
 
 /** A patient with all that belongs to them. */
 export interface Chart extends Patient {
   areaName: string;
+  rows: Pick<FileTables, PatientTable>;
   /** Newest first. */
   notes: BackupRow<'note'>[];
   followUps: BackupRow<'followUp'>[];
@@ -28,7 +31,10 @@ export interface Contents {
 }
 
 /** Gives nothing unless the whole file is sound. */
-export async function readContents({ header, chunks }: OpenBackup, report: ReportProgress): Promise<Contents> {
+export async function readContents(
+  { header, chunks }: OpenBackup<BackupHeader>,
+  report: ReportProgress,
+): Promise<Contents> {
   const read: BackupLine[][] = [];
   for await (const { lines, fraction } of chunks()) {
     read.push(lines);
@@ -47,17 +53,21 @@ export async function readContents({ header, chunks }: OpenBackup, report: Repor
 
 function chartsOf(rows: FileTables): Chart[] {
   const areaNames = new Map(rows.area.map(({ id, name }) => [id, name]));
-  const charts = rows.patient.map((patient): Chart => ({
-    ...patient,
-    ...derivedKeys(patient),
-    areaName: areaNames.get(patient.areaId)!,
-    notes: [],
-    followUps: [],
-    lookalikes: [],
-  }));
-  const byId = new Map(charts.map((chart) => [chart.id, chart]));
-  for (const followUp of rows.followUp) byId.get(followUp.patientId)!.followUps.push(followUp);
-  for (const note of rows.note) if (!isBlank(note.body)) byId.get(note.patientId)!.notes.push(note);
-  const lookalikesOf = lookalikesAmong(charts.filter(({ status }) => status === 'active'));
-  return charts.map((chart) => ({ ...chart, notes: newestFirst(chart.notes), lookalikes: lookalikesOf(chart.id) }));
+  const noRows = (): Record<string, OwnRow[]> => Object.fromEntries(PATIENT_TABLES.map((table) => [table, []]));
+  const owned = new Map(rows.patient.map(({ id }) => [id, noRows()]));
+  for (const table of PATIENT_TABLES) for (const row of rows[table]) owned.get(row.patientId)![table]!.push(row);
+
+  const patients = rows.patient.map((patient) => ({ ...patient, ...derivedKeys(patient) }));
+  const lookalikesOf = lookalikesAmong(patients.filter(({ status }) => status === 'active'));
+  return patients.map((patient) => {
+    const own = owned.get(patient.id) as unknown as Chart['rows'];
+    return {
+      ...patient,
+      areaName: areaNames.get(patient.areaId)!,
+      rows: own,
+      notes: newestFirst(own.note.filter(({ body }) => !isBlank(body))),
+      followUps: own.followUp,
+      lookalikes: lookalikesOf(patient.id),
+    };
+  });
 }

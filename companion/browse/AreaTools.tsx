@@ -1,11 +1,11 @@
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { BackupRow } from '@/backup-file/rows';
 import { AREA_SORTS } from '@/db/schema';
 import { areaHandovers } from '@/handover/blocks';
 import { handoverHtml } from '@/handover/handover-html';
 import { listHtml } from '@/handover/list-html';
 import { useWords } from '@/i18n/use-words';
+import type { BackupRow } from '@/tables';
 import type { Contents } from '../contents';
 import { Button } from '../kit/Button';
 import { Choices } from '../kit/Choices';

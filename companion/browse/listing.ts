@@ -1,7 +1,7 @@
-import type { BackupRow } from '@/backup-file/rows';
 import { sortByDue } from '@/follow-ups/due';
 import { sortPatients } from '@/patients/order';
 import { MAX_HITS } from '@/search/search-patients';
+import type { BackupRow } from '@/tables';
 import { matchesSearch, searchTerms } from '@/text/search-key';
 import type { Chart, Contents } from '../contents';
 

@@ -1,9 +1,9 @@
 import { Check, Clock, Flag, TriangleAlert, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { BackupRow } from '@/backup-file/rows';
 import { describeDue, isOverdue } from '@/follow-ups/due';
 import { useWords } from '@/i18n/use-words';
 import { flagLines } from '@/patients/describe';
+import type { BackupRow } from '@/tables';
 import type { Chart } from '../contents';
 import { Tag } from '../kit/Tag';
 
@@ -23,13 +23,14 @@ export function PatientTags({ patient }: { patient: Chart }): ReactNode {
 }
 
 export function DueTag({
-  followUp: { status, dueAt },
+  followUp: { status, closure, dueAt },
   now,
 }: {
   followUp: BackupRow<'followUp'>;
   now: Date;
 }): ReactNode {
   const words = useWords();
+  if (closure) return <Tag text={words.followUps.closedByDischarge} />;
   if (status === 'done') return <Tag tint="accent" icon={Check} text={words.common.done} />;
   const due = describeDue(dueAt, now, words);
   return due && <Tag tint={isOverdue(dueAt, now) ? 'danger' : 'neutral'} icon={Clock} text={due} />;

@@ -3,7 +3,8 @@ import { insertArea } from '@/areas/area-queries';
 import { batches, insertRows } from '@/db/batches';
 import type { Writer } from '@/db/notebook';
 import { followUp, note, type Note } from '@/db/schema';
-import { newPatientRow, storePatients, type PlainPatient } from '@/patients/patient-row';
+import { newPatientRow, storePatients } from '@/patients/patient-row';
+import type { PlainPatient } from '@/tables/patient-table';
 import { calendarDate } from '@/time/calendar';
 import { followUpRow, HOUR_MS, noteRow } from './rows';
 

@@ -18,6 +18,8 @@ export function noteRow(
     copiedFromId: null,
     noteDate: calendarDate(written),
     orderedAt: at,
+    editTimes: {},
+    versions: {},
     createdAt: at,
     updatedAt: at,
     ...content,

@@ -1,16 +1,19 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAreas } from '@/areas/use-areas';
-import { SEXES } from '@/db/schema';
+import { INFANT_UNITS, SEXES } from '@/db/schema';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
 import { ALWAYS_LTR, ownDirection } from '@/text/direction';
 import type { InputProblem } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
+import { Button } from '@/ui/Button';
 import { Choices } from '@/ui/forms/Choices';
 import { DateField, Field, TextField } from '@/ui/forms/Field';
 import type { InputProps } from '@/ui/Input';
+import { choose } from '@/ui/overlays/menu';
 import type { FormValues } from './use-details-form';
 
 const CODE: InputProps = { autoCapitalize: 'characters', autoCorrect: false, style: ALWAYS_LTR };
@@ -89,6 +92,26 @@ export function DetailChoice({ control, name }: Props<'sex' | 'areaId'>): ReactN
   );
 }
 
+function AgeUnit({ control }: { control: Control<FormValues> }): ReactNode {
+  const { ageUnit, ageUnits } = useWords().patients.form;
+  const { field } = useController({ control, name: 'ageUnit' });
+  const options = (['years', ...INFANT_UNITS] as const).map((value) => ({ value, label: ageUnits[value] }));
+  const change = async (): Promise<void> =>
+    field.onChange((await choose({ title: ageUnit, options, selected: field.value })) ?? field.value);
+  return (
+    <Field label={ageUnit} className="flex-[3]">
+      <Button
+        testID="age-unit"
+        look="secondary"
+        icon={ChevronDown}
+        label={ageUnits[field.value]}
+        accessibilityHint={ageUnit}
+        onPress={change}
+      />
+    </Field>
+  );
+}
+
 export function BedAndMrn({ control }: { control: Control<FormValues> }): ReactNode {
   return (
     <View className="flex-row gap-2.5">
@@ -104,14 +127,10 @@ export function AllDetails({ control, autoFocus }: { control: Control<FormValues
       <DetailText control={control} name="name" autoFocus={autoFocus} />
       <BedAndMrn control={control} />
       <View className="flex-row gap-2.5">
-        <DetailText
-          control={control}
-          name="ageYears"
-          placeholder={useWords().patients.form.ageHint}
-          className="flex-[2]"
-        />
-        <DetailDate control={control} name="dob" className="flex-[3]" />
+        <DetailText control={control} name="ageYears" className="flex-[2]" />
+        <AgeUnit control={control} />
       </View>
+      <DetailDate control={control} name="dob" />
       <DetailChoice control={control} name="sex" />
       <DetailText control={control} name="diagnosis" />
       <DetailDate control={control} name="admittedOn" />

@@ -58,8 +58,8 @@ function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNod
       onReturning({ patientId, stay: { areaId: values.areaId, bed, admittedOn, ...(diagnosis && { diagnosis }) } });
     if (patientId !== null) return;
     await form.submit(
-      async (typed) => {
-        await addPatient(notebook, typed);
+      async (typed, changes) => {
+        await addPatient(notebook, typed, 'admittedOn' in changes ? {} : { admittedOn });
         showToast(words.patients.form.added(isolate(typed.name.trim(), words.direction)));
         if (staysOpen) onAnother(typed.areaId);
       },

@@ -1,6 +1,7 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { asTyped, type Details, type TypedDetails } from '@/patients/details';
 import { differences } from '@/patients/patient-row';
+import { useToday } from '@/time/use-now';
 import { useClearOnChange } from '@/ui/forms/use-clear-on-change';
 import { useDiscardQuestion } from '@/ui/forms/use-discard-question';
 import { useSubmit } from '@/ui/forms/use-submit';
@@ -18,9 +19,10 @@ export interface DetailsForm extends Pick<UseFormReturn<FormValues>, 'control' |
 
 /** Fields that the user hasn't changed follow `initial`. */
 export function useDetailsForm(initial: Details): DetailsForm {
-  const form = useForm<FormValues>({ values: asTyped(initial), resetOptions: { keepDirtyValues: true } });
+  const shown = asTyped(initial, useToday());
+  const form = useForm<FormValues>({ values: shown, resetOptions: { keepDirtyValues: true } });
   const { control, getValues, setError, clearErrors } = form;
-  const changes = (): Partial<FormValues> => differences(asTyped(initial), getValues());
+  const changes = (): Partial<FormValues> => differences(shown, getValues());
   const liftGuard = useDiscardQuestion(Object.values(form.formState.dirtyFields).some(Boolean));
   useClearOnChange(form);
   const submitOnce = useSubmit((problems) => {

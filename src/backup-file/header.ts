@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 import * as z from 'zod/mini';
+import { MIGRATIONS } from '@/db/migrations';
 import type { TemporaryFile } from '@/ports/files';
 import { PBKDF2_ITERATIONS, SALT_BYTES } from '@/secrets/stretch';
 import { BackupError } from './backup-error';
@@ -17,6 +18,7 @@ export const FORMAT = {
   version: 1,
   kdf: 'PBKDF2-SHA256',
   iterations: PBKDF2_ITERATIONS,
+  schema: MIGRATIONS.length,
 } as const;
 
 function decodedLength(encoded: string): number | null {
@@ -29,7 +31,9 @@ function decodedLength(encoded: string): number | null {
 
 const encodedBytes = (length: number) => z.string().check(z.refine((encoded) => decodedLength(encoded) === length));
 
-const NEWER = z.object({ format: z.literal(FORMAT.format), version: z.number().check(z.gt(FORMAT.version)) });
+const newerIn = (field: 'version' | 'schema') =>
+  z.object({ format: z.literal(FORMAT.format), [field]: z.number().check(z.gt(FORMAT[field])) });
+const NEWER = z.union([newerIn('version'), newerIn('schema')]);
 
 const HEADER = z.object({
   format: z.literal(FORMAT.format),
@@ -40,6 +44,7 @@ const HEADER = z.object({
   salt: encodedBytes(SALT_BYTES),
   createdAt: z.iso.datetime({ offset: true }),
   appVersion: z.optional(z.string()),
+  schema: z._default(z.int().check(z.gte(1), z.lte(FORMAT.schema)), 1),
   recovery: z.nullish(z.object({ salt: encodedBytes(SALT_BYTES), wrappedKey: encodedBytes(WRAPPED_KEY_BYTES) })),
 });
 

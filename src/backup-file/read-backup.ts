@@ -7,7 +7,7 @@ import { chunkCipher, LENGTH_BYTES, MAX_CHUNK_BYTES, unwrapKey } from './cipher'
 import { readBytes, readHeaderLine, type BackupHeader, type ReadableFile } from './header';
 import { parseJsonLines } from './json';
 import { relationCheck } from './relations';
-import { acceptLine, type BackupLine } from './rows';
+import { acceptLine, asShared, type BackupLine } from './rows';
 
 const RECOVERY_KEY_SHAPE = /^[0-9A-Z]{24}$/;
 
@@ -17,8 +17,8 @@ export interface BackupChunk {
   fraction: number;
 }
 
-export interface OpenBackup {
-  header: BackupHeader;
+export interface OpenBackup<Header = Pick<BackupHeader, 'kind'>> {
+  header: Header;
   /** Reads the file afresh on each call. Damage may lie in any chunk, so keep nothing until the last has come. */
   chunks(): AsyncIterable<BackupChunk>;
 }
@@ -29,7 +29,11 @@ export async function readHeader(file: ReadableFile): Promise<BackupHeader> {
 }
 
 /** `secret` is a passphrase, a recovery key or a share file's words, as typed. A wrong one is refused here. */
-export async function openBackup(subtle: Subtle, file: ReadableFile, secret: string): Promise<OpenBackup> {
+export async function openBackup(
+  subtle: Subtle,
+  file: ReadableFile,
+  secret: string,
+): Promise<OpenBackup<BackupHeader>> {
   const { header, bytes } = await readHeaderLine(file);
   const cipher = await chunkCipher(subtle, await fileKey(subtle, header, secret), bytes);
   const [start, size] = [bytes.length + 1, file.size];
@@ -48,9 +52,12 @@ export async function openBackup(subtle: Subtle, file: ReadableFile, secret: str
   async function* chunks(): AsyncIterable<BackupChunk> {
     // The check holds every id in memory, and authenticated chunks can't differ from one reading to the next.
     const check = relationsHold ? null : relationCheck(header.kind);
+    const facts = { schema: header.schema, dischargedAt: new Map<string, string>() };
     for (let offset = start, index = 0; offset < size; index += 1) {
       const { plain, end } = await openChunk(offset, index);
-      const lines = parseJsonLines(plain, 'invalidRows').map(acceptLine);
+      const accepted = parseJsonLines(plain, 'invalidRows').map((parsed) => acceptLine(parsed, facts));
+      // A share file of schema 1 still holds its sender's ticks.
+      const lines = header.kind === 'share' ? accepted.map(asShared) : accepted;
       if (check) lines.forEach(check);
       offset = end;
       yield { lines, fraction: end / size };

@@ -1,10 +1,11 @@
+import { BACKUP_TABLES, TABLES, type BackupTable } from '@/tables';
 import { BackupError } from './backup-error';
 import type { BackupKind } from './header';
-import { BACKUP_TABLES, type BackupLine, type BackupTable } from './rows';
+import type { BackupLine } from './rows';
 
 export const TABLES_OF: Record<BackupKind, readonly BackupTable[]> = {
   full: BACKUP_TABLES,
-  share: ['area', 'patient', 'note', 'followUp', 'handover'],
+  share: BACKUP_TABLES.filter((table) => TABLES[table].shared),
 };
 
 /** Gives a check to call on each line in turn. It refuses a repeated id, and a row that comes before its parent. */
@@ -19,6 +20,8 @@ export function relationCheck(kind: BackupKind): (line: BackupLine) => void {
     if (!ids) return false;
     if (table === 'settings') return isNew(ids, table);
     if (table === 'idAlias') return isNew(ids, row.foreignId);
+    // Its patient may have been deleted too.
+    if (table === 'deletedId') return isNew(ids, row.id);
     if (table === 'handover' && !isNew(handedOver, row.patientId)) return false;
     if ('areaId' in row && !has('area', row.areaId)) return false;
     if ('patientId' in row && !has('patient', row.patientId)) return false;

@@ -1,10 +1,10 @@
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { getTableColumns } from 'drizzle-orm/utils';
 import type { Reader } from '@/db/notebook';
-import * as schema from '@/db/schema';
 import type { SqlValue } from '@/ports/database';
+import { TABLES, type BackupTable } from '@/tables';
 import { TABLES_OF } from './relations';
-import { fieldsOf, type BackupLine, type BackupTable } from './rows';
+import { fieldsOf, type BackupLine } from './rows';
 
 const PAGE_ROWS = 250;
 
@@ -22,9 +22,12 @@ export const WHOLE_NOTEBOOK: readonly Selection[] = TABLES_OF.full.map((table) =
 }));
 
 /** These patients, what belongs to them, and their areas. */
-export function patientsOnly(patientIds: readonly string[]): Selection[] {
+export function patientsOnly(
+  patientIds: readonly string[],
+  tables: readonly BackupTable[] = TABLES_OF.share,
+): Selection[] {
   const chosen = 'IN (SELECT value FROM json_each(?))';
-  return TABLES_OF.share.map((table) => ({
+  return tables.map((table) => ({
     table,
     where:
       table === 'area'
@@ -47,13 +50,16 @@ export async function countRows({ execute }: Reader, selections: readonly Select
 export async function* pagesOf({ execute }: Reader, selections: readonly Selection[]): AsyncIterable<BackupLine[]> {
   for (const { table, where, params } of selections) {
     const fields = fieldsOf(table);
-    const columns: Record<string, SQLiteColumn> = getTableColumns(schema[table]);
+    const columns: Record<string, SQLiteColumn> = getTableColumns(TABLES[table].stored);
     const sql = `SELECT ${fields.join()}, rowid FROM ${table}
       WHERE ${where} AND rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`;
 
     const lineOf = (values: SqlValue[]): BackupLine => {
       const row: Record<string, unknown> = {};
-      fields.forEach((field, index) => (row[field] = columns[field]!.mapFromDriverValue(values[index])));
+      fields.forEach(
+        (field, index) =>
+          (row[field] = values[index] === null ? null : columns[field]!.mapFromDriverValue(values[index])),
+      );
       return { table, row } as BackupLine;
     };
 

@@ -6,7 +6,7 @@ import { SALT_BYTES, stretch } from '@/secrets/stretch';
 import { BackupError } from './backup-error';
 import { chunkCipher, LENGTH_BYTES, wrapKey } from './cipher';
 import { FORMAT, MAX_FILE_BYTES, type BackupHeader } from './header';
-import type { BackupLine } from './rows';
+import { asShared, type BackupLine } from './rows';
 
 /** In characters, which take at most three bytes each. */
 const CHUNK_TARGET = 1024 * 1024;
@@ -59,7 +59,7 @@ export async function startBackup(
   return {
     async add(lines) {
       for (const line of lines) {
-        const text = `${JSON.stringify(line)}\n`;
+        const text = `${JSON.stringify(sealing.kind === 'share' ? asShared(line) : line)}\n`;
         if (pending && pending.length + text.length > CHUNK_TARGET) await sealPending(false);
         pending += text;
       }

@@ -1,13 +1,14 @@
 import { and, eq } from 'drizzle-orm/sql';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { insertRows, isAmong } from './batches';
 import { emptyLog, eraseTraces } from './erasure';
 import type { Notebook, Reader, Writer } from './notebook';
-import { deletedId, earlierVersion } from './schema';
+import { deletedId, earlierVersion, patient } from './schema';
 
 /** Every deletion calls this: the rows' ids are kept, and nothing else of them. */
-export async function rememberDeleted(writer: Writer, ids: readonly string[]): Promise<void> {
+export async function rememberDeleted(writer: Writer, ids: readonly string[], patientId?: string): Promise<void> {
   if (ids.length > 0) await writer.eraseAfterwards();
-  const rows = ids.map((id) => ({ id, deletedAt: writer.at }));
+  const rows = ids.map((id) => ({ id, patientId, deletedAt: writer.at }));
   return insertRows(writer, deletedId, rows, 'skip');
 }
 
@@ -15,20 +16,30 @@ export async function forgetDeleted({ db }: Writer, ids: readonly string[]): Pro
   await db.delete(deletedId).where(isAmong(deletedId.id, ids));
 }
 
-/** Follows the deletion of a note or follow-up, whose earlier versions go too. Returns the work that undoes this. */
-export async function retireEntry(
+type OwnedTable = SQLiteTable & Record<'id' | 'patientId', SQLiteColumn>;
+
+/** Deletes some of a patient's rows, with their earlier versions. Returns the work that undoes this. */
+export async function deleteOwnRows(
   writer: Writer,
+  table: OwnedTable,
   patientId: string,
-  id: string,
+  wantedIds: readonly string[],
 ): Promise<(undoing: Writer) => Promise<void>> {
+  const rows = await writer.db
+    .delete(table)
+    .where(and(eq(table.patientId, patientId), isAmong(table.id, wantedIds)))
+    .returning();
+  const ids = rows.map(({ id }) => id as string);
   const versions = await writer.db
     .delete(earlierVersion)
-    .where(and(eq(earlierVersion.patientId, patientId), eq(earlierVersion.ownerId, id)))
+    .where(and(eq(earlierVersion.patientId, patientId), isAmong(earlierVersion.ownerId, ids)))
     .returning();
-  await rememberDeleted(writer, [id]);
+  await rememberDeleted(writer, ids, patientId);
   return async (undoing) => {
+    if ((await undoing.db.$count(patient, eq(patient.id, patientId))) === 0) return;
+    await insertRows(undoing, table, rows, 'skip');
     await insertRows(undoing, earlierVersion, versions);
-    await forgetDeleted(undoing, [id]);
+    await forgetDeleted(undoing, ids);
   };
 }
 

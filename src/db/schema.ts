@@ -14,8 +14,25 @@ export const WRITTEN_FIELDS = ['summary', 'actionList', 'situationAwareness', 's
 export const HANDOVER_FIELDS = ['illnessSeverity', ...WRITTEN_FIELDS] as const;
 export const TEMPLATE_KINDS = ['daily', 'brief', 'discharge', 'custom'] as const;
 
-/** When each of a row's fields was last edited. A field with no time counts as oldest in a merge. */
+export const INFANT_UNITS = ['months', 'weeks', 'days'] as const;
+/** How a discharge closed a follow-up: in the discharging doctor's sight, without it, or at the end of an earlier stay. */
+export const CLOSURES = ['seen', 'unseen', 'earlierStay'] as const;
+
+/** When each of a row's fields was last edited, by the editor's clock. */
 export type EditTimes = Partial<Record<string, string>>;
+/** The edits that a field's value descends from: how many of each notebook's. */
+export type Version = Record<string, number>;
+/** The ids by which notebooks know a patient's present stay, and the stays before it. */
+export type Stays = Record<'current' | 'past', string[]>;
+
+/** An age under two, as it was given `on` a date. */
+export interface InfantAge {
+  count: number;
+  unit: (typeof INFANT_UNITS)[number];
+  on: string;
+}
+
+const history = () => ({ editTimes: json<EditTimes>(), versions: json<Partial<Record<string, Version>>>() });
 
 export const area = sqliteTable('area', {
   id: text().primaryKey(),
@@ -38,6 +55,7 @@ export const patient = sqliteTable('patient', {
   searchKey: text().notNull(),
   dob: text(),
   ageYears: integer(),
+  infantAge: text({ mode: 'json' }).$type<InfantAge>(),
   sex: text({ enum: SEXES }).notNull(),
   admittedOn: text(),
   diagnosis: text(),
@@ -50,7 +68,10 @@ export const patient = sqliteTable('patient', {
   followFlag: flag(),
   followReason: text(),
   updatedAt: text().notNull(),
-  editTimes: json<EditTimes>(),
+  ...history(),
+  stays: json<Stays>(),
+  /** Whether the patient has been shared with a colleague, or received from one. */
+  exchanged: flag(),
   /** Fields whose text dates from an earlier admission and has been neither edited nor confirmed since. */
   carriedOver: json<string[]>(),
   allergies: text().notNull(),
@@ -77,6 +98,7 @@ export const note = sqliteTable('note', {
   orderedAt: text().notNull(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+  ...history(),
   body: text().notNull(),
 });
 
@@ -88,6 +110,9 @@ export const followUp = sqliteTable('followUp', {
   status: text({ enum: ['open', 'done'] }).notNull(),
   notificationId: text(),
   doneAt: text(),
+  /** Set where it reads as done only because of a discharge. */
+  closure: text({ enum: CLOSURES }),
+  ...history(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
 });
@@ -114,7 +139,7 @@ export const handover = sqliteTable('handover', {
   /** For each edited field, what the record generated when it was edited. Other fields follow the record. */
   editedFrom: json<Partial<Record<string, string>>>(),
   stamps: json<Partial<Record<string, EditStamp>>>(),
-  editTimes: json<EditTimes>(),
+  ...history(),
   editedAt: text().notNull(),
 });
 
@@ -133,6 +158,8 @@ export const template = sqliteTable('template', {
 
 export const settings = sqliteTable('settings', {
   id: integer().primaryKey(),
+  /** Stands for this notebook in versions. It never travels, so a restored notebook is a new editor. */
+  editorId: text().notNull(),
   lockEnabled: flag(),
   biometricEnabled: flag(),
   pinHash: text(),
@@ -159,6 +186,8 @@ export const earlierVersion = sqliteTable('earlierVersion', {
 /** Stops an import from bringing a deleted row back unasked. */
 export const deletedId = sqliteTable('deletedId', {
   id: text().primaryKey(),
+  /** Whose row it was, so that it can travel with them. */
+  patientId: text(),
   deletedAt: text().notNull(),
 });
 

@@ -1,7 +1,7 @@
 import type { Words } from '@/i18n/words';
 import { bedText } from '@/patients/describe';
-import type { PlainPatient } from '@/patients/patient-row';
 import type { PageSetup } from '@/ports/print';
+import type { PlainPatient } from '@/tables/patient-table';
 import { calendarDate } from '@/time/calendar';
 import { PALETTES } from '@/ui/palette';
 import { fields, Markup, markup, type Content } from './markup';

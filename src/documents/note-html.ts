@@ -1,4 +1,4 @@
-import type { PlainPatient } from '@/patients/patient-row';
+import type { PlainPatient } from '@/tables/patient-table';
 import { joinFields } from '@/text/direction';
 import { documentHtml, patientMasthead, sheet, type PrintContext } from './document-frame';
 import { markup, paragraphs } from './markup';

@@ -1,8 +1,8 @@
 import type { Note } from '@/db/schema';
 import { noteTitle } from '@/notes/note-reading';
 import { flagLines } from '@/patients/describe';
-import type { PlainPatient } from '@/patients/patient-row';
 import { isSafetyField, TEXT_FIELDS } from '@/tables/patient-fields';
+import type { PlainPatient } from '@/tables/patient-table';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';

@@ -2,14 +2,14 @@ import type { FollowUp } from '@/db/schema';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
-import type { PlainPatient } from '@/patients/patient-row';
 import { SAFETY_FIELDS, type TextField } from '@/tables/patient-fields';
+import type { PlainPatient } from '@/tables/patient-table';
 import { joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 
 // A record's parts as plain text, worded once for every output.
 
-export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'doneAt' | 'createdAt'>;
+export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'closure' | 'createdAt'>;
 
 /** "7 Jan 2027, 14:05". A document is read later, so it never says "today". */
 export function fullTime(moment: Date | string, { dates }: Words): string {
@@ -29,12 +29,9 @@ export function openFollowUps(followUps: readonly PlainFollowUp[]): PlainFollowU
   return sortByDue(open.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1)));
 }
 
-/** A patient's follow-ups as they would stand if no discharge had closed any. */
-export function apartFromDischarge(
-  followUps: readonly PlainFollowUp[],
-  { dischargedAt }: PlainPatient,
-): PlainFollowUp[] {
-  return followUps.map((each) => (dischargedAt && each.doneAt === dischargedAt ? { ...each, status: 'open' } : each));
+/** A patient's follow-ups as they would stand if the last discharge had closed none. */
+export function apartFromDischarge(followUps: readonly PlainFollowUp[]): PlainFollowUp[] {
+  return followUps.map((each) => (each.closure && each.closure !== 'earlierStay' ? { ...each, status: 'open' } : each));
 }
 
 /** One open follow-up a line, each with its due time. */

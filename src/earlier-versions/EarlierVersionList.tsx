@@ -11,17 +11,13 @@ import { CARD } from '@/ui/Card';
 import { showToast } from '@/ui/overlays/toast';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
+import { fieldLabel } from './field-label';
 
 export function EarlierVersionList({ versions }: { versions: readonly EarlierVersion[] }): ReactNode {
   const words = useWords();
   const { clipboard } = usePorts();
   const today = useToday();
   const { earlier } = words.fileImport;
-  const labels: Partial<Record<string, string>> = {
-    ...words.patients.details,
-    ...words.patients.fields,
-    ...earlier.fields,
-  };
 
   async function copy(text: string): Promise<void> {
     await clipboard.write(text);
@@ -38,7 +34,7 @@ export function EarlierVersionList({ versions }: { versions: readonly EarlierVer
           <View className="flex-row items-center pe-1.5 ps-card">
             <View className="flex-1">
               <Text variant="label" tone="accent-ink">
-                {labels[field]}
+                {fieldLabel(field, words)}
               </Text>
               {!!editedAt && (
                 <Text variant="caption" tone="faint">

@@ -26,14 +26,9 @@ export function contains(whole: string, part: string): boolean {
   return false;
 }
 
-/** What either side had written that the merged row no longer says. */
-export function lostTexts(
+export function lostText(
   owner: Pick<LostText, 'patientId' | 'ownerId'>,
-  [merged, ...sides]: FieldText[][],
+  { field, text, editedAt = OLDEST }: FieldText,
 ): LostText[] {
-  return sides.flat().flatMap(({ field, text, editedAt = OLDEST }) => {
-    const winner = merged?.find((each) => each.field === field)?.text ?? '';
-    if (!text || text === winner || contains(winner, text)) return [];
-    return { ...owner, field, text, editedAt: editedAt === OLDEST ? null : editedAt };
-  });
+  return text ? [{ ...owner, field, text, editedAt: editedAt === OLDEST ? null : editedAt }] : [];
 }

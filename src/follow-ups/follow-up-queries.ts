@@ -1,11 +1,12 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm/sql';
-import { insertRows } from '@/db/batches';
-import { retireEntry } from '@/db/deletion';
-import { editTime, editTimeOver } from '@/db/edit-time';
+import { deleteOwnRows } from '@/db/deletion';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { area, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
 import type { Topic } from '@/db/topics';
-import { readPatient } from '@/patients/patient-row';
+import { closeFollowUps, REOPENED } from '@/patients/closures';
+import { differences, readPatient } from '@/patients/patient-row';
+import { followUpTable } from '@/tables/follow-up-table';
+import { editorOf, historyAfter } from '@/tables/versions';
 import { sortByDue } from './due';
 import { acceptContent, type FollowUpContent } from './follow-up-content';
 
@@ -34,6 +35,9 @@ export function newFollowUpRow(
     status: 'open',
     notificationId: null,
     doneAt: null,
+    closure: null,
+    editTimes: {},
+    versions: {},
     createdAt: at,
     updatedAt: at,
   };
@@ -49,51 +53,54 @@ export function addFollowUp(notebook: Notebook, patientId: string, typed: Follow
   }, topicsFor(patientId));
 }
 
-export function editFollowUp(notebook: Notebook, before: OpenFollowUp, typed: FollowUpContent): Promise<void> {
-  return notebook.write(async ({ db, at }) => {
-    const { text, dueAt } = acceptContent(typed, at, before.dueAt);
-    // Saving without a change must not make this copy the newer one in a merge.
-    const changes = { ...(text !== before.text && { text }), ...(dueAt !== before.dueAt && { dueAt }) };
-    if (Object.keys(changes).length === 0) return;
-    await db
-      .update(followUp)
-      .set({ ...changes, updatedAt: editTimeOver(followUp.updatedAt, at) })
-      .where(eq(followUp.id, before.id));
-  }, topicsFor(before.patientId));
-}
-
-export async function completeFollowUp(notebook: Notebook, { id, patientId }: Subject): Promise<Undo> {
-  await notebook.write(
-    ({ db, at }) =>
-      db
-        .update(followUp)
-        .set({ status: 'done', doneAt: at, updatedAt: editTimeOver(followUp.updatedAt, at) })
-        .where(and(eq(followUp.id, id), IS_OPEN)),
-    topicsFor(patientId),
-  );
-  return () =>
-    notebook.write(async (writer) => {
-      // A discharge in between would have closed it anyway.
-      if ((await readPatient(writer, patientId))?.status !== 'active') return;
+/** Does nothing if the item has been deleted meanwhile. */
+function reviseFollowUp(
+  notebook: Notebook,
+  { id, patientId }: Subject,
+  revise: (before: FollowUp, writer: Writer) => Partial<FollowUp>,
+): Promise<void> {
+  return notebook.write(async (writer) => {
+    const [before] = await writer.db.select().from(followUp).where(eq(followUp.id, id));
+    if (!before) return;
+    const changes = revise(before, writer);
+    const history = historyAfter(followUpTable.fields, before, changes, await editorOf(writer));
+    if (Object.keys(changes).length > 0)
       await writer.db
         .update(followUp)
-        .set({ status: 'open', doneAt: null, updatedAt: editTimeOver(followUp.updatedAt, writer.at) })
+        .set({ ...changes, ...history, updatedAt: writer.at })
         .where(eq(followUp.id, id));
-    }, topicsFor(patientId));
+    await closeIfDischarged(writer, patientId);
+  }, topicsFor(patientId));
+}
+
+/** A discharged patient has no open follow-up. */
+async function closeIfDischarged(writer: Writer, patientId: string): Promise<void> {
+  if ((await readPatient(writer, patientId))?.status === 'discharged')
+    await closeFollowUps(writer, [patientId], 'unseen');
+}
+
+/** Saves only what differs from the item as it was `shown`. */
+export function editFollowUp(notebook: Notebook, shown: OpenFollowUp, typed: FollowUpContent): Promise<void> {
+  return reviseFollowUp(notebook, shown, (_before, { at }) =>
+    differences(shown, acceptContent(typed, at, shown.dueAt)),
+  );
+}
+
+export async function completeFollowUp(notebook: Notebook, item: Subject): Promise<Undo> {
+  await reviseFollowUp(notebook, item, ({ status }, { at }) =>
+    status === 'open' ? { status: 'done', doneAt: at } : {},
+  );
+  return () => reopenFollowUp(notebook, item);
+}
+
+export function reopenFollowUp(notebook: Notebook, item: Subject): Promise<void> {
+  return reviseFollowUp(notebook, item, () => REOPENED);
 }
 
 export function deleteFollowUp(notebook: Notebook, { id, patientId }: Subject): Promise<Undo> {
   return notebook.write(async (writer) => {
-    const [row] = await writer.db.delete(followUp).where(eq(followUp.id, id)).returning();
-    const reinstate = row && (await retireEntry(writer, patientId, id));
-    return () =>
-      notebook.write(async (undoing) => {
-        const owner = await readPatient(undoing, patientId);
-        if (!row || !owner) return;
-        const closed = { status: 'done', doneAt: undoing.at, updatedAt: editTime(undoing.at, row.updatedAt) } as const;
-        await insertRows(undoing, followUp, [owner.status === 'active' ? row : { ...row, ...closed }]);
-        await reinstate?.(undoing);
-      });
+    const reinstate = await deleteOwnRows(writer, followUp, patientId, [id]);
+    return () => notebook.write((undoing) => reinstate(undoing).then(() => closeIfDischarged(undoing, patientId)));
   });
 }
 

@@ -11,8 +11,15 @@ export function useMinute(): Date {
   return useMemo(() => new Date(minute), [minute]);
 }
 
+const DUE_TIMES = { key: ['due-times'], read: readDueTimes, topics: ['roster'] } as const;
+
+export function useHasUpcoming(): boolean {
+  const { data = [] } = useLiveQuery(DUE_TIMES);
+  return useOverdueCount() < data.length;
+}
+
 export function useOverdueCount(): number {
-  const { data = [] } = useLiveQuery({ key: ['due-times'], read: readDueTimes, topics: ['roster'] });
+  const { data = [] } = useLiveQuery(DUE_TIMES);
   return useClockValue((now) => {
     const minute = new Date(wholeMinute(now));
     return data.filter(({ dueAt }) => isOverdue(dueAt, minute)).length;

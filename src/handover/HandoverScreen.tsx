@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import type { Roster } from '@/patients/roster';
@@ -43,6 +45,11 @@ function AreaHandoverView({ roster }: { roster: Roster }): ReactNode {
       title: handover.options,
       actions: [
         { label: words.documents.list.print, icon: Printer, run: commands.printList },
+        {
+          label: words.backup.share.title,
+          icon: Users,
+          run: () => router.push(`/backup/share?areaIds=${scope.areaIds.join()}`),
+        },
         { label: handover.regenerate.all, icon: RotateCcw, run: commands.regenerateAll },
       ],
     });

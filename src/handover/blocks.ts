@@ -11,8 +11,8 @@ import {
 import type { Words } from '@/i18n/words';
 import type { Lookalike } from '@/patients/lookalikes';
 import { bedSortKeyOf, sortPatients } from '@/patients/order';
-import type { PlainPatient } from '@/patients/patient-row';
 import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
+import type { PlainPatient } from '@/tables/patient-table';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 import { stalenessOf, type Grounds, type Staleness } from './staleness';

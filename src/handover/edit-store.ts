@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm/sql';
-import { editTime } from '@/db/edit-time';
 import type { Notebook, Writer } from '@/db/notebook';
 import { handover, patient, type EditStamp, type Handover } from '@/db/schema';
+import { handoverTable } from '@/tables/handover-table';
+import { editorOf, historyAfter } from '@/tables/versions';
 import type { BlockField, HandoverField } from './blocks';
 
 const UNEDITED: Pick<Handover, HandoverField> = {
@@ -21,7 +22,8 @@ export interface StoredEdit {
 /** A field's next edit, given the one that is stored. Null means none, so that the field follows the record. */
 type Revision = (stored: StoredEdit | null, entry: BlockField, at: string) => StoredEdit | null;
 
-async function reviseEdit({ db, at, newId }: Writer, entry: BlockField, revise: Revision): Promise<void> {
+async function reviseEdit(writer: Writer, entry: BlockField, revise: Revision): Promise<void> {
+  const { db, at, newId } = writer;
   const { patientId, field } = entry;
   const [owner] = await db.select({ areaId: patient.areaId }).from(patient).where(eq(patient.id, patientId));
   // A save that was still waiting when its patient was deleted must not fail for ever.
@@ -35,21 +37,20 @@ async function reviseEdit({ db, at, newId }: Writer, entry: BlockField, revise: 
     editedFrom: {},
     stamps: {},
     editTimes: {},
+    versions: {},
     editedAt: at,
   };
   const source = row.editedFrom[field];
   const stored = source === undefined ? null : { value: row[field], source, stamp: row.stamps[field] };
   const edit = revise(stored, entry, at);
   if (edit === stored) return;
-  const changes = {
+  const content = {
     [field]: edit?.value ?? UNEDITED[field],
     editedFrom: { ...row.editedFrom, [field]: edit?.source },
     stamps: { ...row.stamps, [field]: edit?.stamp },
-    ...(edit?.value !== stored?.value && {
-      editTimes: { ...row.editTimes, [field]: editTime(at, row.editTimes[field]) },
-      editedAt: at,
-    }),
+    editedAt: at,
   };
+  const changes = { ...content, ...historyAfter(handoverTable.fields, row, content, await editorOf(writer)) };
   await db
     .insert(handover)
     .values({ ...row, ...changes })

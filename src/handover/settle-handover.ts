@@ -1,6 +1,6 @@
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Words } from '@/i18n/words';
-import type { PlainPatient } from '@/patients/patient-row';
+import type { PlainPatient } from '@/tables/patient-table';
 import { blockFieldsOf, type AreaHandover, type BlockField } from './blocks';
 import { keepEdits, markShared, regenerate } from './edits';
 import { readHandover, type Scope } from './handover-queries';

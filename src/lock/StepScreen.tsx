@@ -76,7 +76,7 @@ export function StepScreen(props: Props): ReactNode {
       {!short && bar}
       <ScreenBody>
         <View
-          className={wide ? `grow flex-row items-center justify-center ${short ? 'gap-6' : 'gap-16'}` : 'grow gap-5'}
+          className={wide ? `grow flex-row justify-center ${short ? 'gap-6' : 'items-center gap-16'}` : 'grow gap-5'}
         >
           {heading}
           <View className={classes('gap-4', wide && 'max-w-dialog flex-1')}>

@@ -1,40 +1,33 @@
-import { and, not } from 'drizzle-orm/sql';
+import { and, isNotNull, not } from 'drizzle-orm/sql';
 import type { ReportProgress } from '@/backup-file/progress';
 import type { OpenBackup } from '@/backup-file/read-backup';
 import type { FileTables } from '@/backup-file/rows';
 import { insertRows, isAmong, withLargeCache } from '@/db/batches';
-import { forgetDeleted, purgeLog, readDeleted } from '@/db/deletion';
+import { deleteOwnRows, forgetDeleted, purgeLog, readDeleted } from '@/db/deletion';
 import type { Notebook, Writer } from '@/db/notebook';
-import { earlierVersion, idAlias, patient, settings, template } from '@/db/schema';
+import { followUp, patient, settings, template } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { capNotePlaces } from '@/notes/note-order';
-import { markDischarged } from '@/patients/discharge';
-import { readMatches } from '@/patients/matching';
-import { replacementLoss, type Choices } from './rules/choices';
-import {
-  hasOtherId,
-  isAdded,
-  isDischarged,
-  isUpdated,
-  yieldsToFile,
-  type Landing,
-  type Landings,
-} from './rules/landing';
-import { ENTRY_TABLES } from './rules/merge-entries';
+import { closeFollowUps, liftClosures, REOPENED } from '@/patients/closures';
+import { BACKUP_TABLES, declarationOf, PATIENT_TABLES, TABLES, type BackupTable } from '@/tables';
+import type { OwnRow, PatientTableDeclaration } from '@/tables/declaration';
+import { readFileMatches } from './preview-import';
+import type { ImportChoices } from './rules/choices';
 import { mergeTemplates } from './rules/merge-templates';
-import type { EntryCounts, Preview } from './rules/preview';
+import { hasOtherId, isAdded, isDischargeVoid, tickedOffers, type Placement, type Placements } from './rules/placement';
+import { groupOf, type Preview } from './rules/preview';
 import { fileTables } from './store/file-tables';
 import { adoptIdMemory } from './store/id-memory';
 import { OutdatedPreview } from './store/outdated-preview';
 import { placeAreas } from './store/place-areas';
-import { planEntries, TABLES } from './store/plan-entries';
-import { adoptVersions, relinkCopiedNotes, removeEntries, writeEntries } from './store/write-entries';
+import { planRows } from './store/plan-rows';
 import { writePatients } from './store/write-patients';
+import { adoptVersions, relinkCopiedNotes, removeUnfiled, writeRows } from './store/write-rows';
 
 export interface SettledImport {
   backup: OpenBackup;
   preview: Preview;
-  choices: Choices;
+  choices: ImportChoices;
 }
 
 /** Numbers of patients. */
@@ -73,69 +66,102 @@ async function writeTemplates(writer: Writer, { preview, choices }: SettledImpor
   await insertRows(writer, template, rows, 'overwrite');
 }
 
-async function writeRecords(
+export async function writeRecords(
   writer: Writer,
   { backup, preview, choices }: SettledImport,
   report: ReportProgress,
 ): Promise<ImportResult> {
-  const matches = await readMatches(
-    writer,
-    preview.arrivals.map(({ theirs }) => theirs),
-  );
-  if (preview.arrivals.some(({ match }, index) => match?.id !== matches[index]?.id)) throw new OutdatedPreview();
+  const { patients, skipped, chosenRecords } = preview;
+  const matches = await readFileMatches(writer, [...patients.map(({ theirs }) => theirs), ...skipped], chosenRecords);
+  if (matches.some((match, index) => match?.id !== patients[index]?.match?.id)) throw new OutdatedPreview();
 
   const restoring =
-    preview.kind === 'full' &&
-    !preview.arrivals.some(({ deleted }) => deleted) &&
-    (await writer.db.$count(patient)) === 0;
-  const arrivals = new Map(preview.arrivals.map((arrival) => [arrival.theirs.id, arrival]));
-  const decisions = { kind: preview.kind, arrivals, choices, areas: await placeAreas(writer, preview, choices) };
-  const landings: Landings = new Map();
-  const spared: string[] = [];
+    preview.kind === 'full' && !patients.some(({ deleted }) => deleted) && (await writer.db.$count(patient)) === 0;
+  const everyone = new Map(patients.map((incoming) => [incoming.theirs.id, incoming]));
+  const decisions = { preview, everyone, choices, areas: await placeAreas(writer, preview, choices) };
+  const placements: Placements = new Map();
+  const filedIds = new Map<Placement, string[]>();
 
   for await (const tables of fileTables(backup, report)) {
-    for (const landing of await writePatients(writer, tables.patient, decisions))
-      landings.set(landing.theirs.id, landing);
-    if (restoring) await restoreRows(writer, tables, landings);
-    else {
-      for (const name of ENTRY_TABLES) {
-        const written = await writeEntries(writer, name, await planEntries(writer, name, tables[name], landings));
-        for (const { landing, row } of written) if (yieldsToFile(landing, name)) spared.push(row.id);
-      }
-      await adoptVersions(writer, tables.earlierVersion, landings);
+    for (const placement of await writePatients(writer, tables.patient, decisions)) {
+      placements.set(placement.incoming.theirs.id, placement);
+      if (placement.fate === 'replace') filedIds.set(placement, []);
     }
-    await adoptIdMemory(writer, tables);
+    if (restoring) await restoreRows(writer, tables, placements);
+    else {
+      for (const table of PATIENT_TABLES) {
+        const written = await writeRows(writer, table, await planRows(writer, table, tables[table], placements));
+        for (const { placement, merged } of written) filedIds.get(placement)?.push(merged.id);
+      }
+      await adoptVersions(writer, tables.earlierVersion, placements);
+    }
+    await adoptIdMemory(writer, tables, placements);
   }
-  return finishRecords(writer, [...landings.values()], spared, replacementLoss(preview.arrivals, choices));
+
+  for (const [placement, ids] of filedIds) await removeUnfiled(writer, placement, ids);
+  return finishRecords(writer, [...placements.values()]);
 }
 
-/** What can be done only once the whole file is in. `agreedLoss` is what the user was told that Replace would delete. */
-async function finishRecords(
-  writer: Writer,
-  landings: readonly Landing[],
-  sparedIds: readonly string[],
-  agreedLoss: EntryCounts,
-): Promise<ImportResult> {
-  const idsOf = (test: (landing: Landing) => boolean): string[] => landings.filter(test).map(({ id }) => id);
-  for (const name of ENTRY_TABLES) {
-    const yielding = idsOf((landing) => yieldsToFile(landing, name));
-    const removed = await removeEntries(writer, name, yielding, sparedIds);
-    if (name !== 'handover' && removed > agreedLoss[name]) throw new OutdatedPreview();
+/** What can be done only once the whole file is in. */
+async function finishRecords(writer: Writer, placements: readonly Placement[]): Promise<ImportResult> {
+  const matched = placements.filter((each) => !isAdded(each));
+  const idsOf = (test: (placement: Placement) => boolean): string[] => matched.filter(test).map(({ id }) => id);
+  for (const placement of matched) {
+    for (const { table, id } of tickedOffers(placement, 'delete'))
+      await deleteOwnRows(writer, TABLES[table].stored, placement.id, [id]);
   }
-  for (const id of idsOf(isDischarged)) await markDischarged(writer, id);
-  await relinkCopiedNotes(writer, idsOf(hasOtherId));
+
+  const reopenedIds = matched
+    .flatMap((each) => (each.status === 'active' ? tickedOffers(each, 'reopen') : []))
+    .map(({ id }) => id);
+  await writer.db
+    .update(followUp)
+    .set(REOPENED)
+    .where(and(isAmong(followUp.id, reopenedIds), isNotNull(followUp.closure)));
+  await liftClosures(
+    writer,
+    idsOf((each) => each.status === 'active' && isDischargeVoid(each)),
+    'undo',
+  );
+  await liftClosures(
+    writer,
+    idsOf(({ status }) => status === 'active'),
+    'readmission',
+  );
+  await closeFollowUps(
+    writer,
+    idsOf(({ status }) => status === 'discharged'),
+    'unseen',
+  );
+
+  await relinkCopiedNotes(
+    writer,
+    placements.filter(hasOtherId).map(({ id }) => id),
+  );
   await capNotePlaces(writer);
-  return { added: idsOf(isAdded).length, updated: idsOf(isUpdated).length };
+  const isUpdated = ({ fate, incoming, choice }: Placement): boolean =>
+    fate === 'replace' ||
+    groupOf(incoming) !== 'unchanged' ||
+    !!choice.takeStatus ||
+    Object.values(choice.ticks ?? {}).includes(true);
+  return { added: placements.length - matched.length, updated: idsOf(isUpdated).length };
 }
+
+/** A restore writes these as a merge does. Every other table goes in as it is. */
+const ALWAYS_MERGED: readonly BackupTable[] = ['area', 'patient', 'template', 'deletedId', 'settings'];
 
 /** With no patients here nothing can clash, so the rows go in as they are, and the preferences come too. */
-async function restoreRows(writer: Writer, tables: FileTables, landings: Landings): Promise<void> {
-  const handovers = tables.handover.map((row) => ({ ...row, areaId: landings.get(row.patientId)!.areaId }));
-  await insertRows(writer, TABLES.note, tables.note);
-  await insertRows(writer, TABLES.followUp, tables.followUp);
-  await insertRows(writer, TABLES.handover, handovers);
-  await insertRows(writer, earlierVersion, tables.earlierVersion);
-  await insertRows(writer, idAlias, tables.idAlias, 'skip');
+async function restoreRows(writer: Writer, tables: FileTables, placements: Placements): Promise<void> {
+  for (const table of BACKUP_TABLES.filter((name) => !ALWAYS_MERGED.includes(name))) {
+    const { stored, fit } = declarationOf(table) as Partial<PatientTableDeclaration<OwnRow>>;
+    const rows = tables[table] as OwnRow[];
+    await insertRows(
+      writer,
+      stored!,
+      fit ? rows.map((theirs) => fit(theirs, { theirs }, placements.get(theirs.patientId)!)) : rows,
+      'skip',
+    );
+  }
   // Setup has just seeded the default templates, also those that the user had deleted.
   const deletedIds = tables.deletedId.map(({ id }) => id);
   if (deletedIds.length > 0) {

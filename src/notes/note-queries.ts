@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm/sql';
-import { insertRows } from '@/db/batches';
-import { forgetDeleted, retireEntry } from '@/db/deletion';
-import { editTimeOver } from '@/db/edit-time';
+import { deleteOwnRows, forgetDeleted } from '@/db/deletion';
 import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { note, patient, type Note } from '@/db/schema';
+import { noteTable } from '@/tables/note-table';
+import { editorOf, historyAfter } from '@/tables/versions';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
 import { NEWEST_FIRST, nextNotePlace } from './note-order';
@@ -26,10 +26,16 @@ export function saveNote(notebook: Notebook, content: NoteContent): Promise<void
   return notebook.write(
     async (writer) => {
       const { db, at, now } = writer;
-      const changes = { kind, title, body, copiedFromId, updatedAt: editTimeOver(note.updatedAt, at) };
+      const changes = { kind, title, body, copiedFromId, updatedAt: at };
       const own = and(eq(note.id, id), eq(note.patientId, patientId));
-      const [updated] = await db.update(note).set(changes).where(own).returning({ id: note.id });
-      if (updated) return;
+      const [before] = await db.select().from(note).where(own);
+      if (before) {
+        const history = historyAfter(noteTable.fields, before, changes, await editorOf(writer));
+        return void (await db
+          .update(note)
+          .set({ ...changes, ...history })
+          .where(own));
+      }
       // A save that was still waiting when its patient was deleted must not fail for ever.
       const [owner] = await db.select({ id: patient.id }).from(patient).where(eq(patient.id, patientId));
       if (!owner) return;
@@ -39,7 +45,7 @@ export function saveNote(notebook: Notebook, content: NoteContent): Promise<void
         createdAt: at,
         updatedAt: at,
       };
-      await db.insert(note).values({ ...changes, ...times, id, patientId });
+      await db.insert(note).values({ ...changes, ...times, id, patientId, editTimes: {}, versions: {} });
       await forgetDeleted(writer, [id]);
     },
     [`notes:${patientId}`],
@@ -48,12 +54,7 @@ export function saveNote(notebook: Notebook, content: NoteContent): Promise<void
 
 export function deleteNote(notebook: Notebook, { id, patientId }: Pick<Note, 'id' | 'patientId'>): Promise<Undo> {
   return notebook.write(async (writer) => {
-    const notes = await writer.db.delete(note).where(eq(note.id, id)).returning();
-    const reinstate = notes.length > 0 ? await retireEntry(writer, patientId, id) : undefined;
-    return () =>
-      notebook.write(async (undoing) => {
-        await insertRows(undoing, note, notes, 'skip');
-        await reinstate?.(undoing);
-      });
+    const reinstate = await deleteOwnRows(writer, note, patientId, [id]);
+    return () => notebook.write(reinstate);
   });
 }

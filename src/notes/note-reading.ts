@@ -1,14 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { diffArrays } from 'diff/lib/diff/array.js';
 import type { Note } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { directionRuns, joinFields, type Direction } from '@/text/direction';
+import { lineRuns } from '@/text/line-diff';
 import { calendarDate } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
 
 const STILL_RECENT_MS = 12 * millisecondsInHour;
-/** Past this many changed lines a note counts as all new, which bounds the time that a diff takes. */
-const MAX_CHANGED_LINES = 500;
 
 type Dated = Pick<Note, 'noteDate' | 'createdAt'>;
 
@@ -46,14 +44,13 @@ export function passagesOf(
   direction: Direction,
 ): Passage[] {
   const source = notes.find(({ id }) => id === shown.copiedFromId);
-  const lines = (body: string): string[] => body.trimEnd().split('\n');
-  const changes = source && diffArrays(lines(source.body), lines(shown.body), { maxEditLength: MAX_CHANGED_LINES });
-  if (!changes) return [{ text: shown.body.trimEnd(), carried: false, continuing: direction }];
+  if (!source) return [{ text: shown.body.trimEnd(), carried: false, continuing: direction }];
   const passages: Passage[] = [];
-  for (const { value, added } of changes.filter(({ removed }) => !removed)) {
+  for (const run of lineRuns(source.body, shown.body)) {
+    if (run.in === 'first') continue;
     const last = passages.at(-1);
     const continuing = last ? directionRuns(last.text, last.continuing).at(-1)!.direction : direction;
-    passages.push({ text: value.join('\n'), carried: !added, continuing });
+    passages.push({ text: run.text, carried: run.in === 'both', continuing });
   }
   return passages;
 }

@@ -1,30 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import type { Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { FLAG_REASONS, FLAGS, type Flag } from '@/tables/patient-fields';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
-
-export interface Age {
-  unit: 'years' | 'months' | 'days';
-  count: number;
-}
-
-/** `today` is a calendar date, so a date of birth never shifts with the time zone. */
-export function ageOf({ dob, ageYears }: Pick<Patient, 'dob' | 'ageYears'>, today: string): Age | null {
-  if (!dob) return ageYears === null ? null : { unit: 'years', count: ageYears };
-  if (dob > today) return null;
-  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4)) - Number(today.slice(5) < dob.slice(5));
-  if (years >= 2) return { unit: 'years', count: years };
-  const months = differenceInMonths(noonOn(today), noonOn(dob));
-  if (months >= 1) return { unit: 'months', count: months };
-  return { unit: 'days', count: differenceInCalendarDays(noonOn(today), noonOn(dob)) };
-}
+import { ageOf, type Aged } from './age';
 
 /** "67M", or as much of it as is known. */
-export function ageAndSex(patient: Pick<Patient, 'dob' | 'ageYears' | 'sex'>, today: string, words: Words): string {
+export function ageAndSex(patient: Aged & Pick<Patient, 'sex'>, today: string, words: Words): string {
   return words.patients.ageAndSex(ageOf(patient, today), patient.sex);
 }
 

@@ -6,7 +6,7 @@ import { InputError } from '@/text/input-error';
 import { accept, optionalText, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 import { calendarDate } from '@/time/calendar';
-import { ageOf } from './describe';
+import { ageOf, storedAge, type Age } from './age';
 import {
   mrnKeyOf,
   newPatientRow,
@@ -14,44 +14,42 @@ import {
   requireFreeMrn,
   revisePatient,
   storePatients,
+  type PatientChanges,
 } from './patient-row';
 
 export const MAX_AGE = 130;
 
 export type Details = Pick<
   Patient,
-  'areaId' | 'name' | 'mrn' | 'bed' | 'dob' | 'ageYears' | 'sex' | 'admittedOn' | 'diagnosis'
+  'areaId' | 'name' | 'mrn' | 'bed' | 'dob' | 'ageYears' | 'infantAge' | 'sex' | 'admittedOn' | 'diagnosis'
 >;
 
 /** Details as a form holds them. */
 export type TypedDetails = Pick<Details, 'areaId' | 'name'> &
-  Partial<Omit<Details, 'ageYears'>> & { ageYears?: string | null };
+  Partial<Omit<Details, 'ageYears' | 'infantAge'>> & {
+    /** A count of `ageUnit`, which is years unless it is given. */
+    ageYears?: string | null;
+    ageUnit?: Age['unit'];
+  };
 
-export function asTyped({
-  areaId,
-  name,
-  mrn,
-  bed,
-  dob,
-  ageYears,
-  sex,
-  admittedOn,
-  diagnosis,
-}: Details): Required<TypedDetails> {
+export function asTyped(details: Details, today: string): Required<TypedDetails> {
+  const { areaId, name, mrn, bed, dob, sex, admittedOn, diagnosis } = details;
+  const age = dob ? null : ageOf(details, today);
   return {
     areaId,
     name,
     mrn: mrn ?? '',
     bed: bed ?? '',
     dob,
-    ageYears: dob ? '' : String(ageYears ?? ''),
+    ageYears: String(age?.count ?? ''),
+    ageUnit: age?.unit ?? 'years',
     sex,
     admittedOn,
     diagnosis: diagnosis ?? '',
   };
 }
 
-function rulesOn(today: string): z.ZodMiniType<Details> {
+function rulesOn(today: string): z.ZodMiniType<Omit<Details, 'infantAge'>> {
   const earliest = String(Number(today.slice(0, 4)) - MAX_AGE);
   const pastDate = z._default(
     z.nullable(
@@ -92,14 +90,15 @@ function rulesOn(today: string): z.ZodMiniType<Details> {
 }
 
 /** Building the rules costs more than applying them, and an imported list applies them to every row. */
-let latest: { today: string; rules: z.ZodMiniType<Details> } | undefined;
+let latest: { today: string; rules: z.ZodMiniType<Omit<Details, 'infantAge'>> } | undefined;
 
 export function acceptDetails(typed: TypedDetails, now: Date): Details {
   const today = calendarDate(now);
   if (latest?.today !== today) latest = { today, rules: rulesOn(today) };
   const details = accept(latest.rules, { mrn: null, bed: null, ageYears: null, diagnosis: null, ...typed });
   // A date of birth gives the age, and keeps giving the right one.
-  return details.dob ? { ...details, ageYears: null } : details;
+  if (details.dob || details.ageYears === null) return { ...details, ageYears: null, infantAge: null };
+  return { ...details, ...storedAge({ count: details.ageYears, unit: typed.ageUnit ?? 'years' }, today) };
 }
 
 /** The date of birth is what is stored, so an age that was typed against it must not vanish unremarked. */
@@ -119,11 +118,15 @@ export function ageDisagrees(years: number, dob: string, now: Date): boolean {
 }
 
 /** Adds a patient at the end of their area's round, and returns their id. */
-export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<string> {
+export function addPatient(notebook: Notebook, typed: TypedDetails, defaults?: PatientChanges): Promise<string> {
   return notebook.write(async (writer) => {
     const details = acceptForm(typed, writer.now);
     await requireFreeMrn(writer, details.mrn);
-    const row = newPatientRow(writer, { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) });
+    const row = newPatientRow(
+      writer,
+      { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) },
+      defaults,
+    );
     await storePatients(writer, [row]);
     return row.id;
   });
@@ -133,7 +136,10 @@ export function addPatient(notebook: Notebook, typed: TypedDetails): Promise<str
 export function editDetails(notebook: Notebook, id: string, typed: Partial<TypedDetails>): Promise<void> {
   return notebook.write((writer) =>
     revisePatient(writer, id, async (before) => {
-      const details = acceptForm({ ...asTyped(before), ...typed }, writer.now);
+      const details = acceptForm({ ...asTyped(before, calendarDate(writer.now)), ...typed }, writer.now);
+      // An infant's age keeps the day on which it was given.
+      if (!('dob' in typed || 'ageYears' in typed || 'ageUnit' in typed))
+        Object.assign(details, { ageYears: before.ageYears, infantAge: before.infantAge });
       // An import may keep two patients with one MRN, and both must stay editable.
       if (before.status === 'active' && mrnKeyOf(details.mrn) !== before.mrnKey) {
         await requireFreeMrn(writer, details.mrn, id);

@@ -1,10 +1,11 @@
 import { and, eq, max, ne, type SQL } from 'drizzle-orm/sql';
-import { insertRows } from '@/db/batches';
+import { insertRows, isAmong } from '@/db/batches';
 import { rememberDeleted } from '@/db/deletion';
-import { editTime } from '@/db/edit-time';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
 import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
+import { PATIENT_FIELDS, type DerivedKeys, type PlainPatient } from '@/tables/patient-table';
+import { editorOf, historyAfter, type History } from '@/tables/versions';
 import { fold, foldCode } from '@/text/fold';
 import { InputError } from '@/text/input-error';
 import { searchKeyOf } from '@/text/search-key';
@@ -12,12 +13,7 @@ import { bedSortKeyOf } from './order';
 
 // Every write to a patient goes through here, so that derived keys and edit times can't fall out of step.
 
-type DerivedKeys = Pick<Patient, 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'>;
-
-/** A patient as a backup file or the database holds them, without the keys that the database derives. */
-export type PlainPatient = Omit<Patient, keyof DerivedKeys>;
-
-export type PatientChanges = Partial<Omit<Patient, keyof DerivedKeys | 'id' | 'updatedAt' | 'editTimes'>>;
+export type PatientChanges = Partial<Omit<Patient, keyof DerivedKeys | 'id' | 'updatedAt' | keyof History>>;
 
 /** Two MRNs are the same if their keys are. Leading zeros count; case, spacing, hyphens and digit script don't. */
 export function mrnKeyOf(mrn: string | null): string | null {
@@ -33,11 +29,12 @@ export function derivedKeys(row: Pick<Patient, 'name' | 'mrn' | 'bed'>): Derived
   };
 }
 
-export const BLANK_PATIENT: Required<Omit<PatientChanges, 'areaId' | 'name' | 'roundPosition'>> = {
+export const BLANK_PATIENT: Required<Omit<PatientChanges, 'areaId' | 'name' | 'roundPosition' | 'stays'>> = {
   mrn: null,
   bed: null,
   dob: null,
   ageYears: null,
+  infantAge: null,
   sex: 'unknown',
   admittedOn: null,
   diagnosis: null,
@@ -48,6 +45,7 @@ export const BLANK_PATIENT: Required<Omit<PatientChanges, 'areaId' | 'name' | 'r
   unstableReason: null,
   followFlag: false,
   followReason: null,
+  exchanged: false,
   carriedOver: [],
   ...(Object.fromEntries(TEXT_FIELDS.map((field) => [field, ''])) as Record<TextField, string>),
 };
@@ -59,15 +57,27 @@ export function differences<Row extends object>(before: Row, changes: Partial<Ro
   return Object.fromEntries(Object.entries(changes).filter(differs)) as Partial<Row>;
 }
 
-const stamp = (changes: PatientChanges, at: string, former: EditTimes = {}): EditTimes =>
-  Object.fromEntries(Object.keys(changes).map((field) => [field, editTime(at, former[field])]));
+const stamp = (changes: PatientChanges, at: string): EditTimes =>
+  Object.fromEntries(Object.keys(changes).map((field) => [field, at]));
 
+/** `defaults` are values that nobody chose, such as a form's date, so any edit elsewhere wins over them. */
 export function newPatientRow(
   { at, newId }: Pick<Writer, 'at' | 'newId'>,
   values: PatientChanges & Pick<Patient, 'areaId' | 'name' | 'roundPosition'>,
+  defaults: PatientChanges = {},
 ): PlainPatient {
-  const filled = differences(BLANK_PATIENT, values) as typeof values;
-  return { ...BLANK_PATIENT, ...filled, id: newId(), updatedAt: at, editTimes: stamp(filled, at) };
+  const blank = { ...BLANK_PATIENT, ...defaults };
+  const filled = differences<PatientChanges>(blank, values) as typeof values;
+  const id = newId();
+  return {
+    ...blank,
+    ...filled,
+    id,
+    stays: { current: [id], past: [] },
+    updatedAt: at,
+    editTimes: stamp(filled, at),
+    versions: {},
+  };
 }
 
 export async function readPatient({ db }: Reader, id: string): Promise<Patient | null> {
@@ -75,15 +85,16 @@ export async function readPatient({ db }: Reader, id: string): Promise<Patient |
   return row ?? null;
 }
 
-/** Writes only the fields that differ, and gives only those a new edit time. */
-export async function changePatient({ db, at }: Writer, before: Patient, changes: PatientChanges): Promise<void> {
+/** Writes only the fields that differ, and gives only those a new version and edit time. */
+export async function changePatient(writer: Writer, before: Patient, changes: PatientChanges): Promise<void> {
+  const { db, at } = writer;
   const changed = differences(before, changes);
   if (Object.keys(changed).length === 0) return;
   const keys = 'name' in changed || 'mrn' in changed || 'bed' in changed ? derivedKeys({ ...before, ...changed }) : {};
-  const editTimes = { ...before.editTimes, ...stamp(changed, at, before.editTimes) };
+  const { editTimes, versions } = historyAfter<PlainPatient>(PATIENT_FIELDS, before, changed, await editorOf(writer));
   await db
     .update(patient)
-    .set({ ...changed, ...keys, editTimes, updatedAt: at })
+    .set({ ...changed, ...keys, versions, editTimes: { ...editTimes, ...stamp(changed, at) }, updatedAt: at })
     .where(eq(patient.id, before.id));
 }
 
@@ -113,6 +124,10 @@ export async function removePatients(writer: Writer, which: SQL): Promise<void> 
 /** Sets many ticks at once, as a new day or a new round does. That is nobody's edit, so no time is recorded. */
 export async function resetTicks({ db }: Writer, which: SQL | undefined, seenOn: string | null): Promise<void> {
   await db.update(patient).set({ seenOn }).where(which);
+}
+
+export async function markExchanged({ db }: Writer, ids: readonly string[]): Promise<void> {
+  await db.update(patient).set({ exchanged: true }).where(isAmong(patient.id, ids));
 }
 
 /** Does nothing if the patient has been deleted meanwhile. */

@@ -1,13 +1,26 @@
-import { eq } from 'drizzle-orm/sql';
-import { rememberDeleted } from '@/db/deletion';
+import { isAmong } from '@/db/batches';
 import type { Notebook, Writer } from '@/db/notebook';
-import { handover, type Patient } from '@/db/schema';
+import type { Patient } from '@/db/schema';
+import { PATIENT_TABLES, patientTableOf } from '@/tables';
 import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { isBlank } from '@/text/typed-text';
+import { liftClosures } from './closures';
 import { acceptDetails } from './details';
 import { nextRoundPosition, readPatient, requireFreeMrn, revisePatient } from './patient-row';
 
 export type Readmission = Pick<Patient, 'areaId'> & Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis'>>;
+
+/** Deletes the rows that belong to a stay which has ended. */
+export async function clearStayRows(writer: Writer, patientIds: readonly string[]): Promise<void> {
+  for (const { stored, onReadmission } of PATIENT_TABLES.map(patientTableOf)) {
+    if (onReadmission === 'keep') continue;
+    const cleared = await writer.db
+      .delete(stored)
+      .where(isAmong(stored.patientId, patientIds))
+      .returning({ id: stored.id });
+    if (cleared.length > 0) await writer.eraseAfterwards();
+  }
+}
 
 export async function markReadmitted(writer: Writer, id: string, typed: Readmission): Promise<void> {
   await revisePatient(writer, id, async (before) => {
@@ -23,6 +36,7 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
       status: 'active',
       dischargedAt: null,
       roundPosition: await nextRoundPosition(writer, areaId),
+      stays: { current: [writer.newId()], past: [...before.stays.past, ...before.stays.current] },
       seenOn: null,
       unstable: false,
       unstableReason: null,
@@ -31,11 +45,8 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
       carriedOver: TEXT_FIELDS.filter((field) => !isBlank(before[field])),
     };
   });
-  const cleared = await writer.db.delete(handover).where(eq(handover.patientId, id)).returning({ id: handover.id });
-  await rememberDeleted(
-    writer,
-    cleared.map((row) => row.id),
-  );
+  await liftClosures(writer, [id], 'readmission');
+  await clearStayRows(writer, [id]);
 }
 
 /** Does nothing to a patient who is back already, whose flags and bed belong to the present stay. */

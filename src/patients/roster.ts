@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm/sql';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm/sql';
 import { asOneValue } from '@/db/as-one-value';
 import type { Notebook, Reader } from '@/db/notebook';
 import { area, patient, type Area, type Patient } from '@/db/schema';
@@ -14,6 +14,7 @@ export const SUMMARY_COLUMNS = {
   bed: patient.bed,
   dob: patient.dob,
   ageYears: patient.ageYears,
+  infantAge: patient.infantAge,
   sex: patient.sex,
   diagnosis: patient.diagnosis,
   dischargedAt: patient.dischargedAt,
@@ -84,4 +85,17 @@ export function movePatient(notebook: Notebook, id: string, passedId: string): P
     },
     ['roster'],
   );
+}
+
+/** A patient outside their own list. */
+export type FoundPatient = PatientSummary & Pick<Patient, 'searchKey' | 'exchanged'> & { areaName: string };
+
+/** The active first, then the latest discharged. */
+export function readFoundPatients({ db }: Reader, which?: SQL): Promise<FoundPatient[]> {
+  return db
+    .select({ ...SUMMARY_COLUMNS, searchKey: patient.searchKey, exchanged: patient.exchanged, areaName: area.name })
+    .from(patient)
+    .innerJoin(area, eq(area.id, patient.areaId))
+    .where(which)
+    .orderBy(patient.status, desc(patient.dischargedAt));
 }

@@ -27,7 +27,14 @@ export async function setUpNotebook(
     await storeRecoveryVerifier(ports, recoveryKey, slot);
     await writer.db
       .insert(settings)
-      .values({ id: 1, ...WITHOUT_PIN, ...lockSettings, seenResetTime: '00:00', noticeAcceptedAt: writer.at });
+      .values({
+        id: 1,
+        editorId: writer.newId().slice(0, 8),
+        ...WITHOUT_PIN,
+        ...lockSettings,
+        seenResetTime: '00:00',
+        noticeAcceptedAt: writer.at,
+      });
     await seedDefaultTemplates(writer);
     await fill?.(writer);
   });

@@ -7,8 +7,8 @@ import {
   type PlainFollowUp,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
-import { ageOf } from '@/patients/describe';
-import type { PlainPatient } from '@/patients/patient-row';
+import { ageOf } from '@/patients/age';
+import type { PlainPatient } from '@/tables/patient-table';
 import { anchored, directionOf, isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate, noonOn } from '@/time/calendar';
@@ -54,7 +54,7 @@ export function templateValues(source: TemplateSource, now: Date, words: Words):
     procedures: sectionText(patient, 'procedures', words),
     consultations: sectionText(patient, 'consultations', words),
     course: sectionText(patient, 'hospitalCourse', words),
-    followups: followUpsText(apartFromDischarge(source.followUps, patient), words),
+    followups: followUpsText(apartFromDischarge(source.followUps), words),
   };
 }
 

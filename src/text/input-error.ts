@@ -7,7 +7,8 @@ export type InputProblem =
   | 'notAnAge'
   | 'ageDisagrees'
   | 'mrnTaken'
-  | 'areaNameTaken';
+  | 'areaNameTaken'
+  | 'changedSince';
 
 /** Refused input, named by field and cause so that a form can put the message beside it. Holds no typed text. */
 export class InputError extends Error {

@@ -1,6 +1,5 @@
-import { randomUUID, webcrypto } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { openBackup } from '@/backup-file/read-backup';
-import { BACKUP_TABLES } from '@/backup-file/rows';
 import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
 import * as schema from '@/db/schema';
 import { en } from '@/i18n/en';
@@ -9,18 +8,14 @@ import { previewImport } from '@/merge/preview-import';
 import { NO_CHOICES, withChoice } from '@/merge/rules/choices';
 import { saveNote } from '@/notes/note-queries';
 import { saveField } from '@/patients/record';
+import { BACKUP_TABLES } from '@/tables';
 import { fakeClock, fakePorts } from '../fakes/ports';
+import { quickSubtle } from '../fakes/quick-ports';
 import { editHandover, wardOf } from '../support/notebook';
 
 export const PASSPHRASE = 'correct horse';
 
-/** The real cipher with one round of key stretching, since these tests pass hundreds of files. */
-export const subtle = {
-  importKey: (...given) => webcrypto.subtle.importKey(...given),
-  encrypt: (...given) => webcrypto.subtle.encrypt(...given),
-  decrypt: (...given) => webcrypto.subtle.decrypt(...given),
-  deriveBits: (method, ...rest) => webcrypto.subtle.deriveBits({ ...method, iterations: 1 }, ...rest),
-};
+export const subtle = quickSubtle;
 
 /** Every row of every table, in an order that doesn't depend on how it got there. */
 export function everyRow(notebook) {
@@ -36,21 +31,50 @@ export function everyRow(notebook) {
   });
 }
 
-/** Imports a file with the same `choice` for every patient. `area` is where all of a share file's patients go. */
+const bothOf = ({ mine, theirs }) => ({ both: [mine.says, theirs.says].filter(Boolean).join('\n') });
+
+/**
+ * Imports a file with the same `choice` for every patient. `area` is where all of a share file's patients go. A clash
+ * gets the answer that is named for its field, or else `answer`. `tick` lists the kinds of offer to take.
+ */
 export async function receive(
   { ports, notebook },
   { file, passphrase },
-  { area, meanwhile, report = () => {}, undeleteTemplates, ...choice } = {},
+  {
+    area,
+    meanwhile,
+    report = () => {},
+    undeleteTemplates,
+    undeletedAreaIds = [],
+    chosen,
+    answer,
+    tick = [],
+    decide,
+    ...choice
+  } = {},
 ) {
   const backup = await openBackup(ports.crypto.subtle, file, passphrase);
-  const preview = await previewImport(notebook, backup, () => {});
+  const preview = await previewImport(notebook, backup, () => {}, chosen);
   const areas = new Map(preview.areas.map(({ row }) => [row.id, area]));
-  const choices = withChoice({ ...NO_CHOICES, areas, undeleteTemplates }, preview.arrivals, choice);
+  const answerTo = (clash, given = choice[clash.field] ?? answer) => [
+    clash.key,
+    given === 'both' ? bothOf(clash) : given,
+  ];
+  const choices = withChoice(
+    { ...NO_CHOICES, areas, undeleteTemplates, undeletedAreaIds },
+    preview.patients,
+    ({ match }) => ({
+      ...choice,
+      answers: Object.fromEntries(match?.clashes.map((clash) => answerTo(clash)) ?? []),
+      ticks: Object.fromEntries(match?.offers.map(({ key, kind }) => [key, tick.includes(kind)]) ?? []),
+      ...(match && decide?.(match)),
+    }),
+  );
   await meanwhile?.();
   return applyImport(notebook, { backup, preview, choices }, en, report);
 }
 
-async function doctorWith(patients, clock) {
+export async function doctorWith(patients, clock) {
   const ports = fakePorts({ clock });
   ports.crypto.subtle = subtle;
   const ward = await wardOf(patients, ports);
@@ -73,6 +97,9 @@ async function doctorWith(patients, clock) {
     backUp: () => sent(makeFullBackup(ports, notebook, PASSPHRASE)),
     preview: async ({ file, passphrase }) =>
       previewImport(notebook, await openBackup(subtle, file, passphrase), () => {}),
+    async compare(sent) {
+      return (await this.preview(sent)).patients[0].match;
+    },
     receive: (sent, options) => receive(ward, sent, options),
   };
 }

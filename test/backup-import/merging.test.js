@@ -8,7 +8,6 @@ import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag } from '@/patients/record';
-import { setSeen } from '@/patients/seen';
 import { colleagues, doctors } from './doctors';
 
 describe('Merge', () => {
@@ -27,32 +26,28 @@ describe('Merge', () => {
     expect(await ben.column('patient', 'id')).toEqual([ben.id]);
   });
 
-  test('the later edit of each field wins: a tick at noon doesn’t make the morning’s medications newer', async () => {
+  test('each field is decided by itself, and the text that loses is kept', async () => {
     const [ana, ben, id] = await colleagues();
     await ana.write(id, 'medications', 'Aspirin');
     await ben.write(id, 'medications', 'Clopidogrel');
     await ana.write(id, 'problems', 'Chest pain');
-    await setSeen(ana.notebook, id, true);
     const [fromAna, fromBen] = [await ana.share(), await ben.share()];
-    await ben.receive(fromAna);
-    await ana.receive(fromBen);
+    await ben.receive(fromAna, { medications: 'mine' });
+    await ana.receive(fromBen, { medications: 'theirs' });
     for (const doctor of [ana, ben]) {
-      expect(await doctor.record(id)).toMatchObject({
-        medications: 'Clopidogrel',
-        problems: 'Chest pain',
-        seenOn: '2027-01-07',
-      });
+      expect(await doctor.record(id)).toMatchObject({ medications: 'Clopidogrel', problems: 'Chest pain' });
       expect(await doctor.rows(earlierVersion)).toMatchObject([{ ownerId: id, field: 'medications', text: 'Aspirin' }]);
     }
   });
 
-  test('a missing time counts as oldest, and can only fill a gap', async () => {
+  test('text of unknown ancestry fills a gap, and otherwise is a clash', async () => {
     const [ana, ben, id] = await colleagues();
     await ben.write(id, 'pmh', 'Asthma');
     await ana.write(id, 'pmh', 'Gout');
     await ana.write(id, 'psh', 'Hernia repair');
-    await ana.notebook.write(({ execute }) => execute(`UPDATE patient SET editTimes = '{}'`));
-    await ben.receive(await ana.share());
+    await ana.notebook.write(({ execute }) => execute(`UPDATE patient SET editTimes = '{}', versions = '{}'`));
+    await expect(ben.receive(await ana.share())).rejects.toThrow('not settled');
+    await ben.receive(await ana.share(), { pmh: 'mine' });
     expect(await ben.record(id)).toMatchObject({ pmh: 'Asthma', psh: 'Hernia repair' });
     expect(await ben.rows(earlierVersion)).toMatchObject([{ text: 'Gout', editedAt: null }]);
   });
@@ -63,7 +58,7 @@ describe('Merge', () => {
     await ben.receive(await ana.share());
     await clearFlag(ben.notebook, id, 'unstable');
     await raiseFlag(ana.notebook, id, 'unstable', 'Sepsis');
-    await ben.receive(await ana.share());
+    await ben.receive(await ana.share(), { unstable: 'theirs' });
     expect(await ben.record(id)).toMatchObject({ unstable: true, unstableReason: 'Sepsis' });
   });
 
@@ -76,7 +71,7 @@ describe('Merge', () => {
     await ben.write(id, field, 'Latex');
     await ana.write(id, field, 'Penicillin');
     const sent = await ana.share();
-    expect(fateOf((await ben.preview(sent)).arrivals[0], NO_CHOICES)).toBeUndefined();
+    expect(fateOf((await ben.preview(sent)).patients[0], NO_CHOICES)).toBeUndefined();
     await expect(ben.receive(sent, { way: 'replace' })).rejects.toThrow('not settled');
     await ben.receive(sent, { [field]: answer });
     expect((await ben.record(id))[field]).toBe(result);
@@ -90,15 +85,16 @@ describe('Merge', () => {
     await ben.receive(sent);
     expect((await ben.record(id)).allergies).toBe('Penicillin');
     await ben.write(id, 'allergies', '');
-    await expect(ben.receive(sent)).rejects.toThrow('not settled');
+    expect((await ben.compare(sent)).clashes).toMatchObject([{ field: 'allergies', preselected: 'mine' }]);
+    await expect(ana.receive(await ben.share())).rejects.toThrow('not settled');
   });
 
-  test('each handover field goes to its later edit', async () => {
+  test('each handover field is decided by itself', async () => {
     const [ana, ben, id] = await colleagues();
     await ben.handOver(id, 'summary', 'Settled');
     await ana.handOver(id, 'summary', 'Febrile');
     await ben.handOver(id, 'synthesis', 'Read back');
-    await ben.receive(await ana.share());
+    await ben.receive(await ana.share(), { summary: 'theirs' });
     const [merged, ...others] = await ben.rows(handover);
     expect([merged, others]).toMatchObject([{ summary: 'Febrile', synthesis: 'Read back', areaId: ben.areaId }, []]);
     expect(Object.keys(merged.editedFrom).sort()).toEqual(['summary', 'synthesis']);
@@ -132,8 +128,10 @@ describe('losing text', () => {
     await ben.note(id, 'K 4.1', { id: noteId });
     await editFollowUp(ben.notebook, job, { text: 'ECG', dueAt: null });
     await ben.receive(extended);
-    await ben.receive(await ana.share());
-    expect(await ben.rows(earlierVersion)).toMatchObject([
+    expect(await ben.rows(earlierVersion)).toEqual([]);
+    await ana.receive(await ben.share());
+    await ana.receive(await ben.share());
+    expect(await ana.rows(earlierVersion)).toMatchObject([
       { ownerId: noteId, field: 'body', text: 'K 5.9, haemolysed' },
       { ownerId: job.id, field: 'text', text: 'Repeat K' },
     ]);
@@ -165,7 +163,7 @@ describe('nothing comes back or leaves unasked', () => {
     const own = await ben.backUp();
     await deletePatient(ben.notebook, ben.id);
     for (const file of [sent, own]) {
-      expect((await ben.preview(file)).arrivals.map(groupOf)).toEqual(['deleted']);
+      expect((await ben.preview(file)).patients.map(groupOf)).toEqual(['deleted']);
       await ben.receive(file);
     }
     expect(JSON.stringify(await ben.everything())).not.toMatch(/Amina|K 5\.9/);
@@ -181,11 +179,11 @@ describe('nothing comes back or leaves unasked', () => {
     const backup = await ana.backUp();
     await deleteNote(ana.notebook, { id: noteId, patientId });
     await deleteFollowUp(ana.notebook, { id: jobId, patientId });
-    expect((await ana.preview(backup)).arrivals[0].match.deletedEntries).toBe(2);
+    expect((await ana.compare(backup)).offers).toMatchObject([{ gist: 'K 5.9' }, { gist: 'ECG' }]);
     const ids = async () => [...(await ana.column('note', 'id')), ...(await ana.column('followUp', 'id'))];
     await ana.receive(backup);
     expect(await ids()).toEqual([]);
-    await ana.receive(backup, { undelete: true });
+    await ana.receive(backup, { tick: ['undelete'] });
     expect(await ids()).toEqual([noteId, jobId]);
   });
 
@@ -235,7 +233,7 @@ describe('nothing comes back or leaves unasked', () => {
     const [ana, ben, id] = await colleagues();
     await dischargePatient(ben.notebook, id);
     await ben.add({ name: 'Amina Haddad', mrn: '001' });
-    expect((await ben.preview(await ana.share())).arrivals[0].match).toMatchObject({ id, mrnTaken: true });
+    expect((await ben.preview(await ana.share())).patients[0].match).toMatchObject({ id, mrnTaken: true });
   });
 
   test('an old file doesn’t bring the last stay’s flags or handover back to a readmitted patient', async () => {
@@ -277,6 +275,6 @@ test('two doctors who pass a list back and forth have every note once, no patien
     expect(await doctor.column('note', 'body')).toEqual(written.sort());
     expect(await doctor.column('area', 'name')).toEqual(['Ward 5']);
     expect(await doctor.rows(earlierVersion)).toEqual([]);
-    expect((await doctor.preview(await other.share())).arrivals.map(groupOf)).toEqual(Array(14).fill('unchanged'));
+    expect((await doctor.preview(await other.share())).patients.map(groupOf)).toEqual(Array(14).fill('unchanged'));
   }
 });

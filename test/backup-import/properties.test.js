@@ -44,13 +44,14 @@ const details = fc.record({
 });
 const answers = {
   allergies: fc.constantFrom('mine', 'theirs', 'both'),
-  resusStatus: fc.constantFrom('mine', 'theirs'),
+  answer: fc.constantFrom('mine', 'theirs'),
 };
 const choice = fc.record({
   ...answers,
   way: fc.constantFrom('merge', 'merge', 'replace', 'keepBoth'),
   undelete: fc.boolean(),
   takeStatus: fc.boolean(),
+  tick: fc.subarray(['delete', 'undelete', 'reopen']),
 });
 
 const pick = (items, { number }) => items[number % items.length];
@@ -158,8 +159,11 @@ test('a second import changes nothing, and its preview says so', () =>
     const sent = await send(ana, whole);
     await ben.receive(sent, chosen);
     const before = await ben.everything();
-    const groups = (await ben.preview(sent)).arrivals.map(groupOf);
-    await ben.receive(sent, { allergies: chosen.allergies, resusStatus: chosen.resusStatus });
+    // What was left unticked is offered again.
+    const groups = (await ben.preview(sent)).patients.map((each) =>
+      groupOf({ ...each, match: each.match && { ...each.match, status: null, offers: [] } }),
+    );
+    await ben.receive(sent);
     expect(await ben.everything()).toEqual(before);
     expect(groups.filter((group) => group === 'new' || group === 'matched')).toEqual([]);
   }));
@@ -181,22 +185,22 @@ const textsIn = (tables) =>
       ),
   );
 
-test('a merge loses no text from either side, and keeps none twice', () =>
+test('a merge loses no text that was here or in a clash, and keeps none twice', () =>
   forAnyHistory(fc.boolean(), fc.record(answers), async (whole, answered) => {
-    const unshared = whole ? {} : { template: [], earlierVersion: [] };
-    const [sent, mine] = [{ ...(await ana.everything()), ...unshared }, await ben.everything()];
-    // A readmission clears the handover for good.
-    const cleared = (id) =>
-      mine.deletedId.some(
-        (row) => row.id === id || row.id === mine.idAlias.find((alias) => alias.foreignId === id)?.localId,
+    const [mine, clashing] = [await ben.everything(), []];
+    const decide = ({ clashes }) =>
+      void clashing.push(
+        ...clashes.flatMap(
+          ({ kind, theirs, preselected }) => (kind !== 'value' && preselected !== 'mine' && theirs.says) || [],
+        ),
       );
-    sent.handover = sent.handover.filter(({ id }) => !cleared(id));
 
-    await ben.receive(await send(ana, whole), { ...answered, way: 'merge', undelete: true });
+    await ben.receive(await send(ana, whole), { ...answered, way: 'merge', undelete: true, decide });
     const after = await ben.everything();
     const isKept = (wanted) =>
       textsIn(after).some((each) => each.field === wanted.field && each.text.includes(wanted.text));
-    expect([...textsIn(sent), ...textsIn(mine)].filter((each) => !isKept(each))).toEqual([]);
+    expect(textsIn(mine).filter((each) => !isKept(each))).toEqual([]);
+    expect(clashing.filter((text) => !textsIn(after).some((each) => each.text.includes(text.trim())))).toEqual([]);
     const versions = after.earlierVersion.map((row) => `${row.ownerId} ${row.field} ${row.text}`);
     expect([...new Set(versions)]).toEqual(versions);
   }));

@@ -1,6 +1,8 @@
 import { addArea, deleteArea } from '@/areas/area-queries';
+import { describeLoss } from '@/backup/import/describe-changes';
 import { handover, note } from '@/db/schema';
 import { addFollowUp } from '@/follow-ups/follow-up-queries';
+import { en } from '@/i18n/en';
 import { fateOf, followsForAll, needsChecking, NO_CHOICES, unconfirmedByName, withChoice } from '@/merge/rules/choices';
 import { groupOf } from '@/merge/rules/preview';
 import { OutdatedPreview } from '@/merge/store/outdated-preview';
@@ -18,9 +20,9 @@ test('Merge is preselected, a match by name is shown for confirmation, and one t
     [...alike, { name: 'David', mrn: '3' }, 'Elif'],
     [...alike, { name: 'Farid', mrn: '3' }],
   );
-  const { arrivals } = await ben.preview(await ana.share());
+  const { patients } = await ben.preview(await ana.share());
   expect(
-    arrivals
+    patients
       .map((each) => [
         each.theirs.name,
         groupOf(each),
@@ -35,8 +37,8 @@ test('Merge is preselected, a match by name is shown for confirmation, and one t
     ['David', 'matched', undefined, true, false],
     ['Elif', 'new', 'add', false, false],
   ]);
-  expect(unconfirmedByName(arrivals, NO_CHOICES)).toMatchObject([{ theirs: { name: 'Clara' } }]);
-  expect(unconfirmedByName(arrivals, withChoice(NO_CHOICES, arrivals, { way: 'merge' }))).toEqual([]);
+  expect(unconfirmedByName(patients, NO_CHOICES)).toMatchObject([{ theirs: { name: 'Clara' } }]);
+  expect(unconfirmedByName(patients, withChoice(NO_CHOICES, patients, { way: 'merge' }))).toEqual([]);
 });
 
 test('Replace takes the file’s record, and deletes as many notes as it said', async () => {
@@ -48,7 +50,7 @@ test('Replace takes the file’s record, and deletes as many notes as it said', 
   const ownIds = [await ben.note(id, 'Own'), await ben.note(id, 'Also own')];
   ownIds.push(await addFollowUp(ben.notebook, id, { text: 'Own job', dueAt: null }));
   await ben.write(id, 'problems', 'Embolism');
-  expect((await ben.preview(sent)).arrivals[0].match.onlyHere).toEqual({ note: 2, followUp: 1 });
+  expect(describeLoss(await ben.compare(sent), en)).toBe('Deletes 2 notes · 1 follow-up\nOverwrites Problems');
   await ben.receive(sent, { way: 'replace' });
   expect((await ben.record(id)).problems).toBe('Pneumonia');
   expect(await ben.column('note', 'body')).toEqual(['Shared']);
@@ -86,7 +88,7 @@ test('a patient keeps one handover, even when a file gives its id to another', a
     await doctor.notebook.write(({ execute }) => execute(`UPDATE handover SET id = 'shared'`));
   }
   await ana.handOver(ana.ids[1], 'summary', 'Febrile');
-  await ben.receive(await ana.share());
+  await ben.receive(await ana.share(), { summary: 'theirs' });
   expect(await ben.rows(handover)).toMatchObject([
     { patientId: ben.id, summary: 'Febrile' },
     { patientId: ana.id, summary: 'Settled' },
@@ -147,4 +149,24 @@ test.each([
   const [ana, ben, id] = await colleagues();
   const importing = ben.receive(await ana.share(), { way: 'replace', meanwhile: () => change(ben, id) });
   await expect(importing).rejects.toBeInstanceOf(OutdatedPreview);
+});
+
+test('the user can say which record a patient is, or that they are nobody here, and later files follow', async () => {
+  const [ana, ben] = await doctors(
+    ['Unknown male', { name: 'Clara', mrn: '1' }],
+    ['David Cole', { name: 'Clara', mrn: '1' }],
+  );
+  await ana.note(ana.id, 'Found collapsed');
+  await ben.receive(await ana.share(), {
+    chosen: new Map([
+      [ana.id, ben.id],
+      [ana.ids[1], null],
+    ]),
+    name: 'mine',
+  });
+  expect([await ben.names(), await ben.column('note', 'patientId')]).toEqual([
+    ['David Cole', 'Clara', 'Clara'],
+    [ben.id],
+  ]);
+  expect((await ben.preview(await ana.share())).patients.map(groupOf)).toEqual(['unchanged', 'unchanged']);
 });

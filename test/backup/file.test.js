@@ -2,10 +2,11 @@ import { createCipheriv, pbkdf2Sync } from 'node:crypto';
 import { getTableColumns } from 'drizzle-orm/utils';
 import fc from 'fast-check';
 import { openBackup, readHeader } from '@/backup-file/read-backup';
-import { BACKUP_TABLES, fieldsOf } from '@/backup-file/rows';
+import { fieldsOf } from '@/backup-file/rows';
 import { OLDEST } from '@/db/edit-time';
 import * as schema from '@/db/schema';
 import { en } from '@/i18n/en';
+import { BACKUP_TABLES } from '@/tables';
 import { MemoryFile } from '../fakes/files';
 import { linesOf, refusalOf, subtle } from './file-support';
 
@@ -147,6 +148,7 @@ describe('refused before any key is derived', () => {
     [{ kdf: 'scrypt' }, 'cannotOpen'],
     [{ version: 0 }, 'cannotOpen'],
     [{ appVersion: 'x'.repeat(4096) }, 'cannotOpen'],
+    [{ schema: 99 }, 'newerVersion'],
     [{ version: 2, kdf: 'argon2id' }, 'newerVersion'],
   ])('header %#', async (changes, problem) => {
     await expect(readHeader(new MemoryFile('file', fileOf([[area()]], changes)))).rejects.toMatchObject({ problem });
@@ -181,7 +183,11 @@ test.each(
     ['a row that is no object', [{ table: 'area', row: 'Ward 5' }]],
     ['text that is not JSON', '{"table":'],
     ['bytes that are not UTF-8', Buffer.from([0xff, 0x0a])],
-    ['deleted ids in a share file', [{ table: 'deletedId', row: { id: 'p', deletedAt: AT } }], { kind: 'share' }],
+    [
+      'remembered ids in a share file',
+      [{ table: 'idAlias', row: { foreignId: 'p', localId: 'q' } }],
+      { kind: 'share' },
+    ],
   ].map(([name, lines, changes]) => ({ name, lines, changes })),
 )('invalid rows are refused: $name', async ({ lines, changes }) => {
   expect(await refusalOf(fileOf([lines], changes), SECRET)).toBe('invalidRows');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addArea } from '@/areas/area-queries';
 import { readHeader } from '@/backup-file/read-backup';
-import { BACKUP_TABLES, fieldsOf } from '@/backup-file/rows';
+import { fieldsOf } from '@/backup-file/rows';
 import { isBackupDue } from '@/backup/create/backup-due';
 import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
 import { newOneTimePassphrase } from '@/backup/create/one-time-passphrase';
@@ -13,6 +13,7 @@ import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
 import { changeSettings } from '@/preferences/settings-queries';
 import { canonicalRecoveryKey, storeRecoveryVerifier } from '@/secrets/recovery-key';
+import { BACKUP_TABLES } from '@/tables';
 import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { LIMITS } from '@/text/limits';
 import { createSample } from '../../dev/samples';

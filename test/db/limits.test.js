@@ -64,11 +64,12 @@ test.each([
   },
 );
 
-test('"Both are right" makes no text past the limit, and loses neither side', async () => {
+test('Both makes no text past the limit, and loses neither side', async () => {
   const [ana, ben, id] = await colleagues();
   const [mine, theirs] = ['a', 'b'].map((letter) => letter.repeat(LIMITS.longText));
   await ana.write(id, 'allergies', mine);
   await ben.write(id, 'allergies', theirs);
-  await ana.receive(await ben.share(), { allergies: 'both' });
+  await expect(ana.receive(await ben.share(), { allergies: 'both' })).rejects.toThrow('not settled');
+  await ana.receive(await ben.share(), { allergies: 'mine' });
   expect(await ana.everything()).toMatchObject({ patient: [{ allergies: mine }], earlierVersion: [{ text: theirs }] });
 });

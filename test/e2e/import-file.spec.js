@@ -74,7 +74,9 @@ test('a colleague’s patients are settled and merged, across an auto-lock', asy
   await expect(app.id('import-area')).toHaveText(/^Ward 5/);
   await expect(app.text('2 patients need your answer')).toBeVisible();
   await expect(app.id('import-confirm')).toBeDisabled();
-  await app.role('radio', 'Both are right').tap();
+  await app.role('radiogroup', 'Allergies: which is right?').getByText('Both').tap();
+  await expect(app.field('Check the joined text')).toHaveValue('Latex\nPenicillin');
+  await app.role('radio', /^Clopidogrel In the file · Edited: Today/).tap();
 
   await app.leave();
   await app.comeBack();
@@ -95,4 +97,31 @@ test('a colleague’s patients are settled and merged, across an auto-lock', asy
   await expect(app.patientPage.getByTestId('field-medications')).toContainText('Clopidogrel');
   await app.button('1 earlier version').tap();
   await expect(app.id('earlier-version')).toContainText(/Medications.*Aspirin/);
+});
+
+test('two records of one person are joined with Undo, and two people’s are refused', async ({ app }) => {
+  await app.openList('empty');
+  await app.addPatients(
+    { Name: 'David Cole', MRN: '7' },
+    { Name: 'Unknown male', Bed: 'B2' },
+    { Name: 'Clara', MRN: '8' },
+  );
+  await app.openPatient('David');
+  await app.button('Patient options').tap();
+  await app.button('Join two records').tap();
+  await app.id('record-option').filter({ hasText: 'Clara' }).tap();
+  await expect(app.text('These can’t be joined: the MRNs differ.')).toBeVisible();
+  await app.id('record-option').filter({ hasText: 'Unknown' }).tap();
+  await expect(app.id('join-confirm')).toBeDisabled();
+  await app.id('clash-mine').tap();
+  await app.id('join-confirm').tap();
+  await expect(app.id('page-bed')).toHaveText('B2');
+  await expect(app.id('page-position')).toHaveText('1 of 2');
+  await app.button('Undo').tap();
+  await expect(app.id('page-position')).toHaveText('1 of 3');
+
+  await app.button('Back').tap();
+  await app.button('List options').tap();
+  await app.button('Share patients').tap();
+  await expect(app.id('share-make')).toHaveText('Share 3 patients');
 });

@@ -116,7 +116,7 @@ test('the form puts errors beside their fields, and asks before dropping typed t
   await app.button('New patient').tap();
   await app.field('Age').fill('200');
   await app.button('Save').tap();
-  await expect(app.role('alert')).toHaveText(['This can’t be empty.', 'Use whole years, 0 to 130.']);
+  await expect(app.role('alert')).toHaveText(['This can’t be empty.', 'Use a whole number, 0 to 130.']);
   await app.field('Name').fill('Nadia Karam');
   await app.field('Age').fill('٦٧');
   await app.field('MRN').fill(' 00483484 ');

@@ -14,8 +14,8 @@ import { everyRow, PASSPHRASE, receive } from '../backup-import/doctors';
 import { BEDS, discharge, FIELDS, isActive, joinEnd, listOf, newPatient, readmit, remove, replaceField } from './model';
 import { newDevice, setUp, throwAway } from './world';
 
-/** Allergies and resuscitation status always ask, and this doctor keeps their own. */
-const ANSWERS = { way: 'merge', allergies: 'mine', resusStatus: 'mine' };
+/** In any clash this doctor keeps their own. */
+const ANSWERS = { way: 'merge', answer: 'mine', allergies: 'mine', resusStatus: 'mine' };
 const SECTIONS = FIELDS.filter((field) => !(field in ANSWERS));
 
 const copyOf = (data) => JSON.parse(JSON.stringify(data));
@@ -26,7 +26,7 @@ export const backUp = ({ ports, notebook }) => sent(makeFullBackup(ports, notebo
 /** Keep both leaves two patients with one MRN, and then a match by MRN could be either. */
 const hasOwnMrn = ({ patients }, { mrn }) => patients.filter((each) => each.mrn === mrn).length === 1;
 
-/** Two devices can say which edit is the later only if their clocks are right, so this one's is put right first. */
+/** Two devices can say which note is the later only if their clocks are right, so this one's is put right first. */
 async function meetColleague(world) {
   await world.setClock(world.latest + 1000);
   const ports = newDevice(world.ports.clock);
@@ -69,14 +69,13 @@ export const importActions = {
     world.backup = { ...(await backUp(world)), model: copyOf(world.model) };
   },
 
-  /** It undoes no edit and brings nothing back. Done stays done, and an edited template beats a default. */
+  /** It undoes no edit and brings nothing back, but an edited template beats a default. */
   async importOlderBackup(world) {
     const { notebook, model } = world;
     // Into a notebook with no patients it would be a restore, which also takes the backup's preferences.
     const backup = world.pick(world.backup && model.patients.length > 0 ? [world.backup] : []);
     await receive(world, backup, ANSWERS);
-    const jobsIn = ({ patients }) => patients.flatMap(({ followUps }) => followUps);
-    for (const job of jobsIn(model)) job.done ||= jobsIn(backup.model).find(({ id }) => id === job.id)?.done;
+
     for (const id in model.templates) model.templates[id] ??= backup.model.templates[id] ?? null;
 
     const once = await everyRow(notebook);
@@ -106,11 +105,11 @@ export const importActions = {
 
   async receiveSameMrn(world) {
     const patient = world.patient((each) => isActive(each) && hasOwnMrn(world.model, each));
-    const [{ mark, name, mrn, areaId }, way] = [patient, world.pick(['merge', 'replace', 'keepBoth'])];
+    const [{ mark, name, mrn, areaId, seenOn }, way] = [patient, world.pick(['merge', 'replace', 'keepBoth'])];
     const colleague = await meetColleague(world);
     const id = await addPatient(colleague.notebook, { name, mrn, areaId: await addArea(colleague.notebook, 'ICU') });
     const { file, field, text, note, followUp } = await workOn(world, colleague, id, patient);
-    await receive(world, file, { ...ANSWERS, way, area: areaId });
+    await receive(world, file, { ...ANSWERS, [field]: 'theirs', way, area: areaId });
 
     const theirs = newPatient(mark, { name, areaId });
     const receiver = way === 'keepBoth' ? theirs : patient;
@@ -118,8 +117,7 @@ export const importActions = {
     if (way === 'replace') {
       for (const section of SECTIONS) replaceField(patient, section, '');
       Object.assign(patient, { ...theirs, fields: patient.fields, replaced: patient.replaced });
-      // The file's blanks have no edit time, so an older backup would rightly fill them again.
-      world.backup = null;
+      patient.seenOn = seenOn;
     }
     replaceField(receiver, field, text);
     receiver.notes.push({ ...note, id: null });
@@ -129,14 +127,14 @@ export const importActions = {
 
   async receiveDeletedPatient(world) {
     const [patient, area, undelete] = [
-      world.patient((each) => hasOwnMrn(world.model, each)),
+      world.patient((each) => isActive(each) && hasOwnMrn(world.model, each)),
       world.pick(world.model.areas).id,
       !world.maybe(),
     ];
     const file = await share(world, patient.id);
     await deletePatient(world.notebook, patient.id);
     await receive(world, file, { area, undelete });
-    if (undelete) joinEnd(world.model, Object.assign(patient, { replaced: [] }), area);
+    if (undelete) joinEnd(world.model, Object.assign(patient, { replaced: [], seenOn: null }), area);
     else remove(world.model.patients, patient);
   },
 

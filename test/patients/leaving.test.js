@@ -42,6 +42,7 @@ async function busyWard() {
       editedFrom: { summary: '' },
       editTimes: {},
       stamps: {},
+      versions: {},
       editedAt: writer.at,
     });
   });
@@ -100,7 +101,7 @@ test('deleting a patient takes their rows and remembers only ids', async () => {
   const { notebook, patientId, rows } = await busyWard();
   await deletePatient(notebook, patientId);
   expect([await rows(note), await rows(followUp), await rows(handover)]).toEqual([[], [], []]);
-  expect(await rows(deletedId)).toContainEqual({ id: patientId, deletedAt: expect.any(String) });
+  expect(await rows(deletedId)).toContainEqual({ id: patientId, patientId: null, deletedAt: expect.any(String) });
 });
 
 test('"Delete all older than 30 days" spares the active and the lately discharged', async () => {
@@ -144,7 +145,7 @@ test('a discharged patient is found by their MRN, and their discharge is not und
   await add({ name: 'Sam', mrn: '00123' });
   expect(await returning('00123')).toEqual([]);
   await expect(undo()).rejects.toThrow('mrnTaken');
-  await expect(undoDischarge(notebook, ids[0], (await record(ids[0])).dischargedAt)).rejects.toThrow('mrnTaken');
+  await expect(undoDischarge(notebook, ids[0])).rejects.toThrow('mrnTaken');
   expect(await names()).toEqual(['Sam']);
 });
 

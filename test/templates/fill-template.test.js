@@ -98,8 +98,8 @@ test('an older note says that the sections beside it are today’s', () => {
 
 test('after a discharge, the follow-ups that only it closed are still outstanding', () => {
   const dischargedAt = NOW.toISOString();
-  const closed = (text, doneAt) => ({ text, doneAt, status: 'done', dueAt: null, createdAt: doneAt });
-  const followUps = [closed('Chase histology', dischargedAt), closed('ECG', '2027-01-06T10:00:00.000Z')];
+  const closed = (text, closure) => ({ text, closure, status: 'done', dueAt: null, createdAt: dischargedAt });
+  const followUps = [closed('Chase histology', 'seen'), closed('ECG', null), closed('INR', 'earlierStay')];
   expect(fill('{followups}', { status: 'discharged', dischargedAt, followUps })).toBe('Chase histology');
 });
 

@@ -1,1 +1,8 @@
-export { SharePatientsScreen as default } from '@/backup/create/SharePatientsScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SharePatientsScreen } from '@/backup/create/SharePatientsScreen';
+
+export default function ShareRoute(): ReactNode {
+  const { areaIds } = useLocalSearchParams<{ areaIds?: string }>();
+  return <SharePatientsScreen areaIds={areaIds?.split(',') ?? []} />;
+}

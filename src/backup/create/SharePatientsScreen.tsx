@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
+import { markExchanged } from '@/patients/patient-row';
 import { usePorts } from '@/ports/use-ports';
 import { Button } from '@/ui/Button';
 import { Concealable } from '@/ui/Concealable';
@@ -14,19 +15,23 @@ import { makeShareFile } from './make-files';
 import { OneTimeWords } from './OneTimeWords';
 import { OutgoingFooter } from './OutgoingFooter';
 import { PatientPicker } from './PatientPicker';
-import { readShareablePatients } from './shareable-patients';
+import { idsInAreas, readShareablePatients } from './shareable-patients';
 import { useOutgoingFile } from './use-outgoing-file';
 
-export function SharePatientsScreen(): ReactNode {
+/** It opens with the patients of `areaIds` chosen. */
+export function SharePatientsScreen({ areaIds }: { areaIds: string[] }): ReactNode {
   const { title, share } = useWords().backup;
   const ports = usePorts();
   const notebook = useNotebook();
   const query = useLiveQuery({ key: ['shareable-patients'], read: readShareablePatients, topics: ['roster'] });
-  const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
+  const [picked, setChosen] = useState<ReadonlySet<string>>();
+  if (!picked && query.data) setChosen(new Set(idsInAreas(query.data, areaIds)));
+  const chosen = picked ?? new Set<string>();
   // From the tap until the file is made the choice can't change, so the file holds just whom the screen says.
   const [settled, setSettled] = useState(false);
   const outgoing = useOutgoingFile({
     make: (passphrase, report) => makeShareFile(ports, notebook, [...chosen], passphrase, report),
+    onOffered: () => notebook.write((writer) => markExchanged(writer, [...chosen]), ['roster']),
     leaving: { offered: share.leaving },
   });
 
@@ -47,11 +52,11 @@ export function SharePatientsScreen(): ReactNode {
       {outgoing.stage === 'choosing' ? (
         <Concealable concealed={settled} className="flex-1">
           <Loaded query={query}>
-            {(rosters) =>
-              rosters.length === 0 ? (
+            {(patients) =>
+              patients.length === 0 ? (
                 <EmptyState icon={Users} {...share.empty} />
               ) : (
-                <PatientPicker rosters={rosters} chosen={chosen} onChange={setChosen} />
+                <PatientPicker patients={patients} chosen={chosen} onChange={setChosen} />
               )
             }
           </Loaded>

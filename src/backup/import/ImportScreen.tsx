@@ -3,7 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { RemindersBanner } from '@/follow-ups/RemindersBanner';
+import { useHasUpcoming } from '@/follow-ups/use-follow-ups';
+import { useReminders } from '@/follow-ups/use-reminders';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -46,6 +49,7 @@ export function ImportScreen(): ReactNode {
       {step.name === 'done' && (
         <>
           <ScreenBody>
+            <ImportedReminders />
             <EmptyState
               icon={CircleCheck}
               title={done.title}
@@ -59,4 +63,12 @@ export function ImportScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** On a new phone, nothing has asked for permission to remind yet. */
+function ImportedReminders(): ReactNode {
+  const expected = useHasUpcoming();
+  const scheduler = useReminders((reminders) => reminders.scheduler);
+  useEffect(() => void (expected && scheduler?.requestPermission()), [expected, scheduler]);
+  return expected && <RemindersBanner expected />;
 }

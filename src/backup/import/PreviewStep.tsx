@@ -4,66 +4,80 @@ import { View } from 'react-native';
 import { useAreas } from '@/areas/use-areas';
 import { useWords } from '@/i18n/use-words';
 import {
+  answeringAll,
   chosenArea,
   fateOf,
   followsForAll,
-  replacementLoss,
+  isSafetyClash,
   unconfirmedByName,
   WAYS,
   withChoice,
 } from '@/merge/rules/choices';
-import type { Arrival, Preview } from '@/merge/rules/preview';
+import type { IncomingPatient, Preview } from '@/merge/rules/preview';
 import { previewItems } from '@/merge/rules/preview-items';
+import { bedAndName } from '@/patients/describe';
 import { joinFields } from '@/text/direction';
-import { useToday } from '@/time/use-now';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Concealable } from '@/ui/Concealable';
 import { List } from '@/ui/lists/List';
 import { SectionLabel } from '@/ui/lists/Rows';
 import { confirm } from '@/ui/overlays/confirm';
-import { choose } from '@/ui/overlays/menu';
+import { openMenu } from '@/ui/overlays/menu';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { LongWorkView } from '../LongWorkView';
-import { ArrivalCard } from './ArrivalCard';
+import { describeLoss } from './describe-changes';
+import { IncomingCard } from './IncomingCard';
 import { PreviewSummary } from './PreviewSummary';
 import type { ImportFlow } from './use-import';
 
 export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Preview }): ReactNode {
-  const { fileImport, direction } = useWords();
-  const { preview: words, match } = fileImport;
-  const today = useToday();
+  const allWords = useWords();
+  const { preview: words, match } = allWords.fileImport;
   const areas = useAreas().data ?? [];
-  const { choices, setChoices, work, problem } = flow;
-  const { arrivals } = preview;
-  const items = useMemo(() => previewItems(arrivals), [arrivals]);
-  const unsettled = useMemo(() => arrivals.filter((each) => !fateOf(each, choices)).length, [arrivals, choices]);
+  const { choices, setChoices, chooseRecord, work, problem } = flow;
+  const { patients } = preview;
+  const items = useMemo(() => previewItems(patients), [patients]);
+  const unsettled = useMemo(() => patients.filter((each) => !fateOf(each, choices)).length, [patients, choices]);
   useAnnouncement(unsettled > 0 && words.unsettled(unsettled));
 
-  /** The name of the area that the file would move a patient to, if they aren't there already. */
-  function otherArea({ theirs, match: pairing }: Arrival): string | undefined {
+  const areaName = (areaId?: string | null): string | undefined => areas.find(({ id }) => id === areaId)?.name;
+  function theirArea({ theirs }: IncomingPatient): string {
     const incoming = preview.areas.find(({ row }) => row.id === theirs.areaId)!;
-    const areaId = chosenArea(incoming, choices);
-    return areaId === pairing?.mine.areaId ? undefined : (areas.find(({ id }) => id === areaId) ?? incoming.row).name;
+    return areaName(chosenArea(incoming, choices)) ?? incoming.row.name;
   }
 
-  async function chooseForAll(): Promise<void> {
-    const options = WAYS.map((value) => ({ value, label: match.ways[value], detail: match.meanings[value] }));
-    const way = await choose({ title: words.forAll, subtitle: words.forAllHint, options });
-    if (way) setChoices((before) => withChoice(before, arrivals.filter(followsForAll), { way }));
+  function chooseForAll(): Promise<void> {
+    const following = patients.filter(followsForAll);
+    const apply = (change: Parameters<typeof withChoice>[2]) => (): void =>
+      setChoices((before) => withChoice(before, following, change));
+    const clashing = following.some((each) => each.match?.clashes.some((clash) => !isSafetyClash(clash)));
+    return openMenu({
+      title: words.forAll,
+      subtitle: words.forAllHint,
+      actions: [
+        ...WAYS.map((way) => ({ label: match.ways[way], detail: match.meanings[way], run: apply({ way }) })),
+        ...(['mine', 'theirs'] as const).map(
+          (side) => clashing && { label: words.everyClash[side], run: apply((each) => answeringAll(each, side)) },
+        ),
+      ],
+    });
   }
 
   async function commit(): Promise<void> {
     // Their cards may never have been scrolled to, and two people's records can't be pulled apart again.
-    const names = unconfirmedByName(arrivals, choices).map(({ theirs }) => theirs.name);
-    const samePeople = { title: match.byNameQuestion(names.length), message: joinFields(names, direction) };
+    const names = unconfirmedByName(patients, choices).map(({ theirs }) => theirs.name);
+    const samePeople = { title: match.byNameQuestion(names.length), message: joinFields(names, allWords.direction) };
     if (names.length > 0 && !(await confirm({ ...samePeople, confirm: match.ways.merge }))) return;
 
-    const { patients, note, followUp } = replacementLoss(arrivals, choices);
-    const question = { title: match.replaceQuestion(patients), message: match.replaceLoss(note, followUp) };
-    if (note + followUp > 0 && !(await confirm({ ...question, confirm: match.ways.replace, danger: true }))) return;
+    const replaced = patients.flatMap((each) => (fateOf(each, choices) === 'replace' ? each.match! : []));
+    const losses = replaced.flatMap((each) =>
+      describeLoss(each, allWords) ? `${bedAndName(each.mine, allWords)}\n${describeLoss(each, allWords)}` : [],
+    );
+    const question = { title: match.replaceQuestion(replaced.length), message: losses.join('\n\n') };
+    if (losses.length > 0 && !(await confirm({ ...question, confirm: match.ways.replace, danger: true }))) return;
     await flow.commit();
   }
 
@@ -77,17 +91,16 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
             'section' in item ? (
               <View className="mt-2 min-h-11 flex-row flex-wrap content-center items-center justify-between">
                 <SectionLabel>{item.section === 'check' ? words.toCheck : words.groups[item.section]}</SectionLabel>
-                {item.section === 'matched' && (
+                {(item.section === 'matched' || item.section === 'check') && (
                   <Button small look="plain" label={words.forAll} onPress={chooseForAll} />
                 )}
               </View>
             ) : (
-              <ArrivalCard
-                choices={choices}
-                setChoices={setChoices}
-                arrival={item.arrival}
-                otherArea={otherArea(item.arrival)}
-                today={today}
+              <IncomingCard
+                {...{ choices, setChoices, chooseRecord }}
+                incoming={item.incoming}
+                myArea={areaName(item.incoming.match?.mine.areaId) ?? ''}
+                theirArea={theirArea(item.incoming)}
               />
             )
           }

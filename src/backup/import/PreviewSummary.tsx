@@ -3,9 +3,10 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Area } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
-import { chosenArea, needsChecking } from '@/merge/rules/choices';
+import { chosenArea, needsChecking, withChoice, type ImportChoices } from '@/merge/rules/choices';
 import { groupOf, type IncomingArea, type Preview } from '@/merge/rules/preview';
-import { isolate } from '@/text/direction';
+import { PATIENT_TABLES } from '@/tables';
+import { isolate, joinFields } from '@/text/direction';
 import { Banner } from '@/ui/Banner';
 import { CARD } from '@/ui/Card';
 import { Row, RowGroup, TickRow } from '@/ui/lists/Rows';
@@ -25,13 +26,35 @@ interface Props {
 export function PreviewSummary({ flow: { choices, setChoices }, preview, areas }: Props): ReactNode {
   const { fileImport, direction } = useWords();
   const words = fileImport.preview;
-  const { arrivals, entries, deletedTemplates } = preview;
+  const { patients, skipped, deletedTemplates } = preview;
+  const held = (['area', 'patient', ...PATIENT_TABLES, 'template'] as const).map(
+    (table) => !!preview.counts[table] && fileImport.rows[table](preview.counts[table]),
+  );
   const counts = useMemo(() => {
     const tally = { new: 0, matched: 0, unchanged: 0, deleted: 0 };
-    for (const arrival of arrivals) tally[groupOf(arrival)] += 1;
+    for (const incoming of patients) tally[groupOf(incoming)] += 1;
     return tally;
-  }, [arrivals]);
-  const choosable = preview.areas.filter((each) => each.choosable);
+  }, [patients]);
+  const choosable = preview.areas.filter((each) => each.choosable && each.patients > 0);
+  const deletedAreas = preview.areas.filter((each) => each.deleted);
+
+  function deletedAreaRow({ row }: IncomingArea): ReactNode {
+    const gone = patients.filter(({ theirs, deleted }) => deleted && theirs.areaId === row.id);
+    const undelete = !choices.undeletedAreaIds.includes(row.id);
+    const toggle = (before: ImportChoices): ImportChoices => ({
+      ...withChoice(before, gone, { undelete }),
+      undeletedAreaIds: [...before.undeletedAreaIds.filter((id) => id !== row.id), ...(undelete ? [row.id] : [])],
+    });
+    return (
+      <TickRow
+        key={row.id}
+        label={words.undeleteArea(isolate(row.name, direction))}
+        detail={gone.length > 0 ? fileImport.rows.patient(gone.length) : undefined}
+        checked={!undelete}
+        onPress={() => setChoices(toggle)}
+      />
+    );
+  }
 
   function areaRow(incoming: IncomingArea): ReactNode {
     const name = isolate(incoming.row.name, direction);
@@ -50,7 +73,12 @@ export function PreviewSummary({ flow: { choices, setChoices }, preview, areas }
 
   return (
     <View className="gap-4 pt-2">
-      <Text tone="soft">{words.holds(arrivals.length, entries.note, entries.followUp)}</Text>
+      <Text tone="soft">{words.holds(joinFields(held, direction))}</Text>
+      {skipped.length > 0 && (
+        <Text variant="caption" tone="soft">
+          {words.skipped(skipped.length)}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         {COUNTED.map((group) => (
           <View key={group} accessible testID={`import-${group}`} className={`${CARD} min-w-[31%] grow px-3 py-3`}>
@@ -63,9 +91,10 @@ export function PreviewSummary({ flow: { choices, setChoices }, preview, areas }
           </View>
         ))}
       </View>
-      {counts.unchanged > 0 && counts.unchanged === arrivals.length && !arrivals.some(needsChecking) && (
+      {counts.unchanged > 0 && counts.unchanged === patients.length && !patients.some(needsChecking) && (
         <Banner tint="accent" icon={CircleCheck} {...words.nothingNew} />
       )}
+      {deletedAreas.length > 0 && <RowGroup>{deletedAreas.map(deletedAreaRow)}</RowGroup>}
       {choosable.length > 0 && <RowGroup title={fileImport.areas.title}>{choosable.map(areaRow)}</RowGroup>}
       {deletedTemplates > 0 && (
         <RowGroup>

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useDrafts } from '@/autosave/use-drafts';
 import { BackupError, problemOf } from '@/backup-file/backup-error';
 import type { BackupHeader } from '@/backup-file/header';
@@ -7,9 +8,10 @@ import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { applyImport, type ImportResult } from '@/merge/apply-import';
 import { previewImport } from '@/merge/preview-import';
-import { NO_CHOICES, type Choices } from '@/merge/rules/choices';
-import type { Preview } from '@/merge/rules/preview';
+import { choicesStillValid, NO_CHOICES, type ImportChoices } from '@/merge/rules/choices';
+import type { ChosenRecords, PatientOutline, Preview } from '@/merge/rules/preview';
 import { OutdatedPreview } from '@/merge/store/outdated-preview';
+import { askWhichRecord } from '@/patients/PatientChooser';
 import type { TemporaryFile } from '@/ports/files';
 import { usePorts } from '@/ports/use-ports';
 import { useLongWork, type LongWork } from '../use-long-work';
@@ -17,7 +19,7 @@ import { useLongWork, type LongWork } from '../use-long-work';
 export type ImportStep =
   | { name: 'pick' }
   | { name: 'secret'; file: TemporaryFile; header: BackupHeader }
-  | { name: 'preview'; backup: OpenBackup; header: BackupHeader; preview: Preview }
+  | { name: 'preview'; backup: OpenBackup<BackupHeader>; header: BackupHeader; preview: Preview }
   | { name: 'done'; result: ImportResult };
 
 export interface ImportFlow {
@@ -25,8 +27,10 @@ export interface ImportFlow {
   work: LongWork;
   /** Why the last action failed, in words for the user. */
   problem: string | undefined;
-  choices: Choices;
-  setChoices(revise: (before: Choices) => Choices): void;
+  choices: ImportChoices;
+  setChoices(revise: (before: ImportChoices) => ImportChoices): void;
+  /** Asks which record a patient of the file is, and previews the file again with that answer. */
+  chooseRecord(theirs: PatientOutline): Promise<void>;
   pick(): Promise<void>;
   open(secret: string): Promise<void>;
   commit(): Promise<void>;
@@ -78,14 +82,24 @@ export function useImport(): ImportFlow {
     }
   }
 
-  async function showPreview(opened: () => OpenBackup | Promise<OpenBackup>): Promise<void> {
+  async function showPreview(
+    opened: () => Promise<OpenBackup<BackupHeader>>,
+    chosenRecords?: ChosenRecords,
+  ): Promise<void> {
     await work.run(words.fileImport.reading, async (report) => {
       const backup = await opened();
-      const preview = await previewImport(notebook, backup, report);
-      setChoices(NO_CHOICES);
+      const preview = await previewImport(notebook, backup, report, chosenRecords);
+      setChoices((before) => (step.name === 'preview' ? choicesStillValid(before, step.preview, preview) : NO_CHOICES));
       setStep({ name: 'preview', backup, header: backup.header, preview });
     });
   }
+
+  const chooseRecord = useLatestCallback(async (theirs: PatientOutline) => {
+    const chosenId = await askWhichRecord(theirs);
+    if (step.name !== 'preview' || chosenId === undefined) return;
+    const others = [...step.preview.chosenRecords].filter(([, id]) => id === null || id !== chosenId);
+    await showPreview(async () => step.backup, new Map(others).set(theirs.id, chosenId)).catch(explain);
+  });
 
   async function open(secret: string): Promise<void> {
     if (step.name !== 'secret') return;
@@ -106,9 +120,9 @@ export function useImport(): ImportFlow {
     } catch (error) {
       if (!(error instanceof OutdatedPreview)) return explain(error);
       setProblem(words.fileImport.outdated);
-      await showPreview(() => step.backup).catch(explain);
+      await showPreview(async () => step.backup, step.preview.chosenRecords).catch(explain);
     }
   }
 
-  return { step, work, problem, choices, setChoices, pick, open, commit };
+  return { step, work, problem, choices, setChoices, chooseRecord, pick, open, commit };
 }

@@ -1,6 +1,6 @@
 import type { Words } from '../words';
 import { count, genitive } from './count';
-import { CHARACTER, PATIENT } from './nouns';
+import { CHARACTER, DAY, PATIENT } from './nouns';
 
 export const backup: Words['backup'] = {
   title: 'النسخ الاحتياطي والنقل',
@@ -42,6 +42,8 @@ export const backup: Words['backup'] = {
     summary: 'مع زميل، بعبارة مرور لمرة واحدة',
     byArea: 'أقسام كاملة',
     singly: 'المرضى',
+    discharged: (days) => `تم تخريجهم خلال آخر ${genitive(days, DAY)}`,
+    wholeRecord: 'يُرسل السجل كاملًا، ليُعرض التخريج على زميلك.',
     empty: { title: 'لا مرضى للمشاركة', message: 'أضف مرضى إلى أحد الأقسام، ثم اخترهم من هنا.' },
     choose: 'اختر المرضى',
     make: (patients) => `مشاركة ${genitive(patients, PATIENT)}`,

@@ -1,6 +1,6 @@
 import type { Words } from '../words';
 import { count, genitive, numeral } from './count';
-import { DELETED_TEMPLATE, EARLIER_VERSION, FOLLOW_UP, NOTE, PATIENT } from './nouns';
+import { AREA, DELETED_TEMPLATE, EARLIER_VERSION, EDITED_HANDOVER, FOLLOW_UP, NOTE, PATIENT, TEMPLATE } from './nouns';
 
 export const fileImport: Words['fileImport'] = {
   title: 'استيراد ملف',
@@ -25,9 +25,23 @@ export const fileImport: Words['fileImport'] = {
   failed: 'فشل الاستيراد، ولم يتغير شيء. تحقق من مساحة التخزين وحاول مرة أخرى.',
   unsavedText: 'بعض النص لم يُحفظ بعد. استورد الملف بعد حفظه.',
   outdated: 'تغيّر الدفتر في هذه الأثناء، فلم يُستورد شيء. راجع التغييرات مرة أخرى.',
+  rows: {
+    area: (areas) => count(areas, AREA),
+    patient: (patients) => count(patients, PATIENT),
+    note: (notes) => count(notes, NOTE),
+    followUp: (followUps) => count(followUps, FOLLOW_UP),
+    handover: (handovers) => count(handovers, EDITED_HANDOVER),
+    template: (templates) => count(templates, TEMPLATE),
+  },
+  changes: {
+    changed: (what) => `تغيير: ${what}`,
+    done: (followUps) => `إنجاز ${genitive(followUps, FOLLOW_UP)}`,
+  },
   preview: {
-    holds: (patients, notes, followUps) =>
-      `محتوى الملف: ${count(patients, PATIENT)}، و${count(notes, NOTE)}، و${count(followUps, FOLLOW_UP)}.`,
+    holds: (contents) => `محتوى الملف: ${contents}`,
+    skipped: (patients) => `تم تخطي ${genitive(patients, PATIENT)} ممن تم تخريجهم وليسوا لديك.`,
+    everyClash: { mine: 'إبقاء ما لديّ في كل تعارض', theirs: 'اعتماد ما في الملف في كل تعارض' },
+    undeleteArea: (area) => `استعادة ${area}`,
     amount: numeral,
     groups: { new: 'جديد', matched: 'مطابق', unchanged: 'دون تغيير', deleted: 'محذوف هنا' },
     toCheck: 'للمراجعة',
@@ -35,7 +49,7 @@ export const fileImport: Words['fileImport'] = {
     confirm: 'استيراد',
     unsettled: (patients) => `${count(patients, PATIENT)} بانتظار قرارك`,
     forAll: 'اختيار للجميع',
-    forAllHint: 'لا يشمل ذلك أي تطابق قد يكون لشخصين مختلفين.',
+    forAllHint: 'لا يشمل ذلك الحساسية وحالة الإنعاش، ولا أي تطابق قد يكون لشخصين مختلفين.',
     undeleteTemplates: (templates) => `استعادة ${genitive(templates, DELETED_TEMPLATE)}`,
   },
   areas: {
@@ -43,31 +57,54 @@ export const fileImport: Words['fileImport'] = {
     from: (area, patients) => `${count(patients, PATIENT)} من ${area}`,
     create: (area) => `قسم جديد: ${area}`,
   },
+  clash: {
+    question: (field) => `${field}: أيهما الصحيح؟`,
+    onlyDiffering: 'تظهر الأسطر المختلفة فقط.',
+    edited: (time) => `آخر تعديل: ${time}`,
+    nothing: 'لا شيء',
+    nothingMore: 'لا أسطر أخرى',
+    open: 'مفتوحة',
+    both: 'كلاهما',
+    joined: 'راجع النص المدمج',
+  },
+  join: {
+    title: 'دمج سجلين',
+    choose: 'اختر السجل الآخر للشخص نفسه. سترى ما سيتغير قبل أن يتغير أي شيء.',
+    sides: { mine: 'السجل الباقي', theirs: 'السجل المضموم إليه' },
+    refusals: { births: 'لا يمكن الدمج: تاريخا الميلاد مختلفان.', mrns: 'لا يمكن الدمج: الرقمان الطبيان مختلفان.' },
+    correctFirst: 'إن كان أحدهما خاطئًا فصحّحه أولًا من «تعديل البيانات».',
+    action: 'دمج',
+    answerFirst: 'أجب عن كل سؤال للدمج',
+    done: 'تم دمج السجلين',
+  },
   match: {
     sides: { mine: 'على هذا الجهاز', theirs: 'في الملف' },
-    bothAllergies: 'كلاهما صحيح',
+
     byNameOnly: 'تطابق بالاسم فقط',
     byNameQuestion: (patients) => `دمج بيانات ${genitive(patients, PATIENT)} مع أن التطابق بالاسم فقط؟`,
-    differs: 'اختلاف في الاسم أو تاريخ الميلاد',
+    doubts: { differs: 'اختلاف في الاسم أو تاريخ الميلاد', near: 'تطابق تقريبي', namesakes: 'أكثر من مريض بهذا الاسم' },
     wayFor: (patient) => `ما العمل بسجل ${patient}`,
     ways: { merge: 'دمج', replace: 'استبدال', keepBoth: 'إبقاء الاثنين' },
     meanings: {
-      merge: 'تبقى ملاحظات السجلين، ويُعتمد التعديل الأحدث في كل حقل.',
+      merge: 'تبقى ملاحظات السجلين، وتُسأل عن كل حقل تغيّر في كليهما.',
       replace: 'يُعتمد سجل الملف، وتُحذف الملاحظات التي ليست فيه.',
       keepBoth: 'يُضاف ما في الملف سجلًا منفصلًا.',
     },
     samePerson: 'تأكد من أن السجلين للشخص نفسه، وإلا فأبقِ الاثنين.',
-    replaceLoss: (notes, followUps) =>
-      `سيتم حذف ${genitive(notes, NOTE)}${followUps > 0 ? ` و${genitive(followUps, FOLLOW_UP)}` : ''} من هذا الجهاز.`,
+    deletes: (what) => `سيُحذف: ${what}`,
+    overwrites: (what) => `سيُستبدل: ${what}`,
     replaceQuestion: (patients) => `استبدال بيانات ${genitive(patients, PATIENT)}؟`,
     movesTo: (area) => `سيُنقل السجل إلى ${area}`,
-    vitals: { allergies: 'الحساسية مختلفة. أيهما الصحيح؟', resusStatus: 'حالة الإنعاش مختلفة. أيهما الصحيح؟' },
     statuses: {
-      active: { label: 'إعادة الإدخال', detail: 'تم التخريج هنا، لكن التنويم مستمر في الملف.' },
-      discharged: { label: 'تخريج', detail: 'تم التخريج في الملف. سيغلق ذلك المتابعات المفتوحة.' },
+      readmit: { label: 'إعادة الإدخال', detail: 'تم التخريج هنا، لكن التنويم مستمر هناك.' },
+      discharge: { label: 'تخريج', detail: 'تم التخريج هناك. سيغلق ذلك المتابعات المفتوحة.' },
+      newStay: {
+        label: 'بدء التنويم الجديد',
+        detail: 'أُعيد الإدخال هناك. ستُزال علامات التنويم السابق وتعديلات تسليمه.',
+      },
     },
+    offers: { delete: 'الحذف هنا أيضًا', undelete: 'استعادة ما حذفته', reopen: 'إعادة فتح ما أغلقه التخريج' },
     undelete: { label: 'استعادة', detail: 'سبق أن حذفت هذا السجل.' },
-    undeleteEntries: (entries) => `استعادة المحذوف من الملاحظات والمتابعات (${numeral(entries)})`,
   },
   done: {
     title: 'اكتمل الاستيراد',
@@ -89,6 +126,10 @@ export const fileImport: Words['fileImport'] = {
     fields: {
       unstableReason: 'علامة عدم الاستقرار',
       followReason: 'علامة المتابعة',
+      kind: 'نوع الملاحظة',
+      dueAt: 'موعد المتابعة',
+      state: 'حالة المتابعة',
+      illnessSeverity: 'التسليم: شدة الحالة',
       title: 'عنوان الملاحظة',
       body: 'الملاحظة',
       text: 'المتابعة',

@@ -38,6 +38,7 @@ export const followUps: Words['followUps'] = {
     failed: 'تم الحفظ، لكن تعذّر ضبط التذكير. حاول مرة أخرى من «المتابعات».',
   },
   done: 'أُنجزت المتابعة',
+  closedByDischarge: 'أُغلقت بالتخريج',
   deleted: 'حُذفت المتابعة',
   reminders: {
     title: 'حان موعد متابعة',

@@ -44,6 +44,8 @@ export const backup = {
     summary: 'For a colleague, under a one-time passphrase',
     byArea: 'Whole areas',
     singly: 'Patients',
+    discharged: (days: number): string => `Discharged in the last ${days} days`,
+    wholeRecord: 'Their whole record travels, so that your colleague is offered the discharge.',
     empty: { title: 'No patients to share', message: 'Add patients to an area, then choose them here.' },
     choose: 'Choose patients',
     make: (patients: number): string => `Share ${count(patients, 'patient')}`,

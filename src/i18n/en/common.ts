@@ -48,10 +48,11 @@ export const common = {
     notADate: 'Check this date.',
     inTheFuture: 'This date is in the future.',
     beforeBirth: 'This is before the date of birth.',
-    notAnAge: 'Use whole years, 0 to 130.',
+    notAnAge: 'Use a whole number, 0 to 130.',
     ageDisagrees: 'This doesn’t fit the date of birth. Change or clear one.',
     mrnTaken: 'Another active patient has this MRN.',
     areaNameTaken: 'Another area has this name.',
+    changedSince: 'This can’t be undone, because the record has changed since.',
     notSet: 'Not set',
   },
   autosave: {

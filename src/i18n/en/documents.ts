@@ -1,6 +1,6 @@
 import { count } from './count';
 
-const AGE_UNITS = { months: 'month', days: 'day' };
+const AGE_UNITS = { months: 'month', weeks: 'week', days: 'day' };
 
 export const documents = {
   confidential: 'Confidential patient information. Share only as your hospital permits, and dispose of securely.',
@@ -8,7 +8,7 @@ export const documents = {
   asOf: (time: string): string => `Records as of ${time}`,
   labelled: (label: string, value: string): string => `${label}: ${value}`,
   due: (time: string): string => `due ${time}`,
-  age: (age: { unit: 'years' | 'months' | 'days'; count: number }): string =>
+  age: (age: { unit: 'years' | 'months' | 'weeks' | 'days'; count: number }): string =>
     age.unit === 'years' ? String(age.count) : count(age.count, AGE_UNITS[age.unit]),
   list: {
     title: 'Patient list',

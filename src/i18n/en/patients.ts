@@ -1,10 +1,13 @@
 import { count } from './count';
 
 const SEX_LETTERS = { M: 'M', F: 'F', other: 'X', unknown: '' };
-const AGE_UNITS = { months: 'mo', days: 'd' };
+const AGE_UNITS = { months: 'mo', weeks: 'wk', days: 'd' };
 
 export const patients = {
-  ageAndSex(age: { unit: 'years' | 'months' | 'days'; count: number } | null, sex: keyof typeof SEX_LETTERS): string {
+  ageAndSex(
+    age: { unit: 'years' | 'months' | 'weeks' | 'days'; count: number } | null,
+    sex: keyof typeof SEX_LETTERS,
+  ): string {
     const letter = SEX_LETTERS[sex];
     if (!age) return letter;
     return age.unit === 'years'
@@ -99,10 +102,17 @@ export const patients = {
     add: 'Add patient',
     newTitle: 'New patient',
     edit: 'Edit details',
-    ageHint: 'Years',
+    ageUnit: 'Counted in',
+    ageUnits: { years: 'Years', months: 'Months', weeks: 'Weeks', days: 'Days' },
     saveAndAdd: 'Save and add another',
     added: (patient: string): string => `Added ${patient}`,
     moved: (patient: string, area: string): string => `Moved ${patient} to ${area}`,
+  },
+  choosing: {
+    title: 'Which record is this?',
+    action: 'Choose the record',
+    nobody: 'Nobody here',
+    nobodyHint: 'Add as a new patient',
   },
   returning: {
     title: 'This MRN was here before',

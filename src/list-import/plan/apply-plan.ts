@@ -4,7 +4,7 @@ import { insertRows, isAmong } from '@/db/batches';
 import { forgetDeleted, rememberDeleted } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
 import { area, earlierVersion, followUp, handover, patient, type FollowUp, type Patient } from '@/db/schema';
-import { lostTexts, type LostText } from '@/earlier-versions/lost-text';
+import { contains, lostText, type LostText } from '@/earlier-versions/lost-text';
 import { keepLostTexts } from '@/earlier-versions/version-queries';
 import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
 import { markDischarged } from '@/patients/discharge';
@@ -15,9 +15,9 @@ import {
   revisePatient,
   storePatients,
   type PatientChanges,
-  type PlainPatient,
 } from '@/patients/patient-row';
 import { markReadmitted } from '@/patients/readmit';
+import type { PlainPatient } from '@/tables/patient-table';
 import { isProse } from '../table';
 import type { Destination } from './destinations';
 import { outcomeOf, type Plan, type PlannedPatient } from './plan-import';
@@ -45,11 +45,14 @@ class Places {
 
 function replacedTexts({ record, differences, listed }: PlannedPatient): LostText[] {
   if (!record) return [];
-  const replaced = differences.filter(({ field, on }) => on && isProse(field));
-  const sides = [listed.values, record].map((side) =>
-    replaced.map(({ field }) => ({ field, text: String(side[field]), editedAt: record.editTimes[field] })),
-  );
-  return lostTexts({ patientId: record.id, ownerId: record.id }, sides);
+  return differences
+    .filter(({ field, on }) => on && isProse(field) && !contains(String(listed.values[field]), String(record[field])))
+    .flatMap(({ field }) =>
+      lostText(
+        { patientId: record.id, ownerId: record.id },
+        { field, text: String(record[field]), editedAt: record.editTimes[field] },
+      ),
+    );
 }
 
 async function updateRecord(writer: Writer, record: Patient, entry: PlannedPatient, places: Places): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Patient } from '@/db/schema';
-import { nameKey } from '@/patients/matching';
+import { nameKey } from '@/patients/identity';
 import { fold, foldCode } from '@/text/fold';
 import { isBlank } from '@/text/typed-text';
 import type { ListedField, ListedValues } from '../read/listed-patient';

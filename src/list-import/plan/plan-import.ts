@@ -1,4 +1,4 @@
-import { nameKey } from '@/patients/matching';
+import { nameKey } from '@/patients/identity';
 import { foldCode } from '@/text/fold';
 import type { ListedField, ListedPatient } from '../read/listed-patient';
 import { compareRecord, fieldsGiven, newJobs } from './compare-record';
@@ -92,7 +92,7 @@ function matchedEntry(
   const bed = listed.values.bed ?? (sameArea && !back ? record.bed : null);
   const moves = !back && (!sameArea || foldCode(bed ?? '') !== foldCode(record.bed ?? ''));
   const otherSex = record.sex !== 'unknown' && (listed.values.sex ?? record.sex) !== record.sex;
-  const unsure = match.differs || (match.by === 'name' && (otherSex || !sameArea || (nameIsShared && moves)));
+  const unsure = !!match.doubt || (match.by === 'name' && (otherSex || !sameArea || (nameIsShared && moves)));
   const samePerson = unsure || match.by === 'name' ? tick('same', unsure ? null : true) : undefined;
 
   const { blank, differing } = compareRecord(record, listed.values);

@@ -4,7 +4,7 @@ import type { Doubt, Role } from '../table';
 
 /** Only what the list gives: a blank cell leaves its field out. */
 export type ListedValues = { name: string } & Partial<
-  { [Field in Exclude<keyof Details, 'areaId'>]: NonNullable<Details[Field]> } & Record<TextField, string>
+  { [Field in Exclude<keyof Details, 'areaId' | 'infantAge'>]: NonNullable<Details[Field]> } & Record<TextField, string>
 >;
 
 export type ListedField = keyof ListedValues;

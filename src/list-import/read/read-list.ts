@@ -1,4 +1,4 @@
-import { nameKey } from '@/patients/matching';
+import { nameKey } from '@/patients/identity';
 import { mrnKeyOf } from '@/patients/patient-row';
 import { fold, foldCode } from '@/text/fold';
 import { LIMITS } from '@/text/limits';

@@ -1,99 +1,112 @@
 import type { BackupKind } from '@/backup-file/header';
-import type { BackupRow } from '@/backup-file/rows';
-import { isTooLong } from '@/db/text-size';
-import { contains, lostTexts, type LostText } from '@/earlier-versions/lost-text';
-import { FLAG_REASONS, SAFETY_FIELDS, TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
+import type { Patient } from '@/db/schema';
+import type { Side } from '@/tables/declaration';
+import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
+import { PATIENT_FIELDS, STAY_FIELDS, type PlainPatient } from '@/tables/patient-table';
+import { advance, hasSeen, joinVersions, versionOf, type Editor, type MergedFields } from '@/tables/versions';
 import { isBlank } from '@/text/typed-text';
-import { lastEditor, laterOf, type Side } from './later-edit';
+import {
+  descendant,
+  mergeFields,
+  same,
+  textOf,
+  versionsOf,
+  withField,
+  type MergeOutcome,
+  type Referee,
+} from './merge-fields';
+import { laterStay, mergeStays, statusOffer } from './stays';
 
-export type PatientRow = BackupRow<'patient'>;
-type Field = keyof PatientRow;
+const { status: STATUS, ...FIELDS } = PATIENT_FIELDS;
+const fieldsWhere = (test: (name: string) => boolean): MergedFields<PlainPatient> =>
+  Object.fromEntries(Object.entries(FIELDS).filter(([name]) => test(name)));
 
-/** Fields that no edit time may settle. */
-export type Vital = (typeof SAFETY_FIELDS)[number];
-
-/** What the user decided about one matched patient. */
-export interface Ruling extends Partial<Record<Vital, Side | 'both'>> {
-  replace?: boolean;
-  /** Readmits or discharges, as the file says. */
-  takeStatus?: boolean;
+interface Terms {
+  kind: BackupKind;
+  /** Whether the user has ticked the change of status, if one is offered. */
+  takeStatus: boolean;
+  /** The area here that stands for the patient's area in the file. */
+  suggestedAreaId: string;
+  /** Where the patient goes if they move. */
+  place: Pick<Patient, 'areaId' | 'roundPosition'>;
 }
 
-// The fields in one group win or lose together.
-const STAY: Field[][] = [
-  ['areaId'],
-  ['bed'],
-  ['admittedOn'],
-  ['seenOn'],
-  ...(Object.entries(FLAG_REASONS) as Field[][]),
-];
-const RECORD = (['name', 'mrn', 'dob', 'ageYears', 'sex', 'diagnosis', ...TEXT_FIELDS] as const).map((field) => [
-  field,
-]);
-
-const TEXTS = ['name', 'mrn', 'bed', 'dob', 'diagnosis', ...Object.values(FLAG_REASONS), ...TEXT_FIELDS] as const;
-
-export function differingVitals(mine: Pick<PatientRow, Vital>, theirs: Pick<PatientRow, Vital>): Vital[] {
-  return SAFETY_FIELDS.filter((vital) => mine[vital].trim() !== theirs[vital].trim());
-}
-
-/** `offer` is the kind of file, and the area and place in this notebook that the file would give the patient. */
 export function mergePatient(
-  mine: PatientRow,
-  theirs: PatientRow,
-  ruling: Ruling,
-  offer: Pick<PatientRow, 'areaId' | 'roundPosition'> & { kind: BackupKind },
-): { merged: PatientRow; lost: LostText[] } {
-  const sides = { mine, theirs: { ...theirs, areaId: offer.areaId } };
-  const merged = { ...mine, editTimes: { ...mine.editTimes }, updatedAt: laterOf(mine.updatedAt, theirs.updatedAt) };
+  mine: PlainPatient,
+  filed: PlainPatient,
+  terms: Terms,
+  referee: Referee,
+): MergeOutcome<PlainPatient> & { stay: Side | 'same' } {
+  const sides = { mine, theirs: { ...withAreaVersion(filed), areaId: terms.suggestedAreaId } };
+  const { theirs } = sides;
+  const offer = statusOffer(sides);
+  const declined = !!offer && !terms.takeStatus;
+  const later = laterStay(sides);
+  const stay = later === 'theirs' && declined ? 'mine' : later;
 
-  function take(side: Side, fields: readonly Field[]): void {
-    const agreed = fields.every((field) => mine[field] === theirs[field]);
-    const { editTimes } = sides[agreed ? lastEditor(sides, fields) : side];
-    for (const field of fields) {
-      Object.assign(merged, { [field]: sides[side][field] });
-      merged.editTimes[field] = editTimes[field];
+  // Each notebook has its own areas, so a difference counts only where someone has moved the patient.
+  const moves = versionsOf(sides, 'areaId', FIELDS.areaId);
+  const unmoved = !referee.replace && hasSeen(moves.mine, moves.theirs);
+  const fields = fieldsWhere((name) => (stay === 'same' ? !(name === 'areaId' && unmoved) : !(name in STAY_FIELDS)));
+  const outcome = mergeFields(fields, sides, { table: 'patient', id: filed.id }, referee);
+  let merged = { ...outcome.merged, exchanged: mine.exchanged || theirs.exchanged };
+
+  if (stay === 'theirs') {
+    for (const [name, field] of Object.entries({ ...STAY_FIELDS, status: STATUS })) {
+      merged = withField(merged, theirs, name, field, versionOf(filed, name, field));
+      if (name === 'status' || field.says(mine) === field.says(theirs)) continue;
+      outcome.changed[name] = field.says(theirs);
+      outcome.lost.push(textOf(mine, name, field));
     }
+  } else if (stay === 'same' && !declined) {
+    merged = withStatus(merged, sides, !!offer, referee.editor);
   }
+  if (stay === later) merged.stays = mergeStays(sides, stay);
 
-  if (ruling.takeStatus) take('theirs', ['status', 'dischargedAt']);
-  // Where a stay that goes on meets one that has ended, the bed and flags are those of the one that goes on.
-  const activeSide = mine.status === 'active' ? 'mine' : 'theirs';
-  const currentStay = merged.status === 'active' && mine.status !== theirs.status ? activeSide : undefined;
-  const imposed = ruling.replace ? 'theirs' : undefined;
+  const arrives = merged.areaId !== mine.areaId || stay === 'theirs';
+  if (arrives) Object.assign(merged, terms.place);
+  // A round's order and ticks are the user's own, so they come from their backups and never from a colleague.
+  else if (terms.kind === 'full' && stay === 'same' && merged.areaId === filed.areaId)
+    merged = withLaterOf(merged, theirs, ['roundPosition', 'seenOn']);
 
-  for (const fields of RECORD) take(imposed ?? lastEditor(sides, fields), fields);
-  for (const fields of STAY) take(imposed ?? currentStay ?? lastEditor(sides, fields), fields);
-  for (const vital of differingVitals(mine, theirs)) {
-    const answer = ruling[vital] ?? 'mine';
-    if (answer === 'both') merged[vital] = joined(mine[vital], theirs[vital]);
-    else take(answer, [vital]);
-  }
-
-  // The order of a round is the user's own, so it comes from their backups and never from a colleague.
-  const ownRound = offer.kind === 'full' && merged.areaId === theirs.areaId;
-  if (ownRound) take(imposed ?? lastEditor(sides, ['roundPosition']), ['roundPosition']);
-  if (merged.areaId !== mine.areaId || currentStay === 'theirs') merged.roundPosition = offer.roundPosition;
-
-  function isCarried(field: TextField): boolean {
-    if (isBlank(merged[field])) return false;
-    if (currentStay && merged[field] !== sides[currentStay][field]) return true;
-    const author = merged[field] === mine[field] ? 'mine' : 'theirs';
-    const judge = currentStay ?? (mine[field] === theirs[field] ? lastEditor(sides, ['carriedOver']) : author);
-    return sides[judge].carriedOver.includes(field);
-  }
-  merged.carriedOver = TEXT_FIELDS.filter(isCarried);
-  merged.editTimes.carriedOver = laterOf(mine.editTimes.carriedOver, theirs.editTimes.carriedOver);
-
-  const texts = [merged, mine, theirs].map((row) =>
-    TEXTS.map((field) => ({ field, text: row[field], editedAt: row.editTimes[field] })),
-  );
-  return { merged, lost: lostTexts({ patientId: mine.id, ownerId: mine.id }, texts) };
+  merged.carriedOver = TEXT_FIELDS.filter((field) => isCarried(field, merged[field], sides, stay));
+  if (!same(merged, mine)) merged.updatedAt = referee.editor.at;
+  return { ...outcome, merged, stay };
 }
 
-/** Where the two together would pass the limit, theirs is left to become an earlier version. */
-function joined(mine: string, theirs: string): string {
-  if (contains(mine, theirs)) return mine;
-  const both = contains(theirs, mine) ? theirs : `${mine.trim()}\n${theirs.trim()}`;
-  return isTooLong(both) ? mine : both;
+function withStatus(
+  merged: PlainPatient,
+  sides: Record<Side, PlainPatient>,
+  ticked: boolean,
+  editor: Editor,
+): PlainPatient {
+  const versions = versionsOf(sides, 'status', STATUS);
+  const joined = joinVersions(versions.mine, versions.theirs);
+  if (descendant(versions) === 'theirs') return withField(merged, sides.theirs, 'status', STATUS, joined);
+  if (ticked) return withField(merged, sides.theirs, 'status', STATUS, advance(joined, editor));
+  return hasSeen(versions.mine, joined) ? merged : withField(merged, sides.mine, 'status', STATUS, joined);
+}
+
+function withLaterOf(mine: PlainPatient, theirs: PlainPatient, columns: (keyof PlainPatient)[]): PlainPatient {
+  const later = columns.filter((column) => (theirs.editTimes[column] ?? '') > (mine.editTimes[column] ?? ''));
+  return later.reduce(
+    (row, column) => ({
+      ...row,
+      [column]: theirs[column],
+      editTimes: { ...row.editTimes, [column]: theirs.editTimes[column] },
+    }),
+    mine,
+  );
+}
+
+/** Text is from the last admission until someone has edited or confirmed it in this one. */
+function isCarried(field: TextField, text: string, sides: Record<Side, PlainPatient>, stay: Side | 'same'): boolean {
+  if (isBlank(text)) return false;
+  const holders = (stay === 'same' ? Object.values(sides) : [sides[stay]]).filter((row) => row[field] === text);
+  return holders.length > 0 ? holders.every(({ carriedOver }) => carriedOver.includes(field)) : stay !== 'same';
+}
+
+/** A file's patient with their area's version written down, since its id is about to be replaced by one from here. */
+export function withAreaVersion(row: PlainPatient): PlainPatient {
+  return { ...row, versions: { ...row.versions, areaId: versionOf(row, 'areaId', FIELDS.areaId) } };
 }

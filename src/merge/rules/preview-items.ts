@@ -1,19 +1,22 @@
-import { fateOf, needsChecking, NO_CHOICES } from './choices';
-import { groupOf, type Arrival } from './preview';
+import { fateOf, isSafetyClash, needsChecking, NO_CHOICES } from './choices';
+import { groupOf, type IncomingPatient } from './preview';
 
 const SECTIONS = ['check', 'deleted', 'matched', 'new', 'unchanged'] as const;
 
-type Item = { id: string } & ({ section: (typeof SECTIONS)[number] } | { arrival: Arrival });
+type PreviewItem = { id: string } & ({ section: (typeof SECTIONS)[number] } | { incoming: IncomingPatient });
+
+function urgencyOf(incoming: IncomingPatient): number {
+  if (incoming.match?.clashes.some(isSafetyClash)) return 0;
+  return fateOf(incoming, NO_CHOICES) ? 2 + Number(incoming.theirs.status === 'discharged') : 1;
+}
 
 /** The preview's headings and patients. Those who need an answer come first, and nobody moves when they get it. */
-export function previewItems(arrivals: readonly Arrival[]): Item[] {
-  const rankOf = (arrival: Arrival): number =>
-    fateOf(arrival, NO_CHOICES) ? 1 + Number(arrival.theirs.status === 'discharged') : 0;
-  return SECTIONS.flatMap((section): Item[] => {
-    const members = arrivals
-      .filter((arrival) => section === (needsChecking(arrival) ? 'check' : groupOf(arrival)))
-      .map((arrival) => ({ id: arrival.theirs.id, arrival, rank: rankOf(arrival) }))
-      .sort((a, b) => a.rank - b.rank);
+export function previewItems(patients: readonly IncomingPatient[]): PreviewItem[] {
+  return SECTIONS.flatMap((section): PreviewItem[] => {
+    const members = patients
+      .filter((incoming) => section === (needsChecking(incoming) ? 'check' : groupOf(incoming)))
+      .map((incoming) => ({ id: incoming.theirs.id, incoming, urgency: urgencyOf(incoming) }))
+      .sort((a, b) => a.urgency - b.urgency);
     return members.length > 0 ? [{ id: `/${section}`, section }, ...members] : [];
   });
 }

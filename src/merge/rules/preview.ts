@@ -1,60 +1,67 @@
 import type { BackupKind } from '@/backup-file/header';
-import type { BackupRow } from '@/backup-file/rows';
-import type { Area } from '@/db/schema';
-import type { Identity, Match } from '@/patients/matching';
-import { SAFETY_FIELDS } from '@/tables/patient-fields';
-import type { PatientRow, Vital } from './merge-patient';
+import type { Area, Patient, Template } from '@/db/schema';
+import type { Match } from '@/patients/matching';
+import type { BackupTable, PatientTable } from '@/tables';
+import type { PlainPatient } from '@/tables/patient-table';
+import type { Clash } from './merge-fields';
+import type { StatusOffer } from './stays';
+
+const OUTLINE = [
+  'id',
+  'areaId',
+  'roundPosition',
+  'name',
+  'mrn',
+  'bed',
+  'dob',
+  'ageYears',
+  'infantAge',
+  'sex',
+  'status',
+  'dischargedAt',
+] as const;
 
 /** As much of a patient as the preview needs, so that a large file's records aren't all held at once. */
-export type Brief = Identity &
-  Pick<
-    PatientRow,
-    'id' | 'areaId' | 'roundPosition' | 'bed' | 'sex' | 'status' | 'dischargedAt' | 'carriedOver' | Vital
-  > & { neverRecorded: Vital[] };
+export type PatientOutline = Pick<Patient, (typeof OUTLINE)[number]>;
 
-export function briefOf(row: PatientRow): Brief {
-  const { id, areaId, roundPosition, name, mrn, bed, dob, ageYears, sex, status, dischargedAt } = row;
-  const { carriedOver, allergies, resusStatus } = row;
-  const neverRecorded = SAFETY_FIELDS.filter((vital) => !row[vital] && !row.editTimes[vital]);
-  return {
-    id,
-    areaId,
-    roundPosition,
-    name,
-    mrn,
-    bed,
-    dob,
-    ageYears,
-    sex,
-    status,
-    dischargedAt,
-    carriedOver,
-    allergies,
-    resusStatus,
-    neverRecorded,
-  };
+export function outlineOf(row: PlainPatient): PatientOutline {
+  return Object.fromEntries(OUTLINE.map((column) => [column, row[column]])) as PatientOutline;
 }
 
-export type EntryCounts = Record<'note' | 'followUp', number>;
+export type RowCounts = Partial<Record<PatientTable, number>>;
 
-export interface Pairing extends Match {
-  mine: Brief;
-  /** Whether a merge would write anything. */
-  changes: boolean;
-  /** The file has the later word on which area the patient is in. */
-  movedLater: boolean;
-  /** What Replace would delete. */
-  onlyHere: EntryCounts;
-  /** The file's notes and follow-ups that were deleted here. */
-  deletedEntries: number;
+/** Something that happens to one row only with a tick. */
+export interface RowOffer {
+  key: string;
+  kind: 'delete' | 'undelete' | 'reopen';
+  table: PatientTable;
+  id: string;
+  gist: string;
+  /** When the row was last edited. */
+  at: string | undefined;
+}
+
+export const offerKey = (kind: RowOffer['kind'], id: string): string => `${kind} ${id}`;
+
+/** A patient here, compared with their record in the file. */
+export interface Comparison extends Match {
+  mine: PatientOutline;
+  /** What a merge changes without asking. */
+  changes: { fields: string[]; added: RowCounts; changed: RowCounts; done: number };
+  clashes: Clash[];
+  status: StatusOffer | null;
   /** Another active patient has the MRN, which rules out a readmission. */
   mrnTaken: boolean;
+  offers: RowOffer[];
+  /** What Replace would overwrite and delete. */
+  atStake: { fields: string[]; overwritten: RowCounts; onlyHere: RowCounts };
 }
 
-/** A patient in the file. */
-export interface Arrival {
-  theirs: Brief;
-  match: Pairing | null;
+export interface IncomingPatient {
+  theirs: PatientOutline;
+  match: Comparison | null;
+  /** A record here has their id, although the user says that they are nobody here. */
+  idTaken: boolean;
   deleted: boolean;
 }
 
@@ -65,22 +72,35 @@ export interface IncomingArea {
   suggested: string | null;
   /** The user says where its patients go. Otherwise it keeps its identity. */
   choosable: boolean;
+  deleted: boolean;
 }
+
+/** The record that the user says each of these patients of the file is, or null for nobody here. */
+export type ChosenRecords = ReadonlyMap<string, string | null>;
 
 /** What a file holds, set against the notebook. */
 export interface Preview {
   kind: BackupKind;
+  counts: Partial<Record<BackupTable, number>>;
   areas: IncomingArea[];
-  arrivals: Arrival[];
-  entries: EntryCounts;
-  templates: BackupRow<'template'>[];
+  patients: IncomingPatient[];
+  /** A share file's discharged patients who match nobody. */
+  skipped: PatientOutline[];
+  chosenRecords: ChosenRecords;
+  templates: Template[];
   deletedTemplates: number;
 }
 
 export type Group = 'new' | 'matched' | 'unchanged' | 'deleted';
 
-export function groupOf({ match, deleted }: Arrival): Group {
+export function groupOf({ match, deleted }: IncomingPatient): Group {
   if (deleted) return 'deleted';
   if (!match) return 'new';
-  return match.changes ? 'matched' : 'unchanged';
+  const { fields, added, changed, done } = match.changes;
+  const open = match.clashes.filter(({ preselected }) => preselected !== 'mine');
+  const news = [fields, Object.keys({ ...added, ...changed }), open].flat().length + done;
+  // A new match is itself a change, since it will be remembered.
+  const changes =
+    news > 0 || match.by !== 'id' || match.status?.madeThere || match.offers.some(({ kind }) => kind === 'delete');
+  return changes ? 'matched' : 'unchanged';
 }

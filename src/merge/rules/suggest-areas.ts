@@ -1,7 +1,7 @@
 import type { BackupKind } from '@/backup-file/header';
 import type { Area } from '@/db/schema';
 import { fold } from '@/text/fold';
-import type { Arrival, IncomingArea } from './preview';
+import type { IncomingArea, IncomingPatient } from './preview';
 
 interface KnownAreas {
   stored: readonly Area[];
@@ -19,22 +19,22 @@ function commonest(ids: readonly string[]): string | undefined {
 export function suggestAreas(
   kind: BackupKind,
   incoming: readonly Area[],
-  arrivals: readonly Arrival[],
+  everyone: readonly IncomingPatient[],
   { stored, aliases, deleted }: KnownAreas,
 ): IncomingArea[] {
   const ifStored = (id: string | undefined): string | undefined => stored.find((mine) => mine.id === id)?.id;
   const others = stored.filter((mine) => !incoming.some(({ id }) => id === mine.id));
 
   return incoming.flatMap((row) => {
-    const patients = arrivals.filter(({ theirs }) => theirs.areaId === row.id);
+    const patients = everyone.filter(({ theirs }) => theirs.areaId === row.id);
     const [itself, lastChosen] = [ifStored(row.id), ifStored(aliases.get(row.id))];
     const namesake = others.find(({ name }) => fold(name) === fold(row.name))?.id;
     const wasDeleted = !itself && (deleted.has(row.id) || deleted.has(aliases.get(row.id) ?? ''));
     const choosable = kind === 'share' || wasDeleted;
-    if (choosable && patients.length === 0) return [];
+    if (kind === 'share' && patients.length === 0) return [];
     const suggested = choosable
       ? (lastChosen ?? itself ?? namesake ?? commonest(patients.flatMap(({ match }) => match?.mine.areaId ?? [])))
       : (itself ?? lastChosen ?? namesake);
-    return { row, patients: patients.length, choosable, suggested: suggested ?? null };
+    return { row, patients: patients.length, choosable, deleted: wasDeleted, suggested: suggested ?? null };
   });
 }

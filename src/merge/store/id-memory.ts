@@ -2,7 +2,9 @@ import type { FileTables } from '@/backup-file/rows';
 import { insertRows, isAmong } from '@/db/batches';
 import { readDeleted } from '@/db/deletion';
 import type { Reader, Writer } from '@/db/notebook';
-import { area, deletedId, followUp, handover, idAlias, note, patient, template } from '@/db/schema';
+import { area, deletedId, idAlias, patient, template } from '@/db/schema';
+import { PATIENT_TABLES, TABLES } from '@/tables';
+import type { Placements } from '../rules/placement';
 
 export type Alias = typeof idAlias.$inferSelect;
 
@@ -28,16 +30,22 @@ export function rememberAliases(writer: Writer, aliases: readonly Alias[]): Prom
   return insertRows(writer, idAlias, aliases, 'overwrite');
 }
 
-/** Takes on a backup's memory of other ids, except for rows that this notebook has its own knowledge of. */
-export async function adoptIdMemory(writer: Writer, tables: FileTables): Promise<void> {
+export async function forgetAliases({ db }: Writer, foreignIds: readonly string[]): Promise<void> {
+  await db.delete(idAlias).where(isAmong(idAlias.foreignId, foreignIds));
+}
+
+/** Takes on a file's memory of other ids, except for rows that this notebook has its own knowledge of. */
+export async function adoptIdMemory(writer: Writer, tables: FileTables, placements: Placements): Promise<void> {
   const ids = [...tables.deletedId.map(({ id }) => id), ...tables.idAlias.map(({ foreignId }) => foreignId)];
   if (ids.length === 0) return;
   const known = await readDeleted(writer, ids);
-  for (const table of [area, patient, note, followUp, handover, template]) {
+  for (const table of [area, patient, template, ...PATIENT_TABLES.map((name) => TABLES[name].stored)]) {
     const rows = await writer.db.select({ id: table.id }).from(table).where(isAmong(table.id, ids));
-    for (const { id } of rows) known.add(id);
+    for (const { id } of rows) known.add(id as string);
   }
-  const deletions = tables.deletedId.filter(({ id }) => !known.has(id));
+  const deletions = tables.deletedId
+    .filter(({ id }) => !known.has(id))
+    .map((row) => ({ ...row, patientId: placements.get(row.patientId ?? '')?.id ?? row.patientId }));
   const aliases = tables.idAlias.filter(({ foreignId }) => !known.has(foreignId));
   await insertRows(writer, deletedId, deletions, 'skip');
   await insertRows(writer, idAlias, aliases, 'skip');

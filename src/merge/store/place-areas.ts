@@ -2,30 +2,48 @@ import { readAreas } from '@/areas/area-queries';
 import { insertRows } from '@/db/batches';
 import { forgetDeleted } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
-import { area, type Area } from '@/db/schema';
+import { area, type Area, type Patient } from '@/db/schema';
 import { nextRoundPosition } from '@/patients/patient-row';
-import { chosenArea, type Choices } from '../rules/choices';
-import type { Brief, Preview } from '../rules/preview';
+import { chosenArea, type ImportChoices } from '../rules/choices';
+import type { Preview } from '../rules/preview';
 import { recallIds, rememberAliases } from './id-memory';
 import { OutdatedPreview } from './outdated-preview';
 
-type Place = Pick<Brief, 'areaId' | 'roundPosition'>;
+const MOST_PLACES = 1_000_000;
+
+type Place = Pick<Patient, 'areaId' | 'roundPosition'>;
+
+/**
+ * Each row's place here, from `start` on. Into an empty list, sound positions come as they are. Otherwise only their
+ * order counts, so that positions don't grow with each exchange.
+ */
+function placesFrom(start: number, rows: readonly [id: string, position: number][]): Map<string, number> {
+  if (start === 0 && rows.every(([, position]) => Math.abs(position) < MOST_PLACES)) return new Map(rows);
+  return new Map([...rows].sort(([, a], [, b]) => a - b).map(([id], index) => [id, start + index]));
+}
 
 export interface AreaPlan {
   /** Where a patient from the file goes: after those already in the area, in the file's order. */
-  placeOf(theirs: Place): Place;
+  placeOf(theirs: Pick<Patient, 'id'>): Place;
   /** Makes whichever of these areas are new. One that nobody goes to is never made. */
   prepare(areaIds: readonly string[]): Promise<void>;
 }
 
-export async function placeAreas(writer: Writer, { areas, arrivals }: Preview, choices: Choices): Promise<AreaPlan> {
+export async function placeAreas(
+  writer: Writer,
+  { areas, patients }: Preview,
+  choices: ImportChoices,
+): Promise<AreaPlan> {
   const stored = await readAreas(writer);
   const { aliases } = await recallIds(
     writer,
     areas.map(({ row }) => row.id),
   );
-  const firstPosition = (stored.at(-1)?.position ?? -1) + 1;
-  const starts = new Map<string, Place>();
+  const positions = placesFrom(
+    (stored.at(-1)?.position ?? -1) + 1,
+    areas.map(({ row }) => [row.id, row.position]),
+  );
+  const places = new Map<string, Place>();
   const roundEnds = new Map<string, number>();
   const unmade = new Map<string, Area>();
 
@@ -38,7 +56,7 @@ export async function placeAreas(writer: Writer, { areas, arrivals }: Preview, c
       const theirs = unmade.get(id);
       if (!theirs) continue;
       unmade.delete(id);
-      await insertRows(writer, area, [{ ...theirs, id, position: firstPosition + theirs.position }]);
+      await insertRows(writer, area, [{ ...theirs, id, position: positions.get(theirs.id)! }]);
       await forgetDeleted(writer, [id]);
       await remember(theirs.id, id);
     }
@@ -55,22 +73,21 @@ export async function placeAreas(writer: Writer, { areas, arrivals }: Preview, c
 
     if (!mine) unmade.set(areaId, theirs);
     else if (!itself) await remember(theirs.id, areaId);
-    if (!choosable) await prepare([areaId]);
+    if (!choosable || choices.undeletedAreaIds.includes(theirs.id)) await prepare([areaId]);
     if (itself && theirs.updatedAt > mine.updatedAt) {
       await insertRows(writer, area, [{ ...mine, name: theirs.name, updatedAt: theirs.updatedAt }], 'overwrite');
     }
 
     const start = roundEnds.get(areaId) ?? (await nextRoundPosition(writer, areaId));
-    const places = arrivals.flatMap((each) => (each.theirs.areaId === theirs.id ? each.theirs.roundPosition : []));
-    starts.set(theirs.id, { areaId, roundPosition: start });
-    roundEnds.set(areaId, start + places.reduce((a, b) => Math.max(a, b), -1) + 1);
+    const round = patients.map((each) => each.theirs).filter((each) => each.areaId === theirs.id);
+    for (const [id, roundPosition] of placesFrom(
+      start,
+      round.map((each) => [each.id, each.roundPosition]),
+    )) {
+      places.set(id, { areaId, roundPosition });
+      roundEnds.set(areaId, Math.max(roundEnds.get(areaId) ?? 0, roundPosition + 1));
+    }
   }
 
-  return {
-    prepare,
-    placeOf({ areaId, roundPosition }) {
-      const start = starts.get(areaId)!;
-      return { areaId: start.areaId, roundPosition: start.roundPosition + roundPosition };
-    },
-  };
+  return { prepare, placeOf: ({ id }) => places.get(id)! };
 }

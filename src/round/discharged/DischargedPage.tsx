@@ -30,12 +30,12 @@ export function DischargedPage({ patient }: { patient: PatientSummary }): ReactN
       </PageBar>
       <PatientPage patientId={patient.id} />
       <ScreenFooter>
-        {recent && !!dischargedAt && (
+        {recent && (
           <Button
             small
             look="tinted"
             label={discharge.undo}
-            onPress={() => undoDischarge(notebook, patient.id, dischargedAt)}
+            onPress={() => undoDischarge(notebook, patient.id)}
             className="w-full"
           />
         )}

@@ -8,9 +8,10 @@ import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { deleteDischargedBefore } from '@/patients/delete-patients';
 import { namedInFull } from '@/patients/describe';
-import { readDischarged, SEARCHABLE_DAYS, searchableSince, type DischargedPatient } from '@/patients/discharge';
+import { readDischarged, SEARCHABLE_DAYS, searchableSince } from '@/patients/discharge';
 import { FoundPatientRow } from '@/patients/FoundPatientRow';
 import { leavingActions } from '@/patients/patient-actions';
+import type { FoundPatient } from '@/patients/roster';
 import { usePorts } from '@/ports/use-ports';
 import { matchesSearch, searchTerms } from '@/text/search-key';
 import { useToday } from '@/time/use-now';
@@ -47,7 +48,7 @@ export function DischargedScreen(): ReactNode {
   );
 }
 
-function DischargedList({ patients }: { patients: DischargedPatient[] }): ReactNode {
+function DischargedList({ patients }: { patients: FoundPatient[] }): ReactNode {
   const words = useWords();
   const { common, search } = words;
   const { discharge, deleting } = words.patients;

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import type { Area } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
@@ -38,6 +39,7 @@ export const ListHeader = memo(function ListHeader({ area, patients, seen, onReo
       actions: [
         patients > 0 && { label: list.present, icon: Presentation, run: () => router.push(`/area/${area.id}/present`) },
         patients > 0 && { label: words.documents.list.print, icon: Printer, run: printList },
+        { label: words.backup.share.title, icon: Users, run: () => router.push(`/backup/share?areaIds=${area.id}`) },
         patients > 1 && { label: list.reorder, icon: ArrowUpDown, run: onReorder },
         patients > 0 && {
           label: list.newRound,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Share from 'lucide-react-native/icons/share';
@@ -40,6 +41,7 @@ export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactN
           icon: Presentation,
           run: () => router.push(`/area/${areaId}/present?patientId=${id}`),
         },
+        { label: words.fileImport.join.title, icon: Merge, run: () => router.push(`/patient/${id}/join`) },
         ...leavingActions(notebook, patient, onDeleted),
       ],
     });
