@@ -7,7 +7,7 @@ module.exports = [
   ['admission', 'backup', 'list-import'],
   ['handover', 'merge', 'templates'],
   ['backup-file', 'documents'],
-  ['follow-ups', 'notes'],
+  ['follow-ups', 'notes', 'results'],
   ['areas', 'earlier-versions', 'lock'],
   ['patients'],
   ['autosave', 'preferences', 'secrets', 'tables'],

@@ -84,6 +84,11 @@ export const patient = sqliteTable('patient', {
   procedures: text().notNull(),
   consultations: text().notNull(),
   hospitalCourse: text().notNull(),
+  /** The user's own, one on each line. */
+  labels: text().notNull(),
+  expectedDischargeOn: text(),
+  /** Results that are typed and not yet saved. */
+  resultsDraft: text().notNull(),
 });
 
 export const note = sqliteTable('note', {
@@ -109,12 +114,29 @@ export const followUp = sqliteTable('followUp', {
   dueAt: text(),
   status: text({ enum: ['open', 'done'] }).notNull(),
   notificationId: text(),
+  /** Requested, and not back yet. It still counts as open. */
+  waiting: flag(),
   doneAt: text(),
   /** Set where it reads as done only because of a discharge. */
   closure: text({ enum: CLOSURES }),
   ...history(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+});
+
+export const result = sqliteTable('result', {
+  id: text().primaryKey(),
+  patientId: text().notNull(),
+  label: text().notNull(),
+  /** Exactly as typed, with any unit or remark. */
+  value: text().notNull(),
+  takenAt: text().notNull(),
+  /** Its place among the results that were typed with it. */
+  position: integer().notNull(),
+  stayId: text(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+  ...history(),
 });
 
 /** What tells whether a handover edit still holds. */
@@ -156,6 +178,17 @@ export const template = sqliteTable('template', {
   updatedAt: text().notNull(),
 });
 
+export const PRINT_COLUMNS = ['history', 'medications', 'results'] as const;
+
+/** How the user last had the screens set. No filter is among these, as a forgotten one would hide patients. */
+export interface Views {
+  listDetail?: boolean;
+  followUpsByPatient?: boolean;
+  /** The other areas in each area's handover. */
+  handoverAreas?: Partial<Record<string, string[]>>;
+  printColumns?: (typeof PRINT_COLUMNS)[number][];
+}
+
 export const settings = sqliteTable('settings', {
   id: integer().primaryKey(),
   /** Stands for this notebook in versions. It never travels, so a restored notebook is a new editor. */
@@ -170,6 +203,7 @@ export const settings = sqliteTable('settings', {
   noticeAcceptedAt: text().notNull(),
   lastTemplateId: text(),
   lastBackupAt: text(),
+  views: json<Views>(),
 });
 
 /** Text that lost a merge. `ownerId` is the patient, note or other row whose `field` held it. */
@@ -201,6 +235,7 @@ export type Area = typeof area.$inferSelect;
 export type Patient = typeof patient.$inferSelect;
 export type Note = typeof note.$inferSelect;
 export type FollowUp = typeof followUp.$inferSelect;
+export type Result = typeof result.$inferSelect;
 export type Handover = typeof handover.$inferSelect;
 export type Template = typeof template.$inferSelect;
 export type Settings = typeof settings.$inferSelect;

@@ -35,6 +35,7 @@ export function newFollowUpRow(
     status: 'open',
     notificationId: null,
     doneAt: null,
+    waiting: false,
     closure: null,
     editTimes: {},
     versions: {},

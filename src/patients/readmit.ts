@@ -38,6 +38,8 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
       roundPosition: await nextRoundPosition(writer, areaId),
       stays: { current: [writer.newId()], past: [...before.stays.past, ...before.stays.current] },
       seenOn: null,
+      labels: '',
+      expectedDischargeOn: null,
       unstable: false,
       unstableReason: null,
       followFlag: false,

@@ -1,8 +1,11 @@
 import type { Notebook, Undo } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
+import { isTooLong } from '@/db/text-size';
 import { FLAG_REASONS, type Flag, type TextField } from '@/tables/patient-fields';
+import { InputError } from '@/text/input-error';
 import { accept, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
+import { isBlank } from '@/text/typed-text';
 import { revisePatient, type PatientChanges } from './patient-row';
 
 function reviewed({ carriedOver }: Patient, field: TextField): PatientChanges {
@@ -50,4 +53,11 @@ function reviseFlag(
       }),
     ['roster', `record:${id}`],
   );
+}
+
+/** The change that puts `lines` at the end of a section. Older text above them stays marked as from the last admission. */
+export function withLinesAdded(before: Patient, field: TextField, lines: string): PatientChanges {
+  const text = isBlank(before[field]) ? lines : `${before[field].trimEnd()}\n${lines}`;
+  if (isTooLong(text)) throw new InputError({ text: 'tooLong' });
+  return { [field]: text };
 }

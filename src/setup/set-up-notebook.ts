@@ -25,16 +25,15 @@ export async function setUpNotebook(
   const lockSettings = lock && { ...(await withPin(ports.crypto, lock.pin)), biometricEnabled: lock.faceUnlock };
   return createNotebook(ports, async (writer, slot) => {
     await storeRecoveryVerifier(ports, recoveryKey, slot);
-    await writer.db
-      .insert(settings)
-      .values({
-        id: 1,
-        editorId: writer.newId().slice(0, 8),
-        ...WITHOUT_PIN,
-        ...lockSettings,
-        seenResetTime: '00:00',
-        noticeAcceptedAt: writer.at,
-      });
+    await writer.db.insert(settings).values({
+      id: 1,
+      editorId: writer.newId().slice(0, 8),
+      ...WITHOUT_PIN,
+      ...lockSettings,
+      seenResetTime: '00:00',
+      views: {},
+      noticeAcceptedAt: writer.at,
+    });
     await seedDefaultTemplates(writer);
     await fill?.(writer);
   });

@@ -22,6 +22,7 @@ export const followUpTable: PatientTableDeclaration<FollowUpRow> = {
     text: filled(LIMITS.followUp),
     dueAt: orNull(time),
     status: z.enum(['open', 'done']),
+    waiting: z._default(z.boolean(), false),
     doneAt: orNull(time),
     closure: orNull(z.enum(CLOSURES)),
     createdAt: timeOrOldest,
@@ -36,6 +37,7 @@ export const followUpTable: PatientTableDeclaration<FollowUpRow> = {
   fields: {
     text: field('text', 'text'),
     dueAt: field('value', 'dueAt'),
+    waiting: { ...field('value', 'waiting'), says: ({ waiting }) => (waiting ? 'waiting' : null) },
     state: { ...state, says: (row) => (isTicked(row) ? 'done' : null) },
   },
   neverReplaced: ['state'],

@@ -11,15 +11,18 @@ import {
   templateTable,
 } from './notebook-tables';
 import { patientTable } from './patient-table';
+import { resultTable } from './result-table';
 
-const OWNED = { note: noteTable, followUp: followUpTable, handover: handoverTable };
+const SPECIFIED = { note: noteTable, followUp: followUpTable, handover: handoverTable };
+const OWNED = { ...SPECIFIED, result: resultTable };
 
-/** Every table that is backed up, in a file's order. */
+/** Every table that is backed up, in a file's order. The format puts tables that were added later after `template`. */
 export const TABLES = {
   area: areaTable,
   patient: patientTable,
-  ...OWNED,
+  ...SPECIFIED,
   template: templateTable,
+  ...OWNED,
   earlierVersion: earlierVersionTable,
   deletedId: deletedIdTable,
   idAlias: idAliasTable,

@@ -4,6 +4,7 @@ import {
   deletedId,
   earlierVersion,
   idAlias,
+  PRINT_COLUMNS,
   settings,
   template,
   TEMPLATE_KINDS,
@@ -71,7 +72,7 @@ export const idAliasTable: TableDeclaration<typeof idAlias.$inferSelect> = {
   shared: false,
 };
 
-export const settingsTable: TableDeclaration<Pick<Settings, 'seenResetTime' | 'lastTemplateId'>> = {
+export const settingsTable: TableDeclaration<Pick<Settings, 'seenResetTime' | 'lastTemplateId' | 'views'>> = {
   stored: settings,
   notBackedUp: [
     'id',
@@ -85,8 +86,17 @@ export const settingsTable: TableDeclaration<Pick<Settings, 'seenResetTime' | 'l
     'noticeAcceptedAt',
     'lastBackupAt',
   ],
-  row: ({ z, id, orNull, timeOfDay }) => ({
+  row: ({ z, id, text, orNull, timeOfDay }) => ({
     seenResetTime: z._default(timeOfDay, '00:00'),
+    views: z._default(
+      z.object({
+        listDetail: z.optional(z.boolean()),
+        followUpsByPatient: z.optional(z.boolean()),
+        handoverAreas: z.optional(z.record(text, z.array(id))),
+        printColumns: z.optional(z.array(z.enum(PRINT_COLUMNS))),
+      }),
+      () => ({}),
+    ),
     lastTemplateId: orNull(id),
   }),
   shared: false,

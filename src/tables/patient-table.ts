@@ -19,6 +19,8 @@ export const STAY_FIELDS = {
   areaId: field('value', 'areaId'),
   bed: field('text', 'bed'),
   admittedOn: field('value', 'admittedOn'),
+  expectedDischargeOn: field('value', 'expectedDischargeOn'),
+  labels: field('prose', 'labels'),
   unstable: field('text', 'unstableReason', 'unstable'),
   followFlag: field('text', 'followReason', 'followFlag'),
 };
@@ -80,8 +82,17 @@ export const patientTable: TableDeclaration<PlainPatient> = {
     procedures: text,
     consultations: text,
     hospitalCourse: text,
+    labels: z._default(text, ''),
+    expectedDischargeOn: orNull(date),
+    resultsDraft: z._default(text, ''),
   }),
-  shared: (row) => ({ ...row, exchanged: true, seenOn: null, editTimes: { ...row.editTimes, seenOn: undefined } }),
+  shared: (row) => ({
+    ...row,
+    exchanged: true,
+    resultsDraft: '',
+    seenOn: null,
+    editTimes: { ...row.editTimes, seenOn: undefined },
+  }),
   complete(row, file) {
     row.dischargedAt = row.status === 'active' ? null : (row.dischargedAt ?? row.updatedAt);
     if (row.dischargedAt) file.dischargedAt.set(row.id, row.dischargedAt);

@@ -32,6 +32,7 @@ export const ROW_RULES = {
     nonnegative: z.nonnegative,
     object: z.object,
     optional: z.optional,
+    record: z.record,
   },
   timeOfDay: z.iso.time({ precision: -1 }),
   text,

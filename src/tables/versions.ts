@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/notebook';
 import { settings, type Patient, type Version } from '@/db/schema';
+import { fingerprint } from '@/text/fingerprint';
 import { isBlank } from '@/text/typed-text';
 
 /** A part of a row that a merge decides by itself. */
@@ -45,13 +46,6 @@ export function lastEdited<Row extends Versioned>(row: Row, name: string, field:
     .flatMap((key) => row.editTimes[key] ?? [])
     .sort()
     .at(-1);
-}
-
-/** FNV-1a. It only tells values apart, and guards no secret. */
-function fingerprint(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index += 1) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return (hash >>> 0).toString(36);
 }
 
 /**

@@ -24,3 +24,7 @@ export function accept<Output>(rules: z.ZodMiniType<Output>, input: unknown): Ou
   for (const { path, message } of result.error.issues) problems[String(path[0] ?? 'text')] ??= message as InputProblem;
   throw new InputError(problems);
 }
+
+export function optionalDate(): z.ZodMiniType<string | null> {
+  return z.nullable(z.iso.date('notADate'));
+}

@@ -8,5 +8,9 @@ export const LIMITS = {
   flagReason: 200,
   noteTitle: 120,
   followUp: 300,
+  labels: 500,
+  resultLabel: 60,
+  resultValue: 200,
+  resultsEntry: 20_000,
   longText: 200_000,
 } as const;

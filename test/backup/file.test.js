@@ -198,5 +198,5 @@ test('a file holds every column but those worked out again, and no lock setting'
     Object.keys(getTableColumns(schema[table])).filter((column) => !fieldsOf(table).includes(column)),
   );
   expect(leftOut).toEqual(['nameNormalized', 'mrnKey', 'bedSortKey', 'searchKey', 'notificationId']);
-  expect(fieldsOf('settings')).toEqual(['seenResetTime', 'lastTemplateId']);
+  expect(fieldsOf('settings')).toEqual(['seenResetTime', 'views', 'lastTemplateId']);
 });

@@ -84,7 +84,7 @@ export function ClashQuestion({ clash, names, answer, onAnswer }: Props): ReactN
         <Text variant="label" tone="warn">
           {title}
         </Text>
-        {!!gist && kind === 'value' && (
+        {!!gist && !mine.says?.startsWith(gist) && (
           <Text variant="caption" tone="soft" numberOfLines={2}>
             {gist}
           </Text>

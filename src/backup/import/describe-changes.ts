@@ -56,10 +56,11 @@ export function describeValue(
 ): string {
   const { says } = clash[side];
   if (field === 'state') return says ? words.common.done : words.fileImport.clash.open;
+  if (field === 'waiting') return says ? words.followUps.waiting : words.fileImport.clash.open;
   if (!says) return isSafetyField(field) ? words.patients.notRecorded : words.fileImport.clash.nothing;
   if (field === 'areaId') return areaNames[side];
-  if (field === 'dob' || field === 'admittedOn') return words.dates.date(noonOn(says));
-  if (field === 'dueAt') return describeTime(says, today, words);
+  if (['dob', 'admittedOn', 'expectedDischargeOn'].includes(field)) return words.dates.date(noonOn(says));
+  if (field === 'dueAt' || field === 'takenAt') return describeTime(says, today, words);
   if (field === 'ageYears') return ageAndSex({ dob: null, sex: 'unknown', ...JSON.parse(says) }, today, words);
   const names: Record<string, Record<string, string>> = {
     sex: words.patients.sexes,

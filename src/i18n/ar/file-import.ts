@@ -1,6 +1,16 @@
 import type { Words } from '../words';
 import { count, genitive, numeral } from './count';
-import { AREA, DELETED_TEMPLATE, EARLIER_VERSION, EDITED_HANDOVER, FOLLOW_UP, NOTE, PATIENT, TEMPLATE } from './nouns';
+import {
+  AREA,
+  DELETED_TEMPLATE,
+  EARLIER_VERSION,
+  EDITED_HANDOVER,
+  FOLLOW_UP,
+  NOTE,
+  PATIENT,
+  RESULT,
+  TEMPLATE,
+} from './nouns';
 
 export const fileImport: Words['fileImport'] = {
   title: 'استيراد ملف',
@@ -31,6 +41,7 @@ export const fileImport: Words['fileImport'] = {
     note: (notes) => count(notes, NOTE),
     followUp: (followUps) => count(followUps, FOLLOW_UP),
     handover: (handovers) => count(handovers, EDITED_HANDOVER),
+    result: (results) => count(results, RESULT),
     template: (templates) => count(templates, TEMPLATE),
   },
   changes: {
@@ -126,6 +137,10 @@ export const fileImport: Words['fileImport'] = {
     fields: {
       unstableReason: 'علامة عدم الاستقرار',
       followReason: 'علامة المتابعة',
+      label: 'اسم النتيجة',
+      value: 'النتيجة',
+      takenAt: 'وقت النتيجة',
+      waiting: 'قيد الانتظار',
       kind: 'نوع الملاحظة',
       dueAt: 'موعد المتابعة',
       state: 'حالة المتابعة',

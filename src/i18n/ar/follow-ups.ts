@@ -38,6 +38,7 @@ export const followUps: Words['followUps'] = {
     failed: 'تم الحفظ، لكن تعذّر ضبط التذكير. حاول مرة أخرى من «المتابعات».',
   },
   done: 'أُنجزت المتابعة',
+  waiting: 'قيد الانتظار',
   closedByDischarge: 'أُغلقت بالتخريج',
   deleted: 'حُذفت المتابعة',
   reminders: {

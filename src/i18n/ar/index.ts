@@ -14,6 +14,7 @@ import { notes } from './notes';
 import { patients } from './patients';
 import { present } from './present';
 import { recovery } from './recovery';
+import { results } from './results';
 import { search } from './search';
 import { settings } from './settings';
 import { setup } from './setup';
@@ -38,6 +39,7 @@ export const ar: Words = {
   patients,
   present,
   recovery,
+  results,
   search,
   settings,
   setup,

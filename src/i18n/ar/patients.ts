@@ -29,6 +29,8 @@ export const patients: Words['patients'] = {
     sex: 'الجنس',
     admittedOn: 'تاريخ الدخول',
     diagnosis: 'تشخيص الدخول',
+    labels: 'الوسوم',
+    expectedDischargeOn: 'التخريج المتوقع',
   },
   sexes: { M: 'ذكر', F: 'أنثى', other: 'آخر', unknown: 'غير معروف' },
   fields: {

@@ -29,6 +29,7 @@ export const fileImport = {
     note: (notes: number): string => count(notes, 'note'),
     followUp: (followUps: number): string => count(followUps, 'follow-up'),
     handover: (handovers: number): string => count(handovers, 'edited handover'),
+    result: (results: number): string => count(results, 'result'),
     template: (templates: number): string => count(templates, 'template'),
   },
   changes: {
@@ -135,6 +136,10 @@ export const fileImport = {
     fields: {
       unstableReason: 'Unstable flag',
       followReason: 'Follow-up flag',
+      label: 'Result label',
+      value: 'Result',
+      takenAt: 'Result time',
+      waiting: 'Waiting',
       kind: 'Note type',
       dueAt: 'Follow-up time',
       state: 'Follow-up state',

@@ -14,6 +14,7 @@ import { notes } from './notes';
 import { patients } from './patients';
 import { present } from './present';
 import { recovery } from './recovery';
+import { results } from './results';
 import { search } from './search';
 import { settings } from './settings';
 import { setup } from './setup';
@@ -39,6 +40,7 @@ export const en = {
   patients,
   present,
   recovery,
+  results,
   search,
   settings,
   setup,

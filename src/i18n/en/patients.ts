@@ -35,6 +35,8 @@ export const patients = {
     sex: 'Sex',
     admittedOn: 'Admission date',
     diagnosis: 'Admitting diagnosis',
+    labels: 'Labels',
+    expectedDischargeOn: 'Expected discharge',
   },
   sexes: { M: 'Male', F: 'Female', other: 'Other', unknown: 'Unknown' },
   fields: {

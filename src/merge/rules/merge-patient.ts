@@ -67,7 +67,7 @@ export function mergePatient(
   if (arrives) Object.assign(merged, terms.place);
   // A round's order and ticks are the user's own, so they come from their backups and never from a colleague.
   else if (terms.kind === 'full' && stay === 'same' && merged.areaId === filed.areaId)
-    merged = withLaterOf(merged, theirs, ['roundPosition', 'seenOn']);
+    merged = withLaterOf(merged, theirs, ['roundPosition', 'seenOn', 'resultsDraft']);
 
   merged.carriedOver = TEXT_FIELDS.filter((field) => isCarried(field, merged[field], sides, stay));
   if (!same(merged, mine)) merged.updatedAt = referee.editor.at;

@@ -1,0 +1,25 @@
+import type { Migration } from './migration';
+
+export const labelsAndResults: Migration = [
+  `ALTER TABLE patient ADD COLUMN labels TEXT NOT NULL DEFAULT ''`,
+  `ALTER TABLE patient ADD COLUMN expectedDischargeOn TEXT`,
+  `ALTER TABLE patient ADD COLUMN resultsDraft TEXT NOT NULL DEFAULT ''`,
+  `ALTER TABLE followUp ADD COLUMN waiting INTEGER NOT NULL DEFAULT 0`,
+  `ALTER TABLE settings ADD COLUMN views TEXT NOT NULL DEFAULT '{}'`,
+
+  `CREATE TABLE result (
+    id TEXT PRIMARY KEY,
+    patientId TEXT NOT NULL REFERENCES patient (id) ON DELETE CASCADE,
+    label TEXT NOT NULL,
+    value TEXT NOT NULL,
+    takenAt TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    stayId TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    editTimes TEXT NOT NULL,
+    versions TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX resultByTime ON result (patientId, takenAt)`,
+  `CREATE INDEX resultByLabel ON result (patientId, label, takenAt)`,
+];

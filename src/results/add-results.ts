@@ -1,0 +1,59 @@
+import { insertRows } from '@/db/batches';
+import type { Writer } from '@/db/notebook';
+import { result, type Patient, type Result } from '@/db/schema';
+import type { Words } from '@/i18n/words';
+import { changePatient, readPatient } from '@/patients/patient-row';
+import { withLinesAdded } from '@/patients/record';
+import { isolate } from '@/text/direction';
+import type { ResultPiece, TypedResult } from './parse-results';
+
+/** What is no result, as a dated line for the Investigations text. Empty if there is none. */
+export function keptLine(pieces: readonly ResultPiece[], takenAt: string, words: Words): string {
+  const textsOf = (kind: 'text' | 'range'): string[] =>
+    pieces.flatMap((piece) => (piece.kind === kind ? piece.text : []));
+  const ranges = textsOf('range').length > 0 ? [words.results.ranges(textsOf('range').join('; '))] : [];
+  const kept = [...textsOf('text'), ...ranges].join('; ');
+  return kept && words.documents.labelled(words.dates.date(new Date(takenAt)), isolate(kept, words.direction));
+}
+
+export function newResultRows(
+  { at, newId }: Pick<Writer, 'at' | 'newId'>,
+  owner: Pick<Patient, 'id' | 'stays'>,
+  typed: readonly TypedResult[],
+  takenAt: string,
+): Result[] {
+  const common = {
+    patientId: owner.id,
+    takenAt,
+    stayId: owner.stays.current[0]!,
+    createdAt: at,
+    updatedAt: at,
+    editTimes: {},
+    versions: {},
+  };
+  return typed.map(({ label, value }, position) => ({ ...common, id: newId(), label, value, position }));
+}
+
+/** Stores the results, and adds the rest to the Investigations text. */
+export async function storeResults(
+  writer: Writer,
+  patientId: string,
+  pieces: readonly ResultPiece[],
+  takenAt: string,
+  words: Words,
+): Promise<void> {
+  const owner = await readPatient(writer, patientId);
+  if (!owner) throw new Error('The patient has been deleted');
+  await insertRows(
+    writer,
+    result,
+    newResultRows(
+      writer,
+      owner,
+      pieces.filter((piece) => piece.kind === 'result'),
+      takenAt,
+    ),
+  );
+  const line = keptLine(pieces, takenAt, words);
+  if (line) await changePatient(writer, owner, withLinesAdded(owner, 'investigations', line));
+}
