@@ -3,6 +3,7 @@ import type { Ports } from '@/ports';
 import { expo } from '../../app.json';
 import { appState } from './app-state';
 import { biometrics } from './biometrics';
+import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { webCrypto } from './crypto';
 import { database } from './database';
@@ -18,7 +19,7 @@ import { useLastAction } from './simulated-device';
 export const browserPorts: Ports = {
   appState,
   biometrics,
-  clipboard: { read: () => navigator.clipboard.readText(), write: (text) => navigator.clipboard.writeText(text) },
+  clipboard,
   clock,
   controls: { DatePicker, SheetTextInput: TextInput },
   crypto: webCrypto,

@@ -10,7 +10,7 @@ import { fakeReminders, type FakeReminders } from './reminders';
 interface Handles {
   appState: { set(presence: AppPresence): void };
   biometrics: { available: boolean; recognises: boolean; prompts: number };
-  clipboard: { text: string };
+  clipboard: { text: string; html?: string };
   /** `set` winds the wall clock alone, as a user can. */
   clock: { set(time: string | number): void; advance(ms: number): void };
   database: FileDatabase;
@@ -89,6 +89,7 @@ export function fakePorts(overrides: Partial<FakePorts> = {}): FakePorts {
   const clipboard: FakePorts['clipboard'] = {
     text: '',
     read: async () => clipboard.text,
+    readHtml: async () => clipboard.html ?? clipboard.text,
     write: async (text) => void (clipboard.text = text),
   };
   const keepAwake: FakePorts['keepAwake'] = {

@@ -62,7 +62,11 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'roundbook', version: '2.1.0' } },
 }));
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({
+  StringFormat: { HTML: 'html' },
+  getStringAsync: jest.fn(),
+  setStringAsync: jest.fn(async () => true),
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));

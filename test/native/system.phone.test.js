@@ -176,6 +176,8 @@ test('text goes to the share sheet and the clipboard, and a refused copy is an e
 
   getStringAsync.mockResolvedValueOnce('Bed 4');
   expect(await clipboard.read()).toBe('Bed 4');
+  await clipboard.readHtml();
+  expect(getStringAsync).toHaveBeenLastCalledWith({ preferredFormat: 'html' });
   await clipboard.write('K 5.9');
   expect(setStringAsync).toHaveBeenCalledWith('K 5.9');
   setStringAsync.mockResolvedValueOnce(false);
