@@ -1,7 +1,7 @@
 const { PALETTES } = require('./src/ui/palette.ts');
+const { lineHeightOf, phoneLineHeight, TYPE_SCALE } = require('./src/ui/type-scale.ts');
 
 const rem = (px) => `${px / 16}rem`;
-const size = (px, line, letterSpacing = '0px') => [rem(px), { lineHeight: rem(line), letterSpacing }];
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48];
 
 const forPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
@@ -33,9 +33,17 @@ function borderWidths({ matchUtilities, theme }) {
   matchUtilities({ 'border-s': onEdge('start'), 'border-e': onEdge('end') }, widths);
 }
 
-/** IBM Plex Sans Arabic is 1.5 em tall, and a phone cuts off the dots and vowel marks that leave a shorter line. */
-function arabicLines({ addUtilities }) {
-  addUtilities({ '.font-arabic-regular': { lineHeight: '1.5' }, '.font-arabic-strong': { lineHeight: '1.5' } });
+/** `text-body`, and `text-body-arabic` with taller lines and without the tracking that would part joined letters. */
+function fontSizes() {
+  const sizes = Object.entries(TYPE_SCALE).flatMap(([variant, { size, tracking }]) =>
+    [false, true].map((arabic) => {
+      const line = lineHeightOf(variant, arabic);
+      const lineHeight = rem(forPhone ? phoneLineHeight(line) : line);
+      const letterSpacing = `${arabic ? 0 : tracking}px`;
+      return [arabic ? `${variant}-arabic` : variant, [rem(size), { lineHeight, letterSpacing }]];
+    }),
+  );
+  return Object.fromEntries(sizes);
 }
 
 /** @type {import('tailwindcss').Config} */
@@ -44,23 +52,14 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   corePlugins: Object.fromEntries(['borderWidth', ...ON_EVERY_ELEMENT].map((plugin) => [plugin, false])),
-  plugins: [borderWidths, arabicLines],
+  plugins: [borderWidths],
   theme: {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(PALETTES.light).map((role) => [role, `var(--${role})`])),
     },
     // Type is in rem and space in px, so large text in a browser behaves as it does on a phone.
-    fontSize: {
-      display: size(40, 48, '-1px'),
-      title: size(30, 36, '-0.9px'),
-      large: size(22, 29, '-0.3px'),
-      heading: size(17, 23, '-0.2px'),
-      row: size(16, 22),
-      body: size(15, 21),
-      label: size(13, 18),
-      caption: size(12.5, 18),
-    },
+    fontSize: fontSizes(),
     fontFamily: {
       regular: ['Manrope_500Medium', 'IBMPlexSansArabic_400Regular', 'sans-serif'],
       strong: ['Manrope_700Bold', 'IBMPlexSansArabic_700Bold', 'sans-serif'],

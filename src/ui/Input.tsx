@@ -15,7 +15,7 @@ import { hasArabic } from '@/text/direction';
 import { classes } from './classes';
 import { useIsConcealed } from './Concealable';
 import { SheetTypingContext } from './overlays/sheet';
-import { usePalette } from './theme';
+import { usePalette, useScaledLines } from './theme';
 
 export type InputHandle = Pick<TextInput, 'focus' | 'blur' | 'clear' | 'isFocused'>;
 
@@ -35,7 +35,20 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
   const noteTyping = useContext(SheetTypingContext);
   const Control = noteTyping ? SheetTextInput : TextInput;
   const control = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => control.current!, []);
+  const typed = useRef<string>(undefined);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => control.current?.focus(),
+      blur: () => control.current?.blur(),
+      isFocused: () => !!control.current?.isFocused(),
+      clear() {
+        typed.current = '';
+        control.current?.clear();
+      },
+    }),
+    [],
+  );
 
   const concealed = useIsConcealed();
   const focusedOnce = useRef(false);
@@ -50,10 +63,13 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
   }, [autoFocus, concealed]);
 
   // A phone puts `defaultValue` back whenever the text's colour, font or size changes, so it must catch up then.
+  // An empty one too, or what has been typed since would keep its old colour.
   const { fontScale } = useWindowDimensions();
-  const typed = useRef<string>(undefined);
   const [kept, keep] = useState<string>();
   useLayoutEffect(() => keep(typed.current), [palette, direction, fontScale]);
+
+  const arabic = direction === 'rtl' || hasArabic(input.defaultValue ?? '');
+  const lines = useScaledLines('body', arabic);
 
   return (
     <Control
@@ -68,16 +84,16 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
       {...input}
       ref={control}
       // An input's left and right are the true ones, unlike a text's. Paragraphs take their own direction.
-      style={[!input.multiline && { textAlign: direction === 'rtl' ? 'right' : 'left' }, input.style]}
-      defaultValue={input.defaultValue && (kept ?? input.defaultValue)}
+      style={[lines, !input.multiline && { textAlign: direction === 'rtl' ? 'right' : 'left' }, input.style]}
+      defaultValue={kept ?? input.defaultValue}
       onChangeText={(text) => {
         typed.current = text;
         noteTyping?.();
         onChangeText?.(text);
       }}
       className={classes(
-        'text-body text-ink',
-        direction === 'rtl' || hasArabic(input.defaultValue ?? '') ? 'font-arabic-regular' : 'font-regular',
+        'text-ink',
+        arabic ? 'font-arabic-regular text-body-arabic' : 'font-regular text-body',
         bare ? 'p-0' : INPUT_BOX,
         !bare && (invalid ? 'border-danger focus:border-danger' : 'border-outline focus:border-accent'),
         className,

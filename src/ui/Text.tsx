@@ -2,20 +2,22 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { hasArabic } from '@/text/direction';
 import { classes } from './classes';
+import { useScaledLines } from './theme';
+import type { Variant } from './type-scale';
 
 const VARIANTS = {
-  display: ['text-display', 'heavy'],
-  title: ['text-title', 'heavy'],
-  large: ['text-large', 'heavy'],
-  heading: ['text-heading', 'heavy'],
-  row: ['text-row', 'strong'],
-  body: ['text-body', 'regular'],
-  label: ['text-label', 'strong'],
-  caption: ['text-caption', 'regular'],
+  display: ['text-display', 'text-display-arabic', 'heavy'],
+  title: ['text-title', 'text-title-arabic', 'heavy'],
+  large: ['text-large', 'text-large-arabic', 'heavy'],
+  heading: ['text-heading', 'text-heading-arabic', 'heavy'],
+  row: ['text-row', 'text-row-arabic', 'strong'],
+  body: ['text-body', 'text-body-arabic', 'regular'],
+  label: ['text-label', 'text-label-arabic', 'strong'],
+  caption: ['text-caption', 'text-caption-arabic', 'regular'],
 } as const;
 
 /** Type that is large already grows less with the system's text size, as it does in the system's own apps. */
-const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1.3, title: 1.3, large: 1.5 };
+const MOST_GROWTH: Partial<Record<Variant, number>> = { display: 1.3, title: 1.3, large: 1.5 };
 
 const LATIN_FONTS = { regular: 'font-regular', strong: 'font-strong', heavy: 'font-heavy' };
 // Manrope has no Arabic, and a phone takes no list of fallback fonts.
@@ -40,7 +42,7 @@ const ALIGNMENTS = { start: 'text-left', center: 'text-center', end: 'text-right
 export type Tone = keyof typeof TONES;
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   weight?: keyof typeof LATIN_FONTS;
   tone?: Tone;
   align?: keyof typeof ALIGNMENTS;
@@ -57,16 +59,17 @@ export function Text({
   className,
   ...text
 }: TextProps): ReactNode {
-  const [size, usualWeight] = VARIANTS[variant];
+  const [latinSize, arabicSize, usualWeight] = VARIANTS[variant];
   const arabic = typeof text.children === 'string' && hasArabic(text.children);
   const font = (arabic ? ARABIC_FONTS : LATIN_FONTS)[weight ?? usualWeight];
+  const lines = useScaledLines(variant, arabic, text.maxFontSizeMultiplier ?? MOST_GROWTH[variant]);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...text}
-
-      className={classes(size, font, arabic && 'tracking-normal', TONES[tone], ALIGNMENTS[align], className)}
+      style={lines ? [lines, text.style] : text.style}
+      className={classes(arabic ? arabicSize : latinSize, font, TONES[tone], ALIGNMENTS[align], className)}
     />
   );
 }
