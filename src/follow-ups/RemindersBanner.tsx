@@ -15,7 +15,7 @@ export function RemindersBanner({ expected }: { expected: boolean }): ReactNode 
   const { action, onPress, ...notice } = {
     unasked: { ...off, onPress: () => scheduler?.requestPermission() },
     denied: { ...off, onPress: () => reminders.openSettings('notifications') },
-    inexact: { ...inexact, onPress: () => reminders.openSettings('exact-alarms') },
+    inexact: { ...inexact, onPress: () => scheduler?.requestExactAlarms() },
     failed: { ...failed, onPress: () => scheduler?.reconcile() },
   }[status];
   return (

@@ -9,6 +9,7 @@ import { showToast } from '@/ui/overlays/toast';
 import type { FollowUpContent } from './follow-up-content';
 import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp, type OpenFollowUp } from './follow-up-queries';
 import { FollowUpForm } from './FollowUpForm';
+import { offerExactAlarms } from './reminder-offer';
 import { useReminders } from './use-reminders';
 
 /** Permission is asked for at the first timed item, and only once that item is safely stored. */
@@ -18,6 +19,7 @@ async function reportSaved(message: string, { dueAt }: FollowUpContent): Promise
   const { off, failed } = currentWords().followUps.savedWithoutReminder;
   if (status === 'failed') showToast(failed, { failure: true });
   if (status === 'denied' || status === 'unasked') showToast(off);
+  if (status === 'inexact') offerExactAlarms();
 }
 
 export async function askNewFollowUp(notebook: Notebook, patient: Pick<Patient, 'id' | 'name' | 'bed'>): Promise<void> {

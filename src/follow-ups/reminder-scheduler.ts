@@ -12,6 +12,8 @@ export interface ReminderScheduler {
   reconcile(): Promise<ReminderStatus>;
   /** Shows the system's permission prompt if it has never been answered, then reconciles. */
   requestPermission(): Promise<ReminderStatus>;
+  /** Opens the system's setting. The return to the app reconciles. */
+  requestExactAlarms(): Promise<void>;
   stop(): void;
 }
 
@@ -86,6 +88,7 @@ export function startReminders({ notebook, ports, words, onStatus }: Options): R
       await reminders.requestPermission(words().followUps.reminders.channel).catch(() => undefined);
       return reconcile();
     },
+    requestExactAlarms: () => reminders.openSettings('exact-alarms'),
     stop() {
       stopped = true;
       for (const unsubscribe of subscriptions) unsubscribe();

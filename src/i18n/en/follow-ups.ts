@@ -33,6 +33,7 @@ export const followUps = {
   added: 'Follow-up added',
   saved: 'Follow-up saved',
   savedWithoutReminder: {
+    inexact: 'Saved. Its reminder may be an hour late until you allow alarms.',
     off: 'Saved. Reminders are off, so it won’t alert you.',
     failed: 'Saved, but its reminder couldn’t be set. Try again from Follow-ups.',
   },

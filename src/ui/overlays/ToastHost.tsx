@@ -18,13 +18,14 @@ import { hideToast, type ToastOptions } from './toast';
 const SHOWN_MS = { passing: 2500, lasting: 8000, underScreenReader: 60_000 };
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-function Message({ message, undo, failure }: ToastOptions & { message?: string }): ReactNode {
+function Message({ message, undo, action, failure }: ToastOptions & { message?: string }): ReactNode {
   const words = useWords();
   const { screenReader } = usePorts();
   const concealed = useIsConcealed();
   const text = useRef<View>(null);
   const [listening, setListening] = useState<boolean>();
-  const lasting = !!undo || !!failure;
+  const button = undo ? { label: words.common.undo, onPress: undo } : action;
+  const lasting = !!button || !!failure;
   const tone = failure ? 'on-danger' : 'on-toast';
   const shownMs = SHOWN_MS[lasting ? (listening ? 'underScreenReader' : 'lasting') : 'passing'];
 
@@ -36,8 +37,8 @@ function Message({ message, undo, failure }: ToastOptions & { message?: string }
     return () => clearTimeout(timer);
   }, [shownMs, inView]);
 
-  // Taking the focus speaks the message too, and leaves Undo one swipe away.
-  const takesFocus = !!undo && listening;
+  // Taking the focus speaks the message too, and leaves the button one swipe away.
+  const takesFocus = !!button && listening;
   useAnnouncement(takesFocus === false && message);
   useEffect(() => {
     if (takesFocus && !concealed && text.current) screenReader.focus(text.current);
@@ -59,16 +60,16 @@ function Message({ message, undo, failure }: ToastOptions & { message?: string }
             {message}
           </Text>
         </View>
-        {undo && (
+        {button && (
           <Touchable
             className="min-h-12 justify-center px-2.5"
             onPress={() => {
               hideToast();
-              return undo();
+              return button.onPress();
             }}
           >
             <Text weight="strong" tone="toast-action">
-              {words.common.undo}
+              {button.label}
             </Text>
           </Touchable>
         )}

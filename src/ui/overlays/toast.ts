@@ -2,6 +2,8 @@ import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
   undo?(): unknown;
+  /** A button other than Undo. */
+  action?: { label: string; onPress(): unknown };
   failure?: boolean;
 }
 
