@@ -32,7 +32,7 @@ body {
 @media screen { body { max-width: ${width}pt; margin: auto; padding: ${margin}pt } }
 table { width: 100%; border-spacing: 0; table-layout: fixed }
 th, td { text-align: start; vertical-align: top }
-thead { break-inside: avoid }
+thead, .part { break-inside: avoid }
 p { white-space: pre-wrap }
 h1 { font-size: 14pt; line-height: 1.25 }
 h3, .quiet { font-size: 7.5pt; color: var(--soft) }

@@ -1,5 +1,6 @@
+import { WRITTEN_FIELDS } from '@/db/schema';
 import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/document-frame';
-import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
+import { fields, markup, paragraphs, paragraphsAbout, type Markup } from '@/documents/markup';
 import { bedText } from '@/patients/describe';
 import { blockFacts, caveatOf, outgoingSeverity, type AreaHandover, type Block, type WrittenField } from './blocks';
 import { tally, type HandoverContext } from './handover-text';
@@ -32,10 +33,11 @@ function blockHtml(block: Block, { words, now }: PrintContext): Markup {
   const { patient, entries } = block;
   const severity = outgoingSeverity(block);
   const textOf = (field: WrittenField): string => entries[field].value.trim();
+  const written = paragraphsAbout(patient.name, WRITTEN_FIELDS.map(textOf), words);
   function cell(field: WrittenField, span: number): Markup {
     const caveat = caveatOf(entries[field], words);
     return markup`<td colspan="${span}"><div class="${field === 'actionList' ? 'tasks' : field}">
-<h3>${words.handover.fields[field]}</h3><div>${paragraphs(textOf(field), words)}</div>
+<h3>${words.handover.fields[field]}</h3><div>${written(textOf(field))}</div>
 ${caveat && markup`<div class="caveat">${caveat.warning}</div>${caveat.record && paragraphs(caveat.record, words)}`}
 </div></td>`;
   }
