@@ -49,7 +49,7 @@ export const ItemRow = memo(function ItemRow({ item, selected, now, onSelect }: 
           ))}
         </p>
         <div className="mt-0.5 flex flex-wrap gap-1 empty:hidden">
-          {followUp ? <DueTag followUp={followUp} now={now} /> : <PatientTags patient={patient} />}
+          {followUp ? <DueTag followUp={followUp} now={now} /> : <PatientTags patient={patient} now={now} />}
         </div>
       </div>
     </li>

@@ -47,7 +47,7 @@ export function PatientPane({ contents, patient, now, choices, onChoices }: Prop
             <p className="text-label text-soft">{joinFields(facts, words.direction)}</p>
           </div>
           <div className="flex flex-wrap gap-1.5 empty:hidden">
-            <PatientTags patient={patient} />
+            <PatientTags patient={patient} now={now} />
           </div>
         </div>
         <div className="flex flex-wrap justify-between gap-2">

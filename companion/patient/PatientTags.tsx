@@ -4,6 +4,7 @@ import { describeDue, isOverdue } from '@/follow-ups/due';
 import { useWords } from '@/i18n/use-words';
 import { flagLines } from '@/patients/describe';
 import type { BackupRow } from '@/tables';
+import { calendarDate } from '@/time/calendar';
 import type { Chart } from '../contents';
 import { Tag } from '../kit/Tag';
 
@@ -12,12 +13,14 @@ const FLAG_LOOKS = {
   followFlag: { tint: 'warn', icon: Flag },
 } as const;
 
-export function PatientTags({ patient }: { patient: Chart }): ReactNode {
+export function PatientTags({ patient, now }: { patient: Chart; now: Date }): ReactNode {
   const words = useWords();
   const { discharge, lookalikes } = words.patients;
   if (patient.dischargedAt) return <Tag text={discharge.when(words.dates.date(new Date(patient.dischargedAt)))} />;
   return [
-    ...flagLines(patient, words).map(({ flag, text }) => <Tag key={flag} {...FLAG_LOOKS[flag]} text={text} />),
+    ...flagLines(patient, calendarDate(now), words).map(({ flag, text }) => (
+      <Tag key={flag} {...FLAG_LOOKS[flag]} text={text} />
+    )),
     ...patient.lookalikes.map((kind) => <Tag key={kind} icon={Users} text={lookalikes[kind]} />),
   ];
 }

@@ -4,7 +4,7 @@ import { flagLines } from '@/patients/describe';
 import { isSafetyField, TEXT_FIELDS } from '@/tables/patient-fields';
 import type { PlainPatient } from '@/tables/patient-table';
 import { isBlank } from '@/text/typed-text';
-import { noonOn } from '@/time/calendar';
+import { calendarDate, noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
 import { fields, markup, paragraphs, type Content } from './markup';
 import { followUpsText, fullTime, sectionText, type PlainFollowUp } from './record-text';
@@ -37,7 +37,7 @@ export function recordHtml(record: WholeRecord, context: PrintContext): string {
     dated(details.admittedOn, patient.admittedOn),
     patient.dischargedAt && discharge.when(fullTime(patient.dischargedAt, words)),
   ];
-  const flags = flagLines(patient, words).map(({ text }) => text);
+  const flags = flagLines(patient, calendarDate(context.now), words).map(({ text }) => text);
   const section = (heading: Content, text: string | null): Content =>
     !!text && !isBlank(text) && markup`<section><h2>${heading}</h2>${paragraphs(text.trimEnd(), words)}</section>`;
 
@@ -46,7 +46,7 @@ export function recordHtml(record: WholeRecord, context: PrintContext): string {
 ${safetyLine(patient, words)}
 ${section(headings.flags, flags.join('\n'))}
 ${section(details.diagnosis, patient.diagnosis)}
-${section(headings.followUps, followUpsText(followUps, words))}
+${section(headings.followUps, followUpsText(followUps, calendarDate(context.now), words))}
 ${SECTIONS.map((field) => section(words.patients.fields[field], sectionText(patient, field, words)))}
 ${notes.map((note) => section(fields([noteTitle(note, words), fullTime(note.createdAt, words)]), note.body))}
 </main>`;

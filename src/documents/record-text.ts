@@ -1,4 +1,5 @@
 import type { FollowUp } from '@/db/schema';
+import { followUpFacts } from '@/follow-ups/describe-follow-up';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
@@ -9,7 +10,10 @@ import { isBlank } from '@/text/typed-text';
 
 // A record's parts as plain text, worded once for every output.
 
-export type PlainFollowUp = Pick<FollowUp, 'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'closure' | 'createdAt'>;
+export type PlainFollowUp = Pick<
+  FollowUp,
+  'id' | 'patientId' | 'text' | 'dueAt' | 'status' | 'waiting' | 'closure' | 'createdAt'
+>;
 
 /** "7 Jan 2027, 14:05". A document is read later, so it never says "today". */
 export function fullTime(moment: Date | string, { dates }: Words): string {
@@ -34,12 +38,13 @@ export function apartFromDischarge(followUps: readonly PlainFollowUp[]): PlainFo
   return followUps.map((each) => (each.closure && each.closure !== 'earlierStay' ? { ...each, status: 'open' } : each));
 }
 
-/** One open follow-up a line, each with its due time. */
-export function followUpsText(followUps: readonly PlainFollowUp[], words: Words): string {
+/** One open follow-up a line, each with its due time or its age. */
+export function followUpsText(followUps: readonly PlainFollowUp[], today: string, words: Words): string {
   return openFollowUps(followUps)
-    .map(({ text, dueAt }) =>
-      dueAt ? joinFields([text, words.documents.due(fullTime(dueAt, words))], words.direction) : text,
-    )
+    .map((item) => {
+      const facts = followUpFacts(item, today, words, (dueAt) => words.documents.due(fullTime(dueAt, words)));
+      return facts.length > 0 ? joinFields([item.text, ...facts], words.direction) : item.text;
+    })
     .join('\n');
 }
 

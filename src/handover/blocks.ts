@@ -9,6 +9,7 @@ import {
   type PlainFollowUp,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
+import { flagLines } from '@/patients/describe';
 import type { Lookalike } from '@/patients/lookalikes';
 import { bedSortKeyOf, sortPatients } from '@/patients/order';
 import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
@@ -90,7 +91,8 @@ function blockOf(
 
   const { diagnosis, problems, editTimes } = patient;
   const severity = severityOf(patient);
-  const jobs = openFollowUps(followUps).map(({ text, dueAt }) => lines(text, dueAt));
+  const jobs = openFollowUps(followUps).map(({ text, dueAt, waiting }) => lines(text, dueAt, waiting && 'waiting'));
+  const today = calendarDate(now);
   const reasons = lines(...FLAGS.map((flag) => patient[flag] && patient[FLAG_REASONS[flag]]));
   // A flag that is raised again, or for another reason, is news even though the severity reads the same.
   const flagging = lines(severity, reasons, ...FLAGS.map((flag) => editTimes[flag]));
@@ -103,8 +105,12 @@ function blockOf(
         lines(diagnosis, sectionText(patient, 'problems', words)),
         lines(diagnosis, problems.trim()),
       ),
-      actionList: entry('actionList', followUpsText(followUps, words), lines(...jobs)),
-      situationAwareness: entry('situationAwareness', reasons, reasons),
+      actionList: entry('actionList', followUpsText(followUps, today, words), lines(...jobs)),
+      situationAwareness: entry(
+        'situationAwareness',
+        lines(...flagLines(patient, today, words).map(({ reason }) => reason)),
+        reasons,
+      ),
       synthesis: entry('synthesis', '', ''),
     },
   };

@@ -30,7 +30,7 @@ export function PatientLink({ patient, today, details, wholeDetails, status, mut
   const words = useWords();
   const { bed, name, openFollowUps = 0, lookalikes = [] } = patient;
   const line = [ageAndSex(patient, today, words), ...details];
-  const flags = patient.dischargedAt ? [] : flagLines(patient, words);
+  const flags = patient.dischargedAt ? [] : flagLines(patient, today, words);
 
   const title = (
     <Text testID="patient-name" variant="row" numberOfLines={2} className={openFollowUps > 0 ? 'flex-1' : undefined}>

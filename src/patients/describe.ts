@@ -5,6 +5,7 @@ import { FLAG_REASONS, FLAGS, type Flag } from '@/tables/patient-fields';
 import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { noonOn } from '@/time/calendar';
+import { describeSince } from '@/time/describe-time';
 import { ageOf, type Aged } from './age';
 
 /** "67M", or as much of it as is known. */
@@ -38,15 +39,36 @@ export function bedAndName({ bed, name }: Pick<Patient, 'bed' | 'name'>, words: 
   return joinFields([bed, name], words.direction);
 }
 
-/** Each flag that is set, as "Unstable · Hypotension". */
+type Flagged = Pick<Patient, Flag | (typeof FLAG_REASONS)[Flag] | 'editTimes'>;
+
+/** When the flag was raised, or its reason last changed. */
+export function flaggedAt({ editTimes }: Pick<Patient, 'editTimes'>, flag: Flag): string | undefined {
+  return [editTimes[flag], editTimes[FLAG_REASONS[flag]]].filter(Boolean).sort().at(-1);
+}
+
+/** Each flag that is set. `text` is "Unstable · Hypotension · since Fri", and `reason` is that without the flag's name. */
 export function flagLines(
-  patient: Pick<Patient, Flag | (typeof FLAG_REASONS)[Flag]>,
+  patient: Flagged,
+  today: string,
   words: Words,
-): { flag: Flag; text: string }[] {
-  return FLAGS.filter((flag) => patient[flag]).map((flag) => ({
-    flag,
-    text: joinFields([words.patients.flags[flag], patient[FLAG_REASONS[flag]]], words.direction),
-  }));
+): { flag: Flag; text: string; reason: string }[] {
+  return FLAGS.filter((flag) => patient[flag]).map((flag) => {
+    const [reason, since] = [patient[FLAG_REASONS[flag]], describeSince(flaggedAt(patient, flag), today, words)];
+    return {
+      flag,
+      text: joinFields([words.patients.flags[flag], reason, since], words.direction),
+      reason: since ? joinFields([reason, since], words.direction) : (reason ?? ''),
+    };
+  });
+}
+
+/** The user's labels, and then "Discharge expected Sat 9 Jan". */
+export function stayFacts(
+  { labels, expectedDischargeOn }: Pick<Patient, 'labels' | 'expectedDischargeOn'>,
+  words: Words,
+): string[] {
+  const expected = expectedDischargeOn && words.patients.expectedOn(words.dates.day(noonOn(expectedDischargeOn)));
+  return [...new Set(labels.split('\n')), expected].flatMap((fact) => fact || []);
 }
 
 const MOST_NAMED = 8;

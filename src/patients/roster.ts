@@ -22,6 +22,8 @@ export const SUMMARY_COLUMNS = {
   unstableReason: patient.unstableReason,
   followFlag: patient.followFlag,
   followReason: patient.followReason,
+  // A row needs them only to date a flag.
+  editTimes: sql`json(iif(patient.unstable OR patient.followFlag, patient.editTimes, '{}'))`.mapWith(patient.editTimes),
 };
 
 export type PatientSummary = Pick<Patient, keyof typeof SUMMARY_COLUMNS>;

@@ -44,7 +44,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 export function Flags({ patient }: { patient: PatientRecord }): ReactNode {
   const words = useWords();
   const { type, tablet } = useStage();
-  return flagLines(patient, words).map(({ flag, text }) => {
+  return flagLines(patient, useToday(), words).map(({ flag, text }) => {
     const { tint, icon } = FLAG_LOOKS[flag];
     const [surface, tone] = TINTS[tint];
     return (

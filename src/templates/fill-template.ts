@@ -54,7 +54,7 @@ export function templateValues(source: TemplateSource, now: Date, words: Words):
     procedures: sectionText(patient, 'procedures', words),
     consultations: sectionText(patient, 'consultations', words),
     course: sectionText(patient, 'hospitalCourse', words),
-    followups: followUpsText(apartFromDischarge(source.followUps), words),
+    followups: followUpsText(apartFromDischarge(source.followUps), calendarDate(now), words),
   };
 }
 

@@ -15,6 +15,9 @@ export const dates: Words['dates'] = {
   time: (moment) => lightFormat(moment, 'HH:mm'),
   date: (moment) => `${dayAndMonth(moment)} ${moment.getFullYear()}`,
   day,
+  dayAndMonth,
+  weekday: (moment) => WEEKDAYS[moment.getDay()]!,
+  since: (start) => `منذ ${start}`,
   longDay: day,
   dayAndTime: (date, time) => `${date}، ${time}`,
 };

@@ -39,6 +39,7 @@ export const followUps: Words['followUps'] = {
     failed: 'تم الحفظ، لكن تعذّر ضبط التذكير. حاول مرة أخرى من «المتابعات».',
   },
   done: 'أُنجزت المتابعة',
+  doneAt: (time) => `أُنجزت ${time}`,
   waiting: 'قيد الانتظار',
   closedByDischarge: 'أُغلقت بالتخريج',
   deleted: 'حُذفت المتابعة',

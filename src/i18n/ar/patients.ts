@@ -13,6 +13,7 @@ export const patients: Words['patients'] = {
   noBed: 'دون سرير',
   mrn: (mrn) => `رقم طبي ${mrn}`,
   andMore: (more) => `وغيرهم (${more})`,
+  expectedOn: (day) => `التخريج المتوقع ${day}`,
   notRecorded: 'غير مسجَّل',
   fromLastAdmission: 'من التنويم السابق',
   seen: 'عاينتُ',

@@ -38,6 +38,7 @@ export const followUps = {
     failed: 'Saved, but its reminder couldn’t be set. Try again from Follow-ups.',
   },
   done: 'Follow-up done',
+  doneAt: (time: string): string => `Done ${time}`,
   waiting: 'Waiting',
   closedByDischarge: 'Closed by discharge',
   deleted: 'Follow-up deleted',

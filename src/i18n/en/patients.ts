@@ -19,6 +19,7 @@ export const patients = {
   noBed: 'No bed',
   mrn: (mrn: string): string => `MRN ${mrn}`,
   andMore: (more: number): string => `and ${more} more`,
+  expectedOn: (day: string): string => `Discharge expected ${day}`,
   notRecorded: 'Not recorded',
   fromLastAdmission: 'From the last admission',
   seen: 'Seen',

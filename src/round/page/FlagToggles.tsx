@@ -9,6 +9,7 @@ import { clearFlag, raiseFlag } from '@/patients/record';
 import type { PatientSummary } from '@/patients/roster';
 import { FLAG_REASONS, FLAGS, type Flag } from '@/tables/patient-fields';
 import { LIMITS } from '@/text/limits';
+import { useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { TextPrompt } from '@/ui/forms/TextPrompt';
 import { Icon } from '@/ui/Icon';
@@ -22,7 +23,7 @@ export function FlagToggles({ patient }: { patient: PatientSummary }): ReactNode
   const words = useWords();
   const { flags, flagging } = words.patients;
   const notebook = useNotebook();
-  const raised = flagLines(patient, words);
+  const raised = flagLines(patient, useToday(), words);
 
   const askReason = (flag: Flag): Promise<void> =>
     openSheet({

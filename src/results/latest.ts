@@ -1,0 +1,71 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import type { Patient, Result } from '@/db/schema';
+import type { Words } from '@/i18n/words';
+import { directionOf, joinFields } from '@/text/direction';
+import { resultKey } from './parse-results';
+
+export type ShownResult = Pick<Result, 'id' | 'patientId' | 'label' | 'value' | 'takenAt' | 'position' | 'stayId'>;
+
+/** The results that were taken together. */
+export interface ResultSet {
+  takenAt: string;
+  earlierStay: boolean;
+  results: ShownResult[];
+}
+
+type Owner = Pick<Patient, 'stays'>;
+
+/** A time past this came from a wrong clock. A colleague's clock may be a little ahead. */
+export function lastCredibleTime(now: Date): string {
+  return new Date(now.getTime() + millisecondsInHour).toISOString();
+}
+
+export function isOfEarlierStay({ stayId }: ShownResult, { stays }: Owner): boolean {
+  return stayId !== null && stays.past.includes(stayId);
+}
+
+/** Newest first, each in the order in which it was typed. */
+export function resultSets(results: readonly ShownResult[], owner: Owner): ResultSet[] {
+  const sets: ResultSet[] = [];
+  const newer = (a: ShownResult, b: ShownResult): number =>
+    Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt);
+  for (const each of [...results].sort((a, b) => newer(a, b) || a.position - b.position)) {
+    const [last, earlierStay] = [sets.at(-1), isOfEarlierStay(each, owner)];
+    if (last?.takenAt === each.takenAt && last.earlierStay === earlierStay) last.results.push(each);
+    else sets.push({ takenAt: each.takenAt, earlierStay, results: [each] });
+  }
+  return sets;
+}
+
+/** For each label, the last taken. One that is dated in the future counts only where the label has no other. */
+export function latestSets(results: readonly ShownResult[], owner: Owner, now: Date): ResultSet[] {
+  const horizon = lastCredibleTime(now);
+  const rankOf = ({ takenAt }: ShownResult): string => `${Number(takenAt <= horizon)}${takenAt}`;
+  const best = new Map<string, string>();
+  for (const each of results) {
+    const key = resultKey(each.label);
+    if (rankOf(each) > (best.get(key) ?? '')) best.set(key, rankOf(each));
+  }
+  return resultSets(
+    results.filter((each) => best.get(resultKey(each.label)) === rankOf(each)),
+    owner,
+  );
+}
+
+/** "Hb 84". A value runs left to right after an Arabic label too, or "-4.2" and "<5" would be turned round. */
+export function resultText({ label, value }: Pick<Result, 'label' | 'value'>): string {
+  return directionOf(label) === 'rtl' ? `${label} \u2066${value}\u2069` : `${label} ${value}`;
+}
+
+/** When a set was taken, and whether that was in an earlier stay. `when` words the time. */
+export function setHeading(set: ResultSet, when: (takenAt: string) => string, words: Words): string {
+  return set.earlierStay ? `${when(set.takenAt)} (${words.results.earlierStay})` : when(set.takenAt);
+}
+
+/** "8 Jan 2027, 06:00: Hb 84 · Plt 76". */
+export function setLine(set: ResultSet, when: (takenAt: string) => string, words: Words): string {
+  return words.documents.labelled(
+    setHeading(set, when, words),
+    joinFields(set.results.map(resultText), words.direction),
+  );
+}

@@ -1,0 +1,45 @@
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm/sql';
+import { isAmong } from '@/db/batches';
+import type { Reader } from '@/db/notebook';
+import { result } from '@/db/schema';
+import { lastCredibleTime, type ShownResult } from './latest';
+import { resultKey } from './parse-results';
+
+function readResults({ db }: Reader, which: SQL | undefined): Promise<ShownResult[]> {
+  const { id, patientId, label, value, takenAt, position, stayId } = result;
+  return db.select({ id, patientId, label, value, takenAt, position, stayId }).from(result).where(which);
+}
+
+/** Reads only the index, however long the stay. */
+const isLatestAmong = (owners: SQL, now: Date): SQL => sql`(patientId, label, takenAt) IN (
+  SELECT patientId, label, coalesce(max(takenAt) FILTER (WHERE takenAt <= ${lastCredibleTime(now)}), max(takenAt))
+  FROM result WHERE ${owners} GROUP BY patientId, label)`;
+
+/** All that `latestSets` needs of these patients' results. */
+export function readLatestResults(reader: Reader, patientIds: readonly string[]): Promise<ShownResult[]> {
+  return readResults(reader, isLatestAmong(isAmong(result.patientId, patientIds), reader.now));
+}
+
+/** The latest of each label, and every result of the last few `times`. */
+export function readRecentResults(reader: Reader, patientId: string, times: number): Promise<ShownResult[]> {
+  const own = eq(result.patientId, patientId);
+  const lastTimes = reader.db
+    .selectDistinct({ takenAt: result.takenAt })
+    .from(result)
+    .where(own)
+    .orderBy(desc(result.takenAt))
+    .limit(times);
+  return readResults(reader, or(and(own, inArray(result.takenAt, lastTimes)), isLatestAmong(own, reader.now)));
+}
+
+/** Every result in one row of a patient's table. */
+export async function readResultRow(reader: Reader, patientId: string, label: string): Promise<ShownResult[]> {
+  const own = eq(result.patientId, patientId);
+  const labels = await reader.db.selectDistinct({ label: result.label }).from(result).where(own);
+  const spellings = labels.map((each) => each.label).filter((each) => resultKey(each) === resultKey(label));
+  return readResults(reader, and(own, inArray(result.label, spellings)));
+}
+
+export async function readResult(reader: Reader, patientId: string, id: string): Promise<ShownResult | null> {
+  return (await readResults(reader, and(eq(result.patientId, patientId), eq(result.id, id))))[0] ?? null;
+}
