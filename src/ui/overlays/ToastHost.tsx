@@ -24,8 +24,8 @@ function Message({ message, undo, action, failure }: ToastOptions & { message?: 
   const concealed = useIsConcealed();
   const text = useRef<View>(null);
   const [listening, setListening] = useState<boolean>();
-  const button = undo ? { label: words.common.undo, onPress: undo } : action;
-  const lasting = !!button || !!failure;
+  const buttons = [undo && { label: words.common.undo, onPress: undo }, action].filter((button) => !!button);
+  const lasting = buttons.length > 0 || !!failure;
   const tone = failure ? 'on-danger' : 'on-toast';
   const shownMs = SHOWN_MS[lasting ? (listening ? 'underScreenReader' : 'lasting') : 'passing'];
 
@@ -38,7 +38,7 @@ function Message({ message, undo, action, failure }: ToastOptions & { message?: 
   }, [shownMs, inView]);
 
   // Taking the focus speaks the message too, and leaves the button one swipe away.
-  const takesFocus = !!button && listening;
+  const takesFocus = buttons.length > 0 && listening;
   useAnnouncement(takesFocus === false && message);
   useEffect(() => {
     if (takesFocus && !concealed && text.current) screenReader.focus(text.current);
@@ -60,8 +60,9 @@ function Message({ message, undo, action, failure }: ToastOptions & { message?: 
             {message}
           </Text>
         </View>
-        {button && (
+        {buttons.map((button) => (
           <Touchable
+            key={button.label}
             className="min-h-12 justify-center px-2.5"
             onPress={() => {
               hideToast();
@@ -72,7 +73,7 @@ function Message({ message, undo, action, failure }: ToastOptions & { message?: 
               {button.label}
             </Text>
           </Touchable>
-        )}
+        ))}
         {lasting && (
           <Touchable
             aria-label={words.common.dismiss}

@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
   undo?(): unknown;
-  /** A button other than Undo. */
+  /** A further button, after Undo. */
   action?: { label: string; onPress(): unknown };
   failure?: boolean;
 }
