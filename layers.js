@@ -6,7 +6,7 @@ module.exports = [
   ['round'],
   ['admission', 'backup', 'list-import'],
   ['handover', 'merge', 'templates'],
-  ['backup-file', 'documents'],
+  ['backup-file', 'documents', 'finding'],
   ['follow-ups', 'notes', 'results'],
   ['areas', 'earlier-versions', 'lock'],
   ['patients'],

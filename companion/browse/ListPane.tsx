@@ -1,8 +1,8 @@
 import { Archive, Hospital, ListChecks, SearchX } from 'lucide-react';
 import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { MAX_HITS } from '@/finding/search-notebook';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
-import { MAX_HITS } from '@/search/search-patients';
 import type { Contents } from '../contents';
 import { EmptyState, type EmptyStateProps } from '../kit/EmptyState';
 import { AreaPrinting, AreaSort } from './AreaTools';

@@ -1,6 +1,6 @@
+import { MAX_HITS } from '@/finding/search-notebook';
 import { sortByDue } from '@/follow-ups/due';
 import { sortPatients } from '@/patients/order';
-import { MAX_HITS } from '@/search/search-patients';
 import type { BackupRow } from '@/tables';
 import { matchesSearch, searchTerms } from '@/text/search-key';
 import type { Chart, Contents } from '../contents';

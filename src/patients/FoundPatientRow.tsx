@@ -12,12 +12,14 @@ interface Props {
   patient: PatientSummary & { areaName: string };
   today: string;
   testID: string;
+  /** Takes the place of opening the patient's page. */
+  onPress?(): void;
   /** A control at the row's end. */
   children?: ReactNode;
 }
 
 /** A patient outside their own list, so the row names their area. */
-export function FoundPatientRow({ patient, today, testID, children }: Props): ReactNode {
+export function FoundPatientRow({ patient, today, testID, onPress, children }: Props): ReactNode {
   const words = useWords();
   const { id, areaName, mrn, dischargedAt } = patient;
   return (
@@ -29,7 +31,7 @@ export function FoundPatientRow({ patient, today, testID, children }: Props): Re
         details={[mrnLabel(mrn, words), areaName]}
         status={dischargedAt && words.patients.discharge.when(describeDay(dischargedAt, today, words))}
         muted={!!dischargedAt}
-        onPress={() => router.push(`/patient/${id}`)}
+        onPress={onPress ?? (() => router.push(`/patient/${id}`))}
       />
       {children}
     </View>

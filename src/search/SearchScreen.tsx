@@ -1,9 +1,11 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLiveQuery } from '@/db/use-notebook';
+import { FurtherMatches } from '@/finding/FurtherMatches';
+import type { PagePlace } from '@/finding/record-parts';
+import { MAX_HITS, searchPatients } from '@/finding/search-notebook';
 import { useWords } from '@/i18n/use-words';
 import { SEARCHABLE_DAYS } from '@/patients/discharge';
 import { FoundPatientRow } from '@/patients/FoundPatientRow';
@@ -18,7 +20,12 @@ import { List } from '@/ui/lists/List';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { MAX_HITS, searchPatients } from './search-patients';
+
+const FILLS_SCREEN = { flexGrow: 1 };
+
+function openAt(patientId: string, place: PagePlace): void {
+  router.push({ pathname: '/patient/[patientId]', params: { patientId, ...place } });
+}
 
 export function SearchScreen(): ReactNode {
   const { search } = useWords();
@@ -28,7 +35,7 @@ export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const query = useLiveQuery({
     key: ['search', typed],
-    read: async (reader) => ({ searched: !isBlank(typed), hits: await searchPatients(reader, typed) }),
+    read: async (reader) => ({ searched: typed, hits: await searchPatients(reader, typed) }),
     topics: ['roster'],
     keepPrevious: true,
   });
@@ -59,22 +66,29 @@ export function SearchScreen(): ReactNode {
                 <FoundPatientRow testID="search-result" patient={item} today={today} />
               </View>
             )}
-            ListEmptyComponent={
-              searched ? (
-                <EmptyState icon={SearchX} {...search.noMatch} />
-              ) : (
+            filterKey={searched}
+            ListFooterComponentStyle={FILLS_SCREEN}
+            ListFooterComponent={
+              isBlank(searched) ? (
                 <EmptyState
                   icon={Search}
                   title={search.prompt.title}
                   message={search.prompt.message(SEARCHABLE_DAYS)}
                 />
-              )
-            }
-            ListFooterComponent={
-              hits.length < MAX_HITS ? null : (
-                <Text variant="caption" tone="soft" align="center">
-                  {search.more(MAX_HITS)}
-                </Text>
+              ) : (
+                <>
+                  {hits.length === MAX_HITS && (
+                    <Text variant="caption" tone="soft" align="center">
+                      {search.more(MAX_HITS)}
+                    </Text>
+                  )}
+                  <FurtherMatches
+                    query={searched}
+                    shownIds={hits.map(({ id }) => id)}
+                    columns={columns}
+                    onOpen={openAt}
+                  />
+                </>
               )
             }
           />

@@ -5,6 +5,7 @@ import { addFollowUp, deleteFollowUp } from '@/follow-ups/follow-up-queries';
 import { deleteNote, saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
+import { searchKeyOf } from '@/text/search-key';
 import { afterKill } from '../fakes/database';
 import { quickPorts } from '../fakes/quick-ports';
 import { editHandover, wardOf } from '../support/notebook';
@@ -50,6 +51,22 @@ test('so is a deleted note with its earlier saves, a deleted follow-up, and a de
   await addFollowUp(notebook, patientId, { text: 'Ring Mr Haddad', dueAt: null });
   await editHandover(notebook, patientId, 'summary', 'Mrs Haddad is better');
   await expectErased(ward, 'addad', () => deleteArea(notebook, areaId, null));
+});
+
+test('so are the sound of their name and the forms of their MRN, by which search found them', async () => {
+  const details = { name: 'Khaled Mansour', mrn: 'RX-0077310', bed: null };
+  const ward = await wardOf([details, 'Amina'], quickPorts());
+  const entries = searchKeyOf(details)
+    .trim()
+    .split(' ')
+    .filter((entry) => entry.length > 4);
+  const kept = async () => {
+    const files = await ward.notebook.read(async () => decryptedFiles(ward.ports));
+    return entries.filter((entry) => files.includes(entry));
+  };
+  expect(await kept()).toEqual(expect.arrayContaining(['Smnsr', 'LrxN77310']));
+  await deletePatient(ward.notebook, ward.ids[0]);
+  expect(await kept()).toEqual([]);
 });
 
 test('a deletion stands if its erasure fails, and the next launch empties the log', async () => {

@@ -4,10 +4,12 @@ import { migrate, MIGRATIONS } from '@/db/migrations';
 import { notebookOver } from '@/db/notebook';
 import { openNotebook } from '@/db/open-notebook';
 import { databaseKeyItem, databaseName } from '@/db/slots';
+import { searchPatients } from '@/finding/search-notebook';
 import { readOpenFollowUps } from '@/follow-ups/follow-up-queries';
 import { readNotes } from '@/notes/note-queries';
 import { undoDischarge } from '@/patients/discharge';
 import { isMrnTaken } from '@/patients/patient-row';
+import { searchKeyOf } from '@/text/search-key';
 import { doctors, PASSPHRASE } from '../backup-import/doctors';
 import { quickPorts } from '../fakes/quick-ports';
 
@@ -83,4 +85,14 @@ test('version 1: wild times and positions are tamed, and what a discharge closed
   expect(
     await ben.receive({ file: await makeShareFile(ports, notebook, ['amina'], PASSPHRASE), passphrase: PASSPHRASE }),
   ).toMatchObject({ added: 1 });
+});
+
+test('version 1: each patient gains the search key of today', async () => {
+  const details = { name: 'Khalid "K" محمد', mrn: '00845521', bed: 'C-7' };
+  const { notebook } = await upgraded(async (insert) => {
+    await insert('area', { id: 'ward', sort: 'round' });
+    await insert('patient', { id: 'khalid', areaId: 'ward', sex: 'M', status: 'active', editTimes: '{}', ...details });
+  });
+  const hits = await notebook.read((reader) => searchPatients(reader, 'c7 5521'));
+  expect(hits).toMatchObject([{ searchKey: searchKeyOf(details) }]);
 });

@@ -1,4 +1,5 @@
 import { addArea, deleteArea, moveArea, renameArea, setAreaSort } from '@/areas/area-queries';
+import { searchPatients } from '@/finding/search-notebook';
 import { deleteDischargedBefore, deletePatient } from '@/patients/delete-patients';
 import { addPatient, editDetails } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
@@ -6,7 +7,6 @@ import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag } from '@/patients/record';
 import { movePatient } from '@/patients/roster';
 import { setSeen, setSeenResetTime, startNewRound } from '@/patients/seen';
-import { searchPatients } from '@/search/search-patients';
 import { BEDS, discharge, flagRank, HOUR, isActive, joinEnd, listOf, newPatient, readmit, remove } from './model';
 
 const FLAGS = ['unstable', 'followFlag'];

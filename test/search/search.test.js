@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { addArea } from '@/areas/area-queries';
+import { exactMatcher } from '@/finding/exact-match';
+import { searchPatients } from '@/finding/search-notebook';
 import { dischargePatient } from '@/patients/discharge';
-import { searchPatients } from '@/search/search-patients';
+import { readRosters } from '@/patients/roster';
 import { matchesSearch, searchKeyOf, searchTerms } from '@/text/search-key';
 import { wardOf } from '../support/notebook';
 
@@ -72,12 +75,84 @@ test.each([
   }
 });
 
-test.each(['%', '_', "'", 'j_', '%a', 'assan', 'alih', '32', '123', "x' OR 1=1 --", '', 'a '.repeat(5000)])(
+test.each(['%', '_', "'", 'j_', '%a', 'assan', 'alih', '32', '23', "x' OR 1=1 --", '', 'a '.repeat(5000)])(
   'query %# finds nobody',
   async (query) => {
     expect(await found(query)).toEqual([]);
   },
 );
+
+describe('as a caller says it', () => {
+  const BEDS = {
+    AMU: ['3', '30', 'C-7', 'Bed 14'],
+    'Ward 3': ['B2', '3-2', '32', 'Bay 4 Bed 6'],
+    'Ward 7 Cardiology': ['3', 'A9'],
+    'ICU 1': ['2'],
+    'ICU 2': ['2'],
+    'قسم الباطنة': ['٨'],
+  };
+  const MRNS = ['00845521', 'RX-0077310', '943 476 5919', '561234'];
+  let hospital;
+  beforeAll(async () => {
+    hospital = await wardOf([...MRNS.map((mrn) => ({ name: `=${mrn}`.replaceAll(/[ -]/g, '_'), mrn })), 'Amu Ward']);
+    for (const [areaName, beds] of Object.entries(BEDS)) {
+      const areaId = await addArea(hospital.notebook, areaName);
+      for (const bed of beds) await hospital.add({ name: 'Someone', areaId, bed });
+    }
+  });
+
+  async function hitsFor(query) {
+    const hits = await hospital.notebook.read((reader) => searchPatients(reader, query));
+    const isMatch = exactMatcher(query);
+    const rosters = await hospital.notebook.read(readRosters);
+    const inLists = rosters.flatMap(({ area, entries }) => entries.filter((entry) => isMatch(entry, area.name)));
+    expect(inLists.map(({ id }) => id).sort()).toEqual(hits.map(({ id }) => id).sort());
+    return hits;
+  }
+
+  test.each([
+    [
+      ['bed 3', 'Bed3', 'سرير ٣', 'in bed no. 3'],
+      ['AMU/3', 'Ward 7 Cardiology/3', 'AMU/30', 'Ward 3/3-2', 'Ward 3/32'],
+    ],
+    [
+      ['AMU 3', 'bed 3 on AMU', 'amu, bed 3', '3 amu', 'bed 3 on the am'],
+      ['AMU/3', 'AMU/30'],
+    ],
+    [['C7', 'c 7', 'C-7', 'bed c 7', 'bed 7', 'AMU 7', 'someone c7 amu'], ['AMU/C-7']],
+    [['b-2', 'B2', 'ward 3 b2'], ['Ward 3/B2']],
+    [['14', 'bed 14'], ['AMU/Bed 14']],
+    [['3-2', 'bed 3/2', '3 2'], ['Ward 3/3-2']],
+    [['32', 'bed 32'], ['Ward 3/32']],
+    [['bay 4 bed 6', 'bed 6', 'bay 4'], ['Ward 3/Bay 4 Bed 6']],
+    [['ward 7 bed 3', 'cardio 3', 'bed 3 on 7', 'ward 7 3'], ['Ward 7 Cardiology/3']],
+    [['ward 3 bed 3'], ['Ward 3/3-2', 'Ward 3/32']],
+    [['icu 2 bed 2', 'bed 2 in ICU 2'], ['ICU 2/2']],
+    [['سرير 8 في الباطنة', 'باطنه ٨'], ['قسم الباطنة/٨']],
+    [['bed 9 on AMU', 'ward 9 bed 3', 'bed 5', 'cardiology', 'car 3'], []],
+  ])('place: %j', async (queries, places) => {
+    for (const query of queries)
+      expect([query, (await hitsFor(query)).map(({ areaName, bed }) => `${areaName}/${bed}`)]).toEqual([query, places]);
+  });
+
+  test.each([
+    [['5521', '45521', '845521', '000845521', '0084-5521', '84 55 21', '٥٥٢١', 'MRN 5521', '8455'], ['00845521']],
+    [['7310', '77310', '0077310', 'rx77310', 'RX 0077310', 'rx-77310', 'rx'], ['RX-0077310']],
+    [['9434765919', '943-476-5919', '476 5919', '5919'], ['943 476 5919']],
+    [['H561234', '0561234', '1234'], ['561234']],
+    [['521', '4552', 'QT77310', '0000', 'H1234'], []],
+  ])('number: %j', async (queries, mrns) => {
+    for (const query of queries) expect([query, (await hitsFor(query)).map(({ mrn }) => mrn)]).toEqual([query, mrns]);
+  });
+
+  test.each(['amu', 'ward', 'amu ward'])('"%s" is a name, though an area has it too', async (query) => {
+    expect(await hitsFor(query)).toMatchObject([{ name: 'Amu Ward' }]);
+  });
+
+  test('the longest search that is taken fits a statement', async () => {
+    expect(await hitsFor(`amu icu cardio ${'1 a '.repeat(48)}`)).toEqual([]);
+  });
+});
 
 test('a discharged patient is found for 30 days, and then only leaves search', async () => {
   const own = await wardOf(['Amina']);
@@ -100,6 +175,17 @@ test('any name is found by the starts of its words, in any order', () => {
         .join(' ');
       expect(matchesSearch(key, searchTerms(query))).toBe(true);
     }),
-    { numRuns: 2000 },
+    {
+      numRuns: 2000,
+      examples: [
+        [
+          [
+            ['al', 2],
+            ["'a", 2],
+          ],
+        ],
+        [[["ابوa'b", 6]]],
+      ],
+    },
   );
 });

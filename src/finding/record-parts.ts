@@ -1,0 +1,101 @@
+import { OLDEST } from '@/db/edit-time';
+import type { FollowUp, Note, Patient, Result } from '@/db/schema';
+import type { Words } from '@/i18n/words';
+import { noteTitle } from '@/notes/note-reading';
+import { FLAG_REASONS, FLAGS, TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
+import { joinFields, type Fields } from '@/text/direction';
+import { describeDay } from '@/time/describe-time';
+
+/** Where on a patient's page something is. What has no section is at the top. */
+export interface PagePlace {
+  section?: TextField | 'followUps' | 'notes';
+  itemId?: string;
+}
+
+/** One text of a record. */
+export interface Passage {
+  patientId: string;
+  text: string;
+  place: PagePlace;
+  /** When it was written, if that is known. */
+  at: string | undefined;
+  source(words: Words): Fields;
+}
+
+export const HEADING_FIELDS = ['id', 'editTimes', 'diagnosis', 'unstableReason', 'followReason', 'labels'] as const;
+export const SECTION_FIELDS = ['id', 'editTimes', 'carriedOver', ...TEXT_FIELDS] as const;
+export const FOLLOW_UP_FIELDS = ['id', 'patientId', 'text', 'status', 'closure', 'createdAt', 'doneAt'] as const;
+export const RESULT_FIELDS = ['patientId', 'label', 'value'] as const;
+export const NOTE_FIELDS = ['id', 'patientId', 'kind', 'title', 'createdAt', 'body'] as const;
+
+/** The row that each part of a record is read from. */
+export interface PartRows {
+  heading: Pick<Patient, (typeof HEADING_FIELDS)[number]>;
+  sections: Pick<Patient, (typeof SECTION_FIELDS)[number]>;
+  followUps: Pick<FollowUp, (typeof FOLLOW_UP_FIELDS)[number]>;
+  results: Pick<Result, (typeof RESULT_FIELDS)[number] | 'takenAt'>;
+  notes: Pick<Note, (typeof NOTE_FIELDS)[number]>;
+}
+
+export type Part = keyof PartRows;
+
+/** In the order in which they are searched, so a diagnosis comes before a mention in a note. */
+export const PASSAGES: { [Each in Part]: (row: PartRows[Each]) => Passage[] } = {
+  heading({ id: patientId, editTimes, ...row }) {
+    const passage = (field: string, text: string | null, label: (words: Words) => string): Passage[] =>
+      text ? [{ patientId, text, place: {}, at: editTimes[field], source: (words) => [label(words)] }] : [];
+    return [
+      ...passage('diagnosis', row.diagnosis, ({ patients }) => patients.details.diagnosis),
+      ...FLAGS.flatMap((flag) =>
+        passage(flag, row[FLAG_REASONS[flag]], ({ patients }) => patients.flagging.label(patients.flags[flag])),
+      ),
+      ...passage('labels', row.labels, ({ patients }) => patients.details.labels),
+    ];
+  },
+  sections: (row) =>
+    TEXT_FIELDS.filter((section) => row[section]).map((section) => ({
+      patientId: row.id,
+      text: row[section],
+      place: { section },
+      at: row.editTimes[section],
+      source: ({ patients }) => [
+        patients.fields[section],
+        row.carriedOver.includes(section) && patients.fromLastAdmission,
+      ],
+    })),
+  followUps: ({ id, patientId, text, status, closure, createdAt, doneAt }) => [
+    {
+      patientId,
+      text,
+      place: { section: 'followUps', itemId: id },
+      at: doneAt ?? createdAt,
+      source: ({ common, followUps }) => [
+        followUps.title,
+        closure ? followUps.closedByDischarge : status === 'done' && common.done,
+      ],
+    },
+  ],
+  results: ({ patientId, label, value, takenAt }) => [
+    {
+      patientId,
+      text: `${label} ${value}`,
+      place: { section: 'investigations' },
+      at: takenAt,
+      source: ({ patients }) => [patients.fields.investigations],
+    },
+  ],
+  notes: (note) => [
+    {
+      patientId: note.patientId,
+      text: note.kind === 'custom' && note.title ? `${note.body}\n\n${note.title}` : note.body,
+      place: { section: 'notes', itemId: note.id },
+      at: note.createdAt,
+      source: (words) => [noteTitle(note, words)],
+    },
+  ],
+};
+
+/** "Round note · Yesterday". */
+export function describeSource({ source, at }: Pick<Passage, 'source' | 'at'>, today: string, words: Words): string {
+  return joinFields([...source(words), !!at && at !== OLDEST && describeDay(at, today, words)], words.direction);
+}
