@@ -31,16 +31,19 @@ textarea:focus {
 }
 
 /* A browser ignores maxFontSizeMultiplier, so these repeat the limits that the kit sets with it. */
-.text-large {
+.text-large,
+.text-large-arabic {
   zoom: min(1, 1.5 * 16px / 1rem);
 }
 
 .text-title,
-.text-display {
+.text-title-arabic,
+.text-display,
+.text-display-arabic {
   zoom: min(1, 1.3 * 16px / 1rem);
 }
 
-:is([role='tab'], [data-testid='swipe-action']) .text-caption {
+:is([role='tab'], [data-testid='swipe-action']) :is(.text-caption, .text-caption-arabic) {
   zoom: min(1, 1.1 * 16px / 1rem);
 }
 
