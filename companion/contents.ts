@@ -3,6 +3,7 @@ import type { ReportProgress } from '@/backup-file/progress';
 import type { OpenBackup } from '@/backup-file/read-backup';
 import { byTable, type BackupLine, type FileTables } from '@/backup-file/rows';
 import type { Patient } from '@/db/schema';
+import { sortByDue } from '@/follow-ups/due';
 import { newestFirst } from '@/notes/note-order';
 import { lookalikesAmong, type Lookalike } from '@/patients/lookalikes';
 import { derivedKeys } from '@/patients/patient-row';
@@ -28,6 +29,12 @@ export interface Contents {
   followUps: BackupRow<'followUp'>[];
   handovers: BackupRow<'handover'>[];
   templates: BackupRow<'template'>[];
+}
+
+export const madeAt = ({ header }: Contents): Date => new Date(header.createdAt);
+
+export function openFirst({ followUps }: Chart): Chart['followUps'] {
+  return ['open', 'done'].flatMap((state) => sortByDue(followUps).filter(({ status }) => status === state));
 }
 
 /** Gives nothing unless the whole file is sound. */

@@ -1,14 +1,14 @@
 import type { PrintContext } from '@/documents/document-frame';
 import { paperFor } from '@/documents/paper';
 import { useWords } from '@/i18n/use-words';
-import type { Contents } from './contents';
+import { madeAt, type Contents } from './contents';
 
 /** Gives a function that sends one of the app's documents to the browser's print dialog. */
-export function usePrint({ header }: Contents): (html: (context: PrintContext) => string) => void {
+export function usePrint(contents: Contents): (html: (context: PrintContext) => string) => void {
   const words = useWords();
   return (html) => {
     const paper = paperFor(new Intl.Locale(navigator.language).region);
-    const context = { words, paper, now: new Date(), asOf: new Date(header.createdAt) };
+    const context = { words, paper, now: new Date(), asOf: madeAt(contents) };
     const frame = document.createElement('iframe');
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.className = 'invisible fixed top-0 size-0';

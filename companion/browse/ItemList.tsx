@@ -1,4 +1,5 @@
 import { useDeferredValue, useEffect, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { useWords } from '@/i18n/use-words';
 import { ItemRow, rowId } from './ItemRow';
 import type { ListItem } from './listing';
 
@@ -12,10 +13,11 @@ interface Props {
   selected: ListItem;
   now: Date;
   onSelect(id: string): void;
-  ref: Ref<HTMLUListElement>;
+  ref: Ref<HTMLDivElement>;
 }
 
 export function ItemList({ label, items, selected, now, onSelect, ref }: Props): ReactNode {
+  const { search } = useWords();
   // The first rows are drawn at once and the rest between keystrokes, so a long list is as quick as a short one.
   const complete = useDeferredValue(items, []) === items;
 
@@ -38,8 +40,23 @@ export function ItemList({ label, items, selected, now, onSelect, ref }: Props):
     onSelect(items[Math.max(0, Math.min(items.indexOf(selected) + step, items.length - 1))]!.id);
   }
 
+  function rowsOf(group: ListItem['group']): ReactNode {
+    const rows = (complete ? items : items.slice(0, FIRST_ROWS))
+      .filter((item) => item.group === group)
+      .map((item) => <ItemRow key={item.id} item={item} selected={item === selected} now={now} onSelect={onSelect} />);
+    if (!group || rows.length === 0) return rows;
+    return (
+      <div role="group" aria-label={search[group]}>
+        <p aria-hidden className="py-2 font-strong text-label text-soft">
+          {search[group]}
+        </p>
+        {rows}
+      </div>
+    );
+  }
+
   return (
-    <ul
+    <div
       ref={ref}
       role="listbox"
       tabIndex={0}
@@ -48,9 +65,9 @@ export function ItemList({ label, items, selected, now, onSelect, ref }: Props):
       onKeyDown={move}
       className="group flex-1 scroll-py-2 overflow-y-auto px-gutter pb-4 pt-1 focus-visible:outline-none"
     >
-      {(complete ? items : items.slice(0, FIRST_ROWS)).map((item) => (
-        <ItemRow key={item.id} item={item} selected={item === selected} now={now} onSelect={onSelect} />
-      ))}
-    </ul>
+      {rowsOf(undefined)}
+      {rowsOf('similar')}
+      {rowsOf('inRecord')}
+    </div>
   );
 }

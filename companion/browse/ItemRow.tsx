@@ -1,10 +1,11 @@
 import { Fragment, memo, type ReactNode } from 'react';
+import { describeSource } from '@/finding/record-parts';
 import { useWords } from '@/i18n/use-words';
 import { ageAndSex } from '@/patients/describe';
 import { calendarDate } from '@/time/calendar';
 import { classes } from '@/ui/classes';
 import { BedBadge } from '../patient/BedBadge';
-import { DueTag, PatientTags } from '../patient/PatientTags';
+import { FollowUpTags, PatientTags } from '../patient/PatientTags';
 import type { ListItem } from './listing';
 
 export const rowId = ({ id }: ListItem): string => `row-${id}`;
@@ -18,12 +19,12 @@ interface Props {
 
 export const ItemRow = memo(function ItemRow({ item, selected, now, onSelect }: Props): ReactNode {
   const words = useWords();
-  const { patient, followUp, inOwnList } = item;
+  const { patient, followUp, inOwnList, hit } = item;
   const details = followUp
     ? [patient.name, patient.areaName]
     : [ageAndSex(patient, calendarDate(now), words), !inOwnList && patient.areaName, patient.diagnosis];
   return (
-    <li
+    <div
       id={rowId(item)}
       role="option"
       data-testid={followUp ? 'follow-up-row' : 'patient-row'}
@@ -48,10 +49,22 @@ export const ItemRow = memo(function ItemRow({ item, selected, now, onSelect }: 
             </Fragment>
           ))}
         </p>
+        {hit && (
+          <>
+            <p dir="auto" data-testid="matching-line" className="mt-1">
+              {hit.line.map(({ text, matched }, index) => (
+                <span key={index} className={matched ? 'font-strong text-accent-ink' : undefined}>
+                  {text}
+                </span>
+              ))}
+            </p>
+            <p className="text-caption text-soft">{describeSource(hit, calendarDate(now), words)}</p>
+          </>
+        )}
         <div className="mt-0.5 flex flex-wrap gap-1 empty:hidden">
-          {followUp ? <DueTag followUp={followUp} now={now} /> : <PatientTags patient={patient} now={now} />}
+          {followUp ? <FollowUpTags followUp={followUp} now={now} /> : <PatientTags patient={patient} now={now} />}
         </div>
       </div>
-    </li>
+    </div>
   );
 });

@@ -1,4 +1,4 @@
-import { Archive, Hospital, ListChecks, Lock, type LucideIcon } from 'lucide-react';
+import { Archive, Hospital, ListChecks, Lock, NotebookPen, type LucideIcon } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
 import { fullTime } from '@/documents/record-text';
 import { useWords } from '@/i18n/use-words';
@@ -11,6 +11,7 @@ import { itemsIn, type View } from './listing';
 
 interface Props {
   contents: Contents;
+  today: string;
   /** Null while search results are shown. */
   view: View | null;
   onView(view: View): void;
@@ -19,7 +20,7 @@ interface Props {
 
 const keyOf = (view: View): string => (view.kind === 'area' ? view.area.id : view.kind);
 
-export const Sidebar = memo(function Sidebar({ contents, view: current, onView, onClose }: Props): ReactNode {
+export const Sidebar = memo(function Sidebar({ contents, today, view: current, onView, onClose }: Props): ReactNode {
   const words = useWords();
   const { areas, header } = contents;
 
@@ -35,14 +36,14 @@ export const Sidebar = memo(function Sidebar({ contents, view: current, onView, 
         className={classes(
           'flex min-h-11 shrink-0 items-center gap-2.5 rounded-sheet px-3.5 py-1.5 text-start font-strong',
           here ? 'bg-accent text-on-accent' : 'text-soft hover:bg-well',
-          view.kind === 'followUps' && 'lg:mt-4',
+          view.kind === 'notesToday' && 'lg:mt-4',
         )}
       >
         <Icon size={18} className="shrink-0" />
         <span className="flex-1">
           <bdi>{label}</bdi>
         </span>
-        <span className="shrink-0 text-label">{itemsIn(contents, view).length}</span>
+        <span className="shrink-0 text-label">{itemsIn(contents, view, today).length}</span>
       </button>
     );
   }
@@ -57,6 +58,7 @@ export const Sidebar = memo(function Sidebar({ contents, view: current, onView, 
         className="order-last flex w-full gap-1 overflow-auto p-1 lg:order-none lg:flex-1 lg:flex-col"
       >
         {areas.map((area) => link({ kind: 'area', area }, Hospital, area.name))}
+        {link({ kind: 'notesToday' }, NotebookPen, words.companion.notesToday.title)}
         {link({ kind: 'followUps' }, ListChecks, words.followUps.title)}
         {link({ kind: 'discharged' }, Archive, words.patients.discharge.status)}
       </nav>

@@ -1,15 +1,12 @@
-import { MAX_HITS } from '@/finding/search-notebook';
+import type { RecordHit } from '@/finding/further-matches';
 import { sortByDue } from '@/follow-ups/due';
 import { sortPatients } from '@/patients/order';
 import type { BackupRow } from '@/tables';
-import { matchesSearch, searchTerms } from '@/text/search-key';
+import { todaysNotes } from '@/templates/note-choice';
 import type { Chart, Contents } from '../contents';
 
 export type View =
-  | { kind: 'area'; area: BackupRow<'area'> }
-  | { kind: 'followUps' }
-  | { kind: 'discharged' }
-  | { kind: 'search'; typed: string };
+  { kind: 'area'; area: BackupRow<'area'> } | { kind: 'notesToday' } | { kind: 'followUps' } | { kind: 'discharged' };
 
 /** A row of the list: a patient, or one of their follow-ups. */
 export interface ListItem {
@@ -18,16 +15,23 @@ export interface ListItem {
   followUp?: BackupRow<'followUp'>;
   /** Anywhere else, the row names the patient's area. */
   inOwnList?: boolean;
+  /** The group of a search's results that it is in, unless it matches exactly. */
+  group?: 'similar' | 'inRecord';
+  hit?: RecordHit<Chart>;
 }
 
-const itemOf = (patient: Chart): ListItem => ({ id: patient.id, patient });
+export const itemOf = (patient: Chart): ListItem => ({ id: patient.id, patient });
 
 function listOf({ patients }: Contents, { id, sort }: BackupRow<'area'>): Chart[] {
   const here = patients.filter(({ areaId, status }) => areaId === id && status === 'active');
   return sortPatients(here, sort);
 }
 
-function latestDischargedFirst({ patients }: Contents): Chart[] {
+export function everyoneActive(contents: Contents): Chart[] {
+  return contents.areas.flatMap((area) => listOf(contents, area));
+}
+
+export function latestDischargedFirst({ patients }: Contents): Chart[] {
   const discharged = patients.filter(({ dischargedAt }) => dischargedAt !== null);
   return discharged.sort((a, b) => (a.dischargedAt! < b.dischargedAt! ? 1 : -1));
 }
@@ -39,10 +43,14 @@ export function listHolding({ areas }: Contents, { areaId, status }: Chart, pref
   return { kind: 'area', area: areas.find(({ id }) => id === areaId)! };
 }
 
-export function itemsIn(contents: Contents, view: View): ListItem[] {
+export function itemsIn(contents: Contents, view: View, today: string): ListItem[] {
   switch (view.kind) {
     case 'area':
       return listOf(contents, view.area).map((patient) => ({ ...itemOf(patient), inOwnList: true }));
+    case 'notesToday':
+      return [...everyoneActive(contents), ...latestDischargedFirst(contents)]
+        .filter(({ notes }) => todaysNotes(notes, today).length > 0)
+        .map(itemOf);
     case 'discharged':
       return latestDischargedFirst(contents).map(itemOf);
     case 'followUps': {
@@ -50,17 +58,6 @@ export function itemsIn(contents: Contents, view: View): ListItem[] {
         patient.followUps.map((followUp) => ({ id: followUp.id, dueAt: followUp.dueAt, patient, followUp })),
       );
       return sortByDue(all.filter(({ followUp }) => followUp.status === 'open'));
-    }
-    case 'search': {
-      const terms = searchTerms(view.typed);
-      const everyone = [
-        ...contents.areas.flatMap((area) => listOf(contents, area)),
-        ...latestDischargedFirst(contents),
-      ];
-      return everyone
-        .filter(({ searchKey }) => matchesSearch(searchKey, terms))
-        .slice(0, MAX_HITS)
-        .map(itemOf);
     }
   }
 }

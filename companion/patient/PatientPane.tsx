@@ -1,11 +1,13 @@
 import { Printer } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { recordHtml } from '@/documents/record-html';
 import { identityFacts } from '@/documents/record-text';
+import type { PagePlace } from '@/finding/record-parts';
 import { useWords } from '@/i18n/use-words';
+import { latestSets } from '@/results/latest';
 import { joinFields } from '@/text/direction';
 import { calendarDate } from '@/time/calendar';
-import type { Chart, Contents } from '../contents';
+import { madeAt, type Chart, type Contents } from '../contents';
 import { Button } from '../kit/Button';
 import { Choices } from '../kit/Choices';
 import { usePrint } from '../use-print';
@@ -24,15 +26,21 @@ export interface PaneChoices {
 interface Props {
   contents: Contents;
   patient: Chart;
+  /** Where a search found them. */
+  place: PagePlace | undefined;
   now: Date;
   choices: PaneChoices;
   onChoices(choices: PaneChoices): void;
 }
 
-export function PatientPane({ contents, patient, now, choices, onChoices }: Props): ReactNode {
+export function PatientPane({ contents, patient, place, now, choices, onChoices }: Props): ReactNode {
   const words = useWords();
   const { page, print: printing } = words.companion;
   const print = usePrint(contents);
+  const record = useMemo(
+    () => ({ ...patient, patient, latestResults: latestSets(patient.rows.result, patient, madeAt(contents)) }),
+    [patient, contents],
+  );
   const facts = [patient.areaName, ...identityFacts(patient, calendarDate(now), words)];
 
   return (
@@ -60,7 +68,7 @@ export function PatientPane({ contents, patient, now, choices, onChoices }: Prop
           <Button
             icon={Printer}
             label={printing.patient}
-            onClick={() => print((context) => recordHtml({ ...patient, patient }, context))}
+            onClick={() => print((context) => recordHtml(record, context))}
           />
         </div>
       </header>
@@ -70,10 +78,10 @@ export function PatientPane({ contents, patient, now, choices, onChoices }: Prop
         className="flex-1 overflow-y-auto px-gutter pb-6 pt-4 focus-visible:-outline-offset-2"
       >
         {choices.tab === 'record' ? (
-          <PatientRecord patient={patient} now={now} />
+          <PatientRecord patient={patient} latestResults={record.latestResults} place={place} now={now} />
         ) : (
           <TemplateFiller
-            {...{ contents, patient, now }}
+            {...{ contents, record, now }}
             templateId={choices.templateId}
             onTemplate={(templateId) => onChoices({ ...choices, templateId })}
           />

@@ -4,12 +4,13 @@ import type { Template } from '@/db/schema';
 import { headingLine, noteHtml } from '@/documents/note-html';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
-import { noteHeading } from '@/notes/note-reading';
 import { bedAndName } from '@/patients/describe';
 import { DEFAULT_TEMPLATES, inLanguage } from '@/templates/default-templates';
-import { exportText } from '@/templates/fill-template';
+import { exportText, type TemplateSource } from '@/templates/fill-template';
+import { choiceAmong, chosenNote, noteOptions } from '@/templates/note-choice';
 import { calendarDate } from '@/time/calendar';
-import type { Chart, Contents } from '../contents';
+import { madeAt, type Chart, type Contents } from '../contents';
+import { markCopied } from '../copied-patients';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { Choices } from '../kit/Choices';
@@ -20,7 +21,7 @@ import { useShortcut } from '../use-shortcut';
 
 interface Props {
   contents: Contents;
-  patient: Chart;
+  record: Omit<TemplateSource, 'note'> & { patient: Chart };
   now: Date;
   templateId: string | undefined;
   onTemplate(id: string): void;
@@ -33,24 +34,30 @@ function templatesIn({ templates }: Contents, words: Words): Pick<Template, 'id'
     : DEFAULT_TEMPLATES.map(({ id, kind }) => ({ id, headed: true, ...words.templates.defaults[kind] }));
 }
 
-export function TemplateFiller({ contents, patient, now, templateId, onTemplate }: Props): ReactNode {
+export function TemplateFiller({ contents, record, now, templateId, onTemplate }: Props): ReactNode {
+  const { patient } = record;
   const words = useWords();
   const labels = words.templates.export;
   const print = usePrint(contents);
-  const [noteId, setNoteId] = useState(patient.notes[0]?.id ?? '');
+  const [chosen, choose] = useState<string>();
   const [headings, setHeadings] = useState<Record<string, boolean>>({});
   const [lastCopy, setLastCopy] = useState<{ text: string; worked: boolean }>();
 
   const templates = templatesIn(contents, words);
   const template = templates.find(({ id }) => id === templateId) ?? templates[0]!;
-  const note = patient.notes.find(({ id }) => id === noteId) ?? null;
-  const text = exportText(template.body, { ...patient, patient, note }, new Date(contents.header.createdAt), words);
+  const options = noteOptions(patient.notes, calendarDate(now), words);
+  const noteChoice = choiceAmong(options, chosen);
+  const note = chosenNote(patient.notes, noteChoice, calendarDate(now), words);
+  const text = exportText(template.body, { ...record, note }, madeAt(contents), words);
   const headed = headings[template.id] ?? template.headed;
   const filled = { patient, areaName: patient.areaName, templateName: template.name, headed, text };
 
   const copy = (): Promise<void> =>
     navigator.clipboard.writeText(text).then(
-      () => setLastCopy({ text, worked: true }),
+      () => {
+        markCopied(patient.id);
+        setLastCopy({ text, worked: true });
+      },
       () => setLastCopy({ text, worked: false }),
     );
   useShortcut(({ key, ctrlKey, metaKey }) => key === 'Enter' && (ctrlKey || metaKey), copy);
@@ -67,16 +74,15 @@ export function TemplateFiller({ contents, patient, now, templateId, onTemplate 
         <select
           aria-label={labels.note}
           autoComplete="off"
-          value={noteId}
-          onChange={({ target }) => setNoteId(target.value)}
+          value={noteChoice}
+          onChange={({ target }) => choose(target.value)}
           className="min-h-11 min-w-0 flex-1 basis-48 rounded-chip border border-line bg-raised px-3"
         >
-          {patient.notes.map((each) => (
-            <option key={each.id} value={each.id}>
-              {noteHeading(each, calendarDate(now), words)}
+          {options.map(({ value, label }) => (
+            <option key={value} value={value}>
+              {label}
             </option>
           ))}
-          <option value="">{labels.noNote}</option>
         </select>
         <Button
           icon={Printer}
@@ -94,7 +100,7 @@ export function TemplateFiller({ contents, patient, now, templateId, onTemplate 
       </div>
       {lastCopy?.text === text &&
         (lastCopy.worked ? (
-          <Notice tint="accent" icon={Check} text={words.companion.page.copied(bedAndName(patient, words))} />
+          <Notice tint="accent" icon={Check} text={labels.copied(bedAndName(patient, words))} />
         ) : (
           <Notice tint="danger" icon={CircleAlert} text={words.companion.page.notCopied} />
         ))}

@@ -1,18 +1,20 @@
 import type { Note } from '@/db/schema';
 import { noteTitle } from '@/notes/note-reading';
-import { flagLines } from '@/patients/describe';
+import { flagLines, stayFacts } from '@/patients/describe';
+import type { ResultSet } from '@/results/latest';
 import { isSafetyField, TEXT_FIELDS } from '@/tables/patient-fields';
 import type { PlainPatient } from '@/tables/patient-table';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate, noonOn } from '@/time/calendar';
 import { documentHtml, patientMasthead, safetyLine, sheet, type PrintContext } from './document-frame';
 import { fields, markup, paragraphs, type Content } from './markup';
-import { followUpsText, fullTime, sectionText, type PlainFollowUp } from './record-text';
+import { followUpsText, fullTime, wholeSection, type PlainFollowUp } from './record-text';
 
 export interface WholeRecord {
   patient: PlainPatient;
   areaName: string;
   followUps: readonly PlainFollowUp[];
+  latestResults: readonly ResultSet[];
   /** Newest first. */
   notes: readonly Pick<Note, 'kind' | 'title' | 'body' | 'createdAt'>[];
 }
@@ -35,7 +37,7 @@ export function recordHtml(record: WholeRecord, context: PrintContext): string {
   const dates = [
     dated(details.dob, patient.dob),
     dated(details.admittedOn, patient.admittedOn),
-    patient.dischargedAt && discharge.when(fullTime(patient.dischargedAt, words)),
+    ...(patient.dischargedAt ? [discharge.when(fullTime(patient.dischargedAt, words))] : stayFacts(patient, words)),
   ];
   const flags = flagLines(patient, calendarDate(context.now), words).map(({ text }) => text);
   const section = (heading: Content, text: string | null): Content =>
@@ -47,7 +49,7 @@ ${safetyLine(patient, words)}
 ${section(headings.flags, flags.join('\n'))}
 ${section(details.diagnosis, patient.diagnosis)}
 ${section(headings.followUps, followUpsText(followUps, calendarDate(context.now), words))}
-${SECTIONS.map((field) => section(words.patients.fields[field], sectionText(patient, field, words)))}
+${SECTIONS.map((field) => section(words.patients.fields[field], wholeSection(record, field, words)))}
 ${notes.map((note) => section(fields([noteTitle(note, words), fullTime(note.createdAt, words)]), note.body))}
 </main>`;
   const body = sheet(patientMasthead(record, title, context), content, context);

@@ -3,6 +3,7 @@ import { followUpFacts } from '@/follow-ups/describe-follow-up';
 import { sortByDue } from '@/follow-ups/due';
 import type { Words } from '@/i18n/words';
 import { admissionDay, ageAndSex, mrnLabel, safetyText } from '@/patients/describe';
+import { setLine, type ResultSet } from '@/results/latest';
 import { SAFETY_FIELDS, type TextField } from '@/tables/patient-fields';
 import type { PlainPatient } from '@/tables/patient-table';
 import { joinFields } from '@/text/direction';
@@ -25,6 +26,21 @@ export function sectionText(patient: PlainPatient, field: TextField, words: Word
   if (isBlank(patient[field])) return '';
   const text = patient[field].trim();
   return patient.carriedOver.includes(field) ? `(${words.patients.fromLastAdmission})\n${text}` : text;
+}
+
+/** A line for each time at which results were taken. */
+export function resultsText(sets: readonly ResultSet[], words: Words): string {
+  return sets.map((set) => setLine(set, (takenAt) => fullTime(takenAt, words), words)).join('\n');
+}
+
+/** A section as the page shows it. Investigations opens with the latest results. */
+export function wholeSection(
+  { patient, latestResults }: { patient: PlainPatient; latestResults: readonly ResultSet[] },
+  field: TextField,
+  words: Words,
+): string {
+  const results = field === 'investigations' && resultsText(latestResults, words);
+  return [results, sectionText(patient, field, words)].filter(Boolean).join('\n');
 }
 
 /** Soonest first. Ties go by age and then by id, so that the order survives a backup and a restore. */

@@ -1,7 +1,9 @@
 import { OLDEST } from '@/db/edit-time';
-import type { FollowUp, Note, Patient, Result } from '@/db/schema';
+import type { FollowUp, Note, Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { noteTitle } from '@/notes/note-reading';
+import { flaggedAt } from '@/patients/describe';
+import type { ShownResult } from '@/results/latest';
 import { FLAG_REASONS, FLAGS, TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
 import { joinFields, type Fields } from '@/text/direction';
 import { describeDay } from '@/time/describe-time';
@@ -25,7 +27,7 @@ export interface Passage {
 export const HEADING_FIELDS = ['id', 'editTimes', 'diagnosis', 'unstableReason', 'followReason', 'labels'] as const;
 export const SECTION_FIELDS = ['id', 'editTimes', 'carriedOver', ...TEXT_FIELDS] as const;
 export const FOLLOW_UP_FIELDS = ['id', 'patientId', 'text', 'status', 'closure', 'createdAt', 'doneAt'] as const;
-export const RESULT_FIELDS = ['patientId', 'label', 'value'] as const;
+
 export const NOTE_FIELDS = ['id', 'patientId', 'kind', 'title', 'createdAt', 'body'] as const;
 
 /** The row that each part of a record is read from. */
@@ -33,7 +35,7 @@ export interface PartRows {
   heading: Pick<Patient, (typeof HEADING_FIELDS)[number]>;
   sections: Pick<Patient, (typeof SECTION_FIELDS)[number]>;
   followUps: Pick<FollowUp, (typeof FOLLOW_UP_FIELDS)[number]>;
-  results: Pick<Result, (typeof RESULT_FIELDS)[number] | 'takenAt'>;
+  results: ShownResult;
   notes: Pick<Note, (typeof NOTE_FIELDS)[number]>;
 }
 
@@ -42,14 +44,16 @@ export type Part = keyof PartRows;
 /** In the order in which they are searched, so a diagnosis comes before a mention in a note. */
 export const PASSAGES: { [Each in Part]: (row: PartRows[Each]) => Passage[] } = {
   heading({ id: patientId, editTimes, ...row }) {
-    const passage = (field: string, text: string | null, label: (words: Words) => string): Passage[] =>
-      text ? [{ patientId, text, place: {}, at: editTimes[field], source: (words) => [label(words)] }] : [];
+    const passage = (text: string | null, at: string | undefined, label: (words: Words) => string): Passage[] =>
+      text ? [{ patientId, text, place: {}, at, source: (words) => [label(words)] }] : [];
     return [
-      ...passage('diagnosis', row.diagnosis, ({ patients }) => patients.details.diagnosis),
+      ...passage(row.diagnosis, editTimes.diagnosis, ({ patients }) => patients.details.diagnosis),
       ...FLAGS.flatMap((flag) =>
-        passage(flag, row[FLAG_REASONS[flag]], ({ patients }) => patients.flagging.label(patients.flags[flag])),
+        passage(row[FLAG_REASONS[flag]], flaggedAt({ editTimes }, flag), ({ patients }) =>
+          patients.flagging.label(patients.flags[flag]),
+        ),
       ),
-      ...passage('labels', row.labels, ({ patients }) => patients.details.labels),
+      ...passage(row.labels, editTimes.labels, ({ patients }) => patients.details.labels),
     ];
   },
   sections: (row) =>

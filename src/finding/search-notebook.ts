@@ -2,13 +2,14 @@ import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm/sql';
 import { asOneValue } from '@/db/as-one-value';
 import { isAmong } from '@/db/batches';
 import type { Notebook, Reader } from '@/db/notebook';
-import { area, followUp, note, patient, result } from '@/db/schema';
+import { area, followUp, note, patient } from '@/db/schema';
 import { searchableSince } from '@/patients/discharge';
 import { SUMMARY_COLUMNS, type PatientSummary } from '@/patients/roster';
+import { readLatestResults } from '@/results/result-queries';
 import { inFull, searchTerms, type SearchTerms } from '@/text/search-key';
 import { isTooLongToSearch } from './exact-match';
 import { findFurther, type PartReaders, type Progress } from './further-matches';
-import { FOLLOW_UP_FIELDS, HEADING_FIELDS, NOTE_FIELDS, RESULT_FIELDS, SECTION_FIELDS } from './record-parts';
+import { FOLLOW_UP_FIELDS, HEADING_FIELDS, NOTE_FIELDS, SECTION_FIELDS } from './record-parts';
 
 export type SearchHit = PatientSummary & { areaName: string; searchKey: string };
 
@@ -68,14 +69,9 @@ function columns<Table, Name extends keyof Table>(table: Table, names: readonly 
 }
 
 function partReaders(notebook: Notebook): PartReaders<SearchHit> {
+  const idsOf = (patients: SearchHit[]): string[] => patients.map(({ id }) => id);
   function reading<Row>(read: (db: Reader['db'], ids: string[]) => PromiseLike<Row[]>) {
-    return (patients: SearchHit[]) =>
-      notebook.read(({ db }) =>
-        read(
-          db,
-          patients.map(({ id }) => id),
-        ),
-      );
+    return (patients: SearchHit[]) => notebook.read(({ db }) => read(db, idsOf(patients)));
   }
   return {
     heading: reading((db, ids) =>
@@ -91,15 +87,10 @@ function partReaders(notebook: Notebook): PartReaders<SearchHit> {
         .where(isAmong(followUp.patientId, ids))
         .orderBy(desc(eq(followUp.status, 'open')), desc(followUp.createdAt)),
     ),
-    // Beside `max`, SQLite takes the other columns from the row that has it.
-    results: reading((db, ids) =>
-      db
-        .select({ ...columns(result, RESULT_FIELDS), takenAt: sql<string>`max(${result.takenAt})` })
-        .from(result)
-        .where(isAmong(result.patientId, ids))
-        .groupBy(result.patientId, result.label)
-        .orderBy(({ takenAt }) => desc(takenAt)),
-    ),
+    results: async (patients) =>
+      (await notebook.read((reader) => readLatestResults(reader, idsOf(patients)))).sort((a, b) =>
+        a.takenAt < b.takenAt ? 1 : -1,
+      ),
     notes: reading((db, ids) =>
       db
         .select(columns(note, NOTE_FIELDS))

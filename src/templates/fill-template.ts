@@ -2,12 +2,15 @@ import type { Note } from '@/db/schema';
 import {
   apartFromDischarge,
   followUpsText,
+  resultsText,
   safetyFacts,
   sectionText,
+  wholeSection,
   type PlainFollowUp,
 } from '@/documents/record-text';
 import type { Words } from '@/i18n/words';
 import { ageOf } from '@/patients/age';
+import type { ResultSet } from '@/results/latest';
 import type { PlainPatient } from '@/tables/patient-table';
 import { anchored, directionOf, isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
@@ -20,6 +23,7 @@ export interface TemplateSource {
   patient: PlainPatient;
   areaName: string;
   followUps: readonly PlainFollowUp[];
+  latestResults: readonly ResultSet[];
   note: Pick<Note, 'body' | 'noteDate'> | null;
 }
 
@@ -27,14 +31,16 @@ const BRACED_WORD = /\{(\w+)\}/g;
 const ANYTHING_BRACED = /\{[^{}\n]{1,40}\}/g;
 const EMPTY_VALUE = '—';
 /** These read the same whichever day the record is taken from. */
-const UNDATED: readonly Placeholder[] = ['name', 'age', 'sex', 'mrn', 'date', 'note'];
+const UNDATED: readonly Placeholder[] = ['name', 'dob', 'age', 'sex', 'mrn', 'date', 'note'];
 
 export function templateValues(source: TemplateSource, now: Date, words: Words): TemplateValues {
   const { patient, note } = source;
   const age = ageOf(patient, note?.noteDate ?? calendarDate(now));
   const [allergies, resus] = safetyFacts(patient, words);
+  const dated = (date: string | null): string | null => date && words.dates.date(noonOn(date));
   return {
     name: patient.name,
+    dob: dated(patient.dob),
     age: age && words.documents.age(age),
     sex: patient.sex === 'unknown' ? null : words.patients.sexes[patient.sex],
     mrn: patient.mrn,
@@ -43,6 +49,9 @@ export function templateValues(source: TemplateSource, now: Date, words: Words):
     // The note's own date, so that yesterday's findings never go out as today's.
     date: words.dates.date(note ? noonOn(note.noteDate) : now),
     note: note && note.body.trimEnd(),
+    admitted: dated(patient.admittedOn),
+    discharged: patient.dischargedAt && words.dates.date(new Date(patient.dischargedAt)),
+    expected: dated(patient.expectedDischargeOn),
     diagnosis: patient.diagnosis,
     allergies: allergies!.text,
     resus: resus!.text,
@@ -50,7 +59,9 @@ export function templateValues(source: TemplateSource, now: Date, words: Words):
     psh: sectionText(patient, 'psh', words),
     problems: sectionText(patient, 'problems', words),
     medications: sectionText(patient, 'medications', words),
-    investigations: sectionText(patient, 'investigations', words),
+    investigations: wholeSection(source, 'investigations', words),
+    results: resultsText(source.latestResults, words),
+    reports: sectionText(patient, 'investigations', words),
     procedures: sectionText(patient, 'procedures', words),
     consultations: sectionText(patient, 'consultations', words),
     course: sectionText(patient, 'hospitalCourse', words),

@@ -16,6 +16,8 @@ const SOUND = 'S';
 /** Fewer digits than this are more likely a bed than a part of an MRN. */
 const FEWEST_DIGITS = 4;
 const FEWEST_LETTERS_HEARD = 3;
+/** Two long names are never written as one, and their sounds would fill the key. */
+const LONGEST_JOINED_SOUND = 7;
 
 const ARTICLE = 'ال';
 const JOINERS = /[-'.,"()/،]+/g;
@@ -36,7 +38,8 @@ export function withoutArticle(word: string): string {
 
 /** How a word sounds when run into the next, since نور الدين is also written نورالدين. */
 function soundsWithNext(words: readonly string[], index: number): string[] {
-  return words[index] && words[index + 1] ? soundsOf(joined(words[index] + words[index + 1])) : [];
+  if (!words[index] || !words[index + 1]) return [];
+  return soundsOf(joined(words[index] + words[index + 1])).filter(({ length }) => length <= LONGEST_JOINED_SOUND);
 }
 
 /** Each way in which a typed word may begin: O'Brien gives o'brien, obrien and brien. Then how each sounds. */

@@ -14,7 +14,13 @@ import { NOW, patientWith, rightToLeft } from './plain-rows';
 const CONTEXT = { words: en, now: NOW, paper: paperFor('GB') };
 const TYPED_FIELDS = [...TEXT_FIELDS, 'name', 'mrn', 'bed', 'diagnosis', 'unstableReason', 'followReason'];
 
-const recordOf = (values) => ({ patient: patientWith(values), areaName: 'Ward 5', followUps: [], notes: [] });
+const recordOf = (values) => ({
+  patient: patientWith(values),
+  areaName: 'Ward 5',
+  followUps: [],
+  latestResults: [],
+  notes: [],
+});
 
 /** A record with `text` in every place that a user can type. */
 function recordFullOf(text) {
@@ -25,6 +31,7 @@ function recordFullOf(text) {
     patient,
     areaName: text,
     followUps: [{ patientId: patient.id, text, status: 'open', dueAt: createdAt, createdAt }],
+    latestResults: [{ takenAt: createdAt, results: [{ label: text, value: text }] }],
     notes: [{ kind: 'custom', title: text, body: text, createdAt }],
   };
 }

@@ -4,8 +4,8 @@ import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { exportText, fillTemplate, templateValues, unknownPlaceholders } from '@/templates/fill-template';
 import { NOW, patientWith, rightToLeft } from '../documents/plain-rows';
 
-function fill(body, { note = null, followUps = [], ...record } = {}, words = en) {
-  const source = { patient: patientWith(record), areaName: 'Ward 5', followUps, note };
+function fill(body, { note = null, followUps = [], latestResults = [], ...record } = {}, words = en) {
+  const source = { patient: patientWith(record), areaName: 'Ward 5', followUps, latestResults, note };
   return fillTemplate(body, templateValues(source, NOW, words), words);
 }
 
@@ -17,7 +17,7 @@ test('each placeholder takes its own part of the record', () => {
     ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, `the ${field}`])),
     ...{ dob: '1960-01-08', sex: 'F', mrn: '00123', bed: 'B2', diagnosis: 'Pneumonia', note: noteOf('Slept well.') },
     followUps: [
-      { ...job, text: 'Call the son' },
+      { ...job, text: 'Call the son', waiting: true },
       { ...job, text: 'Repeat K', dueAt: new Date('2027-01-07T14:00').toISOString() },
       { ...job, text: 'Already done', status: 'done' },
     ],
@@ -25,12 +25,33 @@ test('each placeholder takes its own part of the record', () => {
   expect(fill('{name}|{age}|{sex}|{mrn}|{bed}|{area}|{date}|{diagnosis}|{note}', record)).toBe(
     'Amina Haddad|66|Female|00123|B2|Ward 5|7 Jan 2027|Pneumonia|Slept well.',
   );
-  expect(fill('{followups}', record)).toBe('Repeat K · due 7 Jan 2027, 14:00\nCall the son');
+  expect(fill('{followups}', record)).toBe('Repeat K · due 7 Jan 2027, 14:00\nCall the son · Waiting');
   for (const field of TEXT_FIELDS) {
     const placeholder = { hospitalCourse: 'course', resusStatus: 'resus' }[field] ?? field;
     expect(fill(`{${placeholder}}`, record)).toBe(`the ${field}`);
     expect(fill(`{${placeholder}}`, { ...record, carriedOver: [field] })).toContain('(From the last admission)');
   }
+});
+
+test('the dates of a stay and the latest results fill the discharge summary, once each', () => {
+  const set = (takenAt, earlierStay, label, value) => ({ takenAt, earlierStay, results: [{ label, value }] });
+  const record = {
+    ...{
+      dob: '1960-01-08',
+      admittedOn: '2027-01-02',
+      expectedDischargeOn: '2027-01-09',
+      dischargedAt: NOW.toISOString(),
+    },
+    investigations: 'CXR clear',
+    latestResults: [set('2027-01-07T06:00', false, 'Hb', '84'), set('2026-11-01T08:00', true, 'HbA1c', '58')],
+  };
+  const results = '7 Jan 2027, 06:00: Hb 84\n1 Nov 2026, 08:00 (Earlier stay): HbA1c 58';
+  expect(fill('{dob}|{admitted}|{discharged}|{expected}', record)).toBe('8 Jan 1960|2 Jan 2027|7 Jan 2027|9 Jan 2027');
+  expect(fill('{results}|{reports}', record)).toBe(`${results}|CXR clear`);
+  expect(fill('{investigations}', record)).toBe(`${results}\nCXR clear`);
+  const summary = fill(en.templates.defaults.discharge.body, record);
+  for (const part of ['8 Jan 1960', '2 Jan 2027', 'Discharged: 7 Jan 2027', '9 Jan 2027', results, 'CXR clear'])
+    expect(summary.split(part)).toHaveLength(2);
 });
 
 test('an empty value is a dash, but blank allergies and resuscitation status read "Not recorded"', () => {
@@ -86,6 +107,7 @@ test('an older note says that the sections beside it are today’s', () => {
     patient: patientWith({ medications: 'Apixaban' }),
     areaName: 'Ward 5',
     followUps: [],
+    latestResults: [],
     note: noteOf('Better'),
   };
   const on = (day, body) => exportText(body, source, new Date(`${day}T09:00`), en);

@@ -1,9 +1,10 @@
-import { deletedId } from '@/db/schema';
+import { deletedId, template } from '@/db/schema';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { changeSettings } from '@/preferences/settings-queries';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
 import { filledNote, readExportChoices } from '@/templates/export/export-queries';
+import { ALL_TODAY, choiceAmong, NO_NOTE, noteOptions } from '@/templates/note-choice';
 import {
   addTemplate,
   deleteTemplate,
@@ -26,6 +27,14 @@ test('a default follows the language until it is edited', async () => {
 
   await saveTemplate(notebook, BRIEF, { name: 'موجزي' }, rightToLeft);
   expect((await listed(notebook))[1]).toMatchObject({ name: 'موجزي', body: 'المريض {name}', edited: true });
+});
+
+test('a default from an earlier version takes the present text, unless it was edited', async () => {
+  const { notebook } = await wardOf();
+  await saveTemplate(notebook, DAILY, { name: 'Mine' }, en);
+  await notebook.write(({ db }) => db.update(template).set({ body: 'As it was' }));
+  const [daily, , discharge] = await listed(notebook);
+  expect([daily.body, discharge.body]).toEqual(['As it was', en.templates.defaults.discharge.body]);
 });
 
 test("restoring brings back edited and deleted defaults, and leaves the user's own", async () => {
@@ -66,7 +75,7 @@ test('a template always has a name that fits', async () => {
   expect(await names(notebook)).toEqual(['Untitled template', 'Brief', 'Discharge summary', longest]);
 });
 
-test('an export starts from the newest note and the last template that still exists', async () => {
+test('an export starts from today’s notes, or else the newest, and the last template that still exists', async () => {
   const { notebook, ports, ids } = await wardOf(['Amina Haddad']);
   for (const id of ['older', 'newer']) {
     await saveNote(notebook, { id, patientId: ids[0], kind: 'round', body: `The ${id} note` });
@@ -74,12 +83,19 @@ test('an export starts from the newest note and the last template that still exi
   }
   const lastTemplateId = await addTemplate(notebook, 'Short', '{area}: {note}');
   await changeSettings(notebook, { lastTemplateId });
-  const exported = async (choice) =>
-    filledNote(await notebook.read((reader) => readExportChoices(reader, ids[0], en)), choice, ports.clock.now(), en);
+  async function exported(chosen, today = '2027-01-07') {
+    const choices = await notebook.read((reader) => readExportChoices(reader, ids[0], en));
+    return filledNote(choices, choiceAmong(noteOptions(choices.notes, today, en), chosen), today, en);
+  }
 
-  expect((await exported()).text).toBe('Ward 5: The newer note');
+  expect((await exported()).text).toBe(
+    'Ward 5: Round note · 09:00\nThe older note\n\nRound note · 09:00\nThe newer note',
+  );
+  expect((await exported(ALL_TODAY, '2027-01-08')).text).toMatch(
+    /^Ward 5: The newer note\nThe note is from 7 Jan 2027/,
+  );
   expect((await exported('older')).text).toBe('Ward 5: The older note');
-  expect((await exported(null)).text).toBe('Ward 5: —');
+  expect((await exported(NO_NOTE)).text).toBe('Ward 5: —');
   await deleteTemplate(notebook, lastTemplateId);
   expect((await exported()).templateName).toBe('Daily progress');
 });

@@ -35,7 +35,11 @@ ${IDENTITY}
 
 const DISCHARGE = `ملخص التخريج
 ${IDENTITY}
+تاريخ الميلاد: {dob}
 القسم: {area}
+تاريخ الدخول: {admitted}
+التخريج المتوقع: {expected}
+تاريخ التخريج: {discharged}
 الحساسية: {allergies}
 حالة الإنعاش: {resus}
 تشخيص الدخول: {diagnosis}
@@ -52,8 +56,11 @@ ${IDENTITY}
 سير الحالة في المستشفى:
 {course}
 
+أحدث النتائج:
+{results}
+
 الفحوصات:
-{investigations}
+{reports}
 
 الإجراءات:
 {procedures}
@@ -106,6 +113,7 @@ export const templates: Words['templates'] = {
   },
   placeholders: {
     name: 'الاسم',
+    dob: 'تاريخ الميلاد',
     age: 'العمر',
     sex: 'الجنس',
     mrn: 'الرقم الطبي',
@@ -113,6 +121,9 @@ export const templates: Words['templates'] = {
     area: 'القسم',
     date: 'التاريخ',
     note: 'الملاحظة',
+    admitted: 'تاريخ الدخول',
+    discharged: 'تاريخ التخريج',
+    expected: 'التخريج المتوقع',
     diagnosis: 'التشخيص',
     allergies: 'الحساسية',
     resus: 'حالة الإنعاش',
@@ -121,6 +132,8 @@ export const templates: Words['templates'] = {
     problems: 'المشكلات',
     medications: 'الأدوية',
     investigations: 'الفحوصات',
+    results: 'أحدث النتائج',
+    reports: 'الفحوصات دون النتائج',
     procedures: 'الإجراءات',
     consultations: 'الاستشارات',
     course: 'سير الحالة',
@@ -128,6 +141,7 @@ export const templates: Words['templates'] = {
   },
   example: {
     name: 'فلان الفلاني',
+    dob: '3 مارس 1959',
     age: '67 سنة',
     sex: 'ذكر',
     mrn: '000000',
@@ -135,6 +149,9 @@ export const templates: Words['templates'] = {
     area: 'جناح الباطنة',
     date: '7 يناير 2027',
     note: 'نام جيدًا. يمشي في الممر.',
+    admitted: '4 يناير 2027',
+    discharged: '7 يناير 2027',
+    expected: '8 يناير 2027',
     diagnosis: 'التهاب رئوي',
     allergies: 'اللاتكس',
     resus: 'إنعاش كامل',
@@ -142,7 +159,9 @@ export const templates: Words['templates'] = {
     psh: 'استئصال الزائدة الدودية',
     problems: '1. سعال\n2. ضعف الشهية',
     medications: 'حسب جدول الأدوية',
-    investigations: 'أشعة للصدر عند الدخول',
+    investigations: '7 يناير 2027، 06:00: هيموغلوبين 12\nأشعة للصدر عند الدخول',
+    results: '7 يناير 2027، 06:00: هيموغلوبين 12',
+    reports: 'أشعة للصدر عند الدخول',
     procedures: 'قنية وريدية',
     consultations: 'العلاج الطبيعي',
     course: 'أُدخل بسبب سعال منذ ثلاثة أيام.',
@@ -153,13 +172,17 @@ export const templates: Words['templates'] = {
     template: 'القالب',
     note: 'الملاحظة',
     noNote: 'دون ملاحظة',
+    allToday: (notes) => `كل ملاحظات اليوم (${notes})`,
+    previous: 'المريض السابق',
+    next: (patient) => `التالي: ${patient}`,
+    last: 'هذا آخر سجل',
     manage: 'تعديل القوالب',
     preview: 'النص الناتج',
     heading: 'ترويسة على كل صفحة PDF',
     noHeading: 'لا يحوي ملف PDF إلا النص أدناه.',
     olderNote: (noteDate, recordDate) => `الملاحظة بتاريخ ${noteDate}، وأقسام السجل كما هي في ${recordDate}.`,
     copy: 'نسخ',
-    copied: 'تم النسخ',
+    copied: (patient) => `تم النسخ من سجل ${patient}`,
     share: 'مشاركة',
     pdf: 'PDF',
     pdfLabel: 'طباعة إلى PDF',

@@ -28,7 +28,11 @@ Note of {date}:
 
 const DISCHARGE = `DISCHARGE SUMMARY
 {name} · MRN {mrn} · Age {age} · {sex}
+Date of birth: {dob}
 {area}
+Admitted: {admitted}
+Expected discharge: {expected}
+Discharged: {discharged}
 Allergies: {allergies}
 Resuscitation: {resus}
 Admitting diagnosis: {diagnosis}
@@ -45,8 +49,11 @@ Past surgical history:
 Hospital course:
 {course}
 
+Latest results:
+{results}
+
 Investigations:
-{investigations}
+{reports}
 
 Procedures:
 {procedures}
@@ -99,6 +106,7 @@ export const templates = {
   },
   placeholders: {
     name: 'Name',
+    dob: 'Date of birth',
     age: 'Age',
     sex: 'Sex',
     mrn: 'MRN',
@@ -106,6 +114,9 @@ export const templates = {
     area: 'Area',
     date: 'Date',
     note: 'Note',
+    admitted: 'Admission date',
+    discharged: 'Discharge date',
+    expected: 'Expected discharge',
     diagnosis: 'Diagnosis',
     allergies: 'Allergies',
     resus: 'Resuscitation',
@@ -114,6 +125,8 @@ export const templates = {
     problems: 'Problems',
     medications: 'Medications',
     investigations: 'Investigations',
+    results: 'Latest results',
+    reports: 'Investigations without results',
     procedures: 'Procedures',
     consultations: 'Consultations',
     course: 'Hospital course',
@@ -121,6 +134,7 @@ export const templates = {
   },
   example: {
     name: 'Alex Example',
+    dob: '3 Mar 1959',
     age: '67',
     sex: 'Male',
     mrn: '000000',
@@ -128,6 +142,9 @@ export const templates = {
     area: 'Example ward',
     date: '7 Jan 2027',
     note: 'Slept well. Walking to the day room.',
+    admitted: '4 Jan 2027',
+    discharged: '7 Jan 2027',
+    expected: '8 Jan 2027',
     diagnosis: 'Pneumonia',
     allergies: 'Latex',
     resus: 'For resuscitation',
@@ -135,7 +152,9 @@ export const templates = {
     psh: 'Appendicectomy',
     problems: '1. Cough\n2. Poor appetite',
     medications: 'As on the drug chart',
-    investigations: 'Chest X-ray on admission',
+    investigations: '7 Jan 2027, 06:00: CRP 42 · WCC 9.1\nChest X-ray on admission',
+    results: '7 Jan 2027, 06:00: CRP 42 · WCC 9.1',
+    reports: 'Chest X-ray on admission',
     procedures: 'IV cannula',
     consultations: 'Physiotherapy',
     course: 'Admitted with three days of cough.',
@@ -146,6 +165,10 @@ export const templates = {
     template: 'Template',
     note: 'Note',
     noNote: 'No note',
+    allToday: (notes: number): string => `All of today’s notes (${notes})`,
+    previous: 'Previous patient',
+    next: (patient: string): string => `Next: ${patient}`,
+    last: 'This is the last patient',
     manage: 'Edit templates',
     preview: 'Preview',
     heading: 'Heading on each PDF page',
@@ -153,7 +176,7 @@ export const templates = {
     olderNote: (noteDate: string, recordDate: string): string =>
       `The note is from ${noteDate}. The record’s sections are as of ${recordDate}.`,
     copy: 'Copy',
-    copied: 'Copied',
+    copied: (patient: string): string => `Copied for ${patient}`,
     share: 'Share',
     pdf: 'PDF',
     pdfLabel: 'Print to PDF',

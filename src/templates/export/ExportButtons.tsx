@@ -7,13 +7,22 @@ import { noteHtml, type FilledNote } from '@/documents/note-html';
 import { sharePdf } from '@/documents/share-pdf';
 import { useOutput, type Channel } from '@/documents/use-output';
 import { useWords } from '@/i18n/use-words';
+import { bedAndName } from '@/patients/describe';
 import { usePorts } from '@/ports/use-ports';
 import { Button } from '@/ui/Button';
 import { showToast } from '@/ui/overlays/toast';
 import { ScreenFooter } from '@/ui/Screen';
-import { filledNote, readExportChoices, type NoteChoice } from './export-queries';
+import { filledNote, readExportChoices } from './export-queries';
+import { NeighbourButtons } from './NeighbourButtons';
 
-export function ExportButtons({ patientId, noteChoice }: { patientId: string; noteChoice: NoteChoice }): ReactNode {
+interface Props {
+  patientId: string;
+  noteChoice: string;
+  /** The preview's day. */
+  today: string;
+}
+
+export function ExportButtons({ patientId, noteChoice, today }: Props): ReactNode {
   const words = useWords();
   const labels = words.templates.export;
   const ports = usePorts();
@@ -23,16 +32,17 @@ export function ExportButtons({ patientId, noteChoice }: { patientId: string; no
   const sendNote = (channel: Channel, deliver: (note: FilledNote) => Promise<void>): Promise<void> =>
     send(channel, async () => {
       const choices = await notebook.read((reader) => readExportChoices(reader, patientId, words));
-      if (choices) await deliver(filledNote(choices, noteChoice, ports.clock.now(), words));
+      if (choices) await deliver(filledNote(choices, noteChoice, today, words));
     });
 
-  async function copy({ text }: FilledNote): Promise<void> {
+  async function copy({ text, patient }: FilledNote): Promise<void> {
     await ports.clipboard.write(text);
-    showToast(labels.copied);
+    showToast(labels.copied(bedAndName(patient, words)));
   }
 
   return (
     <ScreenFooter atEnd>
+      <NeighbourButtons patientId={patientId} disabled={busy !== null} />
       <Button
         look="secondary"
         icon={Printer}

@@ -7,7 +7,6 @@ import type { Template } from '@/db/schema';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { headingLine } from '@/documents/note-html';
 import { useWords } from '@/i18n/use-words';
-import { noteHeading } from '@/notes/note-reading';
 import { bedAndName } from '@/patients/describe';
 import { changeSettings } from '@/preferences/settings-queries';
 import { noonOn } from '@/time/calendar';
@@ -19,11 +18,13 @@ import { RowGroup, SwitchRow } from '@/ui/lists/Rows';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { choiceAmong, noteOptions } from '../note-choice';
 import { NoTemplates } from '../NoTemplates';
 import { Preview } from '../Preview';
 import { PreviewPanes } from '../PreviewPanes';
 import { setTemplateHeading } from '../template-queries';
-import { chosenNote, filledNote, readExportChoices, type ExportChoices, type NoteChoice } from './export-queries';
+import { filledNote, readExportChoices, type ExportChoices } from './export-queries';
 import { ExportButtons } from './ExportButtons';
 import { PickerList, PickerRow, type Picker } from './OptionPicker';
 
@@ -34,6 +35,7 @@ export function ExportScreen({ patientId }: { patientId: string }): ReactNode {
     key: ['export', patientId, words.language],
     read: (reader) => readExportChoices(reader, patientId, words),
   });
+  useAnnouncement(!!query.data && bedAndName(query.data.patient, words));
   return (
     <Screen width="wide">
       <Loaded alone query={query}>
@@ -61,15 +63,16 @@ function ExportForm({ choices, template }: { choices: ExportChoices; template: T
   const notebook = useNotebook();
   const today = useToday();
   const wide = useIsWide();
-  const [noteChoice, setNoteChoice] = useState<NoteChoice>();
-  const now = noonOn(today);
-  const filled = filledNote(choices, noteChoice, now, words);
+  const [chosen, choose] = useState<string>();
+  const options = noteOptions(choices.notes, today, words);
+  const noteChoice = choiceAmong(options, chosen);
+  const filled = filledNote(choices, noteChoice, today, words);
   const preview = (
     <Preview label={labels.preview} text={filled.text}>
       <RowGroup>
         <SwitchRow
           label={labels.heading}
-          detail={filled.headed ? headingLine(filled, { words, now }) : labels.noHeading}
+          detail={filled.headed ? headingLine(filled, { words, now: noonOn(today) }) : labels.noHeading}
           value={filled.headed}
           onChange={(headed) => setTemplateHeading(notebook, template.id, headed)}
         />
@@ -84,15 +87,12 @@ function ExportForm({ choices, template }: { choices: ExportChoices; template: T
     selected: template.id,
     onChange: (lastTemplateId) => changeSettings(notebook, { lastTemplateId }),
   };
-  const notePicker: Picker<string | null> = {
+  const notePicker: Picker<string> = {
     title: labels.note,
     icon: NotebookPen,
-    options: [
-      ...choices.notes.map((note) => ({ value: note.id, label: noteHeading(note, today, words) })),
-      { value: null, label: labels.noNote },
-    ],
-    selected: chosenNote(choices.notes, noteChoice)?.id ?? null,
-    onChange: setNoteChoice,
+    options,
+    selected: noteChoice,
+    onChange: choose,
   };
 
   return (
@@ -110,7 +110,7 @@ function ExportForm({ choices, template }: { choices: ExportChoices; template: T
           </RowGroup>
         )}
       </PreviewPanes>
-      <ExportButtons patientId={choices.patient.id} noteChoice={noteChoice} />
+      <ExportButtons patientId={choices.patient.id} noteChoice={noteChoice} today={today} />
     </>
   );
 }

@@ -6,7 +6,11 @@ import type { Words } from '@/i18n/words';
 import { readNotes } from '@/notes/note-queries';
 import { readPatient } from '@/patients/patient-row';
 import { readSettings } from '@/preferences/settings-queries';
+import { latestSets } from '@/results/latest';
+import { readLatestResults } from '@/results/result-queries';
+import { noonOn } from '@/time/calendar';
 import { exportText, type TemplateSource } from '../fill-template';
+import { chosenNote } from '../note-choice';
 import { readTemplates } from '../template-queries';
 
 export interface ExportChoices extends Omit<TemplateSource, 'note'> {
@@ -16,9 +20,6 @@ export interface ExportChoices extends Omit<TemplateSource, 'note'> {
   /** The one that was last chosen, or else the first. */
   template: Template | undefined;
 }
-
-/** A note's id, null for no note, or undefined for the newest. */
-export type NoteChoice = string | null | undefined;
 
 export async function readExportChoices(
   reader: Reader,
@@ -34,24 +35,23 @@ export async function readExportChoices(
     patient,
     areaName: home!.name,
     followUps: await reader.db.select().from(followUp).where(eq(followUp.patientId, patientId)),
+    latestResults: latestSets(await readLatestResults(reader, [patientId]), patient, reader.now),
     notes: await readNotes(reader, patientId),
     templates,
     template: templates.find(({ id }) => id === lastTemplateId) ?? templates[0],
   };
 }
 
-export function chosenNote(notes: readonly Note[], choice: NoteChoice): Note | null {
-  return (choice === undefined ? notes[0] : notes.find(({ id }) => id === choice)) ?? null;
-}
-
-export function filledNote(choices: ExportChoices, choice: NoteChoice, now: Date, words: Words): FilledNote {
+/** `choice` is the value of one of the `noteOptions`. */
+export function filledNote(choices: ExportChoices, choice: string, today: string, words: Words): FilledNote {
   const { patient, areaName, notes, template } = choices;
+  const note = chosenNote(notes, choice, today, words);
 
   return {
     patient,
     areaName,
     templateName: template?.name ?? '',
     headed: template?.headed ?? true,
-    text: exportText(template?.body ?? '', { ...choices, note: chosenNote(notes, choice) }, now, words),
+    text: exportText(template?.body ?? '', { ...choices, note }, noonOn(today), words),
   };
 }
