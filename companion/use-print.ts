@@ -11,6 +11,7 @@ export function usePrint(contents: Contents): (html: (context: PrintContext) => 
     const context = { words, paper, now: new Date(), asOf: madeAt(contents) };
     const frame = document.createElement('iframe');
     frame.sandbox.add('allow-same-origin', 'allow-modals');
+    frame.title = words.companion.print.text;
     frame.className = 'invisible fixed top-0 size-0';
     frame.srcdoc = html(context);
     frame.onload = () => frame.contentWindow?.print();

@@ -36,6 +36,8 @@ export function withoutArticle(word: string): string {
   return word.startsWith(ARTICLE) && word !== 'الله' ? word.slice(ARTICLE.length) : word;
 }
 
+const ownSounds = (word: string): string[] => (word.length < FEWEST_LETTERS_HEARD ? [] : soundsOf(word));
+
 /** How a word sounds when run into the next, since نور الدين is also written نورالدين. */
 function soundsWithNext(words: readonly string[], index: number): string[] {
   if (!words[index] || !words[index + 1]) return [];
@@ -47,7 +49,7 @@ function nameEntries(name: string): string[] {
   const entries = compounds(name).flatMap((word, place, words) => {
     const parts = word.split(JOINERS);
     const tails = parts.map((_, index) => parts.slice(index).join(''));
-    const sounds = [...[...new Set([...tails, ...parts])].flatMap(soundsOf), ...soundsWithNext(words, place)];
+    const sounds = [...[...new Set([...tails, ...parts])].flatMap(ownSounds), ...soundsWithNext(words, place)];
     return [word, ...tails, ...tails.map(withoutArticle), ...marked(SOUND, sounds)];
   });
   return [...name.split(' '), ...entries];
@@ -147,8 +149,7 @@ export function similarTerms(query: string, areaName = ''): SearchTerms {
   const description = readDescription(query, areaName);
   const words = compounds(description.words.join(' ')).filter(Boolean);
   return termsOf(query, { ...description, words }).map((spellings, index) => {
-    const word = joined(words[index] ?? '');
-    const own = word.length < FEWEST_LETTERS_HEARD ? [] : soundsOf(word);
+    const own = ownSounds(joined(words[index] ?? ''));
     const sounds = [...own, ...soundsWithNext(words, index - 1), ...soundsWithNext(words, index)];
     return [...spellings, ...marked(` ${SOUND}`, sounds).map((sound) => `${sound} `)];
   });

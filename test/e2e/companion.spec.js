@@ -85,6 +85,25 @@ test('the companion reads, searches, copies and prints a backup, and keeps nothi
   await page.getByTestId('follow-up-row').filter({ hasText: 'Repeat lactate' }).click();
   await expect(name).toHaveText('أحمد عبد الله');
 
+  await test.step('today’s notes, and those copied', async () => {
+    await page.getByRole('button', { name: /^Today’s notes/ }).click();
+    const last = page.getByTestId('patient-row').last();
+    await last.click();
+    await expect(last).not.toContainText('Copied');
+    await page.keyboard.press('Control+Enter');
+    await expect(last).toContainText('Copied');
+    await expect(page.getByRole('status')).toHaveText(/^[12] of \d+ copied/);
+  });
+
+  await test.step('similar names, and the record', async () => {
+    await page.getByTestId('list-search').fill('Ahmad Abdalla');
+    await expect(app.role('group', 'Similar names')).toContainText('أحمد عبد الله');
+    await page.getByTestId('list-search').fill('more drowsy');
+    await app.role('group', 'In the record').getByRole('option').filter({ hasText: 'أحمد عبد الله' }).click();
+    await expect(page.getByTestId('note').filter({ hasText: 'More drowsy' }).first()).toBeInViewport();
+    await expectAccessible(page, 'light');
+  });
+
   const stored = await page.evaluate(async () => [
     ...Object.keys({ ...window.localStorage, ...window.sessionStorage }),
     ...(await window.indexedDB.databases()),

@@ -145,3 +145,25 @@ test('a new template takes placeholders at the caret, and exports a note three w
   expect(printed).toContain('Re Margaret Okafor: Breathless on two pillows.');
   expect(printed).toContain(MARKUP);
 });
+
+test('Export takes all of today’s notes, and moves on to the next patient', async ({ app, page }) => {
+  await app.openList('empty');
+  await app.addPatients({ Name: 'Amina', Bed: '1' }, { Name: 'Bilal', Bed: '2' }, { Name: 'Carla', Bed: '3' });
+  await app.openPatient('Amina');
+  for (const text of ['Settled overnight', 'Fell at noon']) {
+    await app.id('note-new').tap();
+    await app.id('note-body').fill(text);
+    await app.id('note-done').tap();
+  }
+  await app.button('Export').tap();
+  await app.button('Copy').tap();
+  await expect.poll(() => clipboard(page)).toMatch(/Amina[^]*Settled overnight[^]*Fell at noon/);
+
+  await app.doubleTap(app.button('Next: 2 · Bilal'));
+  await expect(app.id('template-preview')).toContainText('Bilal');
+  await app.button('Copy').tap();
+  await expect.poll(() => clipboard(page)).toContain('Bilal');
+  expect(await clipboard(page)).not.toMatch(/Amina|Settled|Fell/);
+  await app.button('Back').tap();
+  await expect(app.patientName).toHaveText('Amina');
+});

@@ -64,6 +64,7 @@ describe('similar names', () => {
     ['Sara', 'Zara'],
     ['Omar', 'Maria'],
     ['Li', 'Lee'],
+    ['pain', 'خالد بن سعيد'],
     ['Mohamed Khan', 'Muhammad Ali'],
   ])('%s is not %s', (query, name) => expect(finds(query, name)).toBe(false));
 

@@ -53,6 +53,8 @@ async function lists(app, stop) {
   await app.role('tab', 'Search').tap();
   await app.id('global-search').fill('a');
   await stop('search', app.id('search-result').first());
+  await app.id('global-search').fill('pneumonia');
+  await stop('search in the record', app.id('matching-line').first());
   await app.role('tab', 'Areas').tap();
   await app.id('area-row').first().tap();
   await stop('list', app.row('Margaret'));
