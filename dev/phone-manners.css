@@ -68,6 +68,11 @@ svg {
   touch-action: pan-y;
 }
 
+/* Except a table that scrolls sideways, which takes the drag from the page as a phone's scroll view does. */
+.touch-pan-y .touch-pan-x * {
+  touch-action: pan-x pan-y !important;
+}
+
 /* React Native reads a text's left and right as start and end. */
 [dir='rtl'] .text-left {
   text-align: right;

@@ -26,7 +26,12 @@ addEventListener(
   (event) => {
     const { clientX = pressed.x, clientY = pressed.y } = event.touches[0] ?? {};
     const sideways = Math.abs(clientX - pressed.x) > Math.abs(clientY - pressed.y);
-    if (sideways && event.cancelable && (event.target as Element).closest('.touch-pan-y')) event.preventDefault();
+    if (
+      sideways &&
+      event.cancelable &&
+      (event.target as Element).closest('.touch-pan-y, .touch-pan-x')?.matches('.touch-pan-y')
+    )
+      event.preventDefault();
   },
   { passive: false },
 );

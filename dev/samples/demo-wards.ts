@@ -2,14 +2,11 @@ import type { PatientChanges } from '@/patients/patient-row';
 
 // Invented patients with model-written records. None of it is clinical guidance.
 
-export type Due = 'overdue' | 'today' | 'later' | 'undated';
-
 export interface DemoPatient {
   who: [bed: string, name: string, age: number, sex: 'M' | 'F', diagnosis: string];
   record: PatientChanges;
   /** Oldest first. */
   notes: string[];
-  jobs?: [text: string, due: Due][];
   seen?: boolean;
 }
 
@@ -29,7 +26,6 @@ const medicine: DemoPatient[] = [
       'Breathless on two pillows.\nWeight 74.2 kg. Oedema to the knees.\nPlan: daily weights, fluid chart.',
       'Slept flat for the first time.\nWeight 72.6 kg. Oedema to mid-shin.\nPlan: daily weights, fluid chart.',
     ],
-    jobs: [['Check the echo report', 'today']],
   },
   {
     who: ['A2', 'أحمد عبد الله', 67, 'M', 'Pneumonia, right lower lobe'],
@@ -50,10 +46,6 @@ const medicine: DemoPatient[] = [
       'Still febrile.\nSats 93% on 2 L.\nCrackles at the right base.\nPlan: cultures, antibiotics.',
       'More drowsy this morning.\nSats 92% on 4 L.\nCrackles at the right base.\nتم إبلاغ الابن بالحالة والخطة.\nPlan: hourly observations, repeat lactate.',
     ],
-    jobs: [
-      ['Repeat lactate', 'overdue'],
-      ['Chase blood cultures', 'later'],
-    ],
   },
   {
     who: ['A3', "Sam O'Brien", 36, 'M', 'Cellulitis, left leg'],
@@ -72,7 +64,6 @@ const medicine: DemoPatient[] = [
       investigations: 'CTPA: right segmental embolus',
     },
     notes: ['Pleuritic pain easing. On room air.', 'Walking the corridor. Hopes to go home tomorrow.'],
-    jobs: [['Book the anticoagulation clinic', 'undated']],
   },
   {
     who: ['B1', 'فاطمة الزهراء حسن', 72, 'F', 'التهاب الكلى الحاد'],
@@ -94,7 +85,6 @@ const medicine: DemoPatient[] = [
       consultations: 'Diabetes nurse to see',
     },
     notes: ['Vomiting has stopped. Ketones falling.\nPlan: repeat gas and potassium.'],
-    jobs: [['Repeat potassium and gas', 'today']],
   },
   {
     who: ['B3', 'Omar Ali Hassan', 61, 'M', 'COPD exacerbation'],
@@ -115,7 +105,6 @@ const medicine: DemoPatient[] = [
       resusStatus: 'DNACPR, discussed with son',
     },
     notes: ['Muddled overnight. CT head clear.', 'Knows the day and the place this morning.'],
-    jobs: [['Phone his son with an update', 'undated']],
   },
   {
     who: ['B10', 'Priya Raman', 43, 'F', 'Ulcerative colitis flare'],
@@ -160,7 +149,6 @@ const surgery: DemoPatient[] = [
     seen: true,
     record: { procedures: 'Laparoscopic appendicectomy' },
     notes: ['Back from theatre, comfortable.', 'Eating and walking. Wounds dry.'],
-    jobs: [['Write the discharge letter', 'today']],
   },
   {
     who: ['2', 'خالد بن سعيد العمري', 55, 'M', 'Small bowel obstruction'],
@@ -171,7 +159,6 @@ const surgery: DemoPatient[] = [
       procedures: 'Nasogastric tube',
     },
     notes: ['Distended, not tender.\nNil by mouth.', 'Tube drained 900 ml overnight.\nNil by mouth.'],
-    jobs: [['Review the contrast film', 'overdue']],
   },
   {
     who: ['3', 'Grace Whitfield', 47, 'F', 'Acute cholecystitis'],
@@ -188,7 +175,6 @@ const surgery: DemoPatient[] = [
     who: ['4a', 'Aoife Byrne', 33, 'F', 'Gallstone pancreatitis'],
     record: { investigations: 'Lipase 1,840' },
     notes: ['Pain easing. Drinking.'],
-    jobs: [['Chase the MRCP slot', 'later']],
   },
   {
     who: ['5', 'مريم يوسف', 64, 'F', 'Diverticulitis'],
@@ -228,7 +214,6 @@ const coronaryCare: DemoPatient[] = [
       procedures: 'Stent to the LAD',
     },
     notes: ['Free of pain since the stent.\nWrist site dry.', 'Two runs of VT, felt nothing.\nWrist site dry.'],
-    jobs: [['Check magnesium', 'today']],
   },
   {
     who: ['C2', 'عائشة عبدالرحمن', 74, 'F', 'Complete heart block'],

@@ -3,11 +3,12 @@ import { subDays } from 'date-fns/subDays';
 import { insertArea } from '@/areas/area-queries';
 import { insertRows } from '@/db/batches';
 import type { Writer } from '@/db/notebook';
-import { followUp, note, type Note } from '@/db/schema';
+import { followUp, note, result, type Note } from '@/db/schema';
 import { newPatientRow, storePatients } from '@/patients/patient-row';
 import { calendarDate } from '@/time/calendar';
-import { DEMO_WARDS, type DemoPatient, type Due } from './demo-wards';
-import { followUpRow, HOUR_MS, noteRow } from './rows';
+import { DEMO_WARDS, type DemoPatient } from './demo-wards';
+import { DEMO_WORK, type Due } from './demo-work';
+import { dailyResults, followUpRow, HOUR_MS, noteRow } from './rows';
 
 function dueTime(due: Due, now: Date): Date | null {
   const onTheHour = (hours: number): number =>
@@ -34,7 +35,11 @@ export async function fillDemo(writer: Writer): Promise<void> {
     const areaId = await insertArea(writer, ward);
     for (const [roundPosition, sample] of patients.entries()) {
       const [bed, name, ageYears, sex, diagnosis] = sample.who;
-      const row = newPatientRow(writer, {
+      const { jobs = [], results = [], labels = [], leavingInDays } = DEMO_WORK[bed] ?? {};
+      const yesterday = { ...writer, at: subDays(writer.now, 1).toISOString() };
+      const row = newPatientRow(sample.record.unstableReason ? writer : yesterday, {
+        labels: labels.join('\n'),
+        expectedDischargeOn: leavingInDays === undefined ? null : calendarDate(subDays(writer.now, -leavingInDays)),
         areaId,
         roundPosition,
         bed,
@@ -51,12 +56,15 @@ export async function fillDemo(writer: Writer): Promise<void> {
         followFlag: Boolean(sample.record.followReason),
         ...sample.record,
       });
-      const jobs = (sample.jobs ?? []).map(([text, due]) =>
-        followUpRow(writer, row.id, text, dueTime(due, writer.now)),
-      );
+      const followUps = jobs.map(([text, due, state]) => ({
+        ...followUpRow(state ? yesterday : writer, row.id, text, dueTime(due, writer.now)),
+        waiting: state === 'waiting',
+        ...(state === 'done' && ({ status: 'done', doneAt: writer.at } as const)),
+      }));
       await storePatients(writer, [row]);
       await insertRows(writer, note, dailyNotes(writer, row.id, sample, roundPosition));
-      await insertRows(writer, followUp, jobs);
+      await insertRows(writer, followUp, followUps);
+      await insertRows(writer, result, dailyResults(writer, row, results));
     }
   }
 }

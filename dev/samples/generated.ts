@@ -2,11 +2,11 @@ import { subDays } from 'date-fns/subDays';
 import { insertArea } from '@/areas/area-queries';
 import { batches, insertRows } from '@/db/batches';
 import type { Writer } from '@/db/notebook';
-import { followUp, note, type Note } from '@/db/schema';
+import { followUp, note, result, type Note } from '@/db/schema';
 import { newPatientRow, storePatients } from '@/patients/patient-row';
 import type { PlainPatient } from '@/tables/patient-table';
 import { calendarDate } from '@/time/calendar';
-import { followUpRow, HOUR_MS, noteRow } from './rows';
+import { dailyResults, followUpRow, HOUR_MS, noteRow } from './rows';
 
 // Every tenth name starts with "Zara" and nothing else starts with a z, so one key narrows the list to a known size.
 const GIVEN = ['Amina', 'Ben', 'Clara', 'David', 'Elif', 'Farid', 'Grace', 'Hugo', 'Ines', 'Zara'];
@@ -46,6 +46,8 @@ const LINES = [
   'المريض مستقر اليوم ولا توجد شكوى جديدة، والأسرة على علم بالخطة.',
 ];
 const NOTE_LINES = 12;
+const LABELS = ['Hb', 'Plt', 'Creat', 'CRP'];
+const RESULT_DAYS = 3;
 
 interface Size {
   active: number;
@@ -111,4 +113,10 @@ export async function fillGenerated(writer: Writer, { active, discharged, notes,
       followUpRow(writer, id, 'Review the blood results', new Date(writer.now.getTime() + (below(48) - 6.5) * HOUR_MS)),
     );
   await insertRows(writer, followUp, jobs);
+
+  const bloods = (): string => LABELS.map((label) => `${label} ${20 + below(130)}`).join(' ');
+  const taken = patients
+    .slice(0, active)
+    .flatMap((each) => dailyResults(writer, each, Array.from({ length: RESULT_DAYS }, bloods)));
+  await insertRows(writer, result, taken);
 }

@@ -1,6 +1,11 @@
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 import type { Writer } from '@/db/notebook';
-import type { FollowUp, Note } from '@/db/schema';
+import type { FollowUp, Note, Result } from '@/db/schema';
 import { newFollowUpRow } from '@/follow-ups/follow-up-queries';
+import { newResultRows } from '@/results/add-results';
+import { parseResults } from '@/results/parse-results';
+import type { PlainPatient } from '@/tables/patient-table';
 import { calendarDate } from '@/time/calendar';
 
 export const HOUR_MS = 3_600_000;
@@ -28,4 +33,18 @@ export function noteRow(
 
 export function followUpRow(writer: Writer, patientId: string, text: string, due: Date | null): FollowUp {
   return newFollowUpRow(writer, { patientId, text, dueAt: due?.toISOString() ?? null });
+}
+
+/** One text for each morning, the last of them today's. */
+export function dailyResults(writer: Writer, patient: PlainPatient, texts: readonly string[]): Result[] {
+  return texts.flatMap((text, index) => {
+    const morning = set(subDays(writer.now, texts.length - 1 - index), {
+      hours: 6,
+      minutes: 0,
+      seconds: 0,
+      milliseconds: 0,
+    });
+    const typed = parseResults(text).filter((piece) => piece.kind === 'result');
+    return newResultRows(writer, patient, typed, (morning < writer.now ? morning : writer.now).toISOString());
+  });
 }

@@ -24,6 +24,7 @@ const TEXTS = {
   bed: { limit: LIMITS.bed, input: CODE },
   ageYears: { limit: LIMITS.longText, input: { inputMode: 'numeric' } },
   diagnosis: { limit: LIMITS.diagnosis, input: { multiline: true, scrollEnabled: false } },
+  allergies: { limit: LIMITS.longText, input: { multiline: true, scrollEnabled: false } },
 } satisfies Record<string, { limit: number; input: InputProps }>;
 
 interface Props<Name> {
@@ -47,7 +48,7 @@ export function DetailText({ control, name, ...rest }: Props<keyof typeof TEXTS>
       {...rest}
       {...(name === 'bed' && { style: ownDirection(initial) })}
       ref={ref}
-      label={words.patients.details[name]}
+      label={name === 'allergies' ? words.patients.fields[name] : words.patients.details[name]}
       defaultValue={initial}
       onChangeText={onChange}
       error={error}
@@ -121,10 +122,10 @@ export function BedAndMrn({ control }: { control: Control<FormValues> }): ReactN
   );
 }
 
-export function AllDetails({ control, autoFocus }: { control: Control<FormValues>; autoFocus?: boolean }): ReactNode {
+export function AllDetails({ control, isNew }: { control: Control<FormValues>; isNew?: boolean }): ReactNode {
   return (
     <>
-      <DetailText control={control} name="name" autoFocus={autoFocus} />
+      <DetailText control={control} name="name" autoFocus={isNew} />
       <BedAndMrn control={control} />
       <View className="flex-row gap-2.5">
         <DetailText control={control} name="ageYears" className="flex-[2]" />
@@ -133,6 +134,7 @@ export function AllDetails({ control, autoFocus }: { control: Control<FormValues
       <DetailDate control={control} name="dob" />
       <DetailChoice control={control} name="sex" />
       <DetailText control={control} name="diagnosis" />
+      {isNew && <DetailText control={control} name="allergies" />}
       <DetailDate control={control} name="admittedOn" />
       <DetailChoice control={control} name="areaId" />
     </>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAreas } from '@/areas/use-areas';
 import { useNotebook } from '@/db/use-notebook';
@@ -51,19 +52,25 @@ function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNod
   const today = useToday();
   const form = useDetailsForm({ ...BLANK_PATIENT, areaId, name: '', admittedOn: today });
 
-  async function save(staysOpen: boolean): Promise<void> {
-    const { mrn, bed, admittedOn, diagnosis, ...values } = form.getValues();
+  async function save(then: 'another' | 'open' | 'back'): Promise<void> {
+    const staysOpen = then === 'another';
+    let addedId = '';
+    const open = (): void => router.replace(`/patient/${addedId}`);
+    const { mrn, bed, admittedOn, diagnosis, allergies, ...values } = form.getValues();
     const patientId = await askIfReturning(notebook, mrn, today);
     if (patientId)
-      onReturning({ patientId, stay: { areaId: values.areaId, bed, admittedOn, ...(diagnosis && { diagnosis }) } });
+      onReturning({
+        patientId,
+        stay: { areaId: values.areaId, bed, admittedOn, allergies, ...(diagnosis && { diagnosis }) },
+      });
     if (patientId !== null) return;
     await form.submit(
       async (typed, changes) => {
-        await addPatient(notebook, typed, 'admittedOn' in changes ? {} : { admittedOn });
+        addedId = await addPatient(notebook, typed, 'admittedOn' in changes ? {} : { admittedOn });
         showToast(words.patients.form.added(isolate(typed.name.trim(), words.direction)));
         if (staysOpen) onAnother(typed.areaId);
       },
-      { staysOpen },
+      { staysOpen, leave: then === 'open' ? open : undefined },
     );
   }
 
@@ -71,11 +78,24 @@ function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNod
     <Screen aboveKeyboard>
       <Header title={words.patients.form.newTitle} onBack={() => goBack(`/area/${areaId}`)} />
       <ScreenBody>
-        <AllDetails control={form.control} autoFocus />
+        <AllDetails control={form.control} isNew />
       </ScreenBody>
       <ScreenFooter>
-        <Button look="secondary" label={words.patients.form.saveAndAdd} onPress={() => save(true)} className="grow" />
-        <Button label={words.common.save} onPress={() => save(false)} className="grow-[2]" />
+        <Button
+          small
+          look="secondary"
+          label={words.patients.form.saveAndAdd}
+          onPress={() => save('another')}
+          className="min-w-28 flex-[5] self-stretch"
+        />
+        <Button
+          small
+          look="secondary"
+          label={words.patients.form.saveAndOpen}
+          onPress={() => save('open')}
+          className="min-w-24 flex-[4] self-stretch"
+        />
+        <Button label={words.common.save} onPress={() => save('back')} className="grow-[2]" />
       </ScreenFooter>
     </Screen>
   );

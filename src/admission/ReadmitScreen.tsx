@@ -14,13 +14,14 @@ import { BedAndMrn, DetailChoice, DetailDate, DetailText } from './DetailFields'
 import { StoredPatientForm } from './StoredPatientForm';
 import type { FormValues } from './use-details-form';
 
-function stayFields(control: Control<FormValues>): ReactNode {
+function stayFields(control: Control<FormValues>, withAllergies: boolean): ReactNode {
   return (
     <>
       <DetailChoice control={control} name="areaId" />
       <BedAndMrn control={control} />
       <DetailDate control={control} name="admittedOn" />
       <DetailText control={control} name="diagnosis" />
+      {withAllergies && <DetailText control={control} name="allergies" />}
     </>
   );
 }
@@ -44,8 +45,8 @@ export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
   if (!status && query.data) setStatus(query.data.status);
   if (status === 'active' && query.data?.status === 'active') return <Redirect href={`/patient/${patientId}`} />;
 
-  async function save({ name, areaId, bed, mrn, admittedOn, diagnosis }: FormValues): Promise<void> {
-    await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis });
+  async function save({ name, areaId, bed, mrn, admittedOn, diagnosis, allergies }: FormValues): Promise<void> {
+    await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis, allergies });
     showToast(discharge.readmitted(isolate(name, direction)));
   }
 
@@ -55,10 +56,10 @@ export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
         {(patient) => (
           <StoredPatientForm
             title={discharge.readmit}
-            initial={{ ...patient, bed: null, admittedOn: today, ...stay }}
+            initial={{ ...patient, bed: null, admittedOn: today, ...stay, newAllergies: stay?.allergies }}
             submitLabel={discharge.readmit}
             save={save}
-            fields={stayFields}
+            fields={(control) => stayFields(control, !!stay?.allergies)}
           />
         )}
       </Loaded>

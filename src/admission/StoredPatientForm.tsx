@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
-import type { Details } from '@/patients/details';
 import { Button } from '@/ui/Button';
 import { Header } from '@/ui/Header';
 import { goBack, useVisit } from '@/ui/navigation';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
-import { useDetailsForm, type FormValues, type SaveDetails } from './use-details-form';
+import { useDetailsForm, type FormValues, type InitialDetails, type SaveDetails } from './use-details-form';
 
 interface Props {
   title: string;
-  initial: Details;
+  initial: InitialDetails;
   submitLabel: string;
   save: SaveDetails;
   fields(control: Control<FormValues>): ReactNode;

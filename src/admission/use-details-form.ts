@@ -13,13 +13,15 @@ export type FormValues = Required<TypedDetails>;
 export type SaveDetails = (values: FormValues, changes: Partial<FormValues>) => Promise<unknown>;
 
 export interface DetailsForm extends Pick<UseFormReturn<FormValues>, 'control' | 'getValues'> {
-  /** Saves, and then leaves unless it `staysOpen`. Refused input is shown beside its fields. */
-  submit(save: SaveDetails, options?: { staysOpen: boolean }): Promise<void>;
+  /** Saves, and then leaves unless it `staysOpen`: back, or by way of `leave`. Refused input is shown beside its fields. */
+  submit(save: SaveDetails, options?: { staysOpen: boolean; leave?(): void }): Promise<void>;
 }
 
+export type InitialDetails = Details & { newAllergies?: string };
+
 /** Fields that the user hasn't changed follow `initial`. */
-export function useDetailsForm(initial: Details): DetailsForm {
-  const shown = asTyped(initial, useToday());
+export function useDetailsForm(initial: InitialDetails): DetailsForm {
+  const shown = { ...asTyped(initial, useToday()), allergies: initial.newAllergies ?? '' };
   const form = useForm<FormValues>({ values: shown, resetOptions: { keepDirtyValues: true } });
   const { control, getValues, setError, clearErrors } = form;
   const changes = (): Partial<FormValues> => differences(shown, getValues());
@@ -37,7 +39,8 @@ export function useDetailsForm(initial: Details): DetailsForm {
       await save(getValues(), changes());
       if (options?.staysOpen) return;
       liftGuard();
-      goBack(`/area/${initial.areaId}`);
+      if (options?.leave) options.leave();
+      else goBack(`/area/${initial.areaId}`);
     }, options);
 
   return { control, getValues, submit };

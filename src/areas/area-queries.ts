@@ -1,4 +1,5 @@
 import { and, count, eq, max, sql } from 'drizzle-orm/sql';
+import { isAmong } from '@/db/batches';
 import { rememberDeleted } from '@/db/deletion';
 import { editTimeOver } from '@/db/edit-time';
 import type { Notebook, Reader, Writer } from '@/db/notebook';
@@ -81,8 +82,8 @@ export function renameArea(notebook: Notebook, id: string, typedName: string): P
   });
 }
 
-export async function setAreaSort(notebook: Notebook, id: string, sort: Area['sort']): Promise<void> {
-  await notebook.write(({ db }) => db.update(area).set({ sort }).where(eq(area.id, id)), ['roster']);
+export async function setAreaSort(notebook: Notebook, ids: readonly string[], sort: Area['sort']): Promise<void> {
+  await notebook.write(({ db }) => db.update(area).set({ sort }).where(isAmong(area.id, ids)), ['roster']);
 }
 
 export function moveArea(notebook: Notebook, movedId: string, passedId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { desc } from 'drizzle-orm/sql';
+import { count, desc, eq } from 'drizzle-orm/sql';
 import { insertRows, isAmong } from '@/db/batches';
 import type { Reader, Writer } from '@/db/notebook';
 import { earlierVersion, type EarlierVersion } from '@/db/schema';
@@ -11,6 +11,18 @@ export function readEarlierVersions({ db }: Reader, patientIds: readonly string[
     .from(earlierVersion)
     .where(isAmong(earlierVersion.patientId, patientIds))
     .orderBy(desc(earlierVersion.editedAt), desc(earlierVersion.keptAt));
+}
+
+export type VersionCount = Pick<EarlierVersion, 'ownerId' | 'field'> & { kept: number };
+
+/** Where a patient has earlier versions, without their text. */
+export function countEarlierVersions({ db }: Reader, patientId: string): Promise<VersionCount[]> {
+  const { ownerId, field } = earlierVersion;
+  return db
+    .select({ ownerId, field, kept: count() })
+    .from(earlierVersion)
+    .where(eq(earlierVersion.patientId, patientId))
+    .groupBy(ownerId, field);
 }
 
 /** Leaves out each text that an earlier version of the same field already contains. */

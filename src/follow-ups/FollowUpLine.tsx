@@ -3,47 +3,84 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
+import { attempt } from '@/ui/attempt';
 import { IconButton } from '@/ui/Button';
+import { classes } from '@/ui/classes';
 import { Tick } from '@/ui/forms/Checkbox';
-import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { describeDue, isOverdue } from './due';
+import { shownFacts } from './describe-follow-up';
+import { isOverdue } from './due';
 import { askToEditFollowUp, markDone } from './follow-up-actions';
-import type { OpenFollowUp } from './follow-up-queries';
+import { reopenFollowUp, setWaiting } from './follow-up-queries';
+import { isOpen, type ShownFollowUp } from './follow-up-reading';
 
-/** An open item. A tap marks it done, and the pencil edits it. */
-export function FollowUpLine({ item, now }: { item: OpenFollowUp; now: Date }): ReactNode {
+interface Props {
+  item: ShownFollowUp;
+  now: Date;
+  /** Whose it is, where the list doesn't say. */
+  owner?: string[];
+  /** For a discharged patient, who can have no open item. */
+  fixed?: boolean;
+  className?: string;
+  /** Follows the pencil. */
+  children?: ReactNode;
+}
+
+/** A tap marks an item done or reopens it, a long press marks it as waiting, and the pencil edits it. */
+export function FollowUpLine({ item, now, owner = [], fixed, className, children }: Props): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
-  const due = describeDue(item.dueAt, now, words);
-  const overdue = isOverdue(item.dueAt, now);
+  const open = isOpen(item);
+  const overdue = open && isOverdue(item.dueAt, now);
+  const facts = joinFields(shownFacts(item, now, words), words.direction);
   return (
-    <View testID="follow-up" className="flex-row items-center pe-1.5">
+    <View testID={open ? 'follow-up' : 'done-follow-up'} className={classes('flex-row items-center', className)}>
       <Touchable
         role="checkbox"
-        aria-checked={false}
-        onPress={() => markDone(notebook, item)}
-        className="min-h-button flex-1 flex-row items-center gap-3 py-2 ps-3.5"
+        aria-checked={!open}
+        onPress={() => (open ? markDone(notebook, item) : fixed || reopenFollowUp(notebook, item))}
+        onLongPress={() => open && attempt(() => setWaiting(notebook, item, !item.waiting))}
+        className="min-h-11 flex-1 flex-row items-center gap-2.5 py-1 ps-3.5"
       >
-        <Tick checked={false} />
-        <View className="flex-1 items-start">
-          <Paragraphs weight="strong" className="max-w-full">
+        <Tick square checked={!open} half={item.waiting} />
+        <View
+          className={classes(
+            'flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2',
+            !open && !children && 'pe-3.5',
+          )}
+        >
+          <Text tone={open ? 'ink' : 'soft'} className={classes('max-w-full', !open && 'line-through')}>
             {item.text}
-          </Paragraphs>
-          {due && (
-            <Text variant="caption" weight={overdue ? 'strong' : 'regular'} tone={overdue ? 'danger' : 'soft'}>
-              {due}
+          </Text>
+          {!!facts && (
+            <Text
+              variant="caption"
+              weight={overdue ? 'strong' : 'regular'}
+              tone={overdue ? 'danger' : 'soft'}
+              className="max-w-full"
+            >
+              {facts}
+            </Text>
+          )}
+          {owner.length > 0 && (
+            <Text variant="caption" tone="soft" className="w-full">
+              {joinFields(owner, words.direction)}
             </Text>
           )}
         </View>
       </Touchable>
-      <IconButton
-        look="quiet"
-        icon={Pencil}
-        label={words.followUps.editLabel(item.text)}
-        onPress={() => askToEditFollowUp(notebook, item)}
-      />
+      {open && (
+        <IconButton
+          look="quiet"
+          icon={Pencil}
+          size={16}
+          label={words.followUps.editLabel(item.text)}
+          onPress={() => askToEditFollowUp(notebook, item)}
+        />
+      )}
+      {children}
     </View>
   );
 }

@@ -1,31 +1,80 @@
-import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useLiveQuery } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
-import { Button } from '@/ui/Button';
-import { RowGroup } from '@/ui/lists/Rows';
-import type { OpenFollowUp } from './follow-up-queries';
+import { joinFields } from '@/text/direction';
+import { FoldRow } from '@/ui/lists/FoldRow';
+import { countOverdue } from './due';
+import { isOpen, readDoneFollowUps, type OwnFollowUps } from './follow-up-reading';
 import { FollowUpLine } from './FollowUpLine';
 import { useMinute } from './use-follow-ups';
 
-/** More would push the history and today's notes off the screen. */
-const SHOWN_AT_FIRST = 4;
+/** More rows than this would push the history and the latest note off a phone's first screen. */
+const ROWS_AT_FIRST = 3;
+const DONE_STEP = 20;
+const ROW = 'border-t border-line';
 
-export const PatientFollowUps = memo(function PatientFollowUps({ items }: { items: OpenFollowUp[] }): ReactNode {
-  const { followUps } = useWords();
-  const now = useMinute();
-  const [expanded, setExpanded] = useState(false);
-  // The button takes as much room as one item, so it never hides just one.
-  const shown = expanded || items.length <= SHOWN_AT_FIRST + 1 ? items : items.slice(0, SHOWN_AT_FIRST);
+interface Props {
+  patientId: string;
+  followUps: OwnFollowUps;
+  discharged: boolean;
+  /** An item that has to show. */
+  wantedId?: string;
+}
+
+function DoneItems({ patientId, discharged, wantedId, now }: Omit<Props, 'followUps'> & { now: Date }): ReactNode {
+  const { showMore } = useWords().common;
+  const { data = [] } = useLiveQuery({
+    key: ['done-follow-ups', patientId],
+    read: (reader) => readDoneFollowUps(reader, patientId),
+    topics: [`record:${patientId}`],
+  });
+  const [asked, setAsked] = useState(DONE_STEP);
+  const shown = Math.max(asked, data.findIndex(({ id }) => id === wantedId) + 1);
   return (
-    <View className="mt-2">
-      <RowGroup title={followUps.title}>
-        {shown.map((item) => (
-          <FollowUpLine key={item.id} item={item} now={now} />
-        ))}
-        {shown !== items && (
-          <Button small look="plain" label={followUps.showAll(items.length)} onPress={() => setExpanded(true)} />
-        )}
-      </RowGroup>
-    </View>
+    <>
+      {data.slice(0, shown).map((item) => (
+        <FollowUpLine key={item.id} item={item} now={now} fixed={discharged} className={ROW} />
+      ))}
+      {data.length > shown && (
+        <FoldRow label={showMore} expanded={false} onPress={() => setAsked(shown + DONE_STEP)} className={ROW} />
+      )}
+    </>
   );
-});
+}
+
+/** Rows for a card: the most pressing items, with the rest and those that are done folded away. */
+export function PatientFollowUps({ followUps: { current, done }, ...owner }: Props): ReactNode {
+  const { followUps: words, direction } = useWords();
+  const now = useMinute();
+  const [expanded = !!owner.wantedId, setExpanded] = useState<boolean>();
+  const open = current.filter(isOpen);
+  const folds = done > 0 || open.length > ROWS_AT_FIRST;
+  const hidden = folds && !expanded ? open.slice(ROWS_AT_FIRST - 1) : [];
+  const overdue = countOverdue(
+    hidden.map(({ dueAt }) => dueAt),
+    now,
+  );
+  const folded = [
+    hidden.length > 0 && words.more(hidden.length),
+    overdue > 0 && words.overdue(overdue),
+    done > 0 && words.doneCount(done),
+  ];
+  return (
+    <>
+      {open.slice(0, open.length - hidden.length).map((item) => (
+        <FollowUpLine key={item.id} item={item} now={now} className={ROW} />
+      ))}
+      {expanded && done > 0 && <DoneItems {...owner} now={now} />}
+      {folds && (
+        <FoldRow
+          testID="follow-ups-fold"
+          label={expanded ? words.showFewer : joinFields(folded, direction)}
+          expanded={expanded}
+          urgent={overdue > 0}
+          onPress={() => setExpanded(!expanded)}
+          className={ROW}
+        />
+      )}
+    </>
+  );
+}

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { Words } from '@/i18n/words';
+import { westernDigits } from '@/text/fold';
 import { calendarDate } from '@/time/calendar';
 
 const MORNING = '08:00';
@@ -35,13 +35,19 @@ export function dueChoices(now: Date): { choice: DueChoice; due: Date | null }[]
   );
 }
 
-/** A stored time as the date picker holds it. */
-export function toPicked(dueAt: string | null): string | null {
-  return dueAt && lightFormat(new Date(dueAt), "yyyy-MM-dd'T'HH:mm");
-}
+const CLOCK_TIMES = [
+  /(?<![\d.:/])(\d{1,2})(?:[:.]([0-5]\d))? ?([ap]m|صباحا|مساء?|ص|م)(?![\p{L}\d])/u,
+  /(?<![\d.:/])(\d{1,2}):([0-5]\d)(?![\d:])/,
+  /(?:\bat |@ ?)([01]\d|2[0-3])([0-5]\d)(?:h|hrs)?$/,
+];
 
-/** An untouched picker gives back `formerDueAt` to the second. What isn't a time is passed on, to be refused. */
-export function fromPicked(picked: string | null, formerDueAt: string | null): string | null {
-  if (picked === toPicked(formerDueAt)) return formerDueAt;
-  return picked && (parseISO(picked).toJSON() ?? picked);
+/** The next moment that a text such as "Repeat Hb 14:00" or "CT tomorrow 9am" names. It is only ever offered. */
+export function typedTime(text: string, now: Date): Date | null {
+  const plain = westernDigits(text).toLowerCase().replace(/\p{M}/gu, '');
+  const [, hours, minutes = '00', half] = CLOCK_TIMES.map((form) => form.exec(plain)).find(Boolean) ?? [];
+  if (!hours || Number(hours) > (half ? 12 : 23)) return null;
+  const hour = half ? (Number(hours) % 12) + (/^[pم]/.test(half) ? 12 : 0) : Number(hours);
+  const time = `${String(hour).padStart(2, '0')}:${minutes}`;
+  const tomorrow = /tomorrow|\btmrw?\b|غدا|الغد(?!\p{L})/u.test(plain) || onDay(now, time) <= now;
+  return onDay(addDays(now, Number(tomorrow)), time);
 }

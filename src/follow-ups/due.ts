@@ -13,6 +13,10 @@ export function isOverdue(dueAt: string | null, now: Date): boolean {
   return dueAt !== null && Date.parse(dueAt) <= now.getTime();
 }
 
+export function countOverdue(dueTimes: readonly (string | null)[], now: Date): number {
+  return dueTimes.filter((dueAt) => isOverdue(dueAt, now)).length;
+}
+
 function dueGroup(dueAt: string | null, now: Date): DueGroup {
   if (dueAt === null) return 'undated';
   if (isOverdue(dueAt, now)) return 'overdue';

@@ -1,21 +1,23 @@
+import { router } from 'expo-router';
 import type { Notebook } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
 import { currentWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
 import { readPatient } from '@/patients/patient-row';
-import { Button } from '@/ui/Button';
 import { openSheet } from '@/ui/overlays/sheet';
 import { showToast } from '@/ui/overlays/toast';
+import { EditFollowUpForm } from './EditFollowUpForm';
 import type { FollowUpContent } from './follow-up-content';
-import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp, type OpenFollowUp } from './follow-up-queries';
-import { FollowUpForm } from './FollowUpForm';
+import { addFollowUps, completeFollowUp, deleteFollowUp, editFollowUp, setWaiting } from './follow-up-queries';
+import type { ShownFollowUp } from './follow-up-reading';
+import { NewFollowUpForm } from './NewFollowUpForm';
 import { offerExactAlarms } from './reminder-offer';
 import { useReminders } from './use-reminders';
 
 /** Permission is asked for at the first timed item, and only once that item is safely stored. */
-async function reportSaved(message: string, { dueAt }: FollowUpContent): Promise<void> {
+export async function reportSaved(message: string, items: readonly FollowUpContent[]): Promise<void> {
   showToast(message);
-  const status = dueAt && (await useReminders.getState().scheduler?.requestPermission());
+  const status = items.some(({ dueAt }) => dueAt) && (await useReminders.getState().scheduler?.requestPermission());
   const { off, failed } = currentWords().followUps.savedWithoutReminder;
   if (status === 'failed') showToast(failed, { failure: true });
   if (status === 'denied' || status === 'unasked') showToast(off);
@@ -24,17 +26,18 @@ async function reportSaved(message: string, { dueAt }: FollowUpContent): Promise
 
 export async function askNewFollowUp(notebook: Notebook, patient: Pick<Patient, 'id' | 'name' | 'bed'>): Promise<void> {
   const words = currentWords();
-  const saved = await openSheet<FollowUpContent>({
+  const added: FollowUpContent[] = [];
+  const add = (items: FollowUpContent[]): Promise<unknown> =>
+    addFollowUps(notebook, patient.id, items).then(() => added.push(...items));
+  await openSheet({
     title: words.followUps.form.newTitle,
     subtitle: bedAndName(patient, words),
-    render: (close) => (
-      <FollowUpForm onSubmit={(content) => addFollowUp(notebook, patient.id, content).then(() => close(content))} />
-    ),
+    render: (close) => <NewFollowUpForm onAdd={add} onDone={() => close()} />,
   });
-  if (saved) await reportSaved(words.followUps.added, saved);
+  if (added.length > 0) await reportSaved(words.followUps.added(added.length), added);
 }
 
-export async function askToEditFollowUp(notebook: Notebook, item: OpenFollowUp): Promise<void> {
+export async function askToEditFollowUp(notebook: Notebook, item: ShownFollowUp): Promise<void> {
   const words = currentWords();
   const patient = await notebook.read((reader) => readPatient(reader, item.patientId));
   if (!patient) return;
@@ -42,25 +45,24 @@ export async function askToEditFollowUp(notebook: Notebook, item: OpenFollowUp):
     title: words.followUps.form.editTitle,
     subtitle: bedAndName(patient, words),
     render: (close) => (
-      <FollowUpForm
-        initial={item}
-        onSubmit={(content) => editFollowUp(notebook, item, content).then(() => close(content))}
-      >
-        <Button
-          look="caution"
-          label={words.common.delete}
-          className="grow"
-          onPress={async () => {
-            showToast(words.followUps.deleted, { undo: await deleteFollowUp(notebook, item) });
-            close();
-          }}
-        />
-      </FollowUpForm>
+      <EditFollowUpForm
+        item={item}
+        onSave={(content) => editFollowUp(notebook, item, content).then(() => close(content))}
+        onWaiting={(waiting) => setWaiting(notebook, item, waiting)}
+        onDelete={async () => {
+          showToast(words.followUps.deleted, { undo: await deleteFollowUp(notebook, item) });
+          close();
+        }}
+      />
     ),
   });
-  if (saved) await reportSaved(words.followUps.saved, saved);
+  if (saved) await reportSaved(words.followUps.saved, [saved]);
 }
 
-export async function markDone(notebook: Notebook, item: OpenFollowUp): Promise<void> {
-  showToast(currentWords().followUps.done, { undo: await completeFollowUp(notebook, item) });
+export async function markDone(notebook: Notebook, item: ShownFollowUp): Promise<void> {
+  const { followUps, results } = currentWords();
+  showToast(followUps.done, {
+    undo: await completeFollowUp(notebook, item),
+    action: { label: results.addOne, onPress: () => router.push(`/patient/${item.patientId}/results`) },
+  });
 }

@@ -1,23 +1,16 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm/sql';
+import { eq } from 'drizzle-orm/sql';
+import { insertRows } from '@/db/batches';
 import { deleteOwnRows } from '@/db/deletion';
-import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
-import { area, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
+import type { Notebook, Undo, Writer } from '@/db/notebook';
+import { followUp, type FollowUp } from '@/db/schema';
 import type { Topic } from '@/db/topics';
 import { closeFollowUps, REOPENED } from '@/patients/closures';
 import { differences, readPatient } from '@/patients/patient-row';
 import { followUpTable } from '@/tables/follow-up-table';
 import { editorOf, historyAfter } from '@/tables/versions';
-import { sortByDue } from './due';
 import { acceptContent, type FollowUpContent } from './follow-up-content';
 
-export type OpenFollowUp = FollowUpContent & Pick<FollowUp, 'id' | 'patientId'>;
-export type ListedFollowUp = OpenFollowUp & Pick<Patient, 'name' | 'bed'> & { areaName: string };
-
 type Subject = Pick<FollowUp, 'id' | 'patientId'>;
-
-const COLUMNS = { id: followUp.id, patientId: followUp.patientId, text: followUp.text, dueAt: followUp.dueAt };
-const IS_OPEN = eq(followUp.status, 'open');
-const OLDEST_FIRST = [followUp.createdAt, sql`followUp.rowid`];
 
 /** A list row counts a patient's follow-ups, and whatever is made from their record lists them. */
 const topicsFor = (patientId: string): Topic[] => ['roster', `record:${patientId}`];
@@ -44,13 +37,21 @@ export function newFollowUpRow(
   };
 }
 
-/** Returns the new item's id. */
-export function addFollowUp(notebook: Notebook, patientId: string, typed: FollowUpContent): Promise<string> {
+/** Adds all of them or none, and returns their ids. */
+export function addFollowUps(
+  notebook: Notebook,
+  patientId: string,
+  typed: readonly FollowUpContent[],
+): Promise<string[]> {
   return notebook.write(async (writer) => {
-    const row = newFollowUpRow(writer, { patientId, ...acceptContent(typed, writer.at) });
+    const rows = typed.map((content, index) => {
+      // A millisecond apart, so that they keep their order in every output.
+      const at = new Date(writer.now.getTime() + index).toISOString();
+      return newFollowUpRow({ ...writer, at }, { patientId, ...acceptContent(content, writer.at) });
+    });
     if ((await readPatient(writer, patientId))?.status !== 'active') throw new Error('The patient has left');
-    await writer.db.insert(followUp).values(row);
-    return row.id;
+    await insertRows(writer, followUp, rows);
+    return rows.map(({ id }) => id);
   }, topicsFor(patientId));
 }
 
@@ -81,7 +82,11 @@ async function closeIfDischarged(writer: Writer, patientId: string): Promise<voi
 }
 
 /** Saves only what differs from the item as it was `shown`. */
-export function editFollowUp(notebook: Notebook, shown: OpenFollowUp, typed: FollowUpContent): Promise<void> {
+export function editFollowUp(
+  notebook: Notebook,
+  shown: Subject & FollowUpContent,
+  typed: FollowUpContent,
+): Promise<void> {
   return reviseFollowUp(notebook, shown, (_before, { at }) =>
     differences(shown, acceptContent(typed, at, shown.dueAt)),
   );
@@ -98,37 +103,13 @@ export function reopenFollowUp(notebook: Notebook, item: Subject): Promise<void>
   return reviseFollowUp(notebook, item, () => REOPENED);
 }
 
+export function setWaiting(notebook: Notebook, item: Subject, waiting: boolean): Promise<void> {
+  return reviseFollowUp(notebook, item, (before) => differences(before, { waiting }));
+}
+
 export function deleteFollowUp(notebook: Notebook, { id, patientId }: Subject): Promise<Undo> {
   return notebook.write(async (writer) => {
     const reinstate = await deleteOwnRows(writer, followUp, patientId, [id]);
     return () => notebook.write((undoing) => reinstate(undoing).then(() => closeIfDischarged(undoing, patientId)));
   });
-}
-
-/** One patient's open items, soonest first. */
-export async function readPatientFollowUps({ db }: Reader, patientId: string): Promise<OpenFollowUp[]> {
-  const items = await db
-    .select(COLUMNS)
-    .from(followUp)
-    .where(and(eq(followUp.patientId, patientId), IS_OPEN))
-    .orderBy(...OLDEST_FIRST);
-  return sortByDue(items);
-}
-
-/** The open items of every area, oldest first. */
-export function readOpenFollowUps({ db }: Reader): Promise<ListedFollowUp[]> {
-  return db
-    .select({ ...COLUMNS, name: patient.name, bed: patient.bed, areaName: area.name })
-    .from(followUp)
-    .innerJoin(patient, eq(patient.id, followUp.patientId))
-    .innerJoin(area, eq(area.id, patient.areaId))
-    .where(IS_OPEN)
-    .orderBy(...OLDEST_FIRST);
-}
-
-export function readDueTimes({ db }: Reader): Promise<Pick<FollowUp, 'dueAt'>[]> {
-  return db
-    .select({ dueAt: followUp.dueAt })
-    .from(followUp)
-    .where(and(IS_OPEN, isNotNull(followUp.dueAt)));
 }

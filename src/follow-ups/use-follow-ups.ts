@@ -3,7 +3,7 @@ import { useLiveQuery } from '@/db/use-notebook';
 import { useClockValue } from '@/time/use-now';
 import { isOverdue } from './due';
 import { wholeMinute } from './due-choices';
-import { readDueTimes } from './follow-up-queries';
+import { readDueTimes } from './follow-up-reading';
 
 /** The start of the current minute, by which every screen judges what is overdue. */
 export function useMinute(): Date {

@@ -18,11 +18,11 @@ const scrollAboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewPro
 
 interface Props {
   rosters: readonly Roster[];
-  flaggedOnly: boolean;
+  filtered: boolean;
 }
 
-export const BlockList = memo(function BlockList({ rosters, flaggedOnly }: Props): ReactNode {
-  const { empty, noneFlagged } = useWords().handover;
+export const BlockList = memo(function BlockList({ rosters, filtered }: Props): ReactNode {
+  const { empty, nobodyPasses } = useWords().handover;
   const wide = useIsWide();
   const items = rosters.flatMap<Area | RosterEntry>(({ area, entries }) =>
     rosters.length > 1 && entries.length > 0 ? [area, ...entries] : entries,
@@ -30,7 +30,7 @@ export const BlockList = memo(function BlockList({ rosters, flaggedOnly }: Props
   return (
     <List
       data={items}
-      initialNumToRender={wide ? 3 : 2}
+      initialNumToRender={3}
       maxToRenderPerBatch={3}
       // On Android a clipped input loses the keyboard.
       removeClippedSubviews={false}
@@ -45,7 +45,7 @@ export const BlockList = memo(function BlockList({ rosters, flaggedOnly }: Props
         )
       }
       ListEmptyComponent={
-        flaggedOnly ? <EmptyState icon={FlagIcon} {...noneFlagged} /> : <EmptyState icon={ClipboardList} {...empty} />
+        filtered ? <EmptyState icon={FlagIcon} {...nobodyPasses} /> : <EmptyState icon={ClipboardList} {...empty} />
       }
     />
   );

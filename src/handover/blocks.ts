@@ -54,6 +54,8 @@ export interface HandoverRows {
 export interface AreaHandover {
   areaName: string;
   blocks: Block[];
+  /** Tells the reader that a filter has left others out. */
+  partial?: string[];
 }
 
 const lines = (...texts: (string | null | undefined | false)[]): string => texts.filter(Boolean).join('\n');

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import type { Drafts } from '@/autosave/drafts';
 import type { Notebook, Undo } from '@/db/notebook';
 import { currentWords } from '@/i18n/use-words';
@@ -6,6 +7,7 @@ import { openSheet } from '@/ui/overlays/sheet';
 import { showToast } from '@/ui/overlays/toast';
 import type { BlockField } from './blocks';
 import { regenerate } from './edits';
+import { insertEventNotes } from './event-notes';
 import { OutdatedQuestions } from './OutdatedQuestions';
 import type { OutdatedEdit } from './settle-handover';
 
@@ -39,4 +41,12 @@ export function askKeepOrRegenerate(outdated: OutdatedEdit[]): Promise<BlockFiel
     subtitle: hint,
     render: (close) => <OutdatedQuestions outdated={outdated} onAnswer={close} />,
   });
+}
+
+export async function insertEvents(notebook: Notebook, drafts: Drafts, patientIds: readonly string[]): Promise<void> {
+  const words = currentWords();
+  // An open field would save its own text over them.
+  Keyboard.dismiss();
+  if (!(await drafts.flush())) throw new Error('A text is not saved yet');
+  showToast(words.handover.eventsInserted(await insertEventNotes(notebook, patientIds, words)));
 }

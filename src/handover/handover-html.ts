@@ -3,7 +3,7 @@ import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/
 import { fields, markup, paragraphs, paragraphsAbout, type Markup } from '@/documents/markup';
 import { bedText } from '@/patients/describe';
 import { blockFacts, caveatOf, outgoingSeverity, type AreaHandover, type Block, type WrittenField } from './blocks';
-import { tally, type HandoverContext } from './handover-text';
+import { tally } from './handover-text';
 
 const COLUMNS = ['summary', 'actionList', 'situationAwareness'] as const;
 
@@ -57,12 +57,12 @@ ${safetyLine(patient, words)}
 </table>`;
 }
 
-export function handoverHtml(areas: readonly AreaHandover[], context: PrintContext & HandoverContext): string {
+export function handoverHtml(areas: readonly AreaHandover[], context: PrintContext): string {
   const { title } = context.words.handover;
-  const body = areas.map(({ areaName, blocks }) =>
+  const body = areas.map((area) =>
     sheet(
-      { subject: areaName, kind: title, facts: tally(blocks, context) },
-      blocks.map((block) => markup`<article>${blockHtml(block, context)}</article>`),
+      { subject: area.areaName, kind: title, facts: tally(area, context.words) },
+      area.blocks.map((block) => markup`<article>${blockHtml(block, context)}</article>`),
       context,
     ),
   );

@@ -1,15 +1,12 @@
-import { and, eq, inArray, ne, type SQL } from 'drizzle-orm/sql';
+import { eq, inArray, ne, type SQL } from 'drizzle-orm/sql';
+import { isAmong } from '@/db/batches';
 import type { Reader } from '@/db/notebook';
-import { followUp, handover, patient, type Patient } from '@/db/schema';
+import { followUp, handover, patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
+import { rostersOf } from '@/patients/list-scope';
 import { readRosters, type RosterEntry } from '@/patients/roster';
-import type { Flag } from '@/tables/patient-fields';
 import { areaHandovers, type AreaHandover, type HandoverRows } from './blocks';
-
-export interface Scope {
-  areaIds: readonly string[];
-  flaggedOnly: boolean;
-}
+import { applyScope, partialFacts, type Scope } from './scope';
 
 async function readRows(
   { db }: Reader,
@@ -40,25 +37,21 @@ export async function readEscalatedIds({ db }: Reader): Promise<string[]> {
   return rows.filter(({ editedFrom }) => editedFrom.illnessSeverity !== undefined).map(({ patientId }) => patientId);
 }
 
-/** A severity set by hand counts as a flag, so that the filter never drops someone whom the user called unstable. */
-export function isFlagged(row: Pick<Patient, 'id' | Flag>, escalatedIds: readonly string[]): boolean {
-  return row.unstable || row.followFlag || escalatedIds.includes(row.id);
-}
-
-export async function readHandover(
-  reader: Reader,
-  { areaIds, flaggedOnly }: Scope,
-  words: Words,
-): Promise<AreaHandover[]> {
-  const rosters = await readRosters(reader);
-  const areas = areaIds.flatMap((areaId) => rosters.find(({ area }) => area.id === areaId)?.area ?? []);
-  const active = and(inArray(patient.areaId, areaIds), eq(patient.status, 'active'));
+export async function readHandover(reader: Reader, scope: Scope, words: Words): Promise<AreaHandover[]> {
+  const all = await readRosters(reader);
+  const scoped = applyScope(all, scope, await readEscalatedIds(reader), words);
+  const listed = scoped.rosters.flatMap(({ entries }) => entries);
   const rows = await readRows(
     reader,
-    active,
-    rosters.flatMap(({ entries }) => entries),
+    isAmong(
+      patient.id,
+      listed.map(({ id }) => id),
+    ),
+    listed,
   );
-  const escalatedIds = await readEscalatedIds(reader);
-  const patients = rows.patients.filter((row) => !flaggedOnly || isFlagged(row, escalatedIds));
-  return areaHandovers(areas, { ...rows, patients }, { words, now: reader.now });
+  const areas = scoped.rosters.map(({ area }) => area);
+  return areaHandovers(areas, rows, { words, now: reader.now }).map((each, index) => ({
+    ...each,
+    partial: partialFacts(scoped, rostersOf(all, areas[index]!.id)[0]!, each.blocks.length, words),
+  }));
 }

@@ -7,21 +7,18 @@ import { isolate, joinFields } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { blockFacts, caveatOf, outgoingSeverity, type AreaHandover, type Block, type WrittenField } from './blocks';
 
-export interface HandoverContext extends Pick<PrintContext, 'words' | 'now'> {
-  /** Tells the reader that other patients were left out. */
-  flaggedOnly?: boolean;
-}
+type HandoverContext = Pick<PrintContext, 'words' | 'now'>;
 
 /** A field may hold blank lines of its own, so it takes a rule to show where the next patient starts. */
 const BETWEEN_PATIENTS = '\n\n----------\n';
 
 /** "12 patients", "1 unstable", "2 watchers". */
-export function tally(blocks: readonly Block[], { words, flaggedOnly }: HandoverContext): string[] {
+export function tally({ blocks, partial = [] }: AreaHandover, words: Words): string[] {
   const counts = (['unstable', 'watcher'] as const).flatMap((severity) => {
     const patients = blocks.filter((block) => outgoingSeverity(block) === severity).length;
     return patients > 0 ? words.handover.tally[severity](patients) : [];
   });
-  return [words.areas.patients(blocks.length), ...counts, ...(flaggedOnly ? [words.handover.flaggedOnly] : [])];
+  return [words.areas.patients(blocks.length), ...counts, ...partial];
 }
 
 function labelled(label: string, text: string, words: Words): string {
@@ -51,12 +48,18 @@ function blockText(block: Block, { words, now }: HandoverContext): string {
 export function handoverText(areas: readonly AreaHandover[], context: HandoverContext): string {
   const { words, now } = context;
   const time = words.documents.asOf(fullTime(now, words));
-  const sections = areas.map(({ areaName, blocks }) => {
+  const sections = areas.map((area) => {
+    const { areaName, blocks } = area;
     const heading = [
       joinFields([words.handover.title, areaName], words.direction),
-      joinFields([time, ...tally(blocks, context)], words.direction),
+      joinFields([time, ...tally(area, words)], words.direction),
     ];
     return [heading.join('\n'), ...blocks.map((block) => blockText(block, context))].join(BETWEEN_PATIENTS);
   });
-  return [...sections, words.documents.confidential].join('\n\n==========\n');
+  const names = joinFields(
+    areas.map(({ areaName }) => areaName),
+    words.direction,
+  );
+  const cover = areas.length > 1 ? [words.documents.labelled(words.handover.areas(areas.length), names)] : [];
+  return [...cover, ...sections, words.documents.confidential].join('\n\n==========\n');
 }

@@ -1,10 +1,14 @@
+import type { PRINT_COLUMNS, Views } from '@/db/schema';
 import { documentHtml, safetyLine, sheet, type PrintContext } from '@/documents/document-frame';
 import { fields, markup, paragraphs, type Markup } from '@/documents/markup';
-import { filledLines, sectionText } from '@/documents/record-text';
+import { filledLines, fullTime, sectionText } from '@/documents/record-text';
+import { flagLines } from '@/patients/describe';
 import type { PageSetup } from '@/ports/print';
-import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
+import { latestSets, resultText, setHeading, type ShownResult } from '@/results/latest';
+import type { TextField } from '@/tables/patient-fields';
+import { liftLines, withHeadings } from '@/text/lifted-lines';
+import { calendarDate } from '@/time/calendar';
 import { blockFacts, type AreaHandover, type Block } from './blocks';
-import type { HandoverContext } from './handover-text';
 
 const ROWS_A_PAGE = 14;
 /** The masthead and the column heads, in points. */
@@ -37,31 +41,55 @@ function bedColumnWidth(blocks: readonly Block[]): number {
   );
 }
 
-function rowHtml(block: Block, { words, now }: PrintContext): Markup {
+export interface ListContext extends PrintContext {
+  columns?: Views['printColumns'];
+  /** At least the latest of each label, for the results column. */
+  results?: readonly ShownResult[];
+}
+
+function columnLines(
+  column: (typeof PRINT_COLUMNS)[number],
+  { patient }: Block,
+  { words, now, results = [] }: ListContext,
+): Markup[] {
+  const section = (field: TextField): Markup =>
+    markup`<div class="problems">${fields(liftLines(sectionText(patient, field, words)).map(withHeadings))}</div>`;
+  if (column !== 'results') return (column === 'history' ? (['pmh', 'psh'] as const) : [column]).map(section);
+  const own = results.filter(({ patientId }) => patientId === patient.id);
+  return latestSets(own, patient, now).map(
+    (set) =>
+      markup`<div class="problems"><b>${setHeading(set, (time) => fullTime(time, words), words)}</b> ${fields(set.results.map(resultText))}</div>`,
+  );
+}
+
+function rowHtml(block: Block, context: ListContext): Markup {
+  const { words, now, columns = [] } = context;
   const { patient, entries } = block;
-  const flags = FLAGS.filter((flag) => patient[flag]).map(
-    (flag) => markup`<div><span class="severity ${FLAG_CLASSES[flag]}">${words.patients.flags[flag]}</span>
-<bdi>${patient[FLAG_REASONS[flag]]}</bdi></div>`,
+  const flags = flagLines(patient, calendarDate(now), words).map(
+    ({ flag, reason }) => markup`<div><span class="severity ${FLAG_CLASSES[flag]}">${words.patients.flags[flag]}</span>
+<bdi>${reason}</bdi></div>`,
   );
   return markup`<tr>
 <td><h2><bdi>${patient.bed ?? '–'}</bdi></h2><span class="box"></span></td>
 <td><h2><bdi>${patient.name}</bdi></h2>${fields(blockFacts(block, { words, now }))}${safetyLine(patient, words)}</td>
 <td>${flags}<b><bdi>${patient.diagnosis}</bdi></b><div class="problems">${fields(filledLines(sectionText(patient, 'problems', words)))}</div></td>
+${columns.map((column) => markup`<td>${columnLines(column, block, context)}</td>`)}
 <td class="tasks">${paragraphs(entries.actionList.generated, words)}</td>
 </tr>`;
 }
 
 /** The paper list: the records as they stand, without handover edits, and with a box to tick and room to write. */
-export function listHtml(areas: readonly AreaHandover[], context: PrintContext & HandoverContext): string {
-  const { words, paper, flaggedOnly } = context;
-  const { title, patient, problems, jobs } = words.documents.list;
-  const body = areas.map(({ areaName, blocks }) => {
+export function listHtml(areas: readonly AreaHandover[], context: ListContext): string {
+  const { words, paper, columns = [] } = context;
+  const { title, patient, problems, jobs, columns: names } = words.documents.list;
+  const heads = [words.patients.details.bed, patient, problems, ...columns.map((column) => names[column]), jobs];
+  const body = areas.map(({ areaName, blocks, partial = [] }) => {
     const table = markup`<table class="list">
-<colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col style="width: 28%"><col style="width: 33%"><col></colgroup>
-<thead><tr>${[words.patients.details.bed, patient, problems, jobs].map((head) => markup`<th>${head}</th>`)}</tr></thead>
+<colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col span="${heads.length - 1}"></colgroup>
+<thead><tr>${heads.map((head) => markup`<th>${head}</th>`)}</tr></thead>
 <tbody>${blocks.map((block) => rowHtml(block, context))}</tbody>
 </table>`;
-    const facts = [words.areas.patients(blocks.length), !!flaggedOnly && words.handover.flaggedOnly];
+    const facts = [words.areas.patients(blocks.length), ...partial];
     return sheet({ subject: areaName, kind: title, facts }, table, context);
   });
   return documentHtml({ title, style: listStyle(paper), body }, context);

@@ -3,7 +3,8 @@ import type { Words } from '@/i18n/words';
 import type { PlainPatient } from '@/tables/patient-table';
 import { blockFieldsOf, type AreaHandover, type BlockField } from './blocks';
 import { keepEdits, markShared, regenerate } from './edits';
-import { readHandover, type Scope } from './handover-queries';
+import { readHandover } from './handover-queries';
+import type { Scope } from './scope';
 
 export interface OutdatedEdit {
   patient: PlainPatient;

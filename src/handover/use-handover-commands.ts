@@ -5,14 +5,14 @@ import { useOutput, type Channel } from '@/documents/use-output';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { blockFieldsOf, type AreaHandover } from './blocks';
-import { askKeepOrRegenerate, askToRegenerate, offerUndo } from './handover-actions';
+import { askKeepOrRegenerate, askToRegenerate, insertEvents, offerUndo } from './handover-actions';
 import { handoverHtml } from './handover-html';
-import { readHandover, type Scope } from './handover-queries';
+import { readHandover } from './handover-queries';
 import { handoverText } from './handover-text';
-import { listHtml } from './list-html';
+import type { Scope } from './scope';
 import { settleHandover } from './settle-handover';
 
-type HandoverCommands = Record<'shareText' | 'sharePdf' | 'printList' | 'regenerateAll', () => Promise<void>>;
+type HandoverCommands = Record<'shareText' | 'sharePdf' | 'insertAllEvents' | 'regenerateAll', () => Promise<void>>;
 
 export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Channel | null } {
   const words = useWords();
@@ -20,7 +20,6 @@ export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Ch
   const notebook = useNotebook();
   const drafts = useDrafts();
   const { busy, send } = useOutput();
-  const { flaggedOnly } = scope;
 
   const read = (): Promise<AreaHandover[]> => notebook.read((reader) => readHandover(reader, scope, words));
   const sendSettled = (channel: Channel, deliver: (areas: AreaHandover[]) => Promise<void>): Promise<void> =>
@@ -32,18 +31,13 @@ export function useHandoverCommands(scope: Scope): HandoverCommands & { busy: Ch
   return {
     busy,
     shareText: () =>
-      sendSettled('text', (areas) =>
-        ports.share.text(handoverText(areas, { words, now: ports.clock.now(), flaggedOnly })),
-      ),
+      sendSettled('text', (areas) => ports.share.text(handoverText(areas, { words, now: ports.clock.now() }))),
     sharePdf: () =>
-      sendSettled('pdf', (areas) =>
-        sharePdf(ports, 'handover', words, (context) => handoverHtml(areas, { ...context, flaggedOnly })),
-      ),
-    printList: () =>
-      send('pdf', async () => {
-        const areas = await read();
-        await sharePdf(ports, 'patient-list', words, (context) => listHtml(areas, { ...context, flaggedOnly }));
-      }),
+      sendSettled('pdf', (areas) => sharePdf(ports, 'handover', words, (context) => handoverHtml(areas, context))),
+    async insertAllEvents() {
+      const ids = (await read()).flatMap(({ blocks }) => blocks).map(({ patient }) => patient.id);
+      await insertEvents(notebook, drafts, ids);
+    },
     async regenerateAll() {
       const entries = (await read()).flatMap(({ blocks }) => blocks.flatMap(blockFieldsOf));
       await askToRegenerate(notebook, drafts, entries);

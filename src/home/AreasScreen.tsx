@@ -18,8 +18,8 @@ import { useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
-import { useIsWide } from '@/ui/layout';
 import { ReorderList } from '@/ui/lists/ReorderList';
+import { RowGroup } from '@/ui/lists/Rows';
 import { Loaded } from '@/ui/Loaded';
 import { useHardwareBack } from '@/ui/navigation';
 import { openMenu } from '@/ui/overlays/menu';
@@ -27,12 +27,12 @@ import { Rise } from '@/ui/Rise';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { askAreaName, askToDeleteArea } from './area-actions';
-import { AreaCard } from './AreaCard';
+import { AllPatientsRow, AreaRow } from './AreaRow';
 
 export function AreasScreen(): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
-  const wide = useIsWide();
+
   const today = useToday();
   const query = useLiveQuery({ key: ['area-progress'], read: readAreaProgress, topics: ['roster', 'ticks'] });
   const [reordering, setReordering] = useState(false);
@@ -74,12 +74,15 @@ export function AreasScreen(): ReactNode {
         ) : (
           <>
             <Rise>
-              <View className="-m-[5px] flex-row flex-wrap">
-                {areas.map((area) => (
-                  <View key={area.id} className={wide ? 'w-1/2 p-[5px]' : 'w-full p-[5px]'}>
-                    <AreaCard area={area} onOptions={() => showOptions(area, areas.length > 1)} />
-                  </View>
-                ))}
+              <View className="gap-2.5">
+                <RowGroup>
+                  <AllPatientsRow areas={areas} />
+                </RowGroup>
+                <RowGroup>
+                  {areas.map((area) => (
+                    <AreaRow key={area.id} area={area} onOptions={() => showOptions(area, areas.length > 1)} />
+                  ))}
+                </RowGroup>
               </View>
             </Rise>
             <BackupNudge />
@@ -106,7 +109,7 @@ export function AreasScreen(): ReactNode {
     </>
   );
   return (
-    <Screen width="wide">
+    <Screen>
       <Header eyebrow={words.dates.longDay(noonOn(today))} title={words.areas.title} actions={action} />
       <Loaded query={query}>{content}</Loaded>
     </Screen>

@@ -1,29 +1,38 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import type { Note } from '@/db/schema';
 import { EarlierVersionsButton } from '@/earlier-versions/EarlierVersionsButton';
 import { useWords } from '@/i18n/use-words';
 import { describeTime } from '@/time/describe-time';
-import { CARD } from '@/ui/Card';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { noteTitle, passagesOf } from './note-reading';
+import type { ReadNote } from './note-queries';
+import { noteTitle, ownPassages } from './note-reading';
 
 const NOTE_TEXTS = ['title', 'body'];
 
-export function NoteCard({ note, notes, today }: { note: Note; notes: Note[]; today: string }): ReactNode {
+export function NoteCard({
+  note,
+  today,
+  ...view
+}: {
+  note: ReadNote;
+  today: string;
+  ref?: Ref<View>;
+  onLayout?(): void;
+}): ReactNode {
   const words = useWords();
-  const passages = useMemo(() => passagesOf(note, notes, words.direction), [note, notes, words]);
+  const passages = useMemo(() => ownPassages(note, words.direction), [note, words]);
+  const older = note.noteDate !== today;
   return (
-    <View testID="note-card" className={`${CARD} overflow-hidden`}>
-      <Touchable className="px-card py-3" onPress={() => router.push(`/patient/${note.patientId}/note/${note.id}`)}>
-        <View className="mb-1 flex-row flex-wrap justify-between gap-x-2">
+    <View {...view} testID="note-card" className="border-t border-line">
+      <Touchable className="px-3.5 py-2" onPress={() => router.push(`/patient/${note.patientId}/note/${note.id}`)}>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="label" tone="accent-ink" className="shrink">
             {noteTitle(note, words)}
           </Text>
-          <Text variant="caption" tone="faint">
+          <Text variant="caption" weight={older ? 'strong' : 'regular'} tone={older ? 'warn' : 'faint'}>
             {describeTime(note.createdAt, today, words)}
           </Text>
         </View>

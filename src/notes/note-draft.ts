@@ -16,8 +16,8 @@ const wordsOf = (body: string): string => withoutDictationMark(body).replace(/\s
  */
 export class NoteDraft {
   readonly target: DraftTarget;
-  /** The note that prefilled this one, if this one is new. */
-  readonly source: Note | undefined;
+  /** What a new note started from: an earlier note, or a filled template. */
+  prefill: { body: string; note?: Note } | undefined;
   readonly opened: NoteContent;
   private readonly stored: Note | undefined;
   private content: NoteContent;
@@ -32,25 +32,27 @@ export class NoteDraft {
     private readonly drafts: Drafts,
     { id, patientId }: Pick<Note, 'id' | 'patientId'>,
     notes: readonly Note[],
+    kind: Note['kind'] = 'round',
   ) {
     this.stored = notes.find((note) => note.id === id);
     this.target = { key: `note:${patientId}:${id}`, save: (body) => this.save(body) };
-    this.source = this.stored ? undefined : notes[0];
+    const source = this.stored ? undefined : notes[0];
     const start = this.stored ?? {
       id,
       patientId,
-      kind: 'round',
+      kind,
       title: null,
-      body: this.source?.body ?? '',
-      copiedFromId: this.source?.id ?? null,
+      body: source?.body ?? '',
+      copiedFromId: source?.id ?? null,
     };
+    this.prefill = source && { body: source.body, note: source };
     this.opened = { ...start, body: drafts.unsaved(this.target.key) ?? start.body };
     this.content = this.opened;
   }
 
   unfiled(body: string = this.content.body): Unfiled | null {
     if (isBlank(body)) return 'blank';
-    const copy = !this.confirmed && this.content.copiedFromId && this.source;
+    const copy = !this.confirmed && this.prefill;
     return copy && wordsOf(body) === wordsOf(copy.body) ? 'untouchedCopy' : null;
   }
 
@@ -76,8 +78,10 @@ export class NoteDraft {
     return !this.titleRefused;
   }
 
-  startBlank(): void {
-    this.change({ body: '', copiedFromId: null });
+  /** Without a `prefill` it starts blank. */
+  startFrom(prefill?: NoteDraft['prefill']): void {
+    this.prefill = prefill;
+    this.change({ body: prefill?.body ?? '', copiedFromId: prefill?.note?.id ?? null });
   }
 
   /** Done: the only way in which an untouched copy is filed. True once the note is safely stored. */

@@ -54,3 +54,10 @@ export function passagesOf(
   }
   return passages;
 }
+
+export function ownPassages(
+  note: Pick<Note, 'body' | 'copiedFromId'> & { source: Pick<Note, 'id' | 'body'> | null },
+  direction: Direction,
+): Passage[] {
+  return passagesOf(note, note.source ? [note.source] : [], direction);
+}

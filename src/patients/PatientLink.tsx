@@ -1,9 +1,11 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { FieldLine } from '@/ui/FieldLine';
+import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
@@ -23,38 +25,64 @@ interface Props extends TouchableProps {
   /** A further tag, such as the day of discharge. */
   status?: string | null;
   muted?: boolean;
+  overdue?: number;
 }
 
 /** A patient as every list shows them: bed, name, a line of details and their tags. It reads as one sentence. */
-export function PatientLink({ patient, today, details, wholeDetails, status, muted, ...touchable }: Props): ReactNode {
+export function PatientLink({
+  patient,
+  today,
+  details,
+  wholeDetails,
+  status,
+  muted,
+  overdue,
+  ...touchable
+}: Props): ReactNode {
   const words = useWords();
-  const { bed, name, openFollowUps = 0, lookalikes = [] } = patient;
+  const { bed, name, dueTimes = [], lookalikes = [] } = patient;
+  const [open, noted] = [dueTimes.length, patient.lastNoteOn === today];
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, today, words);
 
   const title = (
-    <Text testID="patient-name" variant="row" numberOfLines={2} className={openFollowUps > 0 ? 'flex-1' : undefined}>
+    <Text testID="patient-name" variant="row" numberOfLines={2} className={open > 0 || noted ? 'flex-1' : undefined}>
       {name}
     </Text>
   );
+  const facts = wholeDetails ? (
+    <Text variant="caption" tone="soft">
+      {joinFields(line, words.direction)}
+    </Text>
+  ) : (
+    <FieldLine variant="caption" tone="soft" fields={line} />
+  );
   return (
-    <Touchable {...touchable} className="flex-1 flex-row items-center gap-2.5 py-2 ps-2.5">
+    <Touchable {...touchable} className="flex-1 flex-row items-center gap-2.5 py-1.5 ps-2.5">
       <BedBadge testID="patient-bed" bed={bed} muted={muted} />
       <View className="flex-1">
-        {openFollowUps === 0 ? (
-          title
-        ) : (
-          <View className="flex-row items-start justify-between gap-1.5">
+        {open > 0 || noted ? (
+          <View className="flex-row items-center gap-1.5">
             {title}
-            <Tag icon={ListChecks} label={String(openFollowUps)} spoken={words.patients.openFollowUps(openFollowUps)} />
+            {noted && (
+              <View role="img" aria-label={words.patients.notedToday}>
+                <Icon glyph={PenLine} tone="accent-ink" size={15} />
+              </View>
+            )}
+            {open > 0 && <Tag icon={SquareCheck} label={String(open)} spoken={words.patients.openFollowUps(open)} />}
           </View>
-        )}
-        {wholeDetails ? (
-          <Text variant="caption" tone="soft">
-            {joinFields(line, words.direction)}
-          </Text>
         ) : (
-          <FieldLine variant="caption" tone="soft" fields={line} />
+          title
+        )}
+        {overdue ? (
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <View className="min-w-20 flex-1">{facts}</View>
+            <Text variant="caption" weight="strong" tone="danger">
+              {words.followUps.overdue(overdue)}
+            </Text>
+          </View>
+        ) : (
+          facts
         )}
         {(flags.length > 0 || lookalikes.length > 0 || !!status) && (
           <View className="mt-0.5 flex-row flex-wrap gap-1">

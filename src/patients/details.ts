@@ -30,6 +30,8 @@ export type TypedDetails = Pick<Details, 'areaId' | 'name'> &
     /** A count of `ageUnit`, which is years unless it is given. */
     ageYears?: string | null;
     ageUnit?: Age['unit'];
+    /** Only a new patient's form has it. From then on it is edited on the page. */
+    allergies?: string;
   };
 
 export function asTyped(details: Details, today: string): Required<TypedDetails> {
@@ -46,6 +48,7 @@ export function asTyped(details: Details, today: string): Required<TypedDetails>
     sex,
     admittedOn,
     diagnosis: diagnosis ?? '',
+    allergies: '',
   };
 }
 
@@ -121,10 +124,13 @@ export function ageDisagrees(years: number, dob: string, now: Date): boolean {
 export function addPatient(notebook: Notebook, typed: TypedDetails, defaults?: PatientChanges): Promise<string> {
   return notebook.write(async (writer) => {
     const details = acceptForm(typed, writer.now);
+    const { allergies } = accept(z.object({ allergies: optionalText(LIMITS.longText) }), {
+      allergies: typed.allergies,
+    });
     await requireFreeMrn(writer, details.mrn);
     const row = newPatientRow(
       writer,
-      { ...details, roundPosition: await nextRoundPosition(writer, details.areaId) },
+      { ...details, allergies: allergies ?? '', roundPosition: await nextRoundPosition(writer, details.areaId) },
       defaults,
     );
     await storePatients(writer, [row]);

@@ -7,8 +7,10 @@ import { isBlank } from '@/text/typed-text';
 import { liftClosures } from './closures';
 import { acceptDetails } from './details';
 import { nextRoundPosition, readPatient, requireFreeMrn, revisePatient } from './patient-row';
+import { withLinesAdded } from './record';
 
-export type Readmission = Pick<Patient, 'areaId'> & Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis'>>;
+export type Readmission = Pick<Patient, 'areaId'> &
+  Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis' | 'allergies'>>;
 
 /** Deletes the rows that belong to a stay which has ended. */
 export async function clearStayRows(writer: Writer, patientIds: readonly string[]): Promise<void> {
@@ -44,6 +46,7 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
       unstableReason: null,
       followFlag: false,
       followReason: null,
+      ...(typed.allergies?.trim() && withLinesAdded(before, 'allergies', typed.allergies.trim())),
       carriedOver: TEXT_FIELDS.filter((field) => !isBlank(before[field])),
     };
   });

@@ -1,4 +1,4 @@
-import type { Notebook, Undo } from '@/db/notebook';
+import type { Notebook, Undo, Writer } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
 import { isTooLong } from '@/db/text-size';
 import { FLAG_REASONS, type Flag, type TextField } from '@/tables/patient-fields';
@@ -6,7 +6,8 @@ import { InputError } from '@/text/input-error';
 import { accept, requiredText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
-import { revisePatient, type PatientChanges } from './patient-row';
+import { flaggedAt } from './describe';
+import { changePatient, readPatient, revisePatient, type PatientChanges } from './patient-row';
 
 function reviewed({ carriedOver }: Patient, field: TextField): PatientChanges {
   return carriedOver.includes(field) ? { carriedOver: carriedOver.filter((each) => each !== field) } : {};
@@ -26,33 +27,26 @@ export function confirmField(notebook: Notebook, id: string, field: TextField): 
 
 export async function raiseFlag(notebook: Notebook, id: string, flag: Flag, typedReason: string): Promise<void> {
   const reason = accept(requiredText(LIMITS.flagReason), typedReason);
-  await reviseFlag(notebook, id, flag, () => reason);
+  await notebook.write((writer) => revisePatient(writer, id, () => flagged(flag, reason)), ['roster', `record:${id}`]);
 }
 
-export async function clearFlag(notebook: Notebook, id: string, flag: Flag): Promise<Undo> {
-  let cleared: string | null = null;
-  await reviseFlag(notebook, id, flag, (reason) => {
-    cleared = reason;
-    return null;
-  });
-  return () => reviseFlag(notebook, id, flag, (raisedSince) => raisedSince ?? cleared);
+export function clearFlag(notebook: Notebook, id: string, flag: Flag): Promise<Undo> {
+  const topics = ['roster', `record:${id}`] as const;
+  return notebook.write(async (writer) => {
+    const before = await readPatient(writer, id);
+    await revisePatient(writer, id, () => flagged(flag, null));
+    const reason = before?.[FLAG_REASONS[flag]] ?? null;
+    // The flag comes back as old as it was.
+    const at = (before && flaggedAt(before, flag)) ?? writer.at;
+    const raiseAgain = (undoing: Writer): Promise<void> =>
+      revisePatient({ ...undoing, at }, id, (since) => (since[flag] ? {} : flagged(flag, reason)));
+    return () => notebook.write(raiseAgain, topics);
+  }, topics);
 }
 
 /** A flag is set exactly while it has a reason. */
-function reviseFlag(
-  notebook: Notebook,
-  id: string,
-  flag: Flag,
-  revise: (reason: string | null) => string | null,
-): Promise<void> {
-  return notebook.write(
-    (writer) =>
-      revisePatient(writer, id, (before) => {
-        const reason = revise(before[FLAG_REASONS[flag]]);
-        return { [flag]: reason !== null, [FLAG_REASONS[flag]]: reason };
-      }),
-    ['roster', `record:${id}`],
-  );
+function flagged(flag: Flag, reason: string | null): PatientChanges {
+  return { [flag]: reason !== null, [FLAG_REASONS[flag]]: reason };
 }
 
 /** The change that puts `lines` at the end of a section. Older text above them stays marked as from the last admission. */
@@ -60,4 +54,19 @@ export function withLinesAdded(before: Patient, field: TextField, lines: string)
   const text = isBlank(before[field]) ? lines : `${before[field].trimEnd()}\n${lines}`;
   if (isTooLong(text)) throw new InputError({ text: 'tooLong' });
   return { [field]: text };
+}
+
+export function addLines(notebook: Notebook, id: string, field: TextField, lines: string): Promise<Undo> {
+  const topics = [`record:${id}`] as const;
+  return notebook.write(async (writer) => {
+    const before = await readPatient(writer, id);
+    if (!before) throw new Error('The patient has been deleted');
+    const changes = withLinesAdded(before, field, lines);
+    await changePatient(writer, before, changes);
+    const restore = (since: Patient): PatientChanges => {
+      if (since[field] !== changes[field]) throw new InputError({ text: 'changedSince' });
+      return { [field]: before[field] };
+    };
+    return () => notebook.write((undoing) => revisePatient(undoing, id, restore), topics);
+  }, topics);
 }

@@ -29,9 +29,14 @@ export const SUMMARY_COLUMNS = {
 export type PatientSummary = Pick<Patient, keyof typeof SUMMARY_COLUMNS>;
 
 export type RosterEntry = PatientSummary &
-  Pick<Patient, 'roundPosition' | 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey'> & {
+  Pick<
+    Patient,
+    'roundPosition' | 'nameNormalized' | 'mrnKey' | 'bedSortKey' | 'searchKey' | 'labels' | 'expectedDischargeOn'
+  > & {
     lookalikes: Lookalike[];
-    openFollowUps: number;
+    /** One for each open follow-up. */
+    dueTimes: (string | null)[];
+    lastNoteOn: string | null;
   };
 
 export interface Roster {
@@ -42,11 +47,12 @@ export interface Roster {
 
 /** Every area in order, with its active patients. */
 export async function readRosters({ db }: Reader): Promise<Roster[]> {
-  const { roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey } = patient;
+  const { roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey, labels, expectedDischargeOn } = patient;
   const entry = asOneValue<Omit<RosterEntry, 'lookalikes'>>({
     ...SUMMARY_COLUMNS,
-    ...{ roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey },
-    openFollowUps: sql<number>`(SELECT count(*) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open')`,
+    ...{ roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey, labels, expectedDischargeOn },
+    dueTimes: sql`json((SELECT json_group_array(dueAt) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open'))`,
+    lastNoteOn: sql`(SELECT noteDate FROM note WHERE patientId = patient.id ORDER BY orderedAt DESC LIMIT 1)`,
   });
   const [areas, rows] = await Promise.all([
     db.select().from(area).orderBy(area.position, area.createdAt),

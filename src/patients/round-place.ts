@@ -1,10 +1,11 @@
-import type { Area } from '@/db/schema';
+import { passesFilter, rostersOf, type PatientFilter } from './list-scope';
 import { sortPatients } from './order';
 import type { Roster, RosterEntry } from './roster';
 
 /** What a round has to know of its list. */
 export interface Listing {
-  sort: Area['sort'];
+  /** Each of its areas' sorts. */
+  sorts: string;
   /** Its patients as the list shows them. */
   listed: readonly string[];
   /** The same patients in round order, flags aside. */
@@ -24,12 +25,11 @@ export interface RoundPlace {
 }
 
 export function listingOf(rosters: readonly Roster[], areaId: string): Listing {
-  const { area, entries = [] } = rosters.find((roster) => roster.area.id === areaId) ?? {};
-  const sort = area?.sort ?? 'round';
+  const own = rostersOf(rosters, areaId);
   return {
-    sort,
-    listed: sortPatients(entries, sort).map(({ id }) => id),
-    roundOrder: entries.map(({ id }) => id),
+    sorts: own.map(({ area }) => area.sort).join(),
+    listed: own.flatMap(({ area, entries }) => sortPatients(entries, area.sort)).map(({ id }) => id),
+    roundOrder: own.flatMap(({ entries }) => entries).map(({ id }) => id),
     active: new Map(rosters.flatMap((roster) => roster.entries).map((entry) => [entry.id, entry])),
   };
 }
@@ -38,10 +38,16 @@ export function listingOf(rosters: readonly Roster[], areaId: string): Listing {
 export function placeAt(
   listing: Listing,
   currentId: string | undefined,
-  passes: (id: string) => boolean = () => true,
+  passes: (patient: RosterEntry) => boolean = () => true,
 ): RoundPlace {
-  const held = listing.listed.filter((id) => id === currentId || passes(id));
+  const held = listing.listed.filter((id) => id === currentId || passes(listing.active.get(id)!));
   return { listing, held, currentId: held.find((id) => id === currentId) };
+}
+
+/** The same, starting at the top if `firstId` isn't on the list. */
+export function placeFrom(listing: Listing, filter: PatientFilter, firstId?: string): RoundPlace {
+  const place = placeAt(listing, firstId, (patient) => passesFilter(patient, filter));
+  return { ...place, currentId: place.currentId ?? place.held[0] };
 }
 
 /** A patient who has been moved to another area drops out once the page has turned. */
@@ -55,7 +61,7 @@ function isRearranged(before: Listing, after: Listing): boolean {
     const present = new Set(other.roundOrder);
     return one.roundOrder.filter((id) => present.has(id)).join();
   };
-  return before.sort !== after.sort || stayingIn(before, after) !== stayingIn(after, before);
+  return before.sorts !== after.sorts || stayingIn(before, after) !== stayingIn(after, before);
 }
 
 /** The place after the list has changed. Only sorting or reordering moves anyone, and newcomers join the end. */

@@ -3,18 +3,25 @@ import type { Notebook, Reader, Undo } from '@/db/notebook';
 import { patient, settings } from '@/db/schema';
 import { readSettings } from '@/preferences/settings-queries';
 import { roundDay } from '@/time/calendar';
+import { ALL_AREAS } from './list-scope';
 import { resetTicks, revisePatient } from './patient-row';
 
 export async function currentRoundDay(reader: Reader): Promise<string> {
   return roundDay(reader.now, (await readSettings(reader)).seenResetTime);
 }
 
-export async function readSeenIds(reader: Reader, areaId?: string): Promise<string[]> {
+export async function readSeenIds(reader: Reader, areaId: string = ALL_AREAS): Promise<string[]> {
   const day = await currentRoundDay(reader);
   const rows = await reader.db
     .select({ id: patient.id })
     .from(patient)
-    .where(and(areaId ? eq(patient.areaId, areaId) : undefined, eq(patient.status, 'active'), eq(patient.seenOn, day)));
+    .where(
+      and(
+        areaId === ALL_AREAS ? undefined : eq(patient.areaId, areaId),
+        eq(patient.status, 'active'),
+        eq(patient.seenOn, day),
+      ),
+    );
   return rows.map(({ id }) => id);
 }
 

@@ -16,11 +16,3 @@ export const ROSTERS_QUERY: LiveQuery<Roster[]> = { key: ['rosters'], read: read
 export function useRosters(): UseQueryResult<Roster[]> {
   return useLiveQuery(ROSTERS_QUERY);
 }
-
-/** Null if the area is gone. */
-export function useRoster(areaId: string): UseQueryResult<Roster | null> {
-  return useLiveQuery({
-    ...ROSTERS_QUERY,
-    select: (rosters) => rosters.find(({ area }) => area.id === areaId) ?? null,
-  });
-}

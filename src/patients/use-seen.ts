@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLiveQuery, useNotebook, useReadAhead, type LiveQuery } from '@/db/use-notebook';
+import { SETTINGS_QUERY } from '@/preferences/use-settings';
 import type { PatientSummary } from './roster';
 import { readSeenIds, setSeen } from './seen';
 import { ROSTERS_QUERY } from './use-patient';
@@ -18,7 +19,7 @@ export function useSeenIds(): ReadonlySet<string> {
 export function useReadListsAhead(wanted: boolean): void {
   const readAhead = useReadAhead();
   useEffect(() => {
-    if (wanted) void readAhead(SEEN_QUERY).then(() => readAhead(ROSTERS_QUERY));
+    if (wanted) void Promise.all([readAhead(SETTINGS_QUERY), readAhead(SEEN_QUERY), readAhead(ROSTERS_QUERY)]);
   }, [readAhead, wanted]);
 }
 

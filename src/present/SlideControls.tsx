@@ -1,11 +1,17 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotebook } from '@/db/use-notebook';
+import { askNewFollowUp } from '@/follow-ups/follow-up-actions';
 import { useWords } from '@/i18n/use-words';
+import type { RosterEntry } from '@/patients/roster';
 import { IconButton } from '@/ui/Button';
-import { useBottomClearance } from '@/ui/layout';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
@@ -14,17 +20,19 @@ export const RAIL_WIDTH = 76;
 interface Props {
   /** Runs down the side of the screen, not along its foot. */
   rail: boolean;
-  areaName: string;
+  /** The area, and any filter. */
+  scope: string;
   order: readonly string[];
-  currentId: string;
+  patient: RosterEntry;
   onTurn(id: string): void;
   onClose(): void;
 }
 
-export function SlideControls({ rail, areaName, order, currentId, onTurn, onClose }: Props): ReactNode {
-  const { common, patients } = useWords();
-  const paddingBottom = useBottomClearance();
-  const index = order.indexOf(currentId);
+export function SlideControls({ rail, scope, order, patient, onTurn, onClose }: Props): ReactNode {
+  const { common, patients, present, followUps } = useWords();
+  const notebook = useNotebook();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 8);
+  const index = order.indexOf(patient.id);
   const turns = [
     { id: order[index - 1], label: patients.page.previous, icon: ChevronLeft, look: 'secondary' },
     { id: order[index + 1], label: patients.page.next, icon: ChevronRight, look: 'primary' },
@@ -32,17 +40,24 @@ export function SlideControls({ rail, areaName, order, currentId, onTurn, onClos
 
   const controls = (
     <>
-      <IconButton icon={X} label={common.close} onPress={onClose} />
-      <View className="flex-1 justify-center px-1">
+      <View className={rail ? 'flex-1 justify-center' : 'w-full flex-row items-baseline justify-between gap-2'}>
         {!rail && (
-          <Text variant="label" tone="accent-ink" numberOfLines={1}>
-            {areaName}
+          <Text variant="label" tone="accent-ink" className="shrink">
+            {scope}
           </Text>
         )}
-        <Text testID="slide-position" weight="strong" tone="soft" align={rail ? 'center' : 'start'}>
+        <Text testID="slide-position" variant="label" tone="soft" align="center">
           {patients.page.position(index + 1, order.length)}
         </Text>
       </View>
+      <IconButton icon={X} label={common.close} onPress={onClose} />
+      <IconButton icon={BookOpen} label={present.openRecord} onPress={() => router.push(`/patient/${patient.id}`)} />
+      <IconButton
+        icon={ListPlus}
+        label={followUps.newLabel}
+        onPress={() => askNewFollowUp(notebook, patient)}
+        className={rail ? undefined : 'me-auto'}
+      />
       {turns.map(({ id, ...button }) => (
         <IconButton
           key={button.label}
@@ -58,7 +73,7 @@ export function SlideControls({ rail, areaName, order, currentId, onTurn, onClos
   );
   if (!rail) return <ScreenFooter>{controls}</ScreenFooter>;
   return (
-    <View className="items-center gap-2 border-s border-line pt-4" style={{ width: RAIL_WIDTH, paddingBottom }}>
+    <View className="items-center gap-1.5 border-s border-line pt-2" style={{ width: RAIL_WIDTH, paddingBottom }}>
       {controls}
     </View>
   );

@@ -1,15 +1,19 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Note } from '@/db/schema';
-import { describeDue, isOverdue } from '@/follow-ups/due';
-import type { OpenFollowUp } from '@/follow-ups/follow-up-queries';
+import { shownFacts } from '@/follow-ups/describe-follow-up';
+import { isOverdue } from '@/follow-ups/due';
+import type { ShownFollowUp } from '@/follow-ups/follow-up-reading';
 import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
-import { noteHeading, passagesOf } from '@/notes/note-reading';
-import { flagLines } from '@/patients/describe';
+import type { ReadNote } from '@/notes/note-queries';
+import { noteHeading, ownPassages } from '@/notes/note-reading';
+import { flagLines, safetyText } from '@/patients/describe';
 import { FLAG_LOOKS } from '@/patients/flag-looks';
 import type { PatientRecord } from '@/patients/use-patient';
-import type { Direction } from '@/text/direction';
+import { LatestResults } from '@/results/LatestResults';
+import type { OpenRecord } from '@/round/page/use-page-content';
+import { SAFETY_FIELDS } from '@/tables/patient-fields';
+import { joinFields, type Direction } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { useToday } from '@/time/use-now';
 import { CARD } from '@/ui/Card';
@@ -61,6 +65,34 @@ export function Flags({ patient }: { patient: PatientRecord }): ReactNode {
   });
 }
 
+export function Safety({ patient }: { patient: PatientRecord }): ReactNode {
+  const words = useWords();
+  const { type, tablet } = useStage();
+  return (
+    <View className={`${CARD} flex-row flex-wrap gap-x-6 gap-y-1 ${tablet ? 'px-6 py-4' : 'px-card py-2.5'}`}>
+      {SAFETY_FIELDS.map((field) => (
+        <View key={field} className="max-w-full grow">
+          <Text variant={tablet ? 'heading' : 'label'} tone="accent-ink">
+            {words.patients.fields[field]}
+          </Text>
+          <Paragraphs variant={type.label} align="start">
+            {safetyText(patient, field, words)}
+          </Paragraphs>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Results({ patient, results }: Omit<OpenRecord, 'followUps'>): ReactNode {
+  const { type } = useStage();
+  return (
+    <Section title={useWords().results.latest}>
+      <LatestResults patient={patient} results={results} variant={type.label} />
+    </Section>
+  );
+}
+
 export function Problems({ patient: { diagnosis, problems, carriedOver } }: { patient: PatientRecord }): ReactNode {
   const { patients, present } = useWords();
   const listed = !isBlank(problems);
@@ -78,11 +110,10 @@ export function Problems({ patient: { diagnosis, problems, carriedOver } }: { pa
   );
 }
 
-export function LatestNote({ notes }: { notes: Note[] }): ReactNode {
+export function LatestNote({ latest }: { latest: ReadNote | undefined }): ReactNode {
   const words = useWords();
   const today = useToday();
-  const [latest] = notes;
-  const passages = useMemo(() => (latest ? passagesOf(latest, notes, words.direction) : []), [latest, notes, words]);
+  const passages = useMemo(() => (latest ? ownPassages(latest, words.direction) : []), [latest, words]);
   const mixed = passages.some(({ carried }) => carried);
   return (
     <Section title={words.present.latestNote}>
@@ -109,18 +140,19 @@ export function LatestNote({ notes }: { notes: Note[] }): ReactNode {
   );
 }
 
-export function PendingFollowUps({ items }: { items: OpenFollowUp[] }): ReactNode {
+export function PendingFollowUps({ items }: { items: ShownFollowUp[] }): ReactNode {
   const words = useWords();
   const now = useMinute();
   return (
     <Section title={words.present.followUps}>
       {items.length === 0 && <Large tone="faint">{words.present.noFollowUps}</Large>}
-      {items.map(({ id, text, dueAt }) => {
-        const due = describeDue(dueAt, now, words);
+      {items.map((item) => {
+        const { id, text, dueAt } = item;
+        const due = joinFields(shownFacts(item, now, words), words.direction);
         return (
           <View key={id} className="items-start pb-1">
             <Large>{text}</Large>
-            {due && <Aside {...(isOverdue(dueAt, now) && { tone: 'danger', weight: 'strong' })}>{due}</Aside>}
+            {!!due && <Aside {...(isOverdue(dueAt, now) && { tone: 'danger', weight: 'strong' })}>{due}</Aside>}
           </View>
         );
       })}

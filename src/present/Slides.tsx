@@ -3,9 +3,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
+import { describeFilter, type PatientFilter } from '@/patients/list-scope';
 import type { Roster } from '@/patients/roster';
-import { listingOf, placeAt } from '@/patients/round-place';
+import { listingOf, placeFrom } from '@/patients/round-place';
 import { useRoundPlace } from '@/patients/use-round-place';
+import { joinFields } from '@/text/direction';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Pager } from '@/ui/pager/Pager';
@@ -16,11 +18,12 @@ import { useStage } from './use-stage';
 interface Props {
   rosters: Roster[];
   areaId: string;
+  filter: PatientFilter;
   firstId?: string;
   onClose(): void;
 }
 
-export function Slides({ rosters, areaId, firstId, onClose }: Props): ReactNode {
+export function Slides({ rosters, areaId, filter, firstId, onClose }: Props): ReactNode {
   const words = useWords();
   const { tablet, landscape } = useStage();
   const { left, right } = useSafeAreaInsets();
@@ -29,9 +32,7 @@ export function Slides({ rosters, areaId, firstId, onClose }: Props): ReactNode 
   const width = useWindowDimensions().width - 2 * Math.max(left, right) - (rail ? RAIL_WIDTH : 0);
 
   const listing = useMemo(() => listingOf(rosters, areaId), [rosters, areaId]);
-  const { current, order, turnTo } = useRoundPlace(listing, () =>
-    placeAt(listing, listing.listed.find((id) => id === firstId) ?? listing.listed[0]),
-  );
+  const { current, order, turnTo } = useRoundPlace(listing, () => placeFrom(listing, filter, firstId));
 
   if (!current) {
     return (
@@ -54,9 +55,9 @@ export function Slides({ rosters, areaId, firstId, onClose }: Props): ReactNode 
       </View>
       <SlideControls
         rail={rail}
-        areaName={areaName}
+        scope={joinFields([areaName, ...describeFilter(filter, [current], words)], words.direction)}
         order={order}
-        currentId={current.id}
+        patient={current}
         onTurn={turnTo}
         onClose={onClose}
       />

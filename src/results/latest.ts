@@ -52,9 +52,23 @@ export function latestSets(results: readonly ShownResult[], owner: Owner, now: D
   );
 }
 
-/** "Hb 84". A value runs left to right after an Arabic label too, or "-4.2" and "<5" would be turned round. */
+/** Among Arabic, a value that starts with a sign would be turned round: "-4.2" into "4.2-", and "<5" into "5>". */
+export function isolateValue(value: string): string {
+  return /^[\p{L}\p{N}]/u.test(value) ? value : `\u2066${value}\u2069`;
+}
+
+/** "Hb 84". */
 export function resultText({ label, value }: Pick<Result, 'label' | 'value'>): string {
   return directionOf(label) === 'rtl' ? `${label} \u2066${value}\u2069` : `${label} ${value}`;
+}
+
+/** One for each label: its latest result, and the set that holds it. */
+export function tableRows(latest: readonly ResultSet[]): (ShownResult & { set: ResultSet })[] {
+  return [
+    ...new Map(
+      latest.flatMap((set) => set.results.map((each) => [resultKey(each.label), { ...each, set }] as const)),
+    ).values(),
+  ];
 }
 
 /** When a set was taken, and whether that was in an earlier stay. `when` words the time. */

@@ -20,15 +20,21 @@ export function readLatestResults(reader: Reader, patientIds: readonly string[])
   return readResults(reader, isLatestAmong(isAmong(result.patientId, patientIds), reader.now));
 }
 
-/** The latest of each label, and every result of the last few `times`. */
-export function readRecentResults(reader: Reader, patientId: string, times: number): Promise<ShownResult[]> {
+export const COLUMNS_AT_FIRST = 4;
+
+/** The latest of each label, and the newest `columns` times with one more, which tells whether there are older ones. */
+export function readTableResults(
+  reader: Reader,
+  patientId: string,
+  columns: number = COLUMNS_AT_FIRST,
+): Promise<ShownResult[]> {
   const own = eq(result.patientId, patientId);
   const lastTimes = reader.db
     .selectDistinct({ takenAt: result.takenAt })
     .from(result)
     .where(own)
     .orderBy(desc(result.takenAt))
-    .limit(times);
+    .limit(columns + 1);
   return readResults(reader, or(and(own, inArray(result.takenAt, lastTimes)), isLatestAmong(own, reader.now)));
 }
 

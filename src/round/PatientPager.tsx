@@ -15,8 +15,10 @@ import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { PageBar } from './page/PageBar';
 import { PatientPage } from './page/PatientPage';
+import { SectionBar } from './page/SectionBar';
 import { useReadPagesAhead } from './page/use-page-content';
-import { showEndOfRound } from './round-actions';
+import { useSectionInView } from './page/use-section-scroll';
+import type { PageSpot } from './round-start';
 
 interface Props {
   current: RosterEntry;
@@ -25,7 +27,10 @@ interface Props {
   order: readonly string[];
   seenIds: ReadonlySet<string>;
   width: number;
+  /** Where the current page opens. */
+  spot?: PageSpot;
   onTurn(id: string): void;
+  onEnd(unseen: RosterEntry[]): Promise<void>;
   /** Absent where the list is already in view. */
   onClose?(): void;
   onDeleted?(): void;
@@ -38,13 +43,16 @@ export function PatientPager({
   order,
   seenIds,
   width,
+  spot,
   onTurn,
+  onEnd,
   onClose,
   onDeleted,
 }: Props): ReactNode {
   const words = useWords();
   const { page } = words.patients;
   const tick = useTick();
+  const inView = useSectionInView();
   const start = useOverlayFocus(!!onClose);
   const currentId = current.id;
   const index = order.indexOf(currentId);
@@ -62,12 +70,7 @@ export function PatientPager({
   async function tickAndTurn(): Promise<void> {
     if (onwardId) onTurn(onwardId);
     await tick(current, true);
-    if (!onwardId)
-      await showEndOfRound(
-        unseenIds.map((id) => entries.get(id)!),
-        onTurn,
-        onClose,
-      );
+    if (!onwardId) await onEnd(unseenIds.map((id) => entries.get(id)!));
   }
 
   return (
@@ -107,9 +110,17 @@ export function PatientPager({
 
         width={width}
         renderPage={(id, shown) => (
-          <PatientPage patientId={id} entry={entries.get(id)} seen={seenIds.has(id)} current={shown} />
+          <PatientPage
+            patientId={id}
+            entry={entries.get(id)}
+            seen={seenIds.has(id)}
+            current={shown}
+            inView={inView}
+            spot={shown && spot?.section ? spot : undefined}
+          />
         )}
       />
+      <SectionBar inView={inView} />
       <ScreenFooter>
         <NewNoteButton patientId={currentId} />
         <AddFollowUpButton patient={current} />

@@ -27,7 +27,8 @@ function openAt(patientId: string, place: PagePlace): void {
   router.push({ pathname: '/patient/[patientId]', params: { patientId, ...place } });
 }
 
-export function SearchScreen(): ReactNode {
+/** A tab, or with `onBack` a screen above a patient's page. */
+export function SearchScreen({ onBack }: { onBack?(): void }): ReactNode {
   const { search } = useWords();
   const today = useToday();
   const columns = useIsWide() ? 2 : 1;
@@ -50,7 +51,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen aboveKeyboard width="wide">
-      <Header eyebrow={search.eyebrow} title={search.title} />
+      <Header eyebrow={search.eyebrow} title={search.title} onBack={onBack} />
       <View className="px-gutter pb-2.5">
         <SearchField ref={field} testID="global-search" onSearch={setTyped} />
       </View>
@@ -58,7 +59,7 @@ export function SearchScreen(): ReactNode {
         {({ searched, hits }) => (
           <List
             key={columns}
-            underTabs
+            underTabs={!onBack}
             numColumns={columns}
             data={hits}
             renderItem={({ item, index }) => (

@@ -67,9 +67,10 @@ export function IconButton({
   look = 'secondary',
   icon,
   mirrored,
+  size,
   className,
   ...touchable
-}: Omit<ButtonProps, 'small' | 'busy'> & { icon: Glyph }): ReactNode {
+}: Omit<ButtonProps, 'small' | 'busy'> & { icon: Glyph; size?: number }): ReactNode {
   const [surface, tone] = LOOKS[look];
   return (
     <Touchable
@@ -77,7 +78,7 @@ export function IconButton({
       {...touchable}
       className={classes('h-11 w-11 items-center justify-center rounded-full', surface, className)}
     >
-      <Icon glyph={icon} tone={tone} mirrored={mirrored} />
+      <Icon glyph={icon} tone={tone} size={size} mirrored={mirrored} />
     </Touchable>
   );
 }

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -51,8 +50,26 @@ function Failed({ alone, onRetry }: { alone?: boolean; onRetry(): unknown }): Re
   return alone ? <ScreenBody>{notice}</ScreenBody> : notice;
 }
 
+export interface Loadable<Data> {
+  data: Data | null | undefined;
+  isError: boolean;
+  refetch(): unknown;
+}
+
+/** Several reads as one, which has its data once they all have. */
+export function allOf<Data extends object>(reads: { [Name in keyof Data]: Loadable<Data[Name]> }): Loadable<Data> {
+  const named = Object.entries<Loadable<unknown>>(reads);
+  const values = named.map(([, { data }]) => data);
+  const whole = Object.fromEntries(named.map(([name, { data }]) => [name, data])) as Data;
+  return {
+    data: values.includes(null) ? null : values.includes(undefined) ? undefined : whole,
+    isError: named.some(([, { isError }]) => isError),
+    refetch: () => Promise.all(named.map(([, read]) => read.refetch())),
+  };
+}
+
 interface Props<Data> {
-  query: UseQueryResult<Data | null>;
+  query: Loadable<Data>;
   /** Set where the screen has no header until this has loaded, so that a failure still offers a way back. */
   alone?: boolean;
   children(data: Data): ReactNode;

@@ -34,3 +34,9 @@ export function useVisit(): number {
   if (last.focused !== focused) setLast({ focused, visit: last.visit + Number(focused) });
   return last.visit;
 }
+
+/** A route with those of the parameters that are set. None may hold a user's text. */
+export function withParams(path: string, params: Record<string, string | undefined>): Href {
+  const set = Object.entries(params).flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []));
+  return (set.length > 0 ? `${path}?${set.join('&')}` : path) as Href;
+}

@@ -1,8 +1,9 @@
 import { renameArea } from '@/areas/area-queries';
-import { addFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { dischargePatient } from '@/patients/discharge';
 import { addTemplate, saveTemplate } from '@/templates/template-queries';
+import { addFollowUp } from '../support/follow-ups';
 import { doctors } from './doctors';
 
 test('after the clock is wound back, an older backup undoes no edit', async () => {

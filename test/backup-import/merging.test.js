@@ -1,6 +1,6 @@
 import { earlierVersion, followUp, handover } from '@/db/schema';
 import { contains } from '@/earlier-versions/lost-text';
-import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { fateOf, NO_CHOICES } from '@/merge/rules/choices';
 import { groupOf } from '@/merge/rules/preview';
 import { deleteNote, readNotes } from '@/notes/note-queries';
@@ -8,6 +8,7 @@ import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag } from '@/patients/record';
+import { addFollowUp } from '../support/follow-ups';
 import { colleagues, doctors } from './doctors';
 
 describe('Merge', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addArea } from '@/areas/area-queries';
 import { area, followUp, note, patient, template } from '@/db/schema';
-import { addFollowUp, completeFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { groupOf } from '@/merge/rules/preview';
 import { deleteNote } from '@/notes/note-queries';
@@ -14,6 +14,7 @@ import { setSeen } from '@/patients/seen';
 import { FLAGS, TEXT_FIELDS } from '@/tables/patient-fields';
 import { restoreDefaultTemplates, saveTemplate } from '@/templates/template-queries';
 import { InputError } from '@/text/input-error';
+import { addFollowUp } from '../support/follow-ups';
 import { doctors } from './doctors';
 
 // Each run lives two notebooks' histories on real databases, so there are fewer runs than for a pure rule.

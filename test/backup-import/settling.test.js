@@ -1,7 +1,6 @@
 import { addArea, deleteArea } from '@/areas/area-queries';
 import { describeLoss } from '@/backup/import/describe-changes';
 import { handover, note } from '@/db/schema';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { fateOf, followsForAll, needsChecking, NO_CHOICES, unconfirmedByName, withChoice } from '@/merge/rules/choices';
 import { groupOf } from '@/merge/rules/preview';
@@ -9,6 +8,7 @@ import { OutdatedPreview } from '@/merge/store/outdated-preview';
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
 import { movePatient } from '@/patients/roster';
+import { addFollowUp } from '../support/follow-ups';
 import { colleagues, doctors } from './doctors';
 
 test('Merge is preselected, a match by name is shown for confirmation, and one that differs is settled singly', async () => {

@@ -1,13 +1,7 @@
 import { addArea, deleteArea, renameArea } from '@/areas/area-queries';
 import { idsInAreas, readShareablePatients } from '@/backup/create/shareable-patients';
 import { describeChanges, describeLoss } from '@/backup/import/describe-changes';
-import {
-  addFollowUp,
-  completeFollowUp,
-  deleteFollowUp,
-  editFollowUp,
-  readOpenFollowUps,
-} from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { joinRecords, joinRefusal, previewJoin } from '@/merge/join-records';
 import { answeringAll, NO_CHOICES, withChoice } from '@/merge/rules/choices';
@@ -18,6 +12,7 @@ import { markExchanged } from '@/patients/patient-row';
 import { readmitPatient } from '@/patients/readmit';
 import { raiseFlag } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
+import { addFollowUp, readOpenFollowUps } from '../support/follow-ups';
 import { colleagues, doctors } from './doctors';
 
 const job = (doctor, id, text) => addFollowUp(doctor.notebook, id, { text, dueAt: null });

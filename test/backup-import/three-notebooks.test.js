@@ -1,11 +1,5 @@
 import fc from 'fast-check';
-import {
-  addFollowUp,
-  completeFollowUp,
-  deleteFollowUp,
-  editFollowUp,
-  reopenFollowUp,
-} from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp, reopenFollowUp } from '@/follow-ups/follow-up-queries';
 import { deleteNote } from '@/notes/note-queries';
 import { editDetails } from '@/patients/details';
 import { dischargePatient, undoDischarge } from '@/patients/discharge';
@@ -13,6 +7,7 @@ import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag } from '@/patients/record';
 import { isTicked } from '@/tables/follow-up-table';
 import { fakeClock } from '../fakes/ports';
+import { addFollowUp } from '../support/follow-ups';
 import { doctorWith } from './doctors';
 
 const CLOCKS = ['2027-01-07T09:00', '2031-05-01T09:00', '2024-02-01T09:00'];

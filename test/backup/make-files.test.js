@@ -7,7 +7,6 @@ import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
 import { newOneTimePassphrase } from '@/backup/create/one-time-passphrase';
 import { isLongEnough } from '@/backup/create/passphrase';
 import * as schema from '@/db/schema';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
@@ -18,6 +17,7 @@ import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { LIMITS } from '@/text/limits';
 import { createSample } from '../../dev/samples';
 import { fakePorts } from '../fakes/ports';
+import { addFollowUp } from '../support/follow-ups';
 import { RECOVERY_KEY, wardOf } from '../support/notebook';
 import { linesOf, refusalOf, subtle } from './file-support';
 

@@ -1,13 +1,14 @@
 import { deleteArea } from '@/areas/area-queries';
 import { finishErasure } from '@/db/deletion';
 import { openNotebook } from '@/db/open-notebook';
-import { addFollowUp, deleteFollowUp } from '@/follow-ups/follow-up-queries';
+import { deleteFollowUp } from '@/follow-ups/follow-up-queries';
 import { deleteNote, saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { saveField } from '@/patients/record';
 import { searchKeyOf } from '@/text/search-key';
 import { afterKill } from '../fakes/database';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { editHandover, wardOf } from '../support/notebook';
 import { decryptedFiles } from './decrypt';
 

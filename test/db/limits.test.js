@@ -1,13 +1,13 @@
 import { addArea, renameArea } from '@/areas/area-queries';
 import { Drafts } from '@/autosave/drafts';
 import { WRITTEN_FIELDS } from '@/db/schema';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { saveEdit } from '@/handover/edits';
 import { raiseFlag } from '@/patients/record';
 import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { addTemplate } from '@/templates/template-queries';
 import { LIMITS } from '@/text/limits';
 import { colleagues, doctors } from '../backup-import/doctors';
+import { addFollowUp } from '../support/follow-ups';
 import { blockOf } from '../support/notebook';
 
 /** Each short text: its limit as the manual gives it, and how it is stored. */

@@ -5,13 +5,13 @@ import { notebookOver } from '@/db/notebook';
 import { openNotebook } from '@/db/open-notebook';
 import { databaseKeyItem, databaseName } from '@/db/slots';
 import { searchPatients } from '@/finding/search-notebook';
-import { readOpenFollowUps } from '@/follow-ups/follow-up-queries';
 import { readNotes } from '@/notes/note-queries';
 import { undoDischarge } from '@/patients/discharge';
 import { isMrnTaken } from '@/patients/patient-row';
 import { searchKeyOf } from '@/text/search-key';
 import { doctors, PASSPHRASE } from '../backup-import/doctors';
 import { quickPorts } from '../fakes/quick-ports';
+import { readOpenFollowUps } from '../support/follow-ups';
 
 /** A version 1 notebook that holds what `fill` inserts, opened by this version. */
 async function upgraded(fill) {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describeDue, groupByDue } from '@/follow-ups/due';
-import { dueChoices, fromPicked, toPicked } from '@/follow-ups/due-choices';
+import { dueChoices } from '@/follow-ups/due-choices';
 import { en } from '@/i18n/en';
+import { fromPicked, toPicked } from '@/time/picked-time';
 
 const iso = (local) => new Date(local).toISOString();
 const choicesAt = (time) =>

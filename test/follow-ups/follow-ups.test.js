@@ -1,17 +1,12 @@
 import { deletedId, followUp } from '@/db/schema';
 import { concerns } from '@/db/topics';
-import { fromPicked } from '@/follow-ups/due-choices';
-import {
-  addFollowUp,
-  completeFollowUp,
-  deleteFollowUp,
-  editFollowUp,
-  readOpenFollowUps,
-  readPatientFollowUps,
-} from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { readPatientFollowUps } from '@/follow-ups/follow-up-reading';
 import { deletePatient } from '@/patients/delete-patients';
 import { dischargePatient } from '@/patients/discharge';
+import { fromPicked } from '@/time/picked-time';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp, readOpenFollowUps } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 
 const at = (time) => new Date(`2027-01-07T${time}`).toISOString();
@@ -28,7 +23,7 @@ async function wardWithItem() {
 test('an item is listed with its patient and area, and counted on their row', async () => {
   const { item, listed } = await wardWithItem();
   expect(item).toMatchObject({ text: 'Repeat K', name: 'Amina Haddad', bed: 'A1', areaName: 'Ward 5' });
-  expect(await listed()).toMatchObject([{ openFollowUps: 1 }]);
+  expect(await listed()).toMatchObject([{ dueTimes: [at('10:00')] }]);
 });
 
 test('a patient has only their own items, soonest first and undated last', async () => {
@@ -37,7 +32,7 @@ test('a patient has only their own items, soonest first and undated last', async
   await addFollowUp(notebook, patientId, { text: "Call if SBP <90 & HR >120'; --", dueAt: null });
   await addFollowUp(notebook, patientId, { text: 'ECG', dueAt: at('09:30') });
   const items = await notebook.read((reader) => readPatientFollowUps(reader, patientId));
-  expect(items.map(({ text }) => text)).toEqual(['ECG', 'Repeat K', "Call if SBP <90 & HR >120'; --"]);
+  expect(items.current.map(({ text }) => text)).toEqual(['ECG', 'Repeat K', "Call if SBP <90 & HR >120'; --"]);
 });
 
 test('blank or overlong text, and a time that is past or no time at all, are refused', async () => {

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { openNotebook } from '@/db/open-notebook';
 import { followUp, patient } from '@/db/schema';
-import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { deletePatient } from '@/patients/delete-patients';
 import { editDetails } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { withPin } from '@/lock/pin';
 import { changeSettings } from '@/preferences/settings-queries';
 import { fullDisk } from '../fakes/database';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -1,11 +1,12 @@
 import { followUp } from '@/db/schema';
-import { addFollowUp, completeFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { editDetails } from '@/patients/details';
 import { raiseFlag, saveField } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 import { inMinutes, launchReminders, MINUTE_MS, restoreItems, settled } from './scheduling';
 
@@ -69,9 +70,12 @@ test('a restore schedules each of the nearest 60 once, and the next takes a plac
 test('typing and ticks start no pass, and a change that no reminder shows makes no call', async () => {
   const { notebook, patientId, reminders, seen, dueIn } = await remindedWard();
   await dueIn(5);
+  const note = { id: 'n', patientId, kind: 'round', title: null, body: 'K', copiedFromId: null };
+  await saveNote(notebook, note);
+  await new Promise(setImmediate);
   [seen.statuses, reminders.calls] = [[], []];
   await saveField(notebook, patientId, 'problems', 'AKI');
-  await saveNote(notebook, { id: 'n', patientId, kind: 'round', title: null, body: 'K 5.9', copiedFromId: null });
+  await saveNote(notebook, { ...note, body: 'K 5.9' });
   await setSeen(notebook, patientId, true);
   await settled();
   expect(seen.statuses).toEqual([]);

@@ -1,6 +1,6 @@
 import { addArea, setAreaSort } from '@/areas/area-queries';
 import { handover } from '@/db/schema';
-import { addFollowUp, completeFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp } from '@/follow-ups/follow-up-queries';
 import { blockFieldsOf } from '@/handover/blocks';
 import { chooseSeverity, keepEdits, regenerate, saveEdit } from '@/handover/edits';
 import { readHandover } from '@/handover/handover-queries';
@@ -12,6 +12,7 @@ import { dischargePatient } from '@/patients/discharge';
 import { readmitPatient } from '@/patients/readmit';
 import { clearFlag, raiseFlag, saveField } from '@/patients/record';
 import { rightToLeft } from '../documents/plain-rows';
+import { addFollowUp } from '../support/follow-ups';
 import { blockOf, wardOf } from '../support/notebook';
 
 const AMINA = { name: 'Amina Haddad', bed: 'A1', mrn: '00123', ageYears: '67', sex: 'F', diagnosis: 'Pneumonia' };
@@ -164,7 +165,7 @@ test("a handover follows each list's order, and its filter keeps anyone marked u
   const { notebook, areaId, ids, add, edit, areas } = await handoverOf(beds);
   const otherId = await addArea(notebook, 'ICU');
   await add({ name: 'Z1', areaId: otherId });
-  await setAreaSort(notebook, areaId, 'bed');
+  await setAreaSort(notebook, [areaId], 'bed');
   await raiseFlag(notebook, ids[2], 'followFlag', 'Echo');
   await dischargePatient(notebook, ids[3]);
   await edit('illnessSeverity', 'unstable', ids[0]);

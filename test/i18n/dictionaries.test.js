@@ -10,7 +10,7 @@ const AGE = { unit: 'months', count: 14 };
 const TALLY = { added: 14, updated: 25, readmitted: 36, discharged: 47 };
 /** Every other function takes counts or text, and a number serves for both. */
 const ARGUMENTS = [
-  [/^dates\.(time|date|day|longDay)$/, [MOMENT]],
+  [/^dates\.(time|date|day|longDay|dayAndMonth|weekday)$/, [MOMENT]],
   [/^(documents\.age|patients\.ageAndSex)$/, [AGE, 'F']],
   [/^listImport\.(confirm|done)$/, [TALLY]],
   [/^templates\.editor\.unknown$/, [['14']]],

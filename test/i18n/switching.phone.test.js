@@ -2,9 +2,9 @@ import '../native/compiled-styles';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { LayoutRoot } from '@/native/LayoutRoot';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 import { renderApp } from '../support/render-app';
 

@@ -1,11 +1,11 @@
 import { readAreaProgress } from '@/areas/area-queries';
 import * as schema from '@/db/schema';
 import { readEarlierVersions } from '@/earlier-versions/version-queries';
-import { readOpenFollowUps } from '@/follow-ups/follow-up-queries';
 import { readNotes } from '@/notes/note-queries';
 import { sortPatients } from '@/patients/order';
 import { readRosters } from '@/patients/roster';
 import { readSeenIds } from '@/patients/seen';
+import { readOpenFollowUps } from '../support/follow-ups';
 import { FIELDS, flagRank, HANDOVER_FIELDS, latestFirst, listOf } from './model';
 
 const byId = (rows, describe) => Object.fromEntries(rows.map((row) => [row.id, describe(row)]));
@@ -25,10 +25,17 @@ function expected({ model, day, now }) {
       };
     }),
     patients: byId(model.patients, (patient) => ({
-      ...only(patient, ['name', 'mrn', 'bed', 'areaId', 'dischargedAt', 'flags', 'fields', 'handover']),
+      ...only(patient, ['name', 'mrn', 'bed', 'areaId', 'dischargedAt', 'flags', 'fields', 'handover', 'stay']),
+      results: byId(patient.results, ({ label, value }) => [label, value]),
       notes: latestFirst(patient).map((note) => only(note, ['id', 'title', 'body', 'createdAt'])),
     })),
-    followUps: byId(open, ({ patient, text, dueAt }) => [patient.name, patient.bed, text, dueAt]),
+    followUps: byId(open, ({ patient, text, dueAt, waiting = false }) => [
+      patient.name,
+      patient.bed,
+      text,
+      dueAt,
+      waiting,
+    ]),
     reminders: byId(
       open.filter(({ dueAt }) => Date.parse(dueAt) > now),
       ({ patient, dueAt }) => [dueAt, 'Follow-up due', patient.bed ? `Bed ${patient.bed}` : ''],
@@ -41,7 +48,7 @@ async function readAreas(reader) {
   const [areas, rosters, seenIds] = [[], await readRosters(reader), await readSeenIds(reader)];
   for (const { id, name, patients, seen, flagged } of await readAreaProgress(reader)) {
     const { area, entries } = rosters.find((roster) => roster.area.id === id);
-    const list = sortPatients(entries, area.sort).map((row) => [row.id, seenIds.includes(row.id), row.openFollowUps]);
+    const list = sortPatients(entries, area.sort).map((row) => [row.id, seenIds.includes(row.id), row.dueTimes.length]);
     areas.push({ name, counts: [patients, seen, flagged], list });
   }
   return areas;
@@ -49,6 +56,7 @@ async function readAreas(reader) {
 
 async function readPatients(reader) {
   const handovers = await reader.db.select().from(schema.handover);
+  const results = await reader.db.select().from(schema.result);
   const patients = {};
   for (const row of await reader.db.select().from(schema.patient)) {
     const handover = handovers.find(({ patientId }) => patientId === row.id);
@@ -59,6 +67,11 @@ async function readPatients(reader) {
       dischargedAt: row.dischargedAt && Date.parse(row.dischargedAt),
       flags: { unstable: row.unstableReason, followFlag: row.followReason },
       fields: only(row, FIELDS),
+      stay: only(row, ['labels', 'expectedDischargeOn']),
+      results: byId(
+        results.filter(({ patientId }) => patientId === row.id),
+        ({ label, value }) => [label, value],
+      ),
       handover: only(handover, edited),
       notes: notes.map(({ id, title, body, createdAt }) => ({ id, title, body, createdAt: Date.parse(createdAt) })),
     };
@@ -70,7 +83,13 @@ async function actual(reader, { reminders }) {
   return {
     areas: await readAreas(reader),
     patients: await readPatients(reader),
-    followUps: byId(await readOpenFollowUps(reader), ({ name, bed, text, dueAt }) => [name, bed, text, dueAt]),
+    followUps: byId(await readOpenFollowUps(reader), ({ name, bed, text, dueAt, waiting }) => [
+      name,
+      bed,
+      text,
+      dueAt,
+      waiting,
+    ]),
     reminders: byId(await reminders.scheduled(), ({ dueAt, title, body }) => [
       dueAt,
       title,

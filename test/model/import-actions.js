@@ -1,6 +1,5 @@
 import { addArea } from '@/areas/area-queries';
 import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { lastImport } from '@/list-import/last-import';
 import { importList } from '@/list-import/plan/import-list';
 import { planImport } from '@/list-import/plan/plan-import';
@@ -11,6 +10,7 @@ import { deletePatient } from '@/patients/delete-patients';
 import { addPatient } from '@/patients/details';
 import { saveField } from '@/patients/record';
 import { everyRow, PASSPHRASE, receive } from '../backup-import/doctors';
+import { addFollowUp } from '../support/follow-ups';
 import { BEDS, discharge, FIELDS, isActive, joinEnd, listOf, newPatient, readmit, remove, replaceField } from './model';
 import { newDevice, setUp, throwAway } from './world';
 

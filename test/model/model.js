@@ -42,6 +42,8 @@ export function newPatient(mark, known) {
     fields: Object.fromEntries(FIELDS.map((field) => [field, ''])),
     notes: [],
     followUps: [],
+    results: [],
+    stay: { labels: '', expectedDischargeOn: null },
     handover: {},
     /** Texts that an import replaced, which must still be there as earlier versions. */
     replaced: [],
@@ -67,8 +69,8 @@ export function discharge(patient, now) {
 }
 
 export function readmit(model, patient, areaId, bed) {
-  const { dischargedAt, seenOn, flags, handover } = newPatient();
-  joinEnd(model, Object.assign(patient, { dischargedAt, seenOn, flags, handover, bed }), areaId);
+  const { dischargedAt, seenOn, flags, handover, stay } = newPatient();
+  joinEnd(model, Object.assign(patient, { dischargedAt, seenOn, flags, handover, stay, bed }), areaId);
 }
 
 export function replaceField(patient, field, text) {

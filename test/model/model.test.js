@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { expectAgreement } from './compare';
 import { deviceActions } from './device-actions';
 import { importActions } from './import-actions';
+import { resultActions } from './result-actions';
 import { roundActions } from './round-actions';
 import { NOTHING_TO_DO, World } from './world';
 import { writingActions } from './writing-actions';
 
 /** Each does one thing to both the app and the model. One that offers Undo returns the app's and the model's. */
-const ACTIONS = { ...roundActions, ...writingActions, ...importActions, ...deviceActions, undo };
+const ACTIONS = { ...roundActions, ...writingActions, ...resultActions, ...importActions, ...deviceActions, undo };
 const EVERYDAY = ['addPatient', 'tick', 'raiseFlag', 'typeAndSwipe', 'newNote', 'addFollowUp', 'undo'];
 
 const withFirstChoices = (name) => [name, [0]];

@@ -33,7 +33,7 @@ export const roundActions = {
   async sortArea(world) {
     const area = world.pick(world.model.areas);
     area.sort = area.sort === 'bed' ? 'round' : 'bed';
-    await setAreaSort(world.notebook, area.id, area.sort);
+    await setAreaSort(world.notebook, [area.id], area.sort);
   },
 
   async moveArea(world) {

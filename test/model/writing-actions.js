@@ -1,13 +1,15 @@
-import { addFollowUp, completeFollowUp, deleteFollowUp, editFollowUp } from '@/follow-ups/follow-up-queries';
+import { completeFollowUp, deleteFollowUp, editFollowUp, setWaiting } from '@/follow-ups/follow-up-queries';
 import { regenerate, saveEdit } from '@/handover/edits';
 import { settleHandover } from '@/handover/settle-handover';
 import { en } from '@/i18n/en';
 import { NoteDraft } from '@/notes/note-draft';
 import { readNotes } from '@/notes/note-queries';
+import { setExpectedDischarge, setLabels } from '@/patients/labels';
 import { confirmField, saveField } from '@/patients/record';
 import { DEFAULT_TEMPLATES } from '@/templates/default-templates';
 import { addTemplate, deleteTemplate, restoreDefaultTemplates, saveTemplate } from '@/templates/template-queries';
 import { fullDisk } from '../fakes/database';
+import { addFollowUp } from '../support/follow-ups';
 import { blockOf } from '../support/notebook';
 import { FIELDS, flagRank, HANDOVER_FIELDS, HOUR, isActive, latestFirst, listOf, remove } from './model';
 
@@ -46,6 +48,7 @@ function newFollowUp(world, patient) {
   return { text: world.newText(patient), dueAt: hours && new Date(world.now + hours * HOUR).toISOString() };
 }
 
+const withoutAge = (reasons) => reasons.replace(/\p{Cf}| · since .*/gu, '');
 const entriesOf = async ({ notebook }, { id }) => (await blockOf(notebook, id)).entries;
 
 export const writingActions = {
@@ -77,7 +80,7 @@ export const writingActions = {
 
     const [start, done] = [world.pick(['type', 'title', 'untouched', 'blank']), world.maybe()];
     if (start === 'title') draft.setTitle((note.title = world.newText(patient)));
-    if (start === 'blank') draft.startBlank();
+    if (start === 'blank') draft.startFrom();
     const typed = start === 'type' || start === 'title';
     if (typed) type((note.body = world.newText(patient)));
     if (done) await draft.confirm();
@@ -113,6 +116,21 @@ export const writingActions = {
     await editFollowUp(world.notebook, shown, Object.assign(followUp, newFollowUp(world, patient)));
   },
 
+  async markWaiting(world) {
+    const [, followUp, shown] = pickFollowUp(world);
+    await setWaiting(world.notebook, shown, (followUp.waiting = !followUp.waiting));
+  },
+
+  async label(world) {
+    const patient = world.patient();
+    patient.stay = {
+      labels: world.pick([`Weekend\n${patient.mark}`, '']),
+      expectedDischargeOn: world.pick(['2027-03-20', null]),
+    };
+    await setLabels(world.notebook, patient.id, [patient.stay.labels]);
+    await setExpectedDischarge(world.notebook, patient.id, patient.stay.expectedDischargeOn);
+  },
+
   async completeFollowUp(world) {
     const [patient, followUp, shown] = pickFollowUp(world);
     followUp.done = true;
@@ -141,7 +159,12 @@ export const writingActions = {
     const area = world.pick(world.model.areas);
     const [{ blocks }] = await settleHandover(world.notebook, { areaIds: [area.id] }, en, { ask: async () => [] });
     const valuesOf = ({ entries }) =>
-      Object.fromEntries(Object.values(entries).map((each) => [each.field, each.value]));
+      Object.fromEntries(
+        Object.values(entries).map((each) => [
+          each.field,
+          each.field === 'situationAwareness' ? withoutAge(each.value) : each.value,
+        ]),
+      );
     expect(blocks.map(valuesOf)).toMatchObject(
       listOf(world.model, area).map((patient) => ({
         illnessSeverity: ['unstable', 'watcher', 'stable'][flagRank(patient)],

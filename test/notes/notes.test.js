@@ -71,7 +71,7 @@ test('Done files an untouched copy, once however often it is tapped', async () =
 
 test('Start blank drops the copy, and a custom title is kept', async () => {
   const { draft, type, rows } = await editing('new');
-  draft.startBlank();
+  draft.startFrom();
   draft.setKind('custom');
   type('Son updated');
   draft.setTitle('Family meeting');

@@ -65,7 +65,7 @@ test('discharge closes follow-ups, and Undo restores the patient, their place an
   expect([await names(), await looseEnds()]).toEqual([['A', 'C'], []]);
   await undo();
   expect([await names(), await looseEnds()]).toEqual([['A', 'B', 'C'], ['Chase CT']]);
-  expect((await listed()).map(({ openFollowUps }) => openFollowUps)).toEqual([0, 1, 0]);
+  expect((await listed()).map(({ dueTimes }) => dueTimes.length)).toEqual([0, 1, 0]);
 });
 
 test('readmission checks the MRN, clears the last stay and marks its text until edited or confirmed', async () => {

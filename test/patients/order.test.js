@@ -8,7 +8,7 @@ test.each([[['A1', 'b 2', 'B10']], [['4', '4a', '12']], [['3-2', '3-10', '32']],
   'beds sort as %j',
   async (beds) => {
     const { notebook, areaId, listed } = await wardOf([...beds].reverse().map((bed) => ({ name: 'P', bed })));
-    await setAreaSort(notebook, areaId, 'bed');
+    await setAreaSort(notebook, [areaId], 'bed');
     expect((await listed()).map(({ bed }) => bed)).toEqual(beds);
   },
 );
@@ -48,10 +48,10 @@ test('Undo of a cleared flag leaves a reason that was given since', async () => 
 
 describe('the order that swiping follows', () => {
   const listing = (listed, { sort = 'round', roundOrder = [...listed].sort(), elsewhere = '' } = {}) => ({
-    sort,
+    sorts: sort,
     listed: [...listed],
     roundOrder: [...roundOrder],
-    active: new Map([...listed, ...elsewhere].map((id) => [id, {}])),
+    active: new Map([...listed, ...elsewhere].map((id) => [id, { id }])),
   });
   const place = placeAt(listing('abcd'), 'c');
   /** The order after each change in turn, with the open patient as a capital. */
@@ -85,7 +85,7 @@ describe('the order that swiping follows', () => {
   });
 
   test('under a filter, follows those who passed it on opening', () => {
-    const filtered = placeAt(listing('abcd'), 'a', (id) => id !== 'b');
+    const filtered = placeAt(listing('abcd'), 'a', ({ id }) => id !== 'b');
     expect(after([listing('abcde')], filtered)).toBe('Acde');
     expect(after([listing('dcba', { sort: 'bed' })], filtered)).toBe('dcA');
   });

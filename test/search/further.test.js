@@ -3,7 +3,6 @@ import { MOST_IN_GROUP, reachesFurther } from '@/finding/further-matches';
 import { lineFinder } from '@/finding/line-finder';
 import { describeSource } from '@/finding/record-parts';
 import { searchFurther } from '@/finding/search-notebook';
-import { addFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { saveNote } from '@/notes/note-queries';
 import { deletePatient } from '@/patients/delete-patients';
@@ -13,6 +12,7 @@ import { raiseFlag, saveField } from '@/patients/record';
 import { fold } from '@/text/fold';
 import { matchesSearch, searchKeyOf, searchTerms, similarTerms } from '@/text/search-key';
 import { quickPorts } from '../fakes/quick-ports';
+import { addFollowUp } from '../support/follow-ups';
 import { wardOf } from '../support/notebook';
 
 const write = (notebook, id, patientId, body) =>

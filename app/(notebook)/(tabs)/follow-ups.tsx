@@ -1,1 +1,1 @@
-export { FollowUpsScreen as default } from '@/follow-ups/FollowUpsScreen';
+export { FollowUpsScreen as default } from '@/follow-ups/tab/FollowUpsScreen';

@@ -4,6 +4,7 @@ import { PATIENT } from './nouns';
 
 export const areas: Words['areas'] = {
   title: 'أقسامك',
+  allPatients: 'كل المرضى',
   add: 'إضافة قسم',
   name: 'اسم القسم',
   nameHint: 'الجناح 5، العناية المركزة، الطوارئ…',

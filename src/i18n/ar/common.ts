@@ -17,6 +17,7 @@ export const common: Words['common'] = {
   loading: 'جارٍ التحميل',
   retry: 'إعادة المحاولة',
   save: 'حفظ',
+  showMore: 'إظهار المزيد',
   undo: 'تراجع',
   undoNext: 'زر التراجع هو العنصر التالي.',
   optional: 'اختياري',

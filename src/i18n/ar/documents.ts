@@ -11,6 +11,10 @@ export const documents: Words['documents'] = {
   list: {
     title: 'قائمة المرضى',
     print: 'طباعة قائمة مختصرة',
+    printAnyway: 'طباعة دونهم',
+    chooseColumns: 'أعمدة الطباعة',
+    columnsHint: 'إلى جانب المريض ومشكلاته ومتابعاته.',
+    columns: { history: 'التاريخ الطبي', medications: 'الأدوية', results: 'آخر النتائج' },
     patient: 'المريض',
     problems: 'التشخيص والمشكلات',
     jobs: 'المتابعات والملاحظات',

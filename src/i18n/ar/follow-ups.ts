@@ -1,15 +1,25 @@
 import type { Words } from '../words';
-import { count } from './count';
-import { OPEN_FOLLOW_UP } from './nouns';
+import { count, genitive } from './count';
+import { FOLLOW_UP, OPEN_FOLLOW_UP } from './nouns';
 
 export const followUps: Words['followUps'] = {
   title: 'المتابعات',
   scope: (open) => (open === 0 ? 'كل الأقسام' : `${count(open, OPEN_FOLLOW_UP)} في كل الأقسام`),
-  overdue: (overdue) => `${overdue} منها متأخرة`,
+  overdue: (overdue) => `${overdue} متأخرة`,
   groups: { overdue: 'متأخرة', today: 'اليوم', later: 'لاحقًا', undated: 'دون موعد' },
   overdueSince: (time) => `متأخرة · ${time}`,
   empty: { title: 'لا متابعات مفتوحة', message: 'أضف متابعة من صفحة المريض، وحدّد لها موعدًا ليذكّرك راوندبوك.' },
-  showAll: (all) => `إظهار الكل (${all})`,
+  noMatch: { title: 'لا متابعة مطابقة', message: 'غيّر التصفية أو أوقفها.' },
+  noneDone: { title: 'لم يُنجز شيء بعد', message: 'يبقى هنا ما تنجزه، وتعيد فتحه بضغطة.' },
+  view: 'طريقة العرض',
+  views: { byTime: 'حسب الموعد', byPatient: 'حسب المريض', done: 'المنجزة' },
+  filter: 'تصفية',
+  search: 'نص أو اسم أو سرير',
+  more: (more) => `متابعات أخرى (${more})`,
+  doneCount: (done) => `المنجزة (${done})`,
+  showFewer: 'إظهار أقل',
+  newFor: (patient) => `إضافة متابعة: ${patient}`,
+  openPatient: (patient) => `فتح ${patient}`,
   new: 'متابعة',
   newLabel: 'إضافة متابعة',
   editLabel: (text) => `تعديل: ${text}`,
@@ -27,11 +37,13 @@ export const followUps: Words['followUps'] = {
       tomorrowMorning: 'صباح الغد',
       noTime: 'دون موعد',
     },
+    asTyped: 'كما كُتب',
+    waitingHint: 'طُلبت ولم تصل نتيجتها بعد',
     pick: 'موعد آخر',
     due: 'الموعد',
     notAhead: 'اختر موعدًا لم يحن بعد.',
   },
-  added: 'أُضيفت المتابعة',
+  added: (added) => (added === 1 ? 'أُضيفت المتابعة' : `تمت إضافة ${genitive(added, FOLLOW_UP)}`),
   saved: 'حُفظت المتابعة',
   savedWithoutReminder: {
     inexact: 'تم الحفظ. قد يتأخر التذكير ساعة ما لم تسمح بالمنبّهات.',

@@ -1,6 +1,6 @@
 import type { Words } from '../words';
 import { count, genitive, type Noun } from './count';
-import { AREA, EDITED_FIELD } from './nouns';
+import { AREA, EDITED_FIELD, NOTE } from './nouns';
 
 const UNSTABLE_CASE: Noun = [
   'حالة واحدة غير مستقرة',
@@ -40,7 +40,13 @@ export const handover: Words['handover'] = {
   textLabel: 'مشاركة نص',
   pdfLabel: 'مشاركة PDF',
   empty: { title: 'لا مرضى للتسليم', message: 'أضف مرضى إلى هذه القائمة، أو ضم قسمًا آخر.' },
-  noneFlagged: { title: 'لا علامة على أي حالة', message: 'أوقف التصفية لتسليم القائمة كاملة.' },
+  sends: (areas) => `يُرسل: ${areas}`,
+  partial: (shown, all) => `قائمة جزئية (${shown} من ${all})`,
+  leftOut: (flagged) => `حالات بعلامة خارج القائمة (${flagged})`,
+  allFields: (patient) => `كل الحقول: ${patient}`,
+  insertEvents: 'إدراج أحداث اليوم',
+  eventsInserted: (notes) => (notes === 0 ? 'لا أحداث أخرى للإدراج.' : `تم إدراج ${genitive(notes, NOTE)}`),
+  nobodyPasses: { title: 'لا أحد يطابق التصفية', message: 'أوقف التصفية لتسليم القائمة كاملة.' },
   outdated: {
     reasons: {
       flags: 'تغيّرت العلامات بعده',

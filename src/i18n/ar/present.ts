@@ -1,6 +1,7 @@
 import type { Words } from '../words';
 
 export const present: Words['present'] = {
+  openRecord: 'فتح السجل',
   latestNote: 'آخر ملاحظة',
   newLines: 'الأسطر الغامقة جديدة منذ الملاحظة السابقة.',
   followUps: 'المتابعات المفتوحة',

@@ -2,6 +2,7 @@ import { count } from './count';
 
 export const areas = {
   title: 'Your areas',
+  allPatients: 'All patients',
   add: 'Add area',
   name: 'Area name',
   nameHint: 'Ward 5, ICU, Outliers…',

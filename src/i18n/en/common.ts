@@ -15,6 +15,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Try again',
   save: 'Save',
+  showMore: 'Show more',
   undo: 'Undo',
   undoNext: 'Undo is the next control.',
   optional: 'Optional',

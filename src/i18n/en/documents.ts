@@ -13,6 +13,10 @@ export const documents = {
   list: {
     title: 'Patient list',
     print: 'Print a compact list',
+    printAnyway: 'Print without them',
+    chooseColumns: 'Columns to print',
+    columnsHint: 'Beside the patient, their problems and their follow-ups.',
+    columns: { history: 'History', medications: 'Medications', results: 'Latest results' },
     patient: 'Patient',
     problems: 'Diagnosis and problems',
     jobs: 'Follow-ups and notes',

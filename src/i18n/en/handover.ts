@@ -29,7 +29,14 @@ export const handover = {
   textLabel: 'Share as text',
   pdfLabel: 'Share as PDF',
   empty: { title: 'No one to hand over', message: 'Add patients to this list, or include another area.' },
-  noneFlagged: { title: 'No one is flagged', message: 'Turn the filter off to hand over the whole list.' },
+  sends: (areas: string): string => `Sends ${areas}`,
+  partial: (shown: number, all: number): string => `PARTIAL LIST (${shown} of ${all})`,
+  leftOut: (flagged: number): string => `${count(flagged, 'flagged patient')} left out`,
+  allFields: (patient: string): string => `All fields: ${patient}`,
+  insertEvents: 'Insert today’s event notes',
+  eventsInserted: (notes: number): string =>
+    notes === 0 ? 'No event note is left to insert.' : `${count(notes, 'event note')} inserted`,
+  nobodyPasses: { title: 'No one passes the filter', message: 'Turn the filter off to hand over the whole list.' },
   outdated: {
     reasons: {
       flags: 'The flags have changed since',

@@ -1,4 +1,5 @@
 export const present = {
+  openRecord: 'Open the record',
   latestNote: 'Latest note',
   newLines: 'Lines in bold are new since the note before.',
   followUps: 'Pending follow-ups',

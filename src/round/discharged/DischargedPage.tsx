@@ -14,21 +14,26 @@ import { ScreenFooter } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';
 import { PageBar } from '../page/PageBar';
 import { PatientPage } from '../page/PatientPage';
+import { SectionBar } from '../page/SectionBar';
+import { useSectionInView } from '../page/use-section-scroll';
+import type { PageSpot } from '../round-start';
 
-export function DischargedPage({ patient }: { patient: PatientSummary }): ReactNode {
+export function DischargedPage({ patient, spot }: { patient: PatientSummary; spot: PageSpot }): ReactNode {
   const words = useWords();
   const { discharge } = words.patients;
   const today = useToday();
   const notebook = useNotebook();
   const { dischargedAt } = patient;
   const recent = useClockValue((now) => !!dischargedAt && canUndoDischarge(dischargedAt, now));
+  const inView = useSectionInView();
   const leave = (): void => goBack('/discharged');
   return (
     <>
       <PageBar patient={patient} onBack={leave} onDeleted={leave}>
         <Tag label={dischargedAt ? discharge.when(describeDay(dischargedAt, today, words)) : discharge.status} />
       </PageBar>
-      <PatientPage patientId={patient.id} />
+      <PatientPage patientId={patient.id} inView={inView} spot={spot} />
+      <SectionBar inView={inView} />
       <ScreenFooter>
         {recent && (
           <Button

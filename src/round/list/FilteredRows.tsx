@@ -1,110 +1,119 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
+import { FurtherMatches } from '@/finding/FurtherMatches';
+import { countOverdue } from '@/follow-ups/due';
+import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
+import { ALL_AREAS } from '@/patients/list-scope';
 import { sortPatients } from '@/patients/order';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { useTick } from '@/patients/use-seen';
 import { isolate } from '@/text/direction';
-import { matchesSearch, searchTerms } from '@/text/search-key';
-import { useToday } from '@/time/use-now';
+import { isBlank } from '@/text/typed-text';
+import { calendarDate } from '@/time/calendar';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/lists/List';
-import { SwipeArea } from '@/ui/lists/SwipeRows';
+import { SectionLabel } from '@/ui/lists/Rows';
 import { showToast } from '@/ui/overlays/toast';
-import { ListTools, type ListFilter } from './ListTools';
+import { Text } from '@/ui/Text';
+import type { PageSpot, RoundStart } from '../round-start';
+import { listLines, type ListFilter } from './list-lines';
 import { PatientRow } from './PatientRow';
 
-/** The patient who was tapped, and the filter that the round then follows. */
-export interface RoundStart {
-  patientId: string;
-  unseenOnly?: boolean;
-}
-
 export interface RowsProps {
-  roster: Roster;
+  /** An area's, or `ALL_AREAS`. */
+  areaId: string;
+  rosters: Roster[];
   seenIds: ReadonlySet<string>;
   selectedId: string | undefined;
   onOpen(start: RoundStart): void;
-  onReorder(id: string): void;
 }
 
-export function FilteredRows(props: RowsProps): ReactNode {
-  // A store, so that a key in the search field redraws the rows and nothing around them.
-  const [filter] = useState(() =>
-    createStore<ListFilter>(() => ({ query: '', unseenOnly: false, searchesDropped: 0 })),
-  );
-
-  // A search that is left on would hide whoever has just been added.
-  const listed = props.roster.entries.length;
-  const listedBefore = useRef(listed);
-  useEffect(() => {
-    const { query, searchesDropped } = filter.getState();
-    if (query && listed > listedBefore.current) filter.setState({ query: '', searchesDropped: searchesDropped + 1 });
-    listedBefore.current = listed;
-  }, [filter, listed]);
-
-  return (
-    <>
-      <ListTools area={props.roster.area} filter={filter} />
-      <SwipeArea>
-        <MatchingRows {...props} filter={filter} />
-      </SwipeArea>
-    </>
-  );
+interface Props extends RowsProps {
+  filter: StoreApi<ListFilter>;
+  detailed: boolean;
+  onReorder(patient: RosterEntry): void;
 }
 
-function MatchingRows({
-  roster: { area, entries },
+export function FilteredRows({
+  areaId,
+  rosters,
   seenIds,
   selectedId,
   onOpen,
   onReorder,
   filter,
-}: RowsProps & { filter: StoreApi<ListFilter> }): ReactNode {
+  detailed,
+}: Props): ReactNode {
   const words = useWords();
-  const today = useToday();
-  const { query, unseenOnly } = useStore(filter);
-  const sorted = useMemo(() => sortPatients(entries, area.sort), [entries, area.sort]);
-  const shown = useMemo(() => {
-    const terms = searchTerms(query);
-    // A search looks past the filter: "no one matches" must never be said of a patient who is on the list.
-    if (terms.length > 0) return sorted.filter(({ searchKey }) => matchesSearch(searchKey, terms));
-    return unseenOnly ? sorted.filter(({ id }) => !seenIds.has(id)) : sorted;
-  }, [sorted, query, unseenOnly, seenIds]);
+  const { list } = words.patients;
+  const now = useMinute();
+  const today = calendarDate(now);
+  const { query, ...roundFilter } = useStore(filter);
+  const sorted = useMemo(
+    () => rosters.map(({ area, entries }) => ({ area, entries: sortPatients(entries, area.sort) })),
+    [rosters],
+  );
+
+  const patientIds = useMemo(() => rosters.flatMap(({ entries }) => entries.map(({ id }) => id)), [rosters]);
 
   const tick = useTick();
-  const open = useLatestCallback((patientId: string) => onOpen({ patientId, unseenOnly }));
+  const open = useLatestCallback((patientId: string, spot?: PageSpot) =>
+    onOpen({ ...roundFilter, ...spot, patientId }),
+  );
   const tickRow = useLatestCallback(async (patient: RosterEntry, seen: boolean) => {
     await tick(patient, seen);
     // The row has gone, so a slip can't be put right with a second tap.
-    if (seen && unseenOnly)
+    if (seen && roundFilter.unseen)
       showToast(words.patients.seenLabel(isolate(patient.name, words.direction)), { undo: () => tick(patient, false) });
   });
 
+  const lines = listLines(sorted, { query, ...roundFilter }, seenIds, areaId === ALL_AREAS);
   return (
     <List
-      data={shown}
-      filterKey={`${unseenOnly} ${query}`}
+      data={lines}
+      filterKey={JSON.stringify([query, roundFilter])}
       selectedId={selectedId}
-      renderItem={({ item }) => (
-        <PatientRow
-          patient={item}
-          today={today}
-          seen={seenIds.has(item.id)}
-          selected={item.id === selectedId}
-          onOpen={open}
-          onTick={tickRow}
-          onReorder={onReorder}
-        />
-      )}
-      ListEmptyComponent={
-        query.trim() ? (
-          <EmptyState icon={SearchX} {...words.search.noMatch} />
+      initialNumToRender={detailed ? 5 : 10}
+      renderItem={({ item }) =>
+        'area' in item ? (
+          <View
+            testID="area-heading"
+            className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-1 pb-1.5 pt-2.5"
+          >
+            <SectionLabel>{item.area.name}</SectionLabel>
+            <Text variant="caption" tone="soft">
+              {list.progress(item.seen, item.all)}
+            </Text>
+          </View>
         ) : (
-          <EmptyState icon={CircleCheck} {...words.patients.list.everyoneSeen} />
+          <PatientRow
+            patient={item.patient}
+            first={item.first}
+            last={item.last}
+            today={today}
+            overdue={countOverdue(item.patient.dueTimes, now)}
+            detailed={detailed}
+            seen={seenIds.has(item.id)}
+            selected={item.id === selectedId}
+            onOpen={open}
+            onTick={tickRow}
+            onReorder={onReorder}
+          />
+        )
+      }
+      ListFooterComponent={
+        <FurtherMatches query={query} patientIds={patientIds} shownIds={lines.map(({ id }) => id)} onOpen={open} />
+      }
+      ListEmptyComponent={
+        !isBlank(query) ? null : (
+          <EmptyState
+            icon={CircleCheck}
+            {...(roundFilter.label || roundFilter.leavingBy ? list.nobodyPasses : list.everyoneSeen)}
+          />
         )
       }
     />

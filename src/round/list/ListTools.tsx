@@ -1,63 +1,85 @@
-import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { memo, type ReactNode } from 'react';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { setAreaSort } from '@/areas/area-queries';
-import { AREA_SORTS, type Area } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
-import { Button, IconButton } from '@/ui/Button';
-import { Chip, Choices } from '@/ui/forms/Choices';
+import { FilterChips } from '@/patients/FilterChips';
+import type { Roster } from '@/patients/roster';
+import { changeViews } from '@/preferences/settings-queries';
+import { Chip, ChipStrip } from '@/ui/forms/Choices';
 import { SearchField } from '@/ui/forms/SearchField';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { ListFilter } from './list-lines';
 
-export interface ListFilter {
-  query: string;
-  unseenOnly: boolean;
-  /** Goes up when the search is dropped from outside its field. */
-  searchesDropped: number;
+interface Props {
+  rosters: Roster[];
+  filter: StoreApi<ListFilter>;
+  detailed: boolean;
 }
 
-export const ListTools = memo(function ListTools({
-  area,
-  filter,
-}: {
-  area: Area;
-  filter: StoreApi<ListFilter>;
-}): ReactNode {
-  const unseenOnly = useStore(filter, (state) => state.unseenOnly);
-  const searchesDropped = useStore(filter, (state) => state.searchesDropped);
+export const ListTools = memo(function ListTools({ rosters, filter, detailed }: Props): ReactNode {
   const { list } = useWords().patients;
   const notebook = useNotebook();
+  const { unseen, ...patientFilter } = useStore(
+    filter,
+    useShallow(({ query: _query, ...others }) => others),
+  );
+  const patients = rosters.flatMap(({ entries }) => entries);
+  const byBed = rosters.every(({ area }) => area.sort === 'bed');
+
+  // A search or a filter that is left on would hide whoever has just been added.
+  const [counted, setCounted] = useState({ listed: patients.length, arrivals: 0 });
+  if (counted.listed !== patients.length)
+    setCounted({ listed: patients.length, arrivals: counted.arrivals + Number(patients.length > counted.listed) });
+  useEffect(() => {
+    if (counted.arrivals > 0) filter.setState({ query: '', label: undefined, leavingBy: undefined });
+  }, [filter, counted.arrivals]);
+
   return (
-    <View className="gap-1.5 px-gutter pb-2">
-      <View className="flex-row flex-wrap items-center gap-1.5">
+    <>
+      <View className="flex-row flex-wrap items-center gap-1.5 px-gutter pb-1.5">
         <View className="min-w-48 flex-1">
-          <SearchField key={searchesDropped} testID="list-search" onSearch={(query) => filter.setState({ query })} />
+          <SearchField key={counted.arrivals} testID="list-search" onSearch={(query) => filter.setState({ query })} />
         </View>
-        <Button small look="tinted" label={list.handover} onPress={() => router.push(`/area/${area.id}/handover`)} />
-      </View>
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <Choices
-          label={list.sort}
-          options={AREA_SORTS.map((value) => ({ value, label: list.sorts[value], testID: `sort-${value}` }))}
-          value={area.sort}
-          onChange={(sort) => setAreaSort(notebook, area.id, sort)}
+        <Chip
+          testID="list-detail"
+          role="switch"
+          label={list.detail}
+          selected={detailed}
+          onPress={() => changeViews(notebook, () => ({ listDetail: !detailed }))}
         />
+      </View>
+      <ChipStrip>
+        <Touchable
+          testID="sort-bed"
+          aria-label={list.sortedBy(list.sorts[byBed ? 'bed' : 'round'])}
+          onPress={() =>
+            setAreaSort(
+              notebook,
+              rosters.map(({ area }) => area.id),
+              byBed ? 'round' : 'bed',
+            )
+          }
+          className="min-h-11 min-w-11 flex-row items-center gap-1 pe-1.5"
+        >
+          <Icon glyph={ArrowUpDown} tone="soft" size={15} />
+          <Text variant="label" tone="soft">
+            {list.sorts[byBed ? 'bed' : 'round']}
+          </Text>
+        </Touchable>
         <Chip
           label={list.unseen}
           aria-label={list.unseenOnly}
-          selected={unseenOnly}
-          onPress={() => filter.setState({ unseenOnly: !unseenOnly })}
-          className="ms-auto"
+          selected={!!unseen}
+          onPress={() => filter.setState({ unseen: unseen ? undefined : '1' })}
         />
-        <IconButton
-          testID="list-import"
-          icon={ClipboardPaste}
-          label={list.import}
-          onPress={() => router.push(`/area/${area.id}/import`)}
-        />
-      </View>
-    </View>
+        <FilterChips patients={patients} filter={patientFilter} onChange={(chosen) => filter.setState(chosen)} />
+      </ChipStrip>
+    </>
   );
 });

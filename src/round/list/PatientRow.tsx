@@ -5,32 +5,39 @@ import { leavingActions } from '@/patients/patient-actions';
 import { PatientLink } from '@/patients/PatientLink';
 import type { RosterEntry } from '@/patients/roster';
 import { attempt } from '@/ui/attempt';
+import { cardRow, type CardPlace } from '@/ui/Card';
+import { classes } from '@/ui/classes';
 import { Checkbox } from '@/ui/forms/Checkbox';
 import { SwipeRow, useRowSwipe } from '@/ui/lists/SwipeRows';
 import { useReadPagesAhead } from '../page/use-page-content';
+import { RowDetail } from './RowDetail';
 
-interface Props {
+interface Props extends CardPlace {
   patient: RosterEntry;
   today: string;
+  overdue: number;
+  detailed: boolean;
   seen: boolean;
   selected: boolean;
   onTick(patient: RosterEntry, seen: boolean): unknown;
   onOpen(id: string): void;
-  onReorder(id: string): void;
+  onReorder(patient: RosterEntry): void;
 }
 
 export const PatientRow = memo(function PatientRow({
   patient,
   today,
+  overdue,
+  detailed,
   seen,
   selected,
   onOpen,
   onTick,
   onReorder,
+  ...place
 }: Props): ReactNode {
   const words = useWords();
   const notebook = useNotebook();
-
   const readPagesAhead = useReadPagesAhead();
   const swipe = useRowSwipe();
   const actions = leavingActions(notebook, patient);
@@ -39,12 +46,13 @@ export const PatientRow = memo(function PatientRow({
       testID="patient-row"
       rowId={patient.id}
       actions={actions}
-      className={`flex-row rounded-card border ${selected ? 'border-accent' : 'border-line'} bg-card`}
+      className={classes('flex-row flex-wrap', cardRow(place), selected ? 'bg-accent-tint' : 'bg-card')}
     >
       <PatientLink
         patient={patient}
         today={today}
         details={[patient.diagnosis]}
+        overdue={overdue}
         muted={seen}
         aria-current={selected}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
@@ -53,13 +61,14 @@ export const PatientRow = memo(function PatientRow({
         }
         onTouchStart={() => readPagesAhead([patient.id])}
         onPress={() => swipe.absorbsPress() || onOpen(patient.id)}
-        onLongPress={() => swipe.absorbsPress() || onReorder(patient.id)}
+        onLongPress={() => swipe.absorbsPress() || onReorder(patient)}
       />
       <Checkbox
         label={words.patients.seenLabel(patient.name)}
         checked={seen}
-        onChange={(checked) => onTick(patient, checked)}
+        onChange={(checked) => swipe.absorbsPress() || onTick(patient, checked)}
       />
+      {detailed && <RowDetail patientId={patient.id} openFollowUps={patient.dueTimes.length} />}
     </SwipeRow>
   );
 });

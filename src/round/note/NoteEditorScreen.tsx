@@ -1,27 +1,23 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { NoteEditor } from '@/notes/NoteEditor';
-import { useIsWide } from '@/ui/layout';
-import { Loaded } from '@/ui/Loaded';
+import { useLiveQuery } from '@/db/use-notebook';
+import { readNotesToEdit } from '@/notes/note-queries';
+import { allOf, Loaded } from '@/ui/Loaded';
 import { useVisit } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { usePageContent } from '../page/use-page-content';
-import { RecordGlance } from './RecordGlance';
+import { useRecord } from '../page/use-page-content';
+import { NoteEditor } from './NoteEditor';
 
 export function NoteEditorScreen({ patientId, noteId }: { patientId: string; noteId: string }): ReactNode {
-  const wide = useIsWide();
   const visit = useVisit();
+  const notes = useLiveQuery({
+    key: ['notes-to-edit', patientId, noteId],
+    read: (reader) => readNotesToEdit(reader, patientId, noteId),
+    topics: [`notes:${patientId}`],
+  });
   return (
     <Screen aboveKeyboard width="wide">
-      <Loaded alone query={usePageContent(patientId)}>
-        {({ patient, notes }) => (
-          <View className="flex-1 flex-row">
-            <View className="flex-[5]">
-              <NoteEditor key={visit} patient={patient} noteId={noteId} notes={notes} />
-            </View>
-            {wide && <RecordGlance patient={patient} />}
-          </View>
-        )}
+      <Loaded alone query={allOf({ record: useRecord(patientId), notes })}>
+        {(read) => <NoteEditor key={visit} {...read} noteId={noteId} />}
       </Loaded>
     </Screen>
   );

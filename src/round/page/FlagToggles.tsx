@@ -1,16 +1,18 @@
-import Plus from 'lucide-react-native/icons/plus';
+import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { askLabels } from '@/admission/stay-actions';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName, flagLines } from '@/patients/describe';
 import { FLAG_LOOKS } from '@/patients/flag-looks';
 import { clearFlag, raiseFlag } from '@/patients/record';
-import type { PatientSummary } from '@/patients/roster';
+import type { PatientRecord } from '@/patients/use-patient';
 import { FLAG_REASONS, FLAGS, type Flag } from '@/tables/patient-fields';
 import { LIMITS } from '@/text/limits';
 import { useToday } from '@/time/use-now';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
+import { classes } from '@/ui/classes';
 import { TextPrompt } from '@/ui/forms/TextPrompt';
 import { Icon } from '@/ui/Icon';
 import { openSheet } from '@/ui/overlays/sheet';
@@ -19,7 +21,7 @@ import { TINTS } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-export function FlagToggles({ patient }: { patient: PatientSummary }): ReactNode {
+export function FlagToggles({ patient }: { patient: PatientRecord }): ReactNode {
   const words = useWords();
   const { flags, flagging } = words.patients;
   const notebook = useNotebook();
@@ -55,7 +57,7 @@ export function FlagToggles({ patient }: { patient: PatientSummary }): ReactNode
     });
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="w-full flex-row gap-1.5">
       {FLAGS.map((flag) => {
         const line = raised.find((each) => each.flag === flag)?.text;
         const { tint, icon } = FLAG_LOOKS[flag];
@@ -66,18 +68,32 @@ export function FlagToggles({ patient }: { patient: PatientSummary }): ReactNode
             testID={`flag-${flag}`}
             role="switch"
             aria-checked={!!line}
+            aria-label={line ?? flagging.offers[flag]}
             onPress={() => askReason(flag)}
-            className={`min-h-11 max-w-full flex-row items-center gap-2 rounded-card px-3.5 py-2 ${surface}`}
+            className={classes(
+              'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-card px-2.5 py-1',
+              raised.length === FLAGS.length ? 'flex-1' : 'shrink',
+              surface,
+            )}
           >
-            <View>
-              <Icon glyph={line ? icon : Plus} tone={tone} size={16} />
-            </View>
-            <Text variant="label" tone={tone} className="shrink">
-              {line ?? flagging.offers[flag]}
-            </Text>
+            <Icon glyph={icon} tone={tone} size={16} />
+            {/* Beside a flag that is raised, the other is only its icon. */}
+            {(line || raised.length === 0) && (
+              <Text variant="label" tone={tone} className="shrink">
+                {line ?? flagging.offers[flag]}
+              </Text>
+            )}
           </Touchable>
         );
       })}
+      <IconButton
+        testID="labels-edit"
+        icon={TagIcon}
+        size={16}
+        label={words.patients.labelling.title}
+        onPress={() => askLabels(notebook, patient)}
+        className="ms-auto"
+      />
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Presentation from 'lucide-react-native/icons/presentation';
+import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +15,6 @@ import { bedAndName } from '@/patients/describe';
 import { leavingActions } from '@/patients/patient-actions';
 import type { PatientSummary } from '@/patients/roster';
 import { IconButton } from '@/ui/Button';
-import { BackButton } from '@/ui/Header';
 import { openMenu } from '@/ui/overlays/menu';
 
 interface Props {
@@ -52,11 +53,12 @@ export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactN
   }
 
   return (
-    <View className="flex-row items-center gap-1.5 px-gutter pt-2">
-      {onBack && <BackButton onPress={onBack} />}
-      <View className={`flex-1 flex-row items-center ${onBack ? 'justify-center' : '-ms-3'}`}>{children}</View>
-      <IconButton icon={Share} label={page.export} onPress={exportNote} />
-      <IconButton icon={Ellipsis} label={page.options} onPress={showOptions} />
+    <View className="flex-row items-center px-2.5 pt-1">
+      {onBack && <IconButton look="quiet" icon={ArrowLeft} mirrored label={words.common.back} onPress={onBack} />}
+      <View className={`flex-1 flex-row items-center ${onBack ? 'justify-center' : ''}`}>{children}</View>
+      <IconButton look="quiet" icon={Search} label={words.search.label} onPress={() => router.push('/find')} />
+      <IconButton look="quiet" icon={Share} label={page.export} onPress={exportNote} />
+      <IconButton look="quiet" icon={Ellipsis} label={page.options} onPress={showOptions} />
     </View>
   );
 }

@@ -1,105 +1,130 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { WRITTEN_FIELDS } from '@/db/schema';
 import { EarlierVersionsButton } from '@/earlier-versions/EarlierVersionsButton';
 import { PatientFollowUps } from '@/follow-ups/PatientFollowUps';
-import { useWords } from '@/i18n/use-words';
 import { NotesSection } from '@/notes/NotesSection';
-import { LookalikeTags } from '@/patients/LookalikeTags';
 import type { RosterEntry } from '@/patients/roster';
-import { SAFETY_FIELDS, type TextField } from '@/tables/patient-fields';
+import { FLAG_REASONS, SAFETY_FIELDS, type TextField } from '@/tables/patient-fields';
 import { CARD } from '@/ui/Card';
 import { CARET_CLEARANCE } from '@/ui/layout';
-import { SectionLabel } from '@/ui/lists/Rows';
-import { Paragraphs } from '@/ui/Paragraphs';
+import type { PageSpot } from '../round-start';
 import { FlagToggles } from './FlagToggles';
-import { RecordField } from './RecordField';
+import { Investigations } from './Investigations';
+import { fieldOf, RecordField } from './RecordField';
+import { StayFacts } from './StayFacts';
 import type { PageContent } from './use-page-content';
+import { LATER_SECTIONS, useSectionScroll, type SectionInView } from './use-section-scroll';
 
-const LATER_SECTIONS = [
-  'problems',
-  'medications',
-  'investigations',
-  'procedures',
-  'consultations',
-  'hospitalCourse',
-] as const;
-/** Fields with no button of their own: the details, flag reasons, follow-ups and handover. */
+/** Fields with no button of their own: the details, flag reasons, follow-ups, results and handover. */
 const HEADER_FIELDS = [
   'name',
   'mrn',
   'bed',
   'dob',
   'diagnosis',
-  'unstableReason',
-  'followReason',
+  'labels',
+  ...Object.values(FLAG_REASONS),
   'text',
-  'summary',
-  'actionList',
-  'situationAwareness',
-  'synthesis',
+  'value',
+  ...WRITTEN_FIELDS,
 ];
 /** Two of these fit side by side on a tablet's page, and one on a phone's. */
-const TABLET_COLUMN = 'min-w-[45%] basis-[290px]';
+const COLUMN = `${CARD} min-w-[45%] max-w-full grow basis-[290px] overflow-hidden`;
+const ROW = 'border-t border-line';
+/** Where a field that is no section of its own is found. */
+const SECTION_OF: Partial<Record<string, string>> = { pmh: 'history', psh: 'history' };
+
+interface Props extends PageContent {
+  entry?: RosterEntry;
+  inView: SectionInView;
+  spot?: PageSpot;
+}
 
 export const PageSections = memo(function PageSections({
   patient,
   notes,
   followUps,
+  results,
   entry,
-}: Omit<PageContent, 'versions'> & { entry?: RosterEntry }): ReactNode {
-  const words = useWords().patients;
-  // What lies below the history is mostly off screen, so it follows a moment later.
-  const whole = useDeferredValue(true, false);
-  const { id, diagnosis, carriedOver, status } = patient;
-  const lookalikes = entry?.lookalikes ?? [];
-  const field = (name: TextField): ReactNode => (
-    <RecordField key={name} patientId={id} field={name} stored={patient[name]} carried={carriedOver.includes(name)} />
-  );
-  /** Two fields in one card, side by side where they fit. The card clips whichever hairline isn't between them. */
-  const pair = (names: readonly TextField[], width: string): ReactNode => (
-    <View className={`${CARD} overflow-hidden`}>
-      <View className="-ms-px -mt-px flex-row flex-wrap">
-        {names.map((name) => (
-          <View key={name} className={`max-w-full grow border-s border-t border-line ${width}`}>
-            {field(name)}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
+  inView,
+  spot,
+}: Props): ReactNode {
+  const { id, status } = patient;
+  const { scroller, anchor, show, reveal } = useSectionScroll(id, inView);
+  const { section, itemId } = spot ?? {};
 
+  const [laidOut, setLaidOut] = useState(!section && inView.getState().section === 'history');
+  useEffect(() => {
+    const start =
+      section === 'notes' && itemId ? 'wanted' : (SECTION_OF[section ?? ''] ?? section ?? inView.getState().section);
+    if (laidOut && (section || start !== 'history')) void show(start);
+  }, [laidOut, section, itemId, inView, show]);
+
+  // A note that has just been written is shown once its editor has gone.
+  const focused = useIsFocused();
+  const newestId = notes.newest[0]?.id;
+  const knownId = useRef(newestId);
+  useEffect(() => {
+    if (!focused || knownId.current === newestId) return;
+    knownId.current = newestId;
+    void reveal('notes');
+  }, [focused, newestId, reveal]);
+
+  const field = (name: TextField, className?: string): ReactNode => (
+    <RecordField key={name} {...fieldOf(patient, name)} className={className} />
+  );
   return (
-    <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
-      <View className="gap-2.5 px-gutter pb-6">
-        {lookalikes.length > 0 && (
-          <View className="flex-row flex-wrap gap-1.5">
-            <LookalikeTags kinds={lookalikes} />
-          </View>
-        )}
-        {!!diagnosis && (
-          <View>
-            <Paragraphs weight="strong" align="start">
-              {diagnosis}
-            </Paragraphs>
-          </View>
-        )}
+    <KeyboardAwareScrollView {...scroller} bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled">
+      <View
+        ref={anchor('content')}
+        collapsable={false}
+        onLayout={laidOut ? undefined : () => setLaidOut(true)}
+        className="flex-row flex-wrap items-start gap-x-2.5 gap-y-1.5 px-gutter pb-6"
+      >
+        <StayFacts patient={patient} lookalikes={entry?.lookalikes ?? []} />
         {status === 'active' && <FlagToggles patient={patient} />}
-        <EarlierVersionsButton patientId={id} fields={HEADER_FIELDS} />
-        {pair(SAFETY_FIELDS, 'min-w-[45%]')}
-        {followUps.length > 0 && <PatientFollowUps items={followUps} />}
-        <View className="mt-2 gap-2">
-          <SectionLabel>{words.page.history}</SectionLabel>
-          {pair(['pmh', 'psh'], TABLET_COLUMN)}
+        <View className={COLUMN}>
+          {/* The card clips whichever hairline isn't between the two. */}
+          <View className="-ms-px -mt-px flex-row flex-wrap">
+            {SAFETY_FIELDS.map((name) => field(name, 'min-w-[40%] max-w-full grow border-s border-t border-line'))}
+          </View>
+          <EarlierVersionsButton patientId={id} fields={HEADER_FIELDS} />
+          <PatientFollowUps
+            patientId={id}
+            followUps={followUps}
+            discharged={status !== 'active'}
+            wantedId={section === 'followUps' ? itemId : undefined}
+          />
+          <RecordField ref={anchor('history')} {...fieldOf(patient, 'pmh')} className={ROW} />
+          {field('psh', ROW)}
+          <View ref={anchor('notes')} collapsable={false}>
+            <NotesSection
+              patientId={id}
+              notes={notes}
+              wanted={
+                section === 'notes' && itemId
+                  ? { id: itemId, ref: anchor('wanted'), onLayout: () => show('wanted') }
+                  : undefined
+              }
+            />
+          </View>
         </View>
-        {whole && <NotesSection patientId={id} notes={notes} />}
-        <View className="flex-row flex-wrap gap-2.5">
-          {whole &&
-            LATER_SECTIONS.map((name) => (
-              <View key={name} className={`${CARD} max-w-full grow overflow-hidden ${TABLET_COLUMN}`}>
-                {field(name)}
-              </View>
-            ))}
+        <View className={COLUMN}>
+          {LATER_SECTIONS.map((name, index) =>
+            name === 'investigations' ? (
+              <Investigations key={name} ref={anchor(name)} patient={patient} results={results} />
+            ) : (
+              <RecordField
+                key={name}
+                ref={anchor(name)}
+                {...fieldOf(patient, name)}
+                className={index > 0 ? ROW : undefined}
+              />
+            ),
+          )}
         </View>
       </View>
     </KeyboardAwareScrollView>

@@ -5,16 +5,22 @@ import { classes } from '../classes';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-/** The mark alone, for a row that is itself the checkbox. */
-export function Tick({ checked }: { checked: boolean }): ReactNode {
+/** The mark alone, for a row that is itself the checkbox. `half` is paper's half-filled box. */
+export function Tick({ checked, half, square }: { checked: boolean; half?: boolean; square?: boolean }): ReactNode {
   return (
     <View
       className={classes(
-        'h-7 w-7 items-center justify-center rounded-full border-[1.5px]',
-        checked ? 'border-accent bg-accent' : 'border-outline',
+        'items-center justify-center border-[1.5px]',
+        square ? 'h-[22px] w-[22px] overflow-hidden rounded-[6px]' : 'h-7 w-7 rounded-full',
+        checked || half ? 'border-accent' : 'border-outline',
+        checked && 'bg-accent',
       )}
     >
-      {checked && <Icon glyph={Check} tone="on-accent" size={16} bold />}
+      {checked ? (
+        <Icon glyph={Check} tone="on-accent" size={16} bold />
+      ) : (
+        half && <View className="mt-auto h-1/2 w-full bg-accent" />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { classes } from '../classes';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
@@ -63,6 +63,22 @@ export function Choices<Value extends string | number | null>({
           className={fill ? 'grow' : undefined}
         />
       ))}
+    </View>
+  );
+}
+
+/** One line of chips, which scrolls sideways if they don't fit. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow items-center gap-1.5 px-gutter pb-2"
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }

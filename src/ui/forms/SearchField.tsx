@@ -10,6 +10,8 @@ import { Input, type InputHandle } from '../Input';
 
 interface Props {
   onSearch(query: string): void;
+  /** For a field that searches something other than patients. */
+  label?: string;
   testID?: string;
   ref?: Ref<InputHandle>;
 }
@@ -19,7 +21,7 @@ function ShownWhile({ condition, children }: { condition: StoreApi<boolean>; chi
   return <View className={useStore(condition) ? 'flex' : 'hidden'}>{children}</View>;
 }
 
-export const SearchField = memo(function SearchField({ onSearch, testID, ref }: Props): ReactNode {
+export const SearchField = memo(function SearchField({ onSearch, label, testID, ref }: Props): ReactNode {
   const words = useWords();
   const input = useRef<InputHandle>(null);
   const [filled] = useState(() => createStore(() => false));
@@ -43,8 +45,8 @@ export const SearchField = memo(function SearchField({ onSearch, testID, ref }: 
         ref={input}
         testID={testID}
         role="searchbox"
-        aria-label={words.search.label}
-        placeholder={words.search.field}
+        aria-label={label ?? words.search.label}
+        placeholder={label ?? words.search.field}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -46,32 +46,27 @@ interface RowProps extends ViewProps {
   actions: SwipeAction[];
 }
 
-/** A list cell's only content. Its actions follow it in from the cell's end. */
-export function SwipeRow({ rowId, actions, testID, ...row }: RowProps): ReactNode {
-  const { openId, slidingId, uncovered, sign, noteTouch } = useRowSwipe();
+/** A row whose actions slide in over its end. It stays still, so whom they concern stays in view. */
+export function SwipeRow({ rowId, actions, children, ...row }: RowProps): ReactNode {
+  const { openId, noteTouch } = useRowSwipe();
   const open = useStore(openId, (id) => id === rowId);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: slidingId.get() === rowId ? uncovered.get() * sign : 0 }],
-  }));
   return (
-    <View testID={testID} className="mb-1.5">
+    <View {...row} onStartShouldSetResponderCapture={() => noteTouch(rowId)}>
+      {children}
       {open && <Actions actions={actions} />}
-      <Animated.View style={slide} onStartShouldSetResponderCapture={() => noteTouch(rowId)}>
-        <View {...row} />
-      </Animated.View>
     </View>
   );
 }
 
 const FILL = { flex: 1, width: ACTIONS_WIDTH };
 
-function Actions({ actions }: Pick<RowProps, 'actions'>): ReactNode {
+function Actions({ actions }: { actions: SwipeAction[] }): ReactNode {
   const { uncovered, sign, close } = useRowSwipe();
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: (uncovered.get() - ACTIONS_WIDTH) * sign }] }));
   return (
-    <View className="absolute inset-y-0 end-0">
+    <View className="absolute inset-y-0 end-0 max-h-20 overflow-hidden">
       <Animated.View style={[FILL, slide]}>
-        <View className="flex-1 flex-row gap-1.5 ps-1.5">
+        <View className="flex-1 flex-row gap-1 rounded-card bg-raised p-1">
           {actions.map(({ label, icon, danger, run }) => (
             <Touchable
               key={label}

@@ -6,17 +6,16 @@ import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { useWords } from '@/i18n/use-words';
 
-export const ACTIONS_WIDTH = 172;
+export const ACTIONS_WIDTH = 160;
 const SLIDE = { duration: 160 };
 
 export interface RowSwipe {
   gesture: PanGesture;
-  /** The row that has been swiped, for React and for the UI thread. */
+  /** The row that has been swiped. */
   openId: StoreApi<string | null>;
-  slidingId: SharedValue<string | null>;
   /** How much of its actions shows. */
   uncovered: SharedValue<number>;
-  /** Which way along the screen a row slides. */
+  /** Which way along the screen they slide. */
   sign: number;
   /** Returns false, as a responder callback that only listens. */
   noteTouch(rowId: string | null): false;
@@ -26,21 +25,18 @@ export interface RowSwipe {
 }
 
 /**
- * Slides one row of a list towards its start, on the UI thread. `ReanimatedSwipeable` follows the system's direction
+ * Slides in the actions of one of a list's rows, on the UI thread. `ReanimatedSwipeable` follows the system's direction
  * and not the app's, and gives each row two gestures of its own.
  */
 export function useListSwipe(): RowSwipe {
   const sign = useWords().direction === 'rtl' ? 1 : -1;
-  const slidingId = useSharedValue<string | null>(null);
+
   const uncovered = useSharedValue(0);
   const atStart = useSharedValue(0);
 
   return useMemo(() => {
     const [openId, touchedId] = [createStore<string | null>(() => null), createStore<string | null>(() => null)];
-    function setOpen(id: string | null): void {
-      slidingId.set(id);
-      openId.setState(id);
-    }
+    const setOpen = (id: string | null): void => openId.setState(id);
     const openTouched = (): void => setOpen(touchedId.getState() ?? openId.getState());
     function slideTo(width: number): void {
       'worklet';
@@ -68,7 +64,7 @@ export function useListSwipe(): RowSwipe {
 
     const close = (): void => slideTo(0);
     return {
-      ...{ gesture, openId, slidingId, uncovered, sign, close },
+      ...{ gesture, openId, uncovered, sign, close },
       noteTouch(rowId) {
         touchedId.setState(rowId);
         if (rowId && openId.getState() && rowId !== openId.getState()) close();
@@ -80,5 +76,5 @@ export function useListSwipe(): RowSwipe {
         return open;
       },
     };
-  }, [sign, slidingId, uncovered, atStart]);
+  }, [sign, uncovered, atStart]);
 }

@@ -25,7 +25,7 @@ export function SheetView({ sheet }: { sheet: OpenSheet }): ReactNode {
   const words = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState(false);
-  const noteTyping = useCallback(() => setTyped(true), []);
+  const noteTyping = useCallback((unsaved = true) => setTyped(unsaved), []);
 
   async function dismiss(): Promise<void> {
     if (!typed || (await confirmDiscard())) sheet.close();

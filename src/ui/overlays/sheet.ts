@@ -19,8 +19,11 @@ export interface OpenSheet extends Omit<SheetRequest<unknown>, 'render'> {
 
 export const useOpenSheet = create<{ sheet: OpenSheet | null }>(() => ({ sheet: null }));
 
-/** Present inside a sheet. An input calls it on each change, so that the sheet asks before discarding the text. */
-export const SheetTypingContext = createContext<(() => void) | null>(null);
+/**
+ * Present inside a sheet. An input calls it on each change, so that the sheet asks before discarding the text. A sheet
+ * that saves and stays open calls it with false.
+ */
+export const SheetTypingContext = createContext<((unsaved?: boolean) => void) | null>(null);
 
 let lastId = 0;
 

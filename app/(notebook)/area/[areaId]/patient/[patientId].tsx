@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { RoundStart } from '@/round/round-start';
 import { RoundScreen } from '@/round/RoundScreen';
 
 export default function RoundRoute(): ReactNode {
-  const { areaId, patientId, unseen } = useLocalSearchParams<{ areaId: string; patientId: string; unseen?: string }>();
-  return <RoundScreen key={patientId} areaId={areaId} start={{ patientId, unseenOnly: !!unseen }} />;
+  const { areaId, ...start } = useLocalSearchParams<RoundStart & { areaId: string }>();
+  return <RoundScreen key={start.patientId} areaId={areaId} start={start} />;
 }

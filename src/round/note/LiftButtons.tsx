@@ -1,0 +1,136 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import type { Undo } from '@/db/notebook';
+import { useNotebook } from '@/db/use-notebook';
+import { typedTime } from '@/follow-ups/due-choices';
+import { reportSaved } from '@/follow-ups/follow-up-actions';
+import type { FollowUpContent } from '@/follow-ups/follow-up-content';
+import { addFollowUps } from '@/follow-ups/follow-up-queries';
+import { isOpen } from '@/follow-ups/follow-up-reading';
+import { useWords } from '@/i18n/use-words';
+import { bedAndName } from '@/patients/describe';
+import { addLines } from '@/patients/record';
+import { usePorts } from '@/ports/use-ports';
+import { isolate, joinFields } from '@/text/direction';
+import { fold } from '@/text/fold';
+import { asTask, liftLines, withHeadings, type LiftedLine } from '@/text/lifted-lines';
+import { LIMITS } from '@/text/limits';
+import { withoutDictationMark } from '@/text/typed-text';
+import { calendarDate, noonOn } from '@/time/calendar';
+import { describeTime } from '@/time/describe-time';
+import { BarButton } from '@/ui/BarButton';
+import { Button } from '@/ui/Button';
+import { openSheet } from '@/ui/overlays/sheet';
+import { showToast } from '@/ui/overlays/toast';
+import type { OpenRecord } from '../page/use-page-content';
+import { LinePicker } from './LinePicker';
+
+interface Props {
+  record: OpenRecord;
+  noteDate: string;
+  text(): string;
+}
+
+/** Copy a note's lines to where else they are needed, so that nothing is typed twice. */
+export function LiftButtons({ record: { patient, followUps }, noteDate, text }: Props): ReactNode {
+  const words = useWords();
+  const { lifting } = words.notes;
+  const notebook = useNotebook();
+  const { clock } = usePorts();
+
+  function pick<Outcome>(
+    title: string,
+    render: (lines: LiftedLine[], close: (outcome: Outcome) => void) => ReactNode,
+  ): Promise<Outcome | undefined> | void {
+    const lines = liftLines(withoutDictationMark(text()));
+    if (lines.length === 0) return showToast(lifting.noLines);
+    return openSheet<Outcome>({ title, subtitle: bedAndName(patient, words), render: (close) => render(lines, close) });
+  }
+
+  async function makeFollowUps(): Promise<void> {
+    const open = new Set(followUps.current.filter(isOpen).map((item) => fold(item.text)));
+    const added = await pick<FollowUpContent[]>(lifting.followUps, (lines, close) => (
+      <LinePicker
+        lines={lines.map(asTask)}
+        limit={LIMITS.followUp}
+        remarkOn={(line) => (open.has(fold(line)) ? lifting.alreadyOpen : undefined)}
+      >
+        {(chosen, submit) => {
+          const timed = chosen.map((line) => ({
+            text: line,
+            dueAt: typedTime(line, clock.now())?.toISOString() ?? null,
+          }));
+          const times = timed.flatMap(({ dueAt }) =>
+            dueAt ? describeTime(dueAt, calendarDate(clock.now()), words) : [],
+          );
+          const add = (items: FollowUpContent[]): Promise<void> =>
+            submit(() => addFollowUps(notebook, patient.id, items).then(() => close(items)));
+          return (
+            <>
+              {times.length > 0 && (
+                <Button
+                  look="tinted"
+                  label={lifting.addTimed(joinFields(times, words.direction))}
+                  onPress={() => add(timed)}
+                />
+              )}
+              <Button
+                testID="lines-add"
+                disabled={chosen.length === 0}
+                label={lifting.add(chosen.length)}
+                onPress={() => add(timed.map((item) => ({ ...item, dueAt: null })))}
+              />
+            </>
+          );
+        }}
+      </LinePicker>
+    ));
+    if (added) await reportSaved(words.followUps.added(added.length), added);
+  }
+
+  async function addToCourse(): Promise<void> {
+    const dated = (line: string): string =>
+      words.documents.labelled(words.dates.date(noonOn(noteDate)), isolate(line.trim(), words.direction));
+    const undo = await pick<Undo>(lifting.course, (lines, close) => (
+      <LinePicker
+        lines={lines.map(withHeadings)}
+        limit={LIMITS.longText}
+        remarkOn={(line) => (patient.hospitalCourse.includes(dated(line)) ? lifting.alreadyThere : undefined)}
+      >
+        {(chosen, submit) => (
+          <Button
+            testID="lines-add"
+            disabled={chosen.length === 0}
+            label={lifting.add(chosen.length)}
+            onPress={() =>
+              submit(() => addLines(notebook, patient.id, 'hospitalCourse', chosen.map(dated).join('\n')).then(close))
+            }
+          />
+        )}
+      </LinePicker>
+    ));
+    if (undo) showToast(lifting.addedToCourse, { undo });
+  }
+
+  return (
+    <>
+      {patient.status === 'active' && (
+        <BarButton
+          quiet
+          icon={ListPlus}
+          label={words.followUps.title}
+          aria-label={lifting.followUps}
+          onPress={makeFollowUps}
+        />
+      )}
+      <BarButton
+        quiet
+        icon={ScrollText}
+        label={words.patients.page.briefly.hospitalCourse}
+        aria-label={lifting.course}
+        onPress={addToCourse}
+      />
+    </>
+  );
+}
