@@ -19,7 +19,7 @@ import { isOpen, type ShownFollowUp } from './follow-up-reading';
 interface Props {
   item: ShownFollowUp;
   now: Date;
-  /** Whose it is, where the list doesn't say. */
+  /** Whose it is, in a list that is headed by time. */
   owner?: string[];
   /** For a discharged patient, who can have no open item. */
   fixed?: boolean;
@@ -34,7 +34,7 @@ export function FollowUpLine({ item, now, owner = [], fixed, className, children
   const notebook = useNotebook();
   const open = isOpen(item);
   const overdue = open && isOverdue(item.dueAt, now);
-  const facts = joinFields(shownFacts(item, now, words), words.direction);
+  const facts = joinFields(shownFacts(item, now, words, owner.length === 0), words.direction);
   return (
     <View testID={open ? 'follow-up' : 'done-follow-up'} className={classes('flex-row items-center', className)}>
       <Touchable
@@ -47,11 +47,15 @@ export function FollowUpLine({ item, now, owner = [], fixed, className, children
         <Tick square checked={!open} half={item.waiting} />
         <View
           className={classes(
-            'flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2',
+            'flex-1 flex-row flex-wrap items-baseline gap-x-2',
+            owner.length === 0 && 'justify-between',
             !open && !children && 'pe-3.5',
           )}
         >
-          <Text tone={open ? 'ink' : 'soft'} className={classes('max-w-full', !open && 'line-through')}>
+          <Text
+            tone={open ? 'ink' : 'soft'}
+            className={classes(owner.length > 0 ? 'w-full' : 'max-w-full', !open && 'line-through')}
+          >
             {item.text}
           </Text>
           {!!facts && (
@@ -65,7 +69,7 @@ export function FollowUpLine({ item, now, owner = [], fixed, className, children
             </Text>
           )}
           {owner.length > 0 && (
-            <Text variant="caption" tone="soft" className="w-full">
+            <Text variant="caption" tone="soft" className="max-w-full">
               {joinFields(owner, words.direction)}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { Banner } from '@/ui/Banner';
@@ -19,11 +20,13 @@ export function RemindersBanner({ expected }: { expected: boolean }): ReactNode 
     failed: { ...failed, onPress: () => scheduler?.reconcile() },
   }[status];
   return (
-    <Banner
-      {...notice}
-      icon={BellOff}
-      tint={status === 'failed' ? 'danger' : 'warn'}
-      action={{ label: action, onPress }}
-    />
+    <View className="pb-2">
+      <Banner
+        tint={status === 'failed' ? 'danger' : 'warn'}
+        icon={BellOff}
+        {...notice}
+        action={{ label: action, onPress }}
+      />
+    </View>
   );
 }

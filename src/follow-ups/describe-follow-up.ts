@@ -18,13 +18,18 @@ export function followUpFacts(
 }
 
 /** An item's facts for a screen, such as "Waiting" and "Overdue · Yesterday, 18:00". A document needs the full date. */
-export function shownFacts(item: Described & Pick<FollowUp, 'doneAt' | 'closure'>, now: Date, words: Words): string[] {
+export function shownFacts(
+  item: Described & Pick<FollowUp, 'doneAt' | 'closure'>,
+  now: Date,
+  words: Words,
+  saysOverdue = true,
+): string[] {
   const today = calendarDate(now);
   const when = (time: string): string =>
     isOtherDay(time, today) ? describeTime(time, today, words) : words.dates.time(new Date(time));
   if (item.closure) return [words.followUps.closedByDischarge];
   if (item.doneAt) return [words.followUps.doneAt(when(item.doneAt))];
   return followUpFacts(item, today, words, (dueAt) =>
-    isOverdue(dueAt, now) ? words.followUps.overdueSince(when(dueAt)) : when(dueAt),
+    saysOverdue && isOverdue(dueAt, now) ? words.followUps.overdueSince(when(dueAt)) : when(dueAt),
   );
 }

@@ -1,5 +1,6 @@
 import type { Patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
+import { bedText } from '@/patients/describe';
 import { describeFilter, passesFilter, rostersOf, type PatientFilter } from '@/patients/list-scope';
 import { sortPatients } from '@/patients/order';
 import type { Roster, RosterEntry } from '@/patients/roster';
@@ -76,6 +77,10 @@ export function partialFacts(
 
 export function leftOutLines(leftOut: Scoped['leftOut'], words: Words): string[] {
   return leftOut.map(({ name, areaName, bed }) =>
-    joinFields([name, `(${joinFields([areaName, bed], words.direction, ' ')})`], words.direction, ' '),
+    joinFields(
+      [name, `(${joinFields([areaName, bed && bedText({ bed }, words)], words.direction, ', ')})`],
+      words.direction,
+      ' ',
+    ),
   );
 }

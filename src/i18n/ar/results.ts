@@ -8,7 +8,7 @@ export const results: Words['results'] = {
   addOne: 'إضافة نتيجة',
   text: 'النتائج في نص واحد',
   textHint: 'هيموغلوبين 84 صفائح 76 ضغط 92/58',
-  lastLabels: 'ملء الفحوص الأخيرة',
+  lastLabels: 'آخر الفحوص',
   freeText: 'نتائج أخرى',
   save: 'حفظ النتائج',
   whenTaken: 'متى أُخذت؟',

@@ -59,7 +59,7 @@ export const followUps = {
     title: 'Follow-up due',
     channel: 'Follow-up reminders',
     gone: 'That follow-up has been deleted.',
-    off: { title: 'Reminders off', message: 'Follow-ups are listed, but won’t alert you.', action: 'Turn on' },
+    off: { title: 'Reminders off', message: 'These won’t alert you.', action: 'Turn on' },
     inexact: {
       title: 'Reminders may be late',
       message: 'Allow alarms and reminders to get them on time.',

@@ -6,7 +6,7 @@ export const results = {
   addOne: 'Add result',
   text: 'Results, as one text',
   textHint: 'Hb 84 Plt 76 BP 92/58',
-  lastLabels: 'Fill in the last labels',
+  lastLabels: 'Last labels',
   freeText: 'Other findings',
   save: 'Save results',
   whenTaken: 'When were they taken?',

@@ -6,11 +6,12 @@ import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
 import { describeTime, isOtherDay } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/forms/Choices';
-import { TextField } from '@/ui/forms/Field';
 import { onReturnKey } from '@/ui/forms/return-key';
-import type { InputHandle } from '@/ui/Input';
+import { Input, type InputHandle } from '@/ui/Input';
+import { Text } from '@/ui/Text';
 import { askTakenAt } from '../result-actions';
 import { LabelFields } from './LabelFields';
 import { Understood } from './Understood';
@@ -32,19 +33,19 @@ interface Props {
 const TEXT_BOX = { maxHeight: 140 };
 
 function EntryText({ entering: { entry, change }, onNext, ref }: Omit<Props, 'mode' | 'onMode'>): ReactNode {
-  const { results, common } = useWords();
+  const { results } = useWords();
   const [initial] = useState(entry.text);
   return (
-    <TextField
+    <Input
       ref={ref}
       testID="results-text"
       autoFocus
       multiline
       autoCorrect={false}
-      label={results.text}
+      aria-label={results.text}
       placeholder={results.textHint}
       defaultValue={initial}
-      error={entry.text.length > LIMITS.resultsEntry ? common.input.tooLong(LIMITS.resultsEntry) : undefined}
+      invalid={entry.text.length > LIMITS.resultsEntry}
       {...(onNext && { enterKeyHint: 'next', ...onReturnKey(onNext) })}
       onChangeText={(text) => change({ text })}
       style={TEXT_BOX}
@@ -61,8 +62,11 @@ export function EntryFields({ entering, mode, onMode, onNext, ref }: Props): Rea
   const takenAt = entry.pickedAt ?? entry.startedAt;
   const when = takenAt ? describeTime(takenAt, today, words) : words.results.now;
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap justify-between gap-1.5">
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Text aria-hidden variant="label" tone="soft" className="grow">
+          {words.results.title}
+        </Text>
         <Button
           small
           testID="results-time"
@@ -85,6 +89,9 @@ export function EntryFields({ entering, mode, onMode, onNext, ref }: Props): Rea
         <LabelFields ref={ref} entering={entering} onNext={onNext} />
       ) : (
         <EntryText ref={ref} entering={entering} onNext={onNext} />
+      )}
+      {entry.text.length > LIMITS.resultsEntry && (
+        <Banner tint="danger" title={words.common.input.tooLong(LIMITS.resultsEntry)} />
       )}
       <Understood entering={entering} skip={byLabel ? entry.filled.filter(({ value }) => !isBlank(value)).length : 0} />
     </View>

@@ -55,7 +55,7 @@ function Walk({ rosters, areaId, filter }: Props & { rosters: Roster[] }): React
         <PreRoundStop
           key={`${read.patient.id} ${visit}`}
           record={read}
-          caption={joinFields([...facts, mrnLabel(current.mrn, words), ...alike], words.direction)}
+          caption={joinFields([...facts, ...alike, alike.length > 0 && mrnLabel(current.mrn, words)], words.direction)}
           {...{ mode, previous, next }}
           onMode={setMode}
           onTurn={turnTo}
