@@ -231,6 +231,27 @@ export const idAlias = sqliteTable('idAlias', {
   localId: text().notNull(),
 });
 
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+
+/** How to read an imported list. `id` is a fingerprint of its headings. */
+export const listLayout = sqliteTable('listLayout', {
+  id: text().primaryKey(),
+  /** What the user has said that columns hold, by index. */
+  roles: json<Record<string, string | null>>(),
+  dateOrder: text({ enum: DATE_ORDERS }),
+  /** The area of each ward, by a fingerprint of the ward's name. */
+  wards: json<Record<string, string>>(),
+});
+
+/** Fingerprints of the cells that were last taken from a list for one patient, by role. `id` is the patient's. */
+export const listedCells = sqliteTable('listedCells', {
+  id: text().primaryKey(),
+  patientId: text().notNull(),
+  cells: json<Partial<Record<string, string[]>>>(),
+});
+
+export type ListLayout = typeof listLayout.$inferSelect;
+export type ListedCells = typeof listedCells.$inferSelect;
 export type Area = typeof area.$inferSelect;
 export type Patient = typeof patient.$inferSelect;
 export type Note = typeof note.$inferSelect;

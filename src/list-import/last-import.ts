@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Notebook, Undo } from '@/db/notebook';
-import type { Tally } from './plan/plan-import';
+import type { Tally } from './plan/plan';
 
 export interface UndoableImport {
   notebook: Notebook;

@@ -8,7 +8,7 @@ export type RefusalReason =
   | 'encoding'
   | 'notAList'
   | 'oldWorkbook'
-  | 'damagedWorkbook'
+  | 'damagedFile'
   | 'hiddenSheet'
   | 'brokenQuote'
   | 'sideBySide'

@@ -1,10 +1,13 @@
 import { TEXT_FIELDS } from '@/tables/patient-fields';
 import { ListRefusal } from './refusal';
 
-/** Free text, which several columns may feed. */
-const PROSE_ROLES = ['diagnosis', 'jobs', ...TEXT_FIELDS] as const;
+export const LONGEST_LINE = 5000;
 
-/** What a column can hold. */
+/** Free text, which several columns may feed. */
+const PROSE_ROLES = ['diagnosis', 'jobs', ...TEXT_FIELDS, 'results', 'labels', 'note', 'unplaced'] as const;
+const PROSE = new Set<string | null>(PROSE_ROLES);
+
+/** What a column can hold. `unplaced` is a patient's text that fits no field. */
 export const ROLES = [
   'name',
   'firstName',
@@ -18,6 +21,7 @@ export const ROLES = [
   'sex',
   'ward',
   'admittedOn',
+  'expectedDischargeOn',
   ...PROSE_ROLES,
 ] as const;
 
@@ -27,10 +31,21 @@ export type Role = (typeof ROLES)[number];
 export type Written = Partial<Record<Role, string>>;
 
 export type SkipReason =
-  'title' | 'headings' | 'ward' | 'footer' | 'emptyBed' | 'noName' | 'notAPatient' | 'garbled' | 'tooLong' | 'repeat';
+  | 'title'
+  | 'headings'
+  | 'ward'
+  | 'bay'
+  | 'footer'
+  | 'emptyBed'
+  | 'noName'
+  | 'notAPatient'
+  | 'garbled'
+  | 'tooLong'
+  | 'repeat'
+  | 'joined';
 
 /** A reason to leave a row out until the user ticks it. */
-export type Doubt = 'hidden' | 'struck' | 'gone' | 'shifted' | 'unclear' | 'sharedMrn';
+export type Doubt = 'hidden' | 'struck' | 'gone' | 'shifted' | 'unclear' | 'between' | 'nameOnly' | 'sharedMrn';
 
 export interface Row {
   /** Its line in the text, or its row in the sheet. */
@@ -40,11 +55,23 @@ export interface Row {
   text?: string;
   skip?: SkipReason;
   doubt?: Doubt;
+  /** A "Name:" label says that it is a patient. */
+  labelled?: boolean;
+  /** Roles that were given to text for its place alone. */
+  guessed?: Role[];
+  /** Words that are struck through, and so left out of `cells`. */
+  struck?: string[];
+  /** The cells with those words in them. */
+  whole?: string[];
+  /** What it says if it is only more about the patient above, where that differs from its cells. */
+  asPart?: Written;
 }
 
 export interface Column {
   heading: string;
   role: Role | null;
+  /** It isn't used until the user has said what it holds. */
+  asks?: boolean;
 }
 
 /** Every kind of list takes this shape before patients are read from it. */
@@ -52,8 +79,12 @@ export interface Table {
   sheet?: string;
   /** The sheets beside it that hold something, and aren't read because they are hidden. */
   hiddenSheets?: string[];
+  /** The headings of the columns that aren't read for the same reason. */
+  hiddenColumns?: string[];
   columns: Column[];
+  headingLine?: number;
   rows: Row[];
+  isMessage?: boolean;
   /** No headings were recognised, so the roles come from the look of the cells. */
   inferred?: boolean;
   /** Why it has no rows. */
@@ -75,21 +106,46 @@ export function tableOrRefusal(read: () => Table): Table {
 }
 
 export function isProse(role: Role | null): boolean {
-  return PROSE_ROLES.some((each) => each === role);
+  return PROSE.has(role);
 }
 
 export function namesSomeone(role: Role | null): boolean {
   return role === 'name' || role === 'firstName' || role === 'lastName';
 }
 
-export function valuesIn(rows: readonly Row[], column: number): string[] {
-  return rows.flatMap(({ cells, skip }) => (!skip && cells[column]) || []);
+export const hasNames = ({ columns }: Table): boolean => columns.some(({ role }) => namesSomeone(role));
+
+/** Beside a name, any of these is evidence that the name is a patient's. */
+export function showsPerson({ bed, room, mrn, dob, ageYears, sex }: Written): boolean {
+  return !!(bed || room || mrn || dob || ageYears || sex);
 }
 
-/** Gives a column its role, taking the role from any other column unless several may share it. */
-export function withRole(columns: readonly Column[], index: number, role: Role | null): Column[] {
-  return columns.map((column, at) => {
-    if (at === index) return { ...column, role };
-    return column.role === role && !isProse(role) ? { ...column, role: null } : column;
-  });
+/** Adds more about the same patient. Text goes below text, and a second value for a single field is kept as unplaced. */
+export function withPart(written: Written, part: Written): Written {
+  const sum = { ...written };
+  for (const [given, text] of Object.entries(part) as [Role, string][]) {
+    if (!text || sum[given] === text) continue;
+    const role = sum[given] && !isProse(given) ? 'unplaced' : given;
+    sum[role] = sum[role] ? `${sum[role]}\n${text}` : text;
+  }
+  return sum;
+}
+
+export function valuesIn(rows: readonly Row[], column: number): string[] {
+  return column < 0 ? [] : rows.flatMap(({ cells, skip }) => (!skip && cells[column]) || []);
+}
+
+/** The roles that the user has given to columns, by each column's index. */
+export type ChosenRoles = Readonly<Record<string, Role | null>>;
+
+/** The choices that give a column its role. Any other column loses that role, unless several may share it. */
+export function choosingRole(columns: readonly Column[], index: number, role: Role | null): ChosenRoles {
+  const losers = columns.flatMap((column, at) => (role && column.role === role && !isProse(role) ? [[at, null]] : []));
+  return { ...Object.fromEntries(losers), [index]: role };
+}
+
+export function withRoles(table: Table, roles: ChosenRoles): Table {
+  if (Object.keys(roles).length === 0) return table;
+  const columns = table.columns.map((column, at) => (at in roles ? { ...column, role: roles[at] ?? null } : column));
+  return { ...table, columns, inferred: false };
 }

@@ -1,6 +1,6 @@
 import type { Patient } from '@/db/schema';
 import { fold } from '@/text/fold';
-import { ageOf, type Aged } from './age';
+import type { Aged } from './age';
 import { mrnKeyOf } from './patient-row';
 
 export type Identity = Aged & Pick<Patient, 'name' | 'mrn'> & Partial<Pick<Patient, 'bed'>>;
@@ -30,14 +30,3 @@ export function mrnsDiffer(a: Identity, b: Identity): boolean {
 }
 
 export const birthsDiffer = (a: Identity, b: Identity): boolean => !!a.dob && !!b.dob && a.dob !== b.dob;
-
-/** Ages are near if one is missing, or if they are a year apart. */
-export function compareAges(a: Identity, b: Identity, today: string): 'same' | 'near' | 'other' {
-  if (a.dob && b.dob) return a.dob === b.dob ? 'same' : 'other';
-  const [one, other] = [a, b]
-    .map((each) => ageOf(each, today))
-    .map((age) => age && (age.unit === 'years' ? age.count : 0));
-  // With no age on either side the name is all there is, and the same list must not add its patients twice.
-  if (one === other) return 'same';
-  return one === null || other === null || Math.abs(one! - other!) === 1 ? 'near' : 'other';
-}

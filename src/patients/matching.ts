@@ -1,18 +1,8 @@
 import type { Reader } from '@/db/notebook';
 import { idAlias, patient, type Patient } from '@/db/schema';
 import { calendarDate } from '@/time/calendar';
-import {
-  birthsDiffer,
-  compareAges,
-  isPlaceholderName,
-  mrnsDiffer,
-  nameKey,
-  unpaddedMrn,
-  untitledNameKey,
-  type Identity,
-} from './identity';
-import { bedSortKeyOf } from './order';
-import { mrnKeyOf } from './patient-row';
+import { birthsDiffer, nameKey, type Identity } from './identity';
+import { Facts, inBed, matchRules, type MatchRule } from './match-rules';
 
 export type KnownPatient = Identity & Pick<Patient, 'id' | 'status' | 'dischargedAt'>;
 
@@ -26,79 +16,62 @@ export type Incoming = Identity &
 export interface Match {
   id: string;
   /** A match by name is shown for confirmation. */
-  by: 'choice' | 'id' | 'mrn' | 'name';
+  by: MatchRule['by'];
   /** Why the user must settle this match singly, with nothing chosen in advance. */
   doubt: 'differs' | 'near' | 'namesakes' | null;
 }
 
-interface Rule {
-  by: Match['by'];
-  near?: boolean;
-  candidates(person: Incoming): KnownPatient[];
+interface Shelf {
+  /** The preferred first. */
+  members: Ranked[];
+  /** Everyone before this place has been matched. */
+  next: number;
 }
 
-function lookUpBy(
-  known: readonly KnownPatient[],
-  keyOf: (each: Incoming) => string | null | undefined,
-): Rule['candidates'] {
-  const index = new Map<string | null | undefined, KnownPatient[]>();
-  for (const each of known) {
-    const key = keyOf(each);
-    if (key && !index.get(key)?.push(each)) index.set(key, [each]);
+type Ranked = Facts<KnownPatient> & { rank: number };
+
+/** Known patients under each of their keys. Looking one up costs the same among 2,000 namesakes as among none. */
+class Index {
+  private readonly shelves = new Map<string, Shelf>();
+
+  constructor(known: readonly Ranked[], keysOf: (each: Ranked) => string[]) {
+    for (const each of known) {
+      for (const key of keysOf(each)) {
+        if (!this.shelves.get(key)?.members.push(each)) this.shelves.set(key, { members: [each], next: 0 });
+      }
+    }
   }
-  return (person) => index.get(keyOf(person)) ?? [];
+
+  count(keys: readonly string[]): number {
+    return keys.reduce((total, key) => total + (this.shelves.get(key)?.members.length ?? 0), 0);
+  }
+
+  /** For each key, the first patient who isn't taken. */
+  firsts(keys: readonly string[], taken: ReadonlySet<string>): Ranked[] {
+    return keys.flatMap((key) => {
+      const shelf = this.shelves.get(key);
+      while (shelf && taken.has(shelf.members[shelf.next]?.person.id ?? '')) shelf.next += 1;
+      return shelf?.members[shelf.next] ?? [];
+    });
+  }
 }
 
-/** The surest first. Within a rule, active patients come before the last discharged. */
-function rulesOver(known: readonly KnownPatient[], knownAs: (id: string) => string[], today: string): Rule[] {
-  const lastHere = ({ status, dischargedAt }: KnownPatient): number =>
-    status === 'active' ? Number.MAX_SAFE_INTEGER : Date.parse(dischargedAt ?? '') || 0;
-  const preferred = [...known].sort((a, b) => lastHere(b) - lastHere(a));
-  const byId = new Map(known.map((each) => [each.id, each]));
-  const withIds = (ids: string[]): KnownPatient[] => ids.flatMap((id) => byId.get(id) ?? []);
-  const withMrn = lookUpBy(preferred, ({ mrn }) => mrnKeyOf(mrn));
-  const withName = lookUpBy(preferred, ({ name }) => untitledNameKey(name));
-  const mayBe = (person: Incoming): KnownPatient[] =>
-    withName(person).filter((each) => !mrnsDiffer(each, person) && compareAges(each, person, today) !== 'other');
-
-  return [
-    { by: 'choice', candidates: ({ chosenId }) => withIds(chosenId ? [chosenId] : []) },
-    { by: 'id', candidates: ({ id }) => withIds(id ? knownAs(id) : []) },
-    {
-      by: 'mrn',
-      candidates: (person) => withMrn(person).filter((each) => each.status === 'active' && sameName(each, person)),
-    },
-    { by: 'mrn', candidates: withMrn },
-    { by: 'mrn', near: true, candidates: lookUpBy(preferred, ({ mrn }) => unpaddedMrn(mrn)) },
-    {
-      by: 'name',
-      candidates: (person) =>
-        isPlaceholderName(person.name)
-          ? []
-          : mayBe(person).filter((each) => sameName(each, person) && compareAges(each, person, today) === 'same'),
-    },
-    {
-      by: 'name',
-      near: true,
-      candidates: (person) =>
-        mayBe(person).filter(
-          (each) =>
-            !isPlaceholderName(person.name) ||
-            (each.status === 'active' && (sameBed(each, person) || (each.dob && person.dob))),
-        ),
-    },
-  ];
-}
-
-const sameName = (a: Identity, b: Identity): boolean => nameKey(a.name) === nameKey(b.name);
-const sameBed = (a: Identity, b: Identity): boolean =>
-  !!a.bed && !!b.bed && bedSortKeyOf(a.bed) === bedSortKeyOf(b.bed);
-
-function doubtOf({ by, near }: Rule, found: KnownPatient, person: Incoming, contested: boolean): Match['doubt'] {
+function doubtOf({ by, near }: MatchRule, found: Facts, wanted: Facts, contested: boolean): Match['doubt'] {
   if (by === 'choice') return null;
   if (by === 'name' && contested) return 'namesakes';
   if (near) return 'near';
-  return birthsDiffer(found, person) || !sameName(found, person) ? 'differs' : null;
+  const sameName =
+    found.person.name === wanted.person.name || nameKey(found.person.name) === nameKey(wanted.person.name);
+  return birthsDiffer(found.person, wanted.person) || !sameName ? 'differs' : null;
+}
+
+/** Active patients come before the last discharged. */
+function ranked(known: readonly KnownPatient[], today: string): Ranked[] {
+  const lastHere = ({ status, dischargedAt }: KnownPatient): number =>
+    status === 'active' ? Number.MAX_SAFE_INTEGER : Date.parse(dischargedAt ?? '') || 0;
+  return [...known]
+    .sort((a, b) => lastHere(b) - lastHere(a))
+    .map((each, rank) => Object.assign(new Facts(each, today), { rank }));
 }
 
 /** The one rule for backups, share files and pasted lists. Nobody is matched twice. */
@@ -113,30 +86,40 @@ export function matchPatients(
   const knownAs = (id: string): string[] =>
     aliases.has(id) && !incomingIds.has(aliases.get(id)) ? [aliases.get(id)!, id] : [id];
   const hasLeft = ({ status }: Incoming): number => Number(status === 'discharged');
-  const activeFirst = [...incoming.entries()].sort(([, a], [, b]) => hasLeft(a) - hasLeft(b));
+  const preferred = ranked(known, today);
   const matches: (Match | null)[] = incoming.map(() => null);
   const taken = new Set<string>();
+  let open = [...incoming.entries()]
+    .filter(([, { chosenId }]) => chosenId !== null)
+    .sort(([, a], [, b]) => hasLeft(a) - hasLeft(b))
+    .map(([index, person]) => ({ index, facts: new Facts(person, today) }));
 
-  for (const rule of rulesOver(known, knownAs, today)) {
+  for (const rule of matchRules(knownAs)) {
+    if (open.length === 0) break;
+    const byId = rule.by === 'id' || rule.by === 'choice';
     // A patient whom the file holds under their own id isn't guessed to be someone else in it.
-    const isFree = ({ id }: KnownPatient): boolean =>
-      !taken.has(id) && (rule.by === 'id' || rule.by === 'choice' || !incomingIds.has(id));
-    const open = activeFirst
-      .filter(([index, { chosenId }]) => !matches[index] && chosenId !== null)
-      .map(([index, person]) => ({ index, person, candidates: rule.candidates(person).filter(isFree) }));
+    const free = preferred.filter(({ person: { id } }) => !taken.has(id) && (byId || !incomingIds.has(id)));
+    const anywhere = new Index(free, rule.filedUnder);
+    const seekers = open
+      .map((each) => ({ ...each, keys: rule.seeks(each.facts) }))
+      .filter(({ keys }) => anywhere.count(keys) > 0);
     const claims = new Map<string, number>();
-    for (const { candidates } of open) for (const { id } of candidates) claims.set(id, (claims.get(id) ?? 0) + 1);
+    for (const { keys } of seekers) for (const key of keys) claims.set(key, (claims.get(key) ?? 0) + 1);
 
     // The bed only decides which namesake is offered first.
-    for (const byBed of rule.by === 'name' ? [true, false] : [false]) {
-      for (const { index, person, candidates } of open) {
-        const found = !matches[index] && candidates.find((each) => isFree(each) && (!byBed || sameBed(each, person)));
+    for (const byBed of rule.by === 'name' && seekers.length > 0 ? [true, false] : [false]) {
+      const index = byBed ? new Index(free, (each) => inBed(rule.filedUnder(each), each)) : anywhere;
+      for (const { index: at, facts, keys } of seekers) {
+        const firsts = matches[at] ? [] : index.firsts(byBed ? inBed(keys, facts) : keys, taken);
+        const [found] = byId ? firsts : firsts.sort((a, b) => a.rank - b.rank);
         if (!found) continue;
-        taken.add(found.id);
-        const contested = candidates.length > 1 || claims.get(found.id)! > 1;
-        matches[index] = { id: found.id, by: rule.by, doubt: doubtOf(rule, found, person, contested) };
+        taken.add(found.person.id);
+        const claimants = rule.filedUnder(found).reduce((total, key) => total + (claims.get(key) ?? 0), 0);
+        const contested = anywhere.count(keys) > 1 || claimants > 1;
+        matches[at] = { id: found.person.id, by: rule.by, doubt: doubtOf(rule, found, facts, contested) };
       }
     }
+    open = open.filter(({ index }) => !matches[index]);
   }
   return matches;
 }

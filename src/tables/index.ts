@@ -1,6 +1,7 @@
 import type { OwnRow, PatientTableDeclaration, TableDeclaration } from './declaration';
 import { followUpTable } from './follow-up-table';
 import { handoverTable } from './handover-table';
+import { listedCellsTable, listLayoutTable } from './list-tables';
 import { noteTable } from './note-table';
 import {
   areaTable,
@@ -26,6 +27,8 @@ export const TABLES = {
   earlierVersion: earlierVersionTable,
   deletedId: deletedIdTable,
   idAlias: idAliasTable,
+  listLayout: listLayoutTable,
+  listedCells: listedCellsTable,
   settings: settingsTable,
 };
 

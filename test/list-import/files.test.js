@@ -3,7 +3,8 @@ import { zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import { MEGABYTE } from '@/list-import/refusal';
 import { pickList } from '@/list-import/source/pick-list';
-import { ROLES, withRole } from '@/list-import/table';
+import { choosingRole, ROLES, withRoles } from '@/list-import/table';
+import { htmlRows, wordFile, wordRows } from './documents';
 import { pick, readTable, tableOf } from './support';
 
 const LIST = 'Bed\tName\r\n1\tليلى Öz\r\n';
@@ -28,7 +29,13 @@ test.each([
   ['notAList', 0, () => Buffer.from('%PDF-1.7\xe2\xe3', 'latin1')],
   ['sideways', 0, () => Buffer.from('Name,Ana Ruiz\nBed,1\nMRN,7')],
   ['oldWorkbook', 0, () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
-  ['damagedWorkbook', 0, () => zipSync({ 'word/document.xml': Buffer.from('<a/>') })],
+  ['damagedFile', 0, () => zipSync({ 'content.xml': Buffer.from('<a/>') })],
+  ['empty', 0, () => wordFile()],
+  ['rows', 2000, () => wordFile(wordRows([['Bed', 'Name'], ...Array(2001).fill(['1', 'Ana Ruiz'])]))],
+  ['rows', 2000, () => Buffer.from(htmlRows([['Bed', 'Name'], ...Array(2001).fill(['1', 'Ana Ruiz'])]))],
+  ['columns', 200, () => Buffer.from('<table><td colspan=999999999>Name')],
+  ['notAList', 0, () => Buffer.from('<table><tr><td>'.repeat(1000))],
+  ['unpackedMegabytes', 25, () => zipSync({ 'word/document.xml': Buffer.alloc(26 * MEGABYTE) }, { level: 1 })],
   ['rows', 2000, () => Buffer.from(listOf(2001))],
   ['columns', 200, () => Buffer.from(`Bed,Name${',x'.repeat(199)}`)],
   ['rows', 2000, () => Buffer.from(`Bed,Name${',\r'.repeat(100_000)}`)],
@@ -109,8 +116,20 @@ test('the lines under one patient count towards the limit on rows', () => {
   expect(tableOf('1 - Ana Ruiz 65F - Sepsis', 'Plan: bloods\n'.repeat(2001)).refusal.reason).toBe('rows');
 });
 
-test('no bytes crash the reader', async () => {
-  const whole = await workbook();
+test.each([
+  ['workbook', workbook],
+  [
+    'Word file',
+    () =>
+      wordFile(
+        wordRows([
+          ['Bed', 'Name'],
+          ['1', 'Ana Ruiz'],
+        ]),
+      ),
+  ],
+])('no damage to a %s crashes the reader', async (_, make) => {
+  const whole = await make();
   const damaged = fc.tuple(fc.nat(whole.length - 1), fc.nat(255)).map(([at, byte]) => whole.with(at, byte));
   const cut = fc.nat(whole.length).map((length) => whole.slice(0, length));
   await fc.assert(
@@ -134,7 +153,7 @@ test('no text crashes the reader or loses a row, whatever the columns are said t
   fc.assert(
     fc.property(headings, text, fc.nat(3), fc.constantFrom(...ROLES), (top, body, column, role) => {
       const table = tableOf(top, body);
-      for (const columns of [table.columns, withRole(table.columns, column, role)]) {
+      for (const columns of [table.columns, withRoles(table, choosingRole(table.columns, column, role)).columns]) {
         const { patients, skipped } = readTable({ ...table, columns });
         const lines = [...patients, ...skipped].map(({ line }) => line).sort((a, b) => a - b);
         expect(lines).toEqual(table.rows.map(({ line }) => line));

@@ -1,4 +1,4 @@
-import { readSentence } from '@/list-import/source/sentence';
+import { readSentence } from '@/list-import/message/sentence';
 
 test.each([
   ['Sam Cole | 33M | ICU-2 | DKA', { bed: 'ICU-2', diagnosis: 'DKA' }],

@@ -9,13 +9,15 @@ const now = new Date('2027-01-07T09:00');
 export const tableOf = (...lines) => tableOrRefusal(() => textTable(lines.join('\n')));
 
 /** A reading in a form that is short to assert on. */
-export function readTable(table, answers) {
-  const reading = readList(table, { now, answers, areaNames: ['Cardiology'] });
+export function readTable(table, answers, corrections) {
+  const reading = readList(table, { now, answers, corrections, isKnownWard: (ward) => ward === 'Cardiology' });
   return {
     ...reading,
     values: reading.patients.map(({ values }) => values),
     skips: reading.skipped.map(({ line, reason }) => `${line} ${reason}`),
-    remarks: reading.patients.flatMap(({ remarks }) => remarks.map(({ role, cause }) => `${role} ${cause}`)),
+    remarks: reading.patients.flatMap(({ remarks }) => remarks.map(({ role, cause }) => `${role ?? 'text'} ${cause}`)),
+    wards: reading.patients.map(({ ward }) => ward),
+    notes: reading.patients.flatMap(({ notes }) => notes.map(({ text }) => text)),
     doubts: reading.patients.map(({ doubt }) => doubt),
   };
 }

@@ -4,10 +4,11 @@ import { orderAndAge } from './002-order-and-age';
 import { ancestry } from './003-ancestry';
 import { labelsAndResults } from './004-labels-and-results';
 import { searchKeys } from './005-search-keys';
+import { listMemory } from './006-list-memory';
 import type { Migration } from './migration';
 
 /** Entry N takes the schema from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: Migration[] = [createTables, orderAndAge, ancestry, labelsAndResults, searchKeys];
+export const MIGRATIONS: Migration[] = [createTables, orderAndAge, ancestry, labelsAndResults, searchKeys, listMemory];
 
 export async function schemaVersion({ execute }: Pick<Writer, 'execute'>): Promise<number> {
   const [row] = await execute('PRAGMA user_version');

@@ -1,6 +1,6 @@
 import type { Words } from '../words';
 import { count, genitive, numeral } from './count';
-import { CHARACTER, COLUMN, FOLLOW_UP, LINE, OPEN_FOLLOW_UP, PATIENT, ROW, WARNING } from './nouns';
+import { CHARACTER, COLUMN, LINE, OPEN_FOLLOW_UP, PATIENT, ROW, WARNING } from './nouns';
 
 type ListImport = Words['listImport'];
 
@@ -25,9 +25,11 @@ export const listImport: ListImport = {
     'الصق جدولًا، أو أسطرًا مثل هذه:\n\nسرير 2 سامي خالد 67 ذكر، التهاب رئوي\nسرير 3 منى عادل 45 أنثى، حماض كيتوني',
   paste: 'لصق',
   pick: 'اختيار ملف',
-  hint: 'انسخ الصفوف من جدول بيانات أو نظام المستشفى أو رسالة، أو اختر ملف xlsx أو CSV أو TSV أو ملفًا نصيًا. سترى كل تغيير قبل تنفيذه، ولا يغادر شيء هذا الجهاز.',
+  hint: 'انسخ جدولًا أو رسالة، أو اختر ملف xlsx أو وورد أو CSV أو ملفًا نصيًا. سترى كل تغيير قبل تنفيذه، ولا يغادر شيء هذا الجهاز.',
   emptyClipboard: 'لا نص في الحافظة. انسخ القائمة أولًا.',
   waiting: { title: 'تظهر التغييرات هنا', message: 'الصق قائمة أو اختر ملفًا لترى ما سيتغير.' },
+  pastedTable: 'جدول ملصق',
+  hiddenColumns: (headings) => `لا تُقرأ الأعمدة المخفية: ${headings}`,
   sheet: 'الورقة المراد استيرادها',
   hiddenSheets: {
     title: (names) => `لا تُقرأ الأوراق المخفية: ${names}`,
@@ -39,14 +41,13 @@ export const listImport: ListImport = {
     rows: (limit) => `فيها أكثر من ${genitive(limit, ROW)}. استوردها على دفعات.`,
     columns: (limit) => `فيها أكثر من ${genitive(limit, COLUMN)}. انسخ ما تحتاج إليه فقط.`,
     megabytes: (limit) => `حجم القائمة يتجاوز ${limit} ميغابايت. انسخ الصفوف التي تحتاج إليها فقط.`,
-    unpackedMegabytes: (limit) =>
-      `حجم المصنّف بعد فك ضغطه يتجاوز ${limit} ميغابايت. احفظ ورقة القائمة وحدها، أو انسخ صفوفها.`,
+    unpackedMegabytes: (limit) => `حجم الملف بعد فك ضغطه يتجاوز ${limit} ميغابايت. احفظ القائمة وحدها، أو انسخ صفوفها.`,
     empty: () => 'ليس فيها شيء.',
     encoding: () =>
       'الملف ليس نصًا بترميز UTF-8، وقد تتشوه الأسماء. احفظه بصيغة CSV UTF-8 أو xlsx، أو انسخ صفوفه والصقها.',
-    notAList: () => 'الملف ليس قائمة بصيغة xlsx أو CSV أو TSV أو نص عادي. افتحه وانسخ الصفوف والصقها.',
+    notAList: () => 'الملف ليس قائمة بصيغة xlsx أو وورد أو CSV أو نص عادي. افتحه وانسخ الصفوف والصقها.',
     oldWorkbook: () => 'هذا ملف Office قديم أو محمي بكلمة مرور. احفظه بصيغة xlsx دون كلمة مرور، أو انسخ صفوفه والصقها.',
-    damagedWorkbook: () => 'الملف تالف أو ليس مصنّف xlsx. احفظه من جديد بصيغة xlsx أو CSV UTF-8.',
+    damagedFile: () => 'الملف تالف أو ليس ملف xlsx أو وورد. احفظه من جديد، أو انسخ صفوفه والصقها.',
     hiddenSheet: () => 'كل الأوراق التي فيها بيانات مخفية. أظهر ورقة القائمة واحفظ المصنّف ثم اختره من جديد.',
     brokenQuote: (line) => `في السطر ${line} علامة اقتباس غير مغلقة، وقد تتداخل الصفوف. أغلقها أو احذفها.`,
     sideBySide: () => 'فيها قائمتان متجاورتان. انسخ كل واحدة والصقها على حدة.',
@@ -64,7 +65,10 @@ export const listImport: ListImport = {
     later: (date) => `هذا القرن: ${date}`,
   },
 
+  taken: { title: 'متى أُخذت النتائج؟', hint: 'تسري إجابتك على كل نتيجة لا تذكر القائمة تاريخها.' },
+
   columns: {
+    question: (heading) => `ما محتوى العمود «${heading}»؟`,
     title: 'الأعمدة',
     numbered: (position) => `العمود ${position}`,
     unused: 'غير مستخدم',
@@ -80,6 +84,9 @@ export const listImport: ListImport = {
     admittedOn: 'تاريخ الدخول',
     diagnosis: 'التشخيص',
     jobs: 'المهام',
+    results: 'النتائج',
+    note: 'ملاحظة',
+    unplaced: 'نص بلا حقل',
   },
   wards: {
     title: 'وجهة كل جناح',
@@ -89,6 +96,7 @@ export const listImport: ListImport = {
   },
 
   sections: {
+    safety: 'الحساسية والإنعاش',
     unsure: 'للمراجعة · لن تُستورد حتى تقرر',
     back: 'عودة بعد التخريج · حدّد لإعادة الإدخال',
     changed: 'سجلات تغيّرت',
@@ -99,6 +107,7 @@ export const listImport: ListImport = {
     skipped: 'أسطر متروكة',
   },
   counts: {
+    safety: labelled('تغيّر في الحساسية أو الإنعاش'),
     unsure: labelled('للمراجعة'),
     back: labelled('عودة'),
     changed: labelled('تغيير'),
@@ -115,23 +124,54 @@ export const listImport: ListImport = {
   looseEnds: (open, texts) => `يؤدي التخريج إلى إغلاق ${genitive(open, OPEN_FOLLOW_UP)}: ${texts}`,
   move: 'نقل',
   fromTo: (from, to) => `من ${from} إلى ${to}`,
-  repeatedJobs: (jobs) => `تم ترك ${genitive(jobs, FOLLOW_UP)} منعًا للتكرار`,
-  difference: { held: (value) => `لديك: ${value}`, listed: (value) => `تغيير إلى: ${value}` },
+  includeNames: 'تحديد كل من ذُكر اسمه فقط',
+  jobs: {
+    open: 'مفتوحة بالفعل',
+    done: (job) => `أُنجزت المتابعة «${job}». حدّدها لإضافتها من جديد.`,
+    earlierStay: (job) => `أُغلقت المتابعة «${job}» في تنويم سابق. حدّدها لإضافتها من جديد.`,
+  },
+  unplaced: 'لا يناسب هذا النص أي حقل، فيُحفظ في ملاحظة. تأكد من أنه يخص هذا المريض.',
+  noteTitle: 'من القائمة',
+  difference: {
+    held: (value) => `لديك: ${value}`,
+    listed: (value) => `في القائمة: ${value}`,
+    joined: 'راجع النص المدمج',
+  },
+  ways: { keep: 'إبقاء', replace: 'استبدال', below: 'إضافة أسفله' },
+  wholeColumns: 'للعمود كله',
+  differsFor: (field, patients) => `${field}: اختلاف لدى ${genitive(patients, PATIENT)}`,
   match: {
     byName: (patient) => `تطابق بالاسم فقط مع ${patient}`,
-    byMrn: (patient) => `يختلف الاسم أو تاريخ الميلاد لهذا الرقم الطبي. لديك ${patient}`,
+    differs: (patient) => `يختلف الاسم أو تاريخ الميلاد لهذا الرقم الطبي. لديك ${patient}`,
+    near: (patient) => `يكاد يطابق سجل ${patient}`,
+    namesakes: (patient) => `يحمل هذا الاسم أكثر من مريض. قد يكون هذا سجل ${patient}`,
+    namesake: (patient) => `لديك مريض بهذا الاسم: ${patient}`,
+    chosen: (patient) => `اخترت سجل ${patient}`,
     question: (name) => `هل سجل ${name} للشخص نفسه؟`,
     same: 'الشخص نفسه',
     other: 'شخص آخر',
   },
-  namesake: (patient) => `هذا الاسم موجود لديك، برقم طبي أو عمر مختلف: ${patient}`,
+  correct: {
+    action: 'تصحيح',
+    edit: 'تعديل الحقول',
+    moreFields: 'حقول أخرى',
+    bringBack: 'جعله مريضًا',
+    join: (name) => `ضمه إلى ${name} أعلاه`,
+    record: 'اختيار السجل المطابق',
+    ward: 'تغيير الجناح',
+    wardHeading: 'جعله عنوان جناح',
+    bayHeading: 'جعله عنوان غرفة',
+    reset: 'قراءته كما كُتب',
+  },
   line: (line) => `السطر ${line}`,
   doubts: {
     hidden: 'هذا الصف مخفي في المصنّف.',
-    struck: 'هذا الصف مشطوب كله أو بعضه.',
+    struck: 'اسم هذا المريض مشطوب.',
     gone: 'يبدو من القائمة أن هذه الحالة غادرت.',
     shifted: 'خلايا هذا الصف لا تطابق الأعمدة، وقد يقع بعضها في غير مكانه أو لا يُستخدم.',
     unclear: 'قد لا يخص هذا السطر مريضًا، أو قد يتضمن الاسم كلمات أخرى.',
+    between: 'قد يخص السرير أو الرقم هنا المريض السابق أو التالي.',
+    nameOnly: 'لم يُذكر سرير أو رقم طبي أو عمر أو جنس، فقد لا يكون هذا مريضًا.',
     sharedMrn: 'هذا الرقم الطبي مذكور لشخص مختلف في صف آخر.',
   },
   skipped: (line, reason) => `السطر ${line}: ${reason}`,
@@ -139,6 +179,8 @@ export const listImport: ListImport = {
     title: 'عنوان',
     headings: 'عناوين الأعمدة',
     ward: 'عنوان جناح',
+    bay: 'عنوان غرفة',
+    joined: 'ضُمّ إلى المريض أعلاه',
     footer: 'مجموع أو تذييل',
     emptyBed: 'سرير شاغر',
     noName: 'دون اسم',
@@ -148,6 +190,7 @@ export const listImport: ListImport = {
     repeat: 'سجل مكرر، فيظهر مرة واحدة',
   },
   remark: (field, value, sentence) => `${field} «${value}»: ${sentence}`,
+  remarkedText: 'النص',
   remarks: {
     unreadable: 'تعذّرت قراءة هذه القيمة، فلن تُحفظ.',
     tooLong: (limit) => `تزيد هذه القيمة على ${genitive(limit, CHARACTER)}، فلن تُحفظ.`,
@@ -156,7 +199,16 @@ export const listImport: ListImport = {
     hijri: 'لا تُحوَّل التواريخ الهجرية، فلن يُحفظ هذا التاريخ.',
     rounded: 'قرّب برنامج الجداول هذا الرقم، فلن يُحفظ. اجعل تنسيق العمود نصًا، أو اختر ملف xlsx.',
     monthsOrMale: 'قد تعني هذه القيمة «أشهر» أو «ذكر»، فلن تُحفظ.',
-    infant: 'يُحفظ العمر بالسنوات الكاملة. أضف تاريخ الميلاد ليظهر بالأشهر أو الأيام.',
+    becameDate: 'حوّل برنامج الجداول هذه القيمة إلى تاريخ، فلن تُحفظ. صحّحها، أو اجعل تنسيق العمود نصًا.',
+    struck: 'هذا النص مشطوب، فلن يُحفظ.',
+    ticked: 'وُضعت في القائمة علامة الإنجاز على هذه المهمة، فلن تُضاف.',
+    guessed: 'لم تذكر القائمة عنوانًا لهذا النص. تأكد من أنه في الحقل الصحيح.',
+    carriedOn: 'هذا الصف دون اسم. تأكد من أنه يخص هذا المريض.',
+    fromAbove: 'أُخذت هذه القيمة من صف أعلى. تأكد من أنها تخص هذا المريض أيضًا.',
+    maybeHeading: 'إن كان هذا السطر أعلاه اسم جناح آخر، فاجعله عنوان جناح.',
+    maybeTwin: 'في صف آخر البيانات نفسها. سيُضاف الاثنان، فألغِ تحديد أحدهما إن كانا مريضًا واحدًا.',
+    mentionsAllergy: 'يذكر هذا النص حساسية، ولن يُحفظ في حقل الحساسية.',
+    mentionsResus: 'يذكر هذا النص الإنعاش، ولن يُحفظ في حقل حالة الإنعاش.',
     ageDisagrees: 'لا يتفق هذا مع تاريخ الميلاد، وتاريخ الميلاد هو ما سيُحفظ.',
     maybeSwapped: 'ربما بدّل برنامج الجداول بين اليوم والشهر. تحقق من هذا التاريخ.',
     maybeAdmission: 'تأكد من أن هذا ليس تاريخ الدخول.',
@@ -164,7 +216,11 @@ export const listImport: ListImport = {
     repeated: 'وردت هذه القيمة في صف آخر للشخص نفسه، ولن تُحفظ.',
   },
 
-  allergiesUnticked: (patients) => `تختلف الحساسية لدى ${genitive(patients, PATIENT)}.`,
+  notTaken: {
+    allergies: (patients) => `تختلف الحساسية لدى ${genitive(patients, PATIENT)}.`,
+    resusStatus: (patients) => `تختلف حالة الإنعاش لدى ${genitive(patients, PATIENT)}.`,
+  },
+  keepRecords: 'إبقاء سجلاتي كما هي',
   leftOut: (patients) => `تم استبعاد ${genitive(patients, PATIENT)}.`,
   answerFirst: 'أجب عن السؤال أعلاه',
   upToDate: 'لا تغييرات',

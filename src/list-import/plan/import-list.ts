@@ -1,10 +1,15 @@
 import type { Notebook } from '@/db/notebook';
+import type { Words } from '@/i18n/words';
 import { lastImport, offerUndo, type UndoableImport } from '../last-import';
 import { applyPlan } from './apply-plan';
-import { tallyOf, type Plan } from './plan-import';
+import { tallyOf, type Plan } from './plan';
 
 /** Writes a plan in one transaction, and offers to undo it until the next edit, which undoing could wipe out. */
-export async function importList(notebook: Notebook, areaId: string, plan: Plan): Promise<void> {
+export async function importList(notebook: Notebook, areaId: string, plan: Plan, words: Words): Promise<void> {
+  // With no patient to change, only how the list is read is remembered.
+  if (!Object.values(tallyOf(plan)).some(Boolean)) {
+    return void (await notebook.write((writer) => applyPlan(writer, plan, words), ['settings']));
+  }
   let offer: UndoableImport | undefined;
   /** Since the import began, its own included. */
   let writes = -Infinity;
@@ -21,7 +26,7 @@ export async function importList(notebook: Notebook, areaId: string, plan: Plan)
   try {
     const reverse = await notebook.write((writer) => {
       writes = 0;
-      return applyPlan(writer, plan);
+      return applyPlan(writer, plan, words);
     });
     const undo = (): Promise<void> =>
       notebook.write(async (writer) => {

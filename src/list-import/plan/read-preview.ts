@@ -1,61 +1,120 @@
-import { eq } from 'drizzle-orm/sql';
+import { and, eq, not, or } from 'drizzle-orm/sql';
 import { readAreas } from '@/areas/area-queries';
 import { isAmong } from '@/db/batches';
 import type { Reader } from '@/db/notebook';
 import { followUp, patient, type Area, type Patient } from '@/db/schema';
 import { readMatches, type Match } from '@/patients/matching';
 import { SUMMARY_COLUMNS, type PatientSummary } from '@/patients/roster';
+import { calendarDate } from '@/time/calendar';
 import type { DateAnswers } from '../read/date-columns';
+import type { Corrections } from '../read/entries';
 import { readList, type Reading } from '../read/read-list';
-import type { Table } from '../table';
+import { withRoles, type ChosenRoles, type Table } from '../table';
+import type { HeldJob } from './additions';
+import { destinationKey } from './destinations';
+import { readCellMemories, readLayout, type CellMemory, type Layout } from './list-memory';
+
+/** What the user has said about how the list reads. */
+export interface Readings {
+  roles?: ChosenRoles;
+  answers?: DateAnswers;
+  corrections?: Corrections;
+}
 
 export interface KnownMatch extends Match {
   record: Patient;
-  /** The texts of all their follow-ups, open or done. */
-  jobs: string[];
+  jobs: HeldJob[];
+  taken: CellMemory;
 }
 
-export type ActivePatient = PatientSummary & { openJobs: string[] };
+export type ActivePatient = PatientSummary & Pick<Patient, 'mrnKey'> & { openJobs: string[] };
 
 /** A list as it reads, beside everything in the notebook that bears on it. */
 export interface Preview extends Reading {
+  today: string;
+  /** With the roles that are remembered or chosen. */
+  table: Table;
+  answers: DateAnswers;
+  layout: Layout & { known: boolean };
   areas: Area[];
   /** One for each listed patient. */
   matches: (KnownMatch | null)[];
   active: ActivePatient[];
 }
 
-function textsByPatient(rows: readonly { patientId: string; text: string }[]): Map<string, string[]> {
-  const texts = new Map<string, string[]>();
-  for (const { patientId, text } of rows) if (!texts.get(patientId)?.push(text)) texts.set(patientId, [text]);
-  return texts;
+async function readJobs({ db }: Reader, ids: readonly string[]): Promise<Map<string, HeldJob[]>> {
+  const { patientId, text, status, closure } = followUp;
+  const rows = await db
+    .select({ patientId, text, status, closure })
+    .from(followUp)
+    .where(or(isAmong(patientId, ids), eq(status, 'open')));
+  const jobs = new Map<string, HeldJob[]>();
+  for (const row of rows) if (!jobs.get(row.patientId)?.push(row)) jobs.set(row.patientId, [row]);
+  return jobs;
 }
 
-export async function readPreview(reader: Reader, table: Table, answers: DateAnswers): Promise<Preview> {
+export async function readPreview(
+  reader: Reader,
+  found: Table,
+  { corrections = {}, ...said }: Readings,
+): Promise<Preview> {
   const { db, now } = reader;
   const areas = await readAreas(reader);
-  const reading = readList(table, { now, answers, areaNames: areas.map(({ name }) => name) });
-  const identities = reading.patients.map(({ values }) => ({ mrn: null, dob: null, ageYears: null, ...values }));
-  const matches = await readMatches(reader, identities);
-  const ids = matches.flatMap((match) => match?.id ?? []);
+  const remembered = await readLayout(reader, found);
+  const roles = { ...remembered.roles, ...said.roles };
+  const table = withRoles(found, roles);
+  const answers = { ...(remembered.dateOrder && { order: remembered.dateOrder }), ...said.answers };
+  const wardKeys = new Set([...areas.map(({ name }) => destinationKey(name)), ...Object.keys(remembered.wards)]);
+  const reading = readList(table, {
+    now,
+    answers,
+    corrections,
+    isKnownWard: (ward) => wardKeys.has(destinationKey(ward)),
+  });
 
-  const jobs = () => db.select({ patientId: followUp.patientId, text: followUp.text }).from(followUp);
-  const theirJobs = textsByPatient(await jobs().where(isAmong(followUp.patientId, ids)));
-  const openJobs = textsByPatient(await jobs().where(eq(followUp.status, 'open')));
-  const records = await db.select().from(patient).where(isAmong(patient.id, ids));
-  const recordsById = new Map(records.map((record) => [record.id, record]));
-  const active = await db
-    .select(SUMMARY_COLUMNS)
+  const matches = await readMatches(
+    reader,
+    reading.patients.map(({ values, line }) => ({
+      mrn: null,
+      dob: null,
+      ageYears: null,
+      ...values,
+      chosenId: corrections[line]?.recordId,
+    })),
+  );
+  const ids = matches.flatMap((match) => match?.id ?? []);
+  const jobs = await readJobs(reader, ids);
+  const memories = await readCellMemories(reader, ids);
+  const records = new Map(
+    (await db.select().from(patient).where(isAmong(patient.id, ids))).map((row) => [row.id, row]),
+  );
+  const others = await db
+    .select({ ...SUMMARY_COLUMNS, mrnKey: patient.mrnKey })
     .from(patient)
-    .where(eq(patient.status, 'active'))
+    .where(and(eq(patient.status, 'active'), not(isAmong(patient.id, ids))))
     .orderBy(patient.areaId, patient.roundPosition);
+  const openJobsOf = (id: string): string[] =>
+    jobs.get(id)?.flatMap(({ status, text }) => (status === 'open' ? text : [])) ?? [];
 
   return {
     ...reading,
+    today: calendarDate(now),
+    table,
+    answers,
+    layout: { ...remembered, roles, dateOrder: reading.orderShown ?? answers.order ?? null },
     areas,
     matches: matches.map(
-      (match) => match && { ...match, record: recordsById.get(match.id)!, jobs: theirJobs.get(match.id) ?? [] },
+      (match) =>
+        match && {
+          ...match,
+          record: records.get(match.id)!,
+          jobs: jobs.get(match.id) ?? [],
+          taken: memories.get(match.id) ?? {},
+        },
     ),
-    active: active.map((each) => ({ ...each, openJobs: openJobs.get(each.id) ?? [] })),
+    active: [...others, ...[...records.values()].filter(({ status }) => status === 'active')].map((each) => ({
+      ...each,
+      openJobs: openJobsOf(each.id),
+    })),
   };
 }

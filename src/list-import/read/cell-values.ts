@@ -1,16 +1,6 @@
 import { fold, foldCode, westernDigits } from '@/text/fold';
 import type { Written } from '../table';
 
-const MOST_NAME_WORDS = 7;
-const NAME_PARTICLE = /^((al|el|d|l)['’-].+|al|el|bin|bint|ibn|abu|abd|van|von|de[lnr]?|d[aiu]|d[ao]s|l[ae]|of|y)$/;
-
-/** Two or more words that start with a capital, in scripts that have them. */
-export function looksLikeName(text: string): boolean {
-  const words = text.split(/\s+/);
-  const fits = (word: string): boolean => /^["“(]?[\p{Lu}\p{Lo}\p{N}]/u.test(word) || NAME_PARTICLE.test(word);
-  return words.length > 1 && words.length <= MOST_NAME_WORDS && words.every(fits) && !/[!?؟]/.test(text);
-}
-
 /** What is left of letters that an earlier program saved or opened in the wrong encoding. */
 export function isGarbled(text: string): boolean {
   return /\ufffd|\?{3}|\p{L}\?\p{L}|[ÃÄÅØÙ][\u0080-\u00bf]/u.test(text);
@@ -47,10 +37,10 @@ export function wholeName({ name = '', firstName = '', middleName = '', lastName
 export function wholeBed(written: Written): string {
   const [room = '', bed = ''] = [written.room, written.bed].map((text = '') =>
     plainCode(text)
-      .replace(/^(bed|سرير) +/i, '')
+      .replace(/^(bed|bay|سرير) +/i, '')
       .replace(/\s+/g, ' '),
   );
-  if (!room || !bed) return room || bed;
+  if (!room || !bed) return bed || (/^bay /i.test(written.room ?? '') ? written.room! : room);
   const [roomKey, bedKey] = [foldCode(room), foldCode(bed)];
   const boundary = bedKey.slice(roomKey.length - 1, roomKey.length + 1);
   return bedKey.startsWith(roomKey) && /\D/.test(boundary) ? bed : `${room}-${bed}`;
@@ -74,7 +64,7 @@ function withoutNumbering(text: string): string {
 /** Lines, semicolons, bullets, empty boxes and numbering separate jobs. A comma doesn't: "If K > 6, call". */
 export function splitJobs(text: string): string[] {
   return withoutNumbering(text)
-    .split(/[\n;؛•☐□]|\[ ?\]/)
-    .map((job) => job.trim().replace(/^[-–*] +/, ''))
+    .split(/[\n;؛•☐□]|\[ ?\]|(?=\[x\] \S|[☑☒] \S)/i)
+    .map((job) => job.trim().replace(/^[-–*·]\s+/, ''))
     .filter((job) => !isPlaceholder(job));
 }

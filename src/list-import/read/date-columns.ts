@@ -1,12 +1,16 @@
-import { valuesIn, type Table } from '../table';
+import { subDays } from 'date-fns/subDays';
+import { calendarDate, noonOn } from '@/time/calendar';
+import type { Column, Written } from '../table';
 import { spellingsOf, type DateOrder, type DateParts, type Spellings } from './date-spellings';
 
-export const DATE_ROLES = ['dob', 'admittedOn'] as const;
+export const DATE_ROLES = ['dob', 'admittedOn', 'expectedDischargeOn'] as const;
 
 export type DateRole = (typeof DATE_ROLES)[number];
 
 /** A two-digit year of birth is in doubt while someone born in the earlier century could be alive. */
 const OLDEST_LIKELY = 110;
+/** Among results, "5/5" with no year is a date only if it is this recent. */
+const RECENT_DAYS = 90;
 
 export interface DateAnswers {
   order?: 'dayFirst' | 'monthFirst';
@@ -41,17 +45,20 @@ function halfConverted(values: readonly Spellings[]): boolean {
 /** Reads each date in the light of its whole column, and collects what only the user can settle. */
 export class DateColumns {
   readonly questions: DateQuestions = {};
+  readonly orderShown: DateAnswers['order'];
   private readonly orders: Partial<Record<DateRole, DateOrder>> = {};
   private readonly suspect = new Set<DateRole>();
+  private readonly spellings = new Map<string, Spellings>();
 
   constructor(
-    { columns, rows }: Table,
+    columns: readonly Column[],
+    rows: readonly Written[],
     private readonly answers: DateAnswers,
-    private readonly today: string,
+    readonly today: string,
   ) {
     const shown = DATE_ROLES.map((role) => {
       const index = columns.findIndex((column) => column.role === role);
-      const values = valuesIn(rows, index).map(spellingsOf);
+      const values = rows.flatMap((row) => (row[role] ? this.spell(row[role]) : []));
       if (halfConverted(values)) this.suspect.add(role);
       return ordersShown(columns[index]?.heading ?? '', values);
     });
@@ -59,6 +66,25 @@ export class DateColumns {
       const orders = shown[index]!.length > 0 ? shown[index]! : shown.flat();
       if (orders.length === 1) this.orders[role] = orders[0];
     }
+    const [order, ...others] = new Set(shown.flat());
+    this.orderShown = order !== 'yearFirst' && others.length === 0 ? order : undefined;
+  }
+
+  private spell(written: string): Spellings {
+    if (!this.spellings.has(written)) this.spellings.set(written, spellingsOf(written));
+    return this.spellings.get(written)!;
+  }
+
+  /** The day on which a result was taken, if `written` can be one. */
+  readTaken(written: string): string | null | undefined {
+    const { certain, dayFirst, monthFirst } = this.spell(written);
+    const earliest = calendarDate(subDays(noonOn(this.today), RECENT_DAYS));
+    const order = this.orderShown ?? this.answers.order;
+    const days = [certain, order !== 'monthFirst' && dayFirst, order !== 'dayFirst' && monthFirst].flatMap((parts) => {
+      const day = parts && this.latest('admittedOn', parts);
+      return day && day <= this.today && (parts.year !== undefined || day >= earliest) ? day : [];
+    });
+    return new Set(days).size > 1 ? this.read('admittedOn', written) : days[0];
   }
 
   mayBeSwapped(role: DateRole, written: string): boolean {
@@ -67,7 +93,7 @@ export class DateColumns {
 
   /** Null if it is no date, and undefined while it waits for an answer. */
   read(role: DateRole, written: string, age?: number): string | null | undefined {
-    const spellings = spellingsOf(written);
+    const spellings = this.spell(written);
     const { certain, dayFirst, monthFirst } = spellings;
     const settled = this.orders[role];
     let parts = certain ?? (settled && spellings[settled]) ?? dayFirst ?? monthFirst;
@@ -88,10 +114,13 @@ export class DateColumns {
     return role === 'dob' && parts.year! < 100 ? this.inItsCentury(written, date, age) : date;
   }
 
-  /** Completes a missing or two-digit year with the latest one that fits. */
+  /** Completes a missing or two-digit year with the latest one that fits, or for a discharge the nearest. */
   private latest(role: DateRole, { year, month, day }: DateParts): string {
     const thisYear = Number(this.today.slice(0, 4));
     const inYear = (full: number): string => [full, month, day].map((part) => String(part).padStart(2, '0')).join('-');
+    if (year === undefined && role === 'expectedDischargeOn') {
+      return inYear(thisYear + Math.round((Number(this.today.slice(5, 7)) - month) / 12));
+    }
     if (year === undefined) return inYear(inYear(thisYear) > this.today ? thisYear - 1 : thisYear);
     if (year >= 100) return inYear(year);
     const recent = thisYear - (thisYear % 100) + year;

@@ -34,8 +34,8 @@ const MONTHS = [
   'dec|december|ديسمبر|كانونالاول|دجنبر',
 ].map((names) => names.split('|'));
 
-const TIME_OF_DAY = /(t| |, | at )\d{1,2}:\d\d.*$/;
-const FILLER = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b|\(.*\)|م$/g;
+const TIME_OF_DAY = /(t| |, | at )\d{1,2}:\d\d[\d:.]* ?([ap]\.?m\.?|[صم])? ?(z|utc|gmt|bst)?([+-][\d:]+)?$/;
+const FILLER = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b|\bof\b|\(.*\)|م$/g;
 
 function existing(candidates: Partial<Record<keyof Spellings, (string | undefined)[]>>): Spellings {
   const spellings: Spellings = {};

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
+import { SAFETY_FIELDS } from '@/tables/patient-fields';
 import { Button } from '@/ui/Button';
 import { useDiscardQuestion } from '@/ui/forms/use-discard-question';
 import { useIsWide } from '@/ui/layout';
@@ -11,10 +12,12 @@ import { hideToast } from '@/ui/overlays/toast';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { importList } from '../plan/import-list';
-import { tallyOf, type Plan } from '../plan/plan-import';
-import { ListQuestions } from './ListQuestions';
+import { tallyOf, type Plan } from '../plan/plan';
+import { joinProblem } from '../plan/ways';
+import { ListNotices } from './ListNotices';
 import { ListSettings } from './ListSettings';
 import { PreviewList } from './PreviewList';
+import { hasOpenQuestion, Questions } from './Questions';
 import { SourcePanel } from './SourcePanel';
 import { useListDraft } from './use-list-draft';
 
@@ -22,17 +25,19 @@ import { useListDraft } from './use-list-draft';
 function Reminders({ plan: { entries } }: { plan: Plan }): ReactNode {
   const { listImport } = useWords();
   const leftOut = entries.filter(({ included }) => !included.on).length;
-  const allergies = entries.filter(
-    ({ included, differences }) => included.on && differences.some(({ field, on }) => field === 'allergies' && !on),
-  ).length;
-  if (leftOut + allergies === 0) return null;
+  const kept = entries.flatMap(({ included, differences }) => differences.filter(({ on }) => !on || !included.on));
+  const grave = SAFETY_FIELDS.map((field) => ({
+    field,
+    patients: kept.filter((each) => each.field === field).length,
+  })).filter(({ patients }) => patients > 0);
+  if (leftOut + grave.length === 0) return null;
   return (
-    <View className="grow flex-row flex-wrap gap-x-2">
-      {allergies > 0 && (
-        <Text variant="label" tone="danger">
-          {listImport.allergiesUnticked(allergies)}
+    <View className="max-w-full grow flex-row flex-wrap gap-x-2">
+      {grave.map(({ field, patients }) => (
+        <Text key={field} variant="label" tone="danger">
+          {listImport.notTaken[field](patients)}
         </Text>
-      )}
+      ))}
       {leftOut > 0 && (
         <Text variant="label" tone="soft">
           {listImport.leftOut(leftOut)}
@@ -43,24 +48,30 @@ function Reminders({ plan: { entries } }: { plan: Plan }): ReactNode {
 }
 
 export function Importer({ areaId }: { areaId: string }): ReactNode {
-  const { listImport } = useWords();
+  const words = useWords();
+  const { listImport } = words;
   const notebook = useNotebook();
   const wide = useIsWide();
   const [saving, setSaving] = useState(false);
   const draft = useListDraft(areaId, saving);
-  const { source, table, preview, plan, choices, stale } = draft;
-  const liftGuard = useDiscardQuestion('text' in source && !!table);
+  const { source, table, preview, plan, readings, stale } = draft;
+  const liftGuard = useDiscardQuestion(('text' in source && !!table) || !!readings.corrections);
 
   const tally = plan && tallyOf(plan);
   const changes = !!tally && Object.values(tally).some(Boolean);
-  const unanswered = Object.keys(preview.data?.questions ?? {}).some((topic) => !(topic in choices.answers));
+  const differences = plan?.entries.flatMap((entry) => entry.differences) ?? [];
+  const unanswered =
+    !!plan &&
+    (hasOpenQuestion(preview.data!, plan) ||
+      plan.entries.some((entry) => entry.included.on && entry.differences.some(joinProblem)));
+  const unchanged = differences.length > 0 ? listImport.keepRecords : listImport.upToDate;
 
   async function confirm(): Promise<void> {
-    if (plan && changes) {
+    if (plan) {
       hideToast();
       setSaving(true);
       try {
-        await importList(notebook, areaId, plan);
+        await importList(notebook, areaId, plan, words);
       } catch (error) {
         setSaving(false);
         throw error;
@@ -73,7 +84,8 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
   const controls = (
     <View className="gap-4">
       <SourcePanel draft={draft} roomy={wide || !table} />
-      <ListQuestions draft={draft} />
+      <ListNotices draft={draft} />
+      {plan && <Questions draft={draft} preview={preview.data!} plan={plan} />}
       <ListSettings draft={draft} areaId={areaId} open={wide} />
     </View>
   );
@@ -89,7 +101,7 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
               </View>
             )}
             <View className="flex-1">
-              <PreviewList preview={data} plan={plan!} areaId={areaId} onTick={draft.tick} header={!wide && controls} />
+              <PreviewList preview={data} plan={plan!} areaId={areaId} draft={draft} header={!wide && controls} />
             </View>
           </View>
           {tally && data.patients.length > 0 && (
@@ -97,7 +109,7 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
               <Reminders plan={plan} />
               <Button
                 testID="list-import-confirm"
-                label={unanswered ? listImport.answerFirst : changes ? listImport.confirm(tally) : listImport.upToDate}
+                label={unanswered ? listImport.answerFirst : changes ? listImport.confirm(tally) : unchanged}
                 disabled={unanswered || stale || saving}
                 busy={saving}
                 onPress={confirm}

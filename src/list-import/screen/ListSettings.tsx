@@ -8,8 +8,8 @@ import { Icon } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/lists/Rows';
 import { choose } from '@/ui/overlays/menu';
 import { Tag, type Tint } from '@/ui/Tag';
-import type { Destination } from '../plan/destinations';
-import { ROLES, valuesIn, withRole, type Role, type Table } from '../table';
+import { areaNamed, type Destination } from '../plan/destinations';
+import { choosingRole, ROLES, valuesIn, type Role, type Table } from '../table';
 import { excerpt, roleLabel } from './describe-list';
 import type { ListDraft } from './use-list-draft';
 
@@ -37,10 +37,13 @@ function Columns({ draft, table, open }: { draft: ListDraft; table: Table; open:
   if (columns.length === 0) return null;
 
   async function reassign({ index, role, title, sample }: (typeof columns)[number]): Promise<void> {
-    const options = [null, ...ROLES].map((value) => ({ value, label: value ? roleLabel(value, words) : said.unused }));
+    const options = [null, ...ROLES.filter((each) => each !== 'unplaced' || role === each)].map((value) => ({
+      value,
+      label: value ? roleLabel(value, words) : said.unused,
+    }));
     const chosen = await choose<Role | null>({ title, subtitle: sample, options, selected: role });
     setToggled(true);
-    if (chosen !== undefined) draft.choose({ columns: withRole(table.columns, index, chosen) });
+    if (chosen !== undefined) draft.reread({ roles: choosingRole(table.columns, index, chosen) });
   }
 
   return (
@@ -81,9 +84,12 @@ function Wards({ draft, areaId }: { draft: ListDraft; areaId: string }): ReactNo
   if (wards.length === 0) return null;
 
   async function redirect({ key, ward, areaId: selected }: Destination): Promise<void> {
-    const options = [...areas.map(({ id }) => id), null].map((value) => ({ value, label: nameOf(value) }));
+    const options = [...areas.map(({ id }) => id), ...(areaNamed(areas, ward) ? [] : [null])].map((value) => ({
+      value,
+      label: nameOf(value),
+    }));
     const chosen = await choose({ title: ward, subtitle: said.question, options, selected });
-    if (chosen !== undefined) draft.choose({ wards: { ...draft.choices.wards, [key]: chosen } });
+    if (chosen !== undefined) draft.decide({ wards: { [key]: chosen } });
   }
 
   return (
@@ -99,7 +105,7 @@ function Wards({ draft, areaId }: { draft: ListDraft; areaId: string }): ReactNo
       {wards.some((each) => each.areaId !== areaId) && (
         <Row
           label={said.keepTogether(isolate(nameOf(areaId), direction))}
-          onPress={() => draft.choose({ wards: Object.fromEntries(wards.map(({ key }) => [key, areaId])) })}
+          onPress={() => draft.decide({ wards: Object.fromEntries(wards.map(({ key }) => [key, areaId])) })}
         />
       )}
     </RowGroup>
@@ -109,11 +115,15 @@ function Wards({ draft, areaId }: { draft: ListDraft; areaId: string }): ReactNo
 /** What each column holds, and where each ward goes. The columns unfold by themselves when they need a look. */
 export function ListSettings({ draft, areaId, open }: { draft: ListDraft; areaId: string; open: boolean }): ReactNode {
   const { table, preview, stale } = draft;
-  if (!table) return null;
-  const nobody = !stale && preview.data?.patients.length === 0;
+  if (!table || !preview.data) return null;
+  const nobody = !stale && preview.data.patients.length === 0;
   return (
     <>
-      <Columns draft={draft} table={table} open={open || nobody || !!table.inferred} />
+      <Columns
+        draft={draft}
+        table={preview.data.table}
+        open={open || nobody || (!!table.inferred && !preview.data.layout.known)}
+      />
       <Wards draft={draft} areaId={areaId} />
     </>
   );

@@ -1,86 +1,117 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Area, Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
-import type { Words } from '@/i18n/words';
-import { ageAndSex, mrnLabel } from '@/patients/describe';
-import { BLANK_PATIENT } from '@/patients/patient-row';
-import type { PatientSummary } from '@/patients/roster';
-import { joinFields } from '@/text/direction';
+import { isSafetyField } from '@/tables/patient-fields';
+import { isolate, joinFields } from '@/text/direction';
+import { describeTime } from '@/time/describe-time';
 import { CARD } from '@/ui/Card';
-import { Choices } from '@/ui/forms/Choices';
-import type { Plan, PlannedPatient } from '../plan/plan-import';
+import { Tick } from '@/ui/forms/Checkbox';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { Plan, PlannedPatient } from '../plan/plan';
 import type { ListedField } from '../read/listed-patient';
-import { excerpt, remarkText, roleLabel, valueText } from './describe-list';
-import { CardHead, Caution, Difference, Value, type OnTick } from './PreviewParts';
+import { areaName, particulars, remarkText, roleLabel, valueText } from './describe-list';
+import { DifferenceView } from './DifferenceView';
+import { MatchQuestion } from './MatchQuestion';
+import { CardHead, Caution, SourceLine, Value, type CardContext } from './PreviewParts';
+import { openRowMenu } from './row-actions';
 
-interface Shared {
-  areas: readonly Area[];
-  areaId: string;
-  today: string;
-  onTick: OnTick;
-}
+type EntryProps = CardContext & { entry: PlannedPatient };
 
 const PREVIEW_CARD = `${CARD} gap-1.5 p-2.5`;
 
 /** A new patient's heading already shows these. */
 const IN_THE_HEAD: readonly ListedField[] = ['name', 'mrn', 'ageYears', 'sex'];
 
-const areaName = (areas: readonly Area[], id: string | null): string | undefined =>
-  areas.find((area) => area.id === id)?.name;
-
-function particulars(values: Partial<Patient>, today: string, words: Words): (string | null | undefined)[] {
-  const mrn = mrnLabel(values.mrn, words);
-  return [ageAndSex({ ...BLANK_PATIENT, ...values }, today, words), mrn];
-}
-
-function inFull(known: PatientSummary, { areas, today }: Shared, words: Words): string {
-  const place = known.dischargedAt ? [words.patients.discharge.status] : [areaName(areas, known.areaId), known.bed];
-  const born = known.dob && valueText('dob', known, words);
-  return joinFields([known.name, ...particulars(known, today, words), born, ...place], words.direction);
+/** The jobs, results and notes that a row adds. */
+function Additions({ entry, draft, preview }: EntryProps): ReactNode {
+  const words = useWords();
+  const { listImport, direction } = words;
+  const { jobs, openJobs, closedJobs, results, notes, kind } = entry;
+  return (
+    <>
+      {jobs.length > 0 && <Value label={words.common.tabs.followUps}>{jobs.join('\n')}</Value>}
+      {openJobs.length > 0 && kind !== 'same' && (
+        <Value label={listImport.jobs.open} tone="soft">
+          {joinFields(openJobs, direction)}
+        </Value>
+      )}
+      {closedJobs.map(({ key, on, text, earlierStay }) => (
+        <Touchable
+          key={key}
+          role="checkbox"
+          aria-checked={on}
+          onPress={() => draft.decide({ ticks: { [key]: !on } })}
+          className="min-h-11 flex-row items-center gap-2 rounded-chip bg-well px-2.5 py-1.5"
+        >
+          <Text variant="caption" className="flex-1">
+            {listImport.jobs[earlierStay ? 'earlierStay' : 'done'](isolate(text, direction))}
+          </Text>
+          <Tick checked={on} />
+        </Touchable>
+      ))}
+      {results.map(({ pieces, takenAt = draft.plan?.takenAt }, index) => {
+        const values = pieces.map((piece) => piece.kind === 'result' && `${piece.label} ${piece.value}`);
+        const rest = pieces.map((piece) => piece.kind !== 'result' && piece.text);
+        const labelled = (label: string): string =>
+          joinFields([label, takenAt && describeTime(takenAt, preview.today, words)], direction);
+        return (
+          <View key={index} className="gap-1.5">
+            {values.some(Boolean) && (
+              <Value label={labelled(roleLabel('results', words))}>{joinFields(values, direction)}</Value>
+            )}
+            {rest.some(Boolean) && (
+              <Value label={labelled(roleLabel('investigations', words))}>{joinFields(rest, direction)}</Value>
+            )}
+          </View>
+        );
+      })}
+      {notes.map(({ text, unplaced }) =>
+        unplaced ? (
+          <Caution key={text}>{`${listImport.unplaced}\n${text}`}</Caution>
+        ) : (
+          <Value key={text} label={roleLabel('note', words)}>
+            {text}
+          </Value>
+        ),
+      )}
+    </>
+  );
 }
 
 /** One listed patient, as they would be stored. */
-export function EntryCard({ entry, ...shared }: Shared & { entry: PlannedPatient }): ReactNode {
+export function EntryCard(props: EntryProps): ReactNode {
   const words = useWords();
   const { listImport, direction } = words;
-  const { areas, areaId, today, onTick } = shared;
-  const { kind, listed, destination, included, match, samePerson, record, namesake, bed, jobs } = entry;
+  const { entry, draft, areaId } = props;
+  const { areas, today } = props.preview;
+  const { kind, listed, destination, included, samePerson, record, bed } = entry;
   const { values } = listed;
   const goesTo = areaName(areas, destination.areaId) ?? destination.ward;
   const place = (area: string | undefined, at: string | null): string =>
     joinFields([record?.areaId !== destination.areaId && area, at ?? words.patients.noBed], direction);
   const label = record?.status === 'discharged' ? listImport.readmit(values.name) : listImport.include(values.name);
   const tickable = samePerson?.on !== null && !(record && kind === 'same');
-  const repeatedJobs = listed.jobs.length - jobs.length;
+  const differences = (grave: boolean): ReactNode =>
+    entry.differences
+      .filter(({ field }) => isSafetyField(field) === grave && (grave || included.on))
+      .map((each) => (
+        <DifferenceView key={each.key} difference={each} record={record!} values={values} today={today} draft={draft} />
+      ));
 
   return (
-    <View testID="list-import-patient" className={PREVIEW_CARD}>
+    <View testID="list-import-patient" className={`${PREVIEW_CARD} pb-0`}>
       <CardHead
         bed={bed}
         name={values.name}
         details={[...particulars(values, today, words), destination.areaId !== areaId && goesTo]}
         muted={!included.on}
         tick={tickable ? { ...included, label } : undefined}
-        onTick={onTick}
+        draft={draft}
       />
       {listed.doubt && <Caution>{listImport.doubts[listed.doubt]}</Caution>}
-      {listed.doubt && <Value label={listImport.line(listed.line)}>{excerpt(listed.text, words)}</Value>}
-      {namesake && <Caution>{listImport.namesake(inFull(namesake, shared, words))}</Caution>}
-      {match && samePerson && (
-        <>
-          <Caution>
-            {listImport.match[match.by === 'name' ? 'byName' : 'byMrn'](inFull(match.record, shared, words))}
-          </Caution>
-          <Choices
-            fill
-            label={listImport.match.question(values.name)}
-            options={(['same', 'other'] as const).map((value) => ({ value, label: listImport.match[value] }))}
-            value={samePerson.on === null ? null : samePerson.on ? 'same' : 'other'}
-            onChange={(answer) => onTick(samePerson.key, answer === 'same')}
-          />
-        </>
-      )}
+      <MatchQuestion {...props} />
+      {differences(true)}
       {record && entry.moves && (
         <Value label={listImport.move}>
           {listImport.fromTo(place(areaName(areas, record.areaId), record.bed), place(goesTo, bed))}
@@ -89,38 +120,46 @@ export function EntryCard({ entry, ...shared }: Shared & { entry: PlannedPatient
       {entry.fills
         .filter((field) => record || !IN_THE_HEAD.includes(field))
         .map((field) => (
-          <Value key={field} label={roleLabel(field, words)} tone={field === 'allergies' ? 'danger' : undefined}>
-            {valueText(field, values, words)}
+          <Value key={field} label={roleLabel(field, words)} tone={isSafetyField(field) ? 'danger' : undefined}>
+            {valueText(field, values, today, words)}
           </Value>
         ))}
-      {jobs.length > 0 && <Value label={words.common.tabs.followUps}>{jobs.join('\n')}</Value>}
-      {repeatedJobs > 0 && <Value label={listImport.roles.jobs}>{listImport.repeatedJobs(repeatedJobs)}</Value>}
-      {record &&
-        included.on &&
-        entry.differences.map((difference) => (
-          <Difference key={difference.key} difference={difference} record={record} values={values} onTick={onTick} />
-        ))}
+      {differences(false)}
+      <Additions {...props} />
       {listed.remarks.length > 0 && (
         <Caution>{listed.remarks.map((remark) => remarkText(remark, words)).join('\n')}</Caution>
       )}
+      <SourceLine
+        source={listed}
+        onPress={() => openRowMenu(draft, listed, entry)}
+        className="border-t border-line px-1"
+      />
     </View>
   );
 }
 
 /** A patient whom the list no longer names. They stay unless ticked. */
-export function UnlistedCard({ patient, discharge, ...shared }: Shared & Plan['unlisted'][number]): ReactNode {
+export function UnlistedCard({
+  patient,
+  discharge,
+  draft,
+  preview,
+  areaId,
+}: CardContext & Plan['unlisted'][number]): ReactNode {
   const words = useWords();
-  const { areas, areaId, today, onTick } = shared;
   const { bed, name, openJobs } = patient;
   return (
     <View testID="list-import-unlisted" className={PREVIEW_CARD}>
       <CardHead
         bed={bed}
         name={name}
-        details={[...particulars(patient, today, words), patient.areaId !== areaId && areaName(areas, patient.areaId)]}
+        details={[
+          ...particulars(patient, preview.today, words),
+          patient.areaId !== areaId && areaName(preview.areas, patient.areaId),
+        ]}
         muted
         tick={{ ...discharge, label: words.listImport.discharge(name) }}
-        onTick={onTick}
+        draft={draft}
       />
       {openJobs.length > 0 && (
         <Caution>{words.listImport.looseEnds(openJobs.length, joinFields(openJobs, words.direction))}</Caution>

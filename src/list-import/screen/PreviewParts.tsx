@@ -1,21 +1,26 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
 import { Nameplate } from '@/patients/Nameplate';
-import { isSafetyField } from '@/tables/patient-fields';
-import { isolate } from '@/text/direction';
 import { classes } from '@/ui/classes';
-import { Checkbox, Tick as TickMark } from '@/ui/forms/Checkbox';
+import { Checkbox } from '@/ui/forms/Checkbox';
+import { Icon } from '@/ui/Icon';
 import { Paragraphs } from '@/ui/Paragraphs';
 import { Text, type Tone } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
-import type { PlannedPatient, Tick } from '../plan/plan-import';
-import type { ListedValues } from '../read/listed-patient';
-import { roleLabel, valueText } from './describe-list';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
+import type { Tick } from '../plan/plan';
+import type { Preview } from '../plan/read-preview';
+import type { Source } from '../read/listed-patient';
+import { excerpt } from './describe-list';
+import type { ListDraft } from './use-list-draft';
 
-export type OnTick = (key: string, on: boolean) => void;
+export interface CardContext {
+  draft: ListDraft;
+  preview: Preview;
+  areaId: string;
+}
 
 interface HeadProps {
   bed: string | null;
@@ -23,17 +28,19 @@ interface HeadProps {
   details: (string | null | undefined | false)[];
   muted: boolean;
   tick?: Tick & { label: string };
-  onTick: OnTick;
+  draft: ListDraft;
 }
 
-export function CardHead({ bed, name, details, muted, tick, onTick }: HeadProps): ReactNode {
+export function CardHead({ bed, name, details, muted, tick, draft }: HeadProps): ReactNode {
   return (
     <View className="flex-row items-center gap-2.5">
       <BedBadge bed={bed} muted={muted} />
       <Nameplate facts={details}>
         <Text variant="row">{name}</Text>
       </Nameplate>
-      {tick && <Checkbox label={tick.label} checked={tick.on} onChange={(on) => onTick(tick.key, on)} />}
+      {tick && (
+        <Checkbox label={tick.label} checked={tick.on} onChange={(on) => draft.decide({ ticks: { [tick.key]: on } })} />
+      )}
     </View>
   );
 }
@@ -56,41 +63,39 @@ export function Value({ label, tone, children }: { label: string; tone?: Tone; c
 export function Caution({ children }: { children: string }): ReactNode {
   return (
     <View className="rounded-chip bg-warn-tint px-2.5 py-1.5">
-      <Text variant="caption">{children}</Text>
+      <Paragraphs variant="caption">{children}</Paragraphs>
     </View>
   );
 }
 
-interface DifferenceProps {
-  difference: PlannedPatient['differences'][number];
-  record: Patient;
-  values: ListedValues;
-  onTick: OnTick;
+interface SourceProps extends TouchableProps {
+  source: Source;
+  title?: string;
 }
 
-/** A field on which the list and the record disagree. The record stands unless this is ticked. */
-export function Difference({ difference: { field, key, on }, record, values, onTick }: DifferenceProps): ReactNode {
+/** The text that a row came from, and the way in to correcting it. */
+export function SourceLine({ source, title, className, ...touchable }: SourceProps): ReactNode {
   const words = useWords();
-  const { difference } = words.listImport;
-  const grave = isSafetyField(field);
-  const shown = (source: Partial<Patient>): string => isolate(valueText(field, source, words), words.direction);
   return (
     <Touchable
-      role="checkbox"
-      aria-checked={on}
-      onPress={() => onTick(key, !on)}
-      className={classes('flex-row items-center gap-2 rounded-chip p-2.5', grave ? 'bg-danger-tint' : 'bg-well')}
+      testID="list-import-source"
+      {...touchable}
+      className={classes('min-h-11 flex-row items-center gap-2 py-1.5', className)}
     >
       <View className="flex-1">
-        <Text variant="label" tone={grave ? 'danger' : 'ink'}>
-          {roleLabel(field, words)}
+        {!!title && (
+          <Text variant="label" tone="soft">
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" tone="soft" numberOfLines={2}>
+          {excerpt(source.text, words)}
         </Text>
-        <Text variant="caption" tone="soft" className={classes(on && 'line-through')}>
-          {difference.held(shown(record))}
-        </Text>
-        <Text variant="caption">{difference.listed(shown(values))}</Text>
       </View>
-      <TickMark checked={on} />
+      <Icon glyph={Pencil} tone="accent-ink" size={15} />
+      <Text variant="label" tone="accent-ink">
+        {words.listImport.correct.action}
+      </Text>
     </Touchable>
   );
 }

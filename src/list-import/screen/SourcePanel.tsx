@@ -12,7 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { Input } from '@/ui/Input';
 import { hideToast, showToast } from '@/ui/overlays/toast';
 import { Text } from '@/ui/Text';
-import { pickList } from '../source/pick-list';
+import { pastedTable, pickList } from '../source/pick-list';
 import { textTable } from '../source/text-table';
 import { tableOrRefusal } from '../table';
 import { refusalText } from './describe-list';
@@ -38,6 +38,8 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
 
   async function paste(): Promise<void> {
     hideToast();
+    const pasted = await pastedTable(clipboard);
+    if (pasted) return setSource(pasted);
     const text = await clipboard.read();
     if (isBlank(text)) return showToast(listImport.emptyClipboard, { failure: true });
     const refusal = text.length > LONG_PASTE && tableOrRefusal(() => textTable(text)).refusal;
@@ -72,7 +74,7 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
         <View className={`${CARD} min-h-button flex-row items-center gap-3 px-card py-2`}>
           <Icon glyph={FileSpreadsheet} tone="accent" />
           <Text weight="strong" numberOfLines={2} className="flex-1">
-            {source.fileName}
+            {source.fileName ?? listImport.pastedTable}
           </Text>
         </View>
       )}

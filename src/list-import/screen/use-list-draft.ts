@@ -1,68 +1,60 @@
-import { useCallback, useDeferredValue, useId, useMemo, useState } from 'react';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useDeferredValue, useId, useMemo, useState } from 'react';
 import { useLiveQuery } from '@/db/use-notebook';
 import { isBlank } from '@/text/typed-text';
-import { planImport, type Decisions, type Plan } from '../plan/plan-import';
-import { readPreview, type Preview } from '../plan/read-preview';
-import type { DateAnswers } from '../read/date-columns';
+import type { Decisions, Plan } from '../plan/plan';
+import { planImport } from '../plan/plan-import';
+import { readPreview, type Preview, type Readings } from '../plan/read-preview';
+import type { Correction } from '../read/entries';
 import type { PickedList } from '../source/pick-list';
 import { textTable } from '../source/text-table';
-import { namesSomeone, tableOrRefusal, type Column, type Table } from '../table';
+import { hasNames, tableOrRefusal, type Table } from '../table';
 
-export type Source = { text: string } | PickedList;
+export type ListSource = { text: string } | PickedList;
 
-/** Everything that the user has said about one list. None of it outlives a change to the list's rows. */
-interface Choices extends Decisions {
-  sheet?: number;
-  columns?: Column[];
-  answers: DateAnswers;
-}
-
+/** A list, and everything that the user has said about it. None of that outlives a change to the list's rows. */
 export interface ListDraft {
-  source: Source;
-  choices: Choices;
+  source: ListSource;
   tables: Table[];
-  /** The chosen sheet, with the user's columns. */
+  /** The chosen sheet, as it was found. */
   table?: Table;
+  readings: Readings;
   /** Its data is null if the area is gone. */
   preview: UseQueryResult<Preview | null>;
   plan?: Plan;
   /** The plan is still that of the text or the choices before the latest change. */
   stale: boolean;
-  setSource(source: Source, sheet?: number): void;
-  choose(change: Partial<Choices>): void;
-  tick(key: string, on: boolean): void;
+  setSource(source: ListSource, sheet?: number): void;
+  /** Adds to what has been said about how the list reads. */
+  reread(more: Pick<Readings, 'roles' | 'answers'>): void;
+  correct(line: number, more: Correction): void;
+  /** Adds to what has been decided. */
+  decide(more: Partial<Decisions>): void;
 }
 
-const NO_CHOICES: Choices = { answers: {}, ticks: {}, wards: {} };
+const NO_DECISIONS: Decisions = { ticks: {}, wards: {} };
 const NO_TABLE: Table = { columns: [], rows: [] };
 
-function tablesIn(source: Source): Table[] {
+function tablesIn(source: ListSource): Table[] {
   if ('tables' in source) return source.tables;
   return isBlank(source.text) ? [] : [tableOrRefusal(() => textTable(source.text))];
 }
 
-const headsNames = ({ columns, inferred }: Table): boolean =>
-  !inferred && columns.some(({ role }) => namesSomeone(role));
-
 /** While `frozen`, the preview doesn't follow the notebook, so it stays as it was confirmed. */
 export function useListDraft(areaId: string, frozen: boolean): ListDraft {
   const draftId = useId();
-  const [latest, setLatest] = useState({ source: { text: '' } as Source, revision: 0 });
-  const [choices, setChoices] = useState(NO_CHOICES);
-  const { source, revision } = useDeferredValue(latest);
-  const { sheet = -1, columns, answers } = choices;
+  const [latest, setLatest] = useState({ source: { text: '' } as ListSource, sheet: -1, revision: 0 });
+  const [readings, setReadings] = useState<Readings>({});
+  const [decisions, setDecisions] = useState(NO_DECISIONS);
+  const { source, sheet, revision } = useDeferredValue(latest);
 
   const tables = useMemo(() => tablesIn(source), [source]);
-  const table = useMemo(() => {
-    const chosen = tables[sheet] ?? tables.find(headsNames) ?? tables[0];
-    return chosen && columns ? { ...chosen, columns } : chosen;
-  }, [tables, sheet, columns]);
+  const table = tables[sheet] ?? tables.find((each) => !each.inferred && hasNames(each)) ?? tables[0];
 
   const preview = useLiveQuery({
-    key: ['list-preview', draftId, revision, sheet, columns?.map(({ role }) => role), answers],
+    key: ['list-preview', draftId, revision, readings],
     async read(reader) {
-      const found = await readPreview(reader, table ?? NO_TABLE, answers);
+      const found = await readPreview(reader, table ?? NO_TABLE, readings);
       return found.areas.some(({ id }) => id === areaId) ? found : null;
     },
     enabled: !frozen,
@@ -72,17 +64,36 @@ export function useListDraft(areaId: string, frozen: boolean): ListDraft {
 
   return {
     source: latest.source,
-    choices,
     tables,
     table,
+    readings,
     preview,
-    plan: useMemo(() => (data ? planImport(data, areaId, choices) : undefined), [data, areaId, choices]),
+    plan: useMemo(() => (data ? planImport(data, areaId, decisions) : undefined), [data, areaId, decisions]),
     stale: preview.isPlaceholderData || revision !== latest.revision,
-    setSource(next, nextSheet) {
-      setLatest((before) => ({ source: next, revision: before.revision + 1 }));
-      setChoices({ ...NO_CHOICES, sheet: nextSheet });
+    setSource(next, nextSheet = -1) {
+      setLatest((before) => ({ source: next, sheet: nextSheet, revision: before.revision + 1 }));
+      setReadings({});
+      setDecisions(NO_DECISIONS);
     },
-    choose: (change) => setChoices((before) => ({ ...before, ...change })),
-    tick: useCallback((key, on) => setChoices((before) => ({ ...before, ticks: { ...before.ticks, [key]: on } })), []),
+    reread: ({ roles, answers }) =>
+      setReadings((before) => ({
+        ...before,
+        roles: { ...before.roles, ...roles },
+        answers: { ...before.answers, ...answers },
+      })),
+    correct: (line, more) =>
+      setReadings(({ corrections, ...rest }) => ({
+        ...rest,
+        corrections: { ...corrections, [line]: { ...corrections?.[line], ...more } },
+      })),
+    decide: (more) =>
+      setDecisions((before) => ({
+        ...before,
+        ...more,
+        ticks: { ...before.ticks, ...more.ticks },
+        wards: { ...before.wards, ...more.wards },
+        joined: { ...before.joined, ...more.joined },
+        places: { ...before.places, ...more.places },
+      })),
   };
 }

@@ -1,5 +1,4 @@
-import type { Row } from '../table';
-import { LONGEST_LINE } from './message-table';
+import { LONGEST_LINE, type Row } from '../table';
 
 /** Words with single spaces between them. */
 const PIECE = /\S+(?: \S+)*/g;

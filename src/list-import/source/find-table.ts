@@ -1,6 +1,7 @@
 import { countsFromOne } from '../read/cell-values';
+import { bayAnnounced, wardAnnounced } from '../read/other-rows';
 import { ListRefusal, requireWithin } from '../refusal';
-import { namesSomeone, valuesIn, type Row, type Table } from '../table';
+import { namesSomeone, valuesIn, type Column, type Role, type Row, type Table } from '../table';
 import { columnsUnder, headingScore, roleOfHeading, TITLE_ROWS } from './headings';
 import { inferRoles } from './infer-roles';
 
@@ -30,8 +31,8 @@ const widthOf = (rows: readonly Row[]): number =>
 
 const hasDigits = ({ cells }: Row): boolean => cells.some((cell) => /\p{N}/u.test(cell));
 
-const headsPatients = ({ cells }: Pick<Row, 'cells'>): boolean =>
-  headingScore(cells) > 1 && cells.some((cell) => namesSomeone(roleOfHeading(cell)));
+export const headsPatients = ({ cells }: Pick<Row, 'cells'>): boolean =>
+  headingScore(cells) > 1 && columnsUnder(cells).some(({ role }) => namesSomeone(role));
 
 /** Two lists that share their rows would give one patient another's diagnosis. */
 function standSideBySide(headings: readonly string[]): boolean {
@@ -76,20 +77,39 @@ function underHeadings(rows: Row[], at: number): Table {
 
   // A list pasted together from several may order its columns differently under each row of headings.
   const body = rows.slice(at + 1).map((row, below): Row => {
-    if (!row.cells.some((cell) => /^\p{N}/u.test(cell)) && headsPatients(row)) {
+    if (!row.cells.some((cell) => /^\p{L}?\p{N}/u.test(cell)) && headsPatients(row)) {
       places = placesAmong(headings, padded(row), below === 0);
       return { ...row, skip: 'headings' };
     }
     if (!places) return row;
-    const cells = headings.map(() => '');
-    for (const [index, place] of places.entries()) cells[place] = row.cells[index] ?? '';
-    return { ...row, cells };
+    const placed = (given: readonly string[]): string[] => {
+      const cells = headings.map(() => '');
+      for (const [index, place] of places!.entries()) cells[place] = given[index] ?? '';
+      return cells;
+    };
+    return { ...row, cells: row.skip ? row.cells : placed(row.cells), whole: row.whole && placed(row.whole) };
   });
 
-  const columns = columnsUnder(headings).map((column, index) =>
-    /^id$/i.test(column.heading) && countsFromOne(valuesIn(body, index)) ? { ...column, role: null } : column,
-  );
-  return { columns, rows: [...rows.slice(0, at).map((row): Row => ({ ...row, skip: 'title' })), ...body] };
+  const titles = rows.slice(0, at).map((row): Row => ({ ...row, skip: 'title' }));
+  return {
+    columns: byTheirCells(columnsUnder(headings), body),
+    headingLine: rows[at]!.line,
+    rows: [...titles, ...body],
+  };
+}
+
+/** Some headings mean one thing or another by what stands under them. */
+function byTheirCells(columns: readonly Column[], body: readonly Row[]): Column[] {
+  const isFree = (role: Role): boolean => columns.every((column) => column.role !== role);
+  return columns.map((column, index): Column => {
+    if (/^id$/i.test(column.heading) && countsFromOne(valuesIn(body, index))) return { ...column, role: null };
+    if (!/^((current|patient) )?loc(ation)?$|^(ال)?موقع$/i.test(column.heading)) return column;
+    const values = valuesIn(body, index);
+    const role = values.some((value) => bayAnnounced(value)) ? 'room' : 'ward';
+    const namesPlaces =
+      !column.role || values.every((value) => /^ward \w+$/i.test(value) || (wardAnnounced(value) && !/\d/.test(value)));
+    return namesPlaces && isFree(role) ? { ...column, role } : column;
+  });
 }
 
 /** Finds the headings in a grid of cells, and what each column holds. */

@@ -1,4 +1,5 @@
 import { fold } from '@/text/fold';
+import { LIST_LIMITS } from '../refusal';
 import { isProse, namesSomeone, ROLES, type Column, type Role } from '../table';
 import { HEADING_NAMES } from './heading-names';
 
@@ -9,12 +10,25 @@ export const TITLE_ROWS = 50;
 
 // Words that don't change what a heading means, as they stand in a key.
 const OPENING_WORDS =
-  /^(patients?|pt|current|known|active|primary|main|working|provisional|outstanding|todays|relevant|regular|رقم)+/;
+  /^(patients?|pt|childs?|client|latest|recent|current|known|active|primary|main|working|provisional|outstanding|todays|relevant|regular|رقم)+/;
 const CLOSING_WORDS =
-  /(number|list|time|today|onadmission|مريض|رباعي|ثلاثي|مبديي|اولي|رييسي|حاليه?|سابقه?|مطلوبه|دواييه|معروفه)+$/;
+  /(number|list|time|description|desc|details|text|today|onadmission|مريض|رباعي|ثلاثي|مبديي|اولي|رييسي|حاليه?|سابقه?|مطلوبه|دواييه|معروفه)+$/;
+
+/** A prefix that says whose details these are, when they aren't the patient's. */
+const SOMEONE_ELSE =
+  /^(nok|kin|next|parent|mother|father|guardian|carer|contact|gp|doctor|dr|consultant|nurse|staff|user)/;
+
+/** Columns that are known by a word within their heading. Their cells keep the heading where they need it. */
+const KEYWORDS: [Role, RegExp][] = [
+  ['allergies', /allerg(?!.*\b(date|time|by|checked|reviewed|band|code|id)\b)/],
+  ['resusStatus', /\b(resus|dna?cpr|dna?r|cpr)\b(?!.*\b(date|time|by|discussed|reviewed|bay|bed)\b)/],
+  ['results', /^(hb|hgb|wcc|wbc|plts?|crp|na|k|urea|creat(inine)?|egfr|inr|lactate|bp|hr|rr|temp|spo2|news2?)$/],
+];
+
+const spaced = (heading: string): string => fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' '));
 
 const keyOf = (heading: string): string =>
-  fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' '))
+  spaced(heading)
     .replace(/#|\b(no|num|nr)\b/g, 'number')
     .replace(/(^| )ال/g, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
@@ -26,7 +40,9 @@ interface Meaning {
 }
 
 const MEANINGS = new Map<string, Meaning>(
-  ROLES.flatMap((role) => HEADING_NAMES[role].split(',').map((name, rank) => [keyOf(name), { role, rank }] as const)),
+  ROLES.flatMap(
+    (role) => HEADING_NAMES[role]?.split(',').map((name, rank) => [keyOf(name), { role, rank }] as const) ?? [],
+  ),
 );
 
 function wholeMeaning(heading: string): Meaning | undefined {
@@ -57,11 +73,34 @@ export function roleOfHeading(heading: string): Role | null {
   return meaningOf(heading)?.role ?? null;
 }
 
+/** A database's export may start most of its headings with one word: PAT_FIRST_NAME, PAT_DOB. */
+function meaningsOf(headings: readonly string[]): (Meaning | undefined)[] {
+  const parts = headings.map((heading) => /^([a-z]+)[_. ](.{1,60})$/i.exec(heading));
+  const shares = (prefix: string): boolean => {
+    const count = parts.filter((other) => other?.[1] === prefix).length;
+    return count > 1 && count * 2 >= Math.min(headings.length, 6) && !SOMEONE_ELSE.test(prefix.toLowerCase());
+  };
+  return headings.map((heading, at) => {
+    const [, prefix = '', rest = ''] = parts[at] ?? [];
+    return meaningOf(heading) ?? (prefix && shares(prefix) && !wholeMeaning(prefix) ? meaningOf(rest) : undefined);
+  });
+}
+
+function roleByKeyword(heading: string): Role | null {
+  if (heading.length > LONGEST_HEADING) return null;
+  return KEYWORDS.find(([, pattern]) => pattern.test(spaced(heading)) || pattern.test(fold(heading)))?.[0] ?? null;
+}
+
+const isPlan = (heading: string): boolean => /^(\S+ )?(plan|الخطه)( \(.*\))?$/.test(spaced(heading));
+
 export function columnsUnder(headings: readonly string[]): Column[] {
-  const meanings = headings.map(meaningOf);
+  const meanings = meaningsOf(headings);
+  const hasJobs = headings.some((heading, at) => meanings[at]?.role === 'jobs' && !isPlan(heading));
   return headings.map((heading, index) => {
     const own = meanings[index];
-    if (!own) return { heading, role: null };
+    if (!own) return { heading, role: roleByKeyword(heading) };
+    // Beside a column of jobs, a plan may be "Analgesia", which nobody would tick off.
+    if (own.role === 'jobs' && hasJobs && isPlan(heading)) return { heading, role: null, asks: true };
     const beaten = meanings.some(
       (other, at) => other?.role === own.role && (other.rank < own.rank || (other.rank === own.rank && at < index)),
     );
@@ -71,7 +110,7 @@ export function columnsUnder(headings: readonly string[]): Column[] {
 
 /** How many roles a row names, or 0 if it isn't a row of headings. */
 export function headingScore(cells: readonly string[]): number {
-  const meanings = cells.map(cells.length > 1 ? meaningOf : wholeMeaning);
+  const meanings = cells.length > 1 ? meaningsOf(cells.slice(0, LIST_LIMITS.columns)) : cells.map(wholeMeaning);
   const roles = [...new Set(meanings.flatMap((meaning) => meaning?.role ?? []))];
   // "Bloods, antibiotics" could as well be part of a patient's line.
   return roles.some(namesSomeone) || roles.filter((role) => !isProse(role)).length > 1 ? roles.length : 0;

@@ -1,8 +1,9 @@
 import { westernDigits } from '@/text/fold';
 import { LIMITS } from '@/text/limits';
 import { readAgeAndSex } from '../read/age-and-sex';
-import { countsFromOne, looksLikeName } from '../read/cell-values';
+import { countsFromOne } from '../read/cell-values';
 import { spellingsOf } from '../read/date-spellings';
+import { looksLikeName } from '../read/names';
 import type { Role } from '../table';
 
 const SAMPLE = 50;

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
+import { looksLikeMessage, messageTable } from '../message/message-table';
 import { LIST_LIMITS, ListRefusal, MEGABYTE, requireWithin } from '../refusal';
-import type { Row, Table } from '../table';
+import { LONGEST_LINE, type Row, type Table } from '../table';
 import { alignedPieces, alignedRows } from './aligned-rows';
+import { mendBrokenCells } from './broken-cells';
 import { findTable, LINE_BREAK, plainText, saysSomething } from './find-table';
 import { headingScore, TITLE_ROWS } from './headings';
-import { LONGEST_LINE, looksLikeMessage, messageTable } from './message-table';
 
 /** Nobody types these within a cell, so lists that use them seldom quote anything. */
 const RULED = ['\t', '|', '│'];
@@ -51,7 +52,7 @@ function delimitedTable(text: string, delimiter: string, width: number): Table {
     throw new ListRefusal('columns', LIST_LIMITS.columns);
   }
   const rows = splitRows(text, delimiter);
-  if (delimiter === '\t') return findTable(rows);
+  if (delimiter === '\t') return findTable(mendBrokenCells(rows));
   // A separator typed within a cell pushes the rest of its row under the wrong headings.
   const padded = rows.filter(({ cells }) => cells.length > width && !cells.at(-1)).length > rows.length / 3;
   const overflows = ({ cells }: Row): boolean =>
@@ -89,7 +90,8 @@ export function textTable(written: string): Table {
   let best = { score: 0, delimiter: '', line: '', width: 0 };
   for (const { delimiter, rows } of [...trials, { delimiter: '', rows: top.map(alignedPieces) }]) {
     for (const [index, cells] of rows.entries()) {
-      const score = cells.length > 1 || delimiter === '\t' ? headingScore(cells) : 0;
+      // A lone "Name:" is a message's label with nothing after it.
+      const score = cells.length > 1 || (delimiter === '\t' && !cells[0]?.endsWith(':')) ? headingScore(cells) : 0;
       if (score > best.score) best = { score, delimiter, line: top[index]!, width: cells.length };
     }
   }

@@ -1,0 +1,106 @@
+import { isProse, showsPerson, withPart, type Doubt, type Role, type Row, type SkipReason, type Table } from '../table';
+import { wholeName } from './cell-values';
+import type { Remark, Source } from './listed-patient';
+import { looksLikeName } from './names';
+import { reasonToSkip, saysGone } from './other-rows';
+import { writtenIn } from './written-row';
+
+/** What the user has said about one row. */
+export interface Correction {
+  /** It is no patient, but more about the one above, or a heading. */
+  as?: 'joined' | 'ward' | 'bay';
+  /** It is a patient with these values, which take in the rows on `lines`. */
+  edit?: Pick<Source, 'written' | 'lines'>;
+  /** The record that it is, or null for nobody here. */
+  recordId?: string | null;
+}
+
+/** By line. */
+export type Corrections = Readonly<Partial<Record<number, Correction>>>;
+
+/** A row on its way to being a patient or a skipped line. */
+export interface Entry extends Source {
+  row: Row;
+  correction: Correction;
+  skip: SkipReason | null;
+  doubt?: Doubt;
+  /** Its text, if it holds just one thing and so may be a heading. */
+  alone?: string;
+  remarks: Remark[];
+}
+
+/** An edit settles these, since the user has then read the row. */
+const SETTLED_BY_EDIT: readonly (Doubt | undefined)[] = ['unclear', 'between', 'shifted'];
+
+function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore: boolean): Entry {
+  const { columns, isMessage, inferred } = table;
+  let { cells, doubt, struck = [] } = row;
+  let written = writtenIn(cells, columns);
+  if (
+    row.whole &&
+    !/^\P{N}+$/u.test(wholeName(written)) &&
+    wholeName(writtenIn(row.whole, columns)) !== wholeName(written)
+  ) {
+    [cells, doubt, struck, written] = [row.whole, doubt ?? 'struck', [], writtenIn(row.whole, columns)];
+  }
+  const filled = cells.filter(Boolean);
+  const text = row.text ?? (row.whole ?? cells).filter(Boolean).join('\t');
+  const common = { row, correction, line: row.line, lines: [row.line], text };
+  if (correction.edit && !correction.as) {
+    const left = SETTLED_BY_EDIT.includes(doubt) ? undefined : doubt;
+    return { ...common, written: correction.edit.written, skip: null, doubt: left, remarks: [] };
+  }
+
+  const name = wholeName(written);
+  const counted = filled.length === 2 && (filled[0]!.endsWith(':') || /^\(?\d+ (patients?|pts)/i.test(filled[1]!));
+  const alone = filled.length === 1 || (counted && !isMessage) ? filled.join('\t') : undefined;
+  const unheaded = (isMessage && !row.labelled) || inferred;
+  if (cells.some((cell, index) => !columns[index]?.role && saysGone(cell))) doubt ??= 'gone';
+  if (!isMessage && alone && mostRowsSayMore && (!!cells[0] || !looksLikeName(name))) doubt ??= 'unclear';
+  if (unheaded && !showsPerson(written)) doubt ??= 'nameOnly';
+  const remarks = [
+    ...struck.map((words): Remark => ({ written: words, cause: 'struck' })),
+    ...(row.guessed ?? []).flatMap((role): Remark[] =>
+      written[role] ? [{ role, written: written[role], cause: 'guessed' }] : [],
+    ),
+  ];
+  const skip = row.skip ?? reasonToSkip(name, row.text ?? filled[0] ?? '', written);
+  return { ...common, written, alone, doubt, remarks, skip };
+}
+
+export function entriesOf(table: Table, corrections: Corrections): Entry[] {
+  const { rows } = table;
+  const mostRowsSayMore = rows.filter(({ cells }) => cells.filter(Boolean).length > 2).length >= rows.length / 2;
+  return rows.map((row) => entryOf(row, table, corrections[row.line] ?? {}, mostRowsSayMore));
+}
+
+/** Exports and wrapped reports carry on in a row that has text alone, or repeats only the MRN. */
+function carriesOn({ skip, written, doubt }: Entry, above: Entry): boolean {
+  const roles = Object.keys(written) as Role[];
+  const repeats = (role: Role): boolean => written[role] === above.written[role];
+  return (
+    skip === 'noName' && !doubt && showsPerson(above.written) && roles.every((role) => isProse(role) || repeats(role))
+  );
+}
+
+/** Joins to the patient above each row that the user says is theirs, or that can be nobody else's. */
+export function joinEntries(entries: readonly Entry[], { isMessage }: Table): void {
+  let above: Entry | undefined;
+  let adjacent = false;
+  for (const entry of entries) {
+    const asked = entry.correction.as === 'joined';
+    if (!above || !(asked || (adjacent && !isMessage && carriesOn(entry, above)))) {
+      adjacent = !entry.skip;
+      if (adjacent) above = entry;
+      continue;
+    }
+    const unread = entry.skip && entry.skip !== 'noName';
+    const part = entry.row.asPart ?? (unread ? { unplaced: entry.text } : entry.written);
+    if (!above.correction.edit?.lines.includes(entry.line)) above.written = withPart(above.written, part);
+    if (!asked && !above.correction.edit) above.remarks.push({ written: entry.text, cause: 'carriedOn' });
+    above.remarks.push(...entry.remarks);
+    above.lines.push(entry.line);
+    above.text += `\n${entry.text}`;
+    entry.skip = 'joined';
+  }
+}
