@@ -90,11 +90,13 @@ function isAside({ line, next, open, layout }: Spot): boolean {
   const { body, kind, parted, text } = line;
   if (!open) return true;
   if (kind === 'labelled' || kind === 'details' || open.expects(line) || isItem(line, layout)) return false;
+  if (layout.diagnosisBelow && open.awaitsDiagnosis(line)) return false;
   const abovePatient = !!next && startsPatient({ line: next, open, layout });
   if (!abovePatient && next && !next.parted && !isChatter(next.body)) return false;
-  if (isFooter(body) || (parted && (kind === 'date' || (isChatter(body) && body.split(' ').length < 6)))) return true;
+  if (isFooter(body) && (parted || !/^(notes?|source):/i.test(body))) return true;
+  if (parted && (kind === 'date' || (isChatter(body) && body.split(' ').length < 6))) return true;
   if (!abovePatient) return !next && /^(thank|cheers|regards|شكر)/i.test(body);
-  const standsOut = parted || /^[*_#=]|:$/.test(text) || (!layout.blocks && !open.awaitsDiagnosis(line));
+  const standsOut = parted || /^([*_=]|#+ )|:$/.test(text) || (!layout.blocks && !open.awaitsDiagnosis(line));
   return standsOut && (mayBePlace(body) || text.endsWith(':'));
 }
 

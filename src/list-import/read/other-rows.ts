@@ -7,7 +7,7 @@ import { isChatter, isNameWord } from './names';
 const EMPTY_BED =
   /^[^\p{L}]*((bed )?(empty|vacant|free|available|unoccupied|closed|blocked|reserved|cleaning|no patient|none|nil|tb[ac]|n\/a)( bed)?|(سرير )?(فارغ|شاغر|خالي?|فاضي)ه?|لا يوجد( مريض)?)[^\p{L}]*$/u;
 const FOOTER =
-  /^\W*((grand |sub)?totals?\b|(count|census|patients|average|sum)\W*(\d|$)|(number|no\.?) of p|\d+ (patients?|pts|rows?|records?)\b|page \d+( of|\/|$)|(printed|generated|exported|last updated|confidential|sent from)\b|(prepared|updated) (by|on|at)\b|end of (list|report)|(source|notes?):)/;
+  /^\W*((grand |sub)?totals?(\W*$|\W*\d|.*[:=]| (no|num|of|for|(in)?pa?t|bed|count|census|occ))|(count|census|patients|average|sum)\W*(\d|$)|(number|no\.?) of p|\d+ (patients?|pts|rows?|records?)\b|page \d+( of|\/|$)|(printed|generated|exported|last updated|confidential|sent from)\b|(prepared|updated) (by|on|at)\b|end of (list|report)|(source|notes?):)/;
 const ARABIC_FOOTER = /^((ال)?(مجموع|اجمالي|عدد)|صفحه)( |:|$)/;
 
 /** Ward is also a surname, so the word alone doesn't make a heading. */
