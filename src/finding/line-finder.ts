@@ -1,4 +1,5 @@
 import { fold } from '@/text/fold';
+import { liftLines, withoutBullet } from '@/text/lifted-lines';
 
 /** A folded word that must begin a word of the line, or with `whole`, be one. */
 export interface SoughtWord {
@@ -40,21 +41,23 @@ function clueTo(word: string): RegExp {
   return new RegExp(`[^${PLAIN}]|${spelled(word, typedAs)}`, 'gu');
 }
 
-/** A line keeps the heading that gives it its meaning: "Stop: warfarin". */
-function headingAbove(text: string, lineStart: number): string {
-  const above = text.slice(0, lineStart).split('\n').slice(0, -1);
-  const nearest = above.findLast((line) => /^\s*$|:\s*$/.test(line))?.trim() ?? '';
-  return nearest && nearest.length <= LEAD_UP ? `${nearest} ` : '';
+function cutShort(text: string): string {
+  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE).replace(/\s\S{0,30}$/, '')} …` : text;
+}
+
+/** A line keeps the headings that give it its meaning: "Stop: warfarin". */
+function headingsOfLastLine(text: string): string {
+  const last = liftLines(text).at(-1);
+  return last && text.trimEnd().endsWith(last.text) ? last.headings.map((each) => `${cutShort(each)}: `).join('') : '';
 }
 
 function quote(heading: string, line: string, patterns: readonly RegExp[]): Stretch[] {
   const isMatch = (text: string): boolean => patterns.some((pattern) => pattern.test(fold(text)));
-  const pieces = line.trim().split(/(\s+)/);
+  const pieces = withoutBullet(line).split(/(\s+)/);
   let first = line.length > LONGEST_QUOTE ? Math.max(0, pieces.findIndex(isMatch)) : 0;
   for (let room = LEAD_UP; first > 0 && room >= pieces[first - 1]!.length; first -= 1)
     room -= pieces[first - 1]!.length;
-  const rest = pieces.slice(first).join('');
-  const shown = rest.length > LONGEST_QUOTE ? `${rest.slice(0, LONGEST_QUOTE).replace(/\s\S{0,30}$/, '')} …` : rest;
+  const shown = cutShort(pieces.slice(first).join(''));
 
   const stretches: Stretch[] = [];
   for (const text of `${heading}${first > 0 ? '… ' : ''}${shown.trimStart()}`.split(/(\s+)/)) {
@@ -80,7 +83,8 @@ export function lineFinder(sought: readonly SoughtWord[]): (text: string) => Str
       clue.lastIndex = lineBreak < 0 ? text.length : lineBreak;
       const line = text.slice(start, clue.lastIndex);
       const folded = fold(line);
-      if (patterns.every((pattern) => pattern.test(folded))) return quote(headingAbove(text, start), line, patterns);
+      if (patterns.every((pattern) => pattern.test(folded)))
+        return quote(headingsOfLastLine(text.slice(0, clue.lastIndex)), line, patterns);
     }
     return null;
   };

@@ -91,7 +91,7 @@ describe('in the record', () => {
     ward = await wardOf([{ name: 'Tom Reed', diagnosis: 'Upper GI bleed' }, 'Gina Park'], quickPorts());
     const { notebook, ports } = ward;
     const [tom, gina] = ward.ids;
-    await saveField(notebook, tom, 'medications', 'Omeprazole\n\nStop:\naspirin\nwarfarin');
+    await saveField(notebook, tom, 'medications', 'Omeprazole\n\nStop\n- aspirin\n- warfarin');
     await saveField(notebook, tom, 'pmh', 'Ménière’s disease\nAF');
     await write(notebook, 'old', tom, 'Melaena twice. Chest X-ray clear.');
     await write(notebook, 'other', gina, 'Afebrile. Given fluids.\nNo bleeding.');
