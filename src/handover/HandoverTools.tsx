@@ -69,8 +69,8 @@ export function HandoverTools({ areaId, others, addedIds, patients, filters, onC
           small
           look={addedIds.length > 0 ? 'primary' : 'secondary'}
           icon={Layers}
-          label={handover.areas(addedIds.length + 1)}
-          accessibilityHint={handover.includeAreas}
+          label={addedIds.length > 0 ? handover.areas(addedIds.length + 1) : handover.otherAreas}
+          aria-label={addedIds.length > 0 ? undefined : handover.includeAreas}
           onPress={pickAreas}
         />
       )}

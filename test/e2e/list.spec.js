@@ -86,7 +86,7 @@ test('swipe to discharge with Undo, readmit, and swipe to delete', async ({ app 
   await app.role('alertdialog').getByRole('button', { name: 'Discharge' }).tap();
   await expect(app.row('Margaret')).toHaveCount(0);
   await app.button('Undo').tap();
-  await expect(app.id('patient-row').nth(2).getByRole('button')).toHaveAccessibleName(/Margaret.*1 open follow-up/);
+  await expect(app.id('patient-row').nth(2).getByRole('button')).toHaveAccessibleName(/Margaret.*2 open follow-up/);
 
   await app.swipe(app.row('Omar'), 'left');
   await app.button('Delete').tap();
@@ -146,7 +146,7 @@ test('areas are added, renamed, reordered and deleted', async ({ app }) => {
     await app.button(`Options for ${area}`).tap();
     await app.button(action).tap();
   };
-  await expect(app.id('area-row').first()).toHaveText('Ward 512 patients9 unseen2 flagged');
+  await expect(app.id('area-row').first()).toHaveText('Ward 512 patients · 9 unseen2 flagged');
   await app.button('Add area').tap();
   await app.field('Area name').fill('HDU');
   await app.button('Save').dblclick();

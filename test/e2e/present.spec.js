@@ -14,12 +14,12 @@ test('Present mode starts at the current patient, turns both ways and keeps the 
 
   await app.swipe(app.id('slide'), 'right');
   await expect(app.id('slide')).toHaveText(
-    /A2.*أحمد عبد الله.*Unstable · BP 88\/52.*Acute kidney injury.*More drowsy.*Crackles.*Lines in bold are new.*Repeat lactate/s,
+    /A2.*أحمد عبد الله.*Unstable · BP 88\/52.*Penicillin.*For resuscitation.*Acute kidney injury.*More drowsy.*Crackles.*Lines in bold are new.*CRP.212.*Repeat lactate/s,
   );
   await expect(app.button('Previous patient')).toBeDisabled();
   expect(await fontSize(shown(app, 'slide-new-lines').first())).toBeGreaterThanOrEqual(22);
 
-  const lastLine = app.id('slide').getByText('Chase blood cultures');
+  const lastLine = app.id('slide').getByText('Repeat lactate', { exact: true });
   await expect(lastLine).not.toBeInViewport();
   await app.drag(app.id('slide'), { dy: -450, from: [0.5, 0.9] });
   await expect(lastLine).toBeInViewport();
@@ -38,7 +38,7 @@ test('Present mode starts at the current patient, turns both ways and keeps the 
 test('Present mode follows the list, and keeps its patient through a rotation @tablet', async ({ app }) => {
   await app.openList();
   const names = await app.id('patient-name').allTextContents();
-  await app.button('List options').tap();
+
   await app.button('Present').tap();
   await expect(shown(app, 'slide-name')).toHaveText(names[0]);
   await app.button('Next patient').tap();

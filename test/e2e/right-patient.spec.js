@@ -74,7 +74,7 @@ test('"Seen, next" follows a new order, and only a move ends sorting by bed @tab
   await app.drag(app.row('P2'), { restMs: 900 });
   await app.button('Done').tap();
   await expect(app.id('sort-bed')).toBeChecked();
-  await app.id('sort-round').tap();
+  await app.id('sort-bed').tap();
   await app.drag(app.row('P2'), { restMs: 900 });
   await app.doubleTap(app.button('Move P3 up'));
   await expect(app.id('reorder-row').filter({ hasText: 'P2' }).getByLabel('Move P2 down')).toBeDisabled();
@@ -143,10 +143,11 @@ test('a discharged patient’s MRN offers Readmit, and an error goes once its fi
   await expect(app.text('This can’t be empty.')).toHaveCount(0);
   await app.field('MRN').fill('00-123');
   await app.field('Bed').fill('B7');
+  await app.field('Allergies').fill('Latex');
   await app.button('Save').tap();
   await app.role('button', /^Readmit Amina Haddad/).tap();
   await app.button('Readmit').tap();
   await app.openPatient('Amina Haddad');
   await expect(app.id('page-bed')).toHaveText('B7');
-  await expect(app.id('field-allergies')).toContainText('Penicillin');
+  await expect(app.id('field-allergies')).toContainText('Penicillin Latex');
 });

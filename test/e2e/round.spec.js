@@ -13,7 +13,7 @@ test('text typed just before a swipe stays with its own patient', async ({ app, 
   await app.openList();
   await app.openPatient('Sam O');
   await expect(app.patientPage).toHaveText(
-    /History.*Today’s notes.*Problems.*Medications.*Investigations.*Procedures.*Consultations.*Hospital course/s,
+    /medical history.*surgical history.*Today’s notes.*Problems.*Medications.*Investigations.*Procedures.*Consultations.*Hospital course/s,
   );
   await typeInto(app, 'psh', 'Only Sam');
   await swipePage(app, 'left');
@@ -21,7 +21,7 @@ test('text typed just before a swipe stays with its own patient', async ({ app, 
   await typeInto(app, 'pmh', ', only Inès');
   await swipePage(app, 'right');
   await expect(app.id('field-psh')).toHaveText('Past surgical historyOnly Sam');
-  await expect(app.id('field-pmh')).toHaveText('Past medical historyEczema');
+  await expect(app.id('field-pmh')).toHaveText(/^Past medical history · edited \w{3}Eczema$/);
   await expect(page.getByTestId('save-status')).toHaveCount(0);
 
   await page.reload();

@@ -19,6 +19,8 @@ const TYPED = {
   note: 'Tolerating amphotericin',
   job: 'Chase voriconazole level',
   summary: 'Orbit spared so far',
+  label: 'Team Yarborough',
+  result: 'Galactomannan',
 };
 const SECRETS = [...Object.values(TYPED), PASSPHRASE].flatMap((text) => [
   text,
@@ -98,6 +100,15 @@ async function doRound(app) {
   await app.id('field-problems').getByRole('button').first().tap();
   await app.id('field-problems').getByRole('textbox').fill(TYPED.problem);
   await app.id('field-problems').getByRole('textbox').blur();
+  await app.id('labels-edit').tap();
+  await app.field('New label').fill(TYPED.label);
+  await app.button('Save').tap();
+  await app.id('results-add').tap();
+  await app.id('results-text').fill(`${TYPED.result} 1.2`);
+  await app.id('results-save').tap();
+  await app.id('results-table').getByRole('button').tap();
+  await app.id('results-chart').waitFor();
+  await back(app);
   await app.id('seen-next').tap();
   await expect(app.patientName).toContainText(TYPED.arabic);
   await app.button('Patient options').tap();
@@ -107,6 +118,7 @@ async function doRound(app) {
 }
 
 async function handOver(app) {
+  await app.role('checkbox', TYPED.label).tap();
   await app.button('Handover').tap();
   const summary = app.id('handover-summary').first();
   await summary.getByRole('button').first().tap();
@@ -115,7 +127,7 @@ async function handOver(app) {
   await app.button('Share as text').tap();
   await expectCopied(app, TYPED.job);
   await back(app);
-  await app.button('List options').tap();
+
   await app.button('Present').tap();
   await expect(app.id('slide')).toContainText(TYPED.problem);
   await app.button('Close').tap();

@@ -52,7 +52,7 @@ test('the doctor is told of each flagged patient who is left out, in any area', 
     [],
     en,
   );
-  expect(leftOutLines(leftOut, en)).toEqual(['Dev (ICU)', 'Ben (Ward 5 B2)']);
+  expect(leftOutLines(leftOut, en)).toEqual(['Dev (ICU)', 'Ben (Ward 5, Bed B2)']);
 });
 
 test('a flag from an earlier day says so, also after it is cleared and that is undone', async () => {

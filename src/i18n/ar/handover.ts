@@ -35,6 +35,7 @@ export const handover: Words['handover'] = {
   flagged: 'بعلامة',
   flaggedOnly: 'الحالات ذات العلامات فقط',
   areas: (areas) => count(areas, AREA),
+  otherAreas: 'أقسام أخرى',
   includeAreas: 'ضم أقسام أخرى',
   edited: 'تم التعديل',
   textLabel: 'مشاركة نص',

@@ -73,7 +73,7 @@ export const patients: Words['patients'] = {
     leavingBy: (day) => `التخريج متوقع حتى ${day}`,
     nobodyPasses: { title: 'لا أحد يطابق التصفية', message: 'أوقفها لترى القائمة كاملة.' },
     sort: 'الفرز',
-    sortedBy: (sort) => `الفرز: ${sort}`,
+    sortByBed: 'الفرز حسب السرير',
     sorts: { round: 'ترتيب الجولة', bed: 'السرير' },
     unseenOnly: 'دون معاينة فقط',
     unseen: 'دون معاينة',

@@ -24,6 +24,7 @@ export const handover = {
   flagged: 'Flagged',
   flaggedOnly: 'Flagged patients only',
   areas: (areas: number): string => count(areas, 'area'),
+  otherAreas: 'Other areas',
   includeAreas: 'Include other areas',
   edited: 'Edited',
   textLabel: 'Share as text',

@@ -79,7 +79,7 @@ export const patients = {
     leavingBy: (day: string): string => `Discharge expected by ${day}`,
     nobodyPasses: { title: 'No one passes the filter', message: 'Turn it off to see the whole list.' },
     sort: 'Sort',
-    sortedBy: (sort: string): string => `Sort: ${sort}`,
+    sortByBed: 'Sort by bed',
     sorts: { round: 'Round order', bed: 'Bed' },
     unseenOnly: 'Unseen only',
     unseen: 'Unseen',

@@ -57,7 +57,9 @@ export const ListTools = memo(function ListTools({ rosters, filter, detailed }: 
       <ChipStrip>
         <Touchable
           testID="sort-bed"
-          aria-label={list.sortedBy(list.sorts[byBed ? 'bed' : 'round'])}
+          role="switch"
+          aria-label={list.sortByBed}
+          aria-checked={byBed}
           onPress={() =>
             setAreaSort(
               notebook,

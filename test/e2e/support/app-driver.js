@@ -87,6 +87,21 @@ class AppDriver {
     return this.panel.getByRole('button', { name: 'Return to app' }).dispatchEvent('click');
   }
 
+  /** How many taps some steps take. */
+  async countTaps(steps) {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      window.countTap ??= () => (window.taps += 1);
+      addEventListener('pointerdown', window.countTap, true);
+    });
+    await steps();
+    return this.page.evaluate(() => window.taps);
+  }
+
+  clipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
   /** Two taps on one spot. The page times the second, so a busy machine can't stretch them into two single taps. */
   async doubleTap(target, gapMs = 150) {
     await this.page.evaluate((delay) => {
