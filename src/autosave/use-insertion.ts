@@ -57,7 +57,10 @@ export function useInsertion(target: DraftTarget, initial: string, onChange: (te
       onFocus: () => setCaret(undefined),
       onSelectionChange: ({ nativeEvent }) => void Object.assign(typing.current, nativeEvent.selection),
       onChangeText(text) {
-        typing.current.text = text;
+        // A paste may report no new selection. What followed the caret still follows it.
+        const tail = typing.current.text.slice(typing.current.end);
+        const place = text.endsWith(tail) ? text.length - tail.length : text.length;
+        typing.current = { text, start: place, end: place };
         onChange(text);
       },
     },

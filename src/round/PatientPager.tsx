@@ -9,6 +9,7 @@ import { NewNoteButton } from '@/notes/NewNoteButton';
 import type { RosterEntry } from '@/patients/roster';
 import { useTick } from '@/patients/use-seen';
 import { Button, IconButton } from '@/ui/Button';
+import { useFooterMeasure } from '@/ui/overlays/footer-heights';
 import { useOverlayFocus } from '@/ui/overlays/use-overlay-focus';
 import { Pager } from '@/ui/pager/Pager';
 import { ScreenFooter } from '@/ui/Screen';
@@ -120,18 +121,20 @@ export function PatientPager({
           />
         )}
       />
-      <SectionBar inView={inView} />
-      <ScreenFooter>
-        <NewNoteButton patientId={currentId} />
-        <AddFollowUpButton patient={current} />
-        <Button
-          testID="seen-next"
-          icon={Check}
-          label={onwardId ? page.seenNext : page.seenLast}
-          onPress={tickAndTurn}
-          className="grow-[3]"
-        />
-      </ScreenFooter>
+      <View onLayout={useFooterMeasure()}>
+        <SectionBar inView={inView} />
+        <ScreenFooter>
+          <NewNoteButton patientId={currentId} />
+          <AddFollowUpButton patient={current} />
+          <Button
+            testID="seen-next"
+            icon={Check}
+            label={onwardId ? page.seenNext : page.seenLast}
+            onPress={tickAndTurn}
+            className="grow-[3]"
+          />
+        </ScreenFooter>
+      </View>
     </>
   );
 }

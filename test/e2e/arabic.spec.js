@@ -38,9 +38,9 @@ test('a round in Arabic, from the list to the handover, with mirrored gestures',
     expect(x).toBeGreaterThanOrEqual((await app.row('Margaret').getByRole('button').first().boundingBox()).x);
   });
 
-  await test.step('a row slides to the right', async () => {
+  await test.step('a swipe to the right brings in a row’s actions', async () => {
     await app.swipe(app.row('Sam O'), 'right');
-    await expectLeftOf(app.button('تخريج'), app.row('Sam O').getByRole('checkbox'));
+    await expectLeftOf(app.button('تخريج'), app.row('Sam O').getByTestId('patient-bed'));
     await app.button('تخريج').tap();
     await expect(app.text('تمت معاينة 2 من 11')).toBeVisible();
   });

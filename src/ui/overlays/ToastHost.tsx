@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
@@ -16,6 +15,7 @@ import { useTallestFooter } from './footer-heights';
 import { hideToast, type ToastOptions } from './toast';
 
 const SHOWN_MS = { passing: 2500, lasting: 8000, underScreenReader: 60_000 };
+/** A toast that slid in would cross the footer, and a tap meant for Undo could land on "Seen, next". */
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function Message({ message, undo, action, failure }: ToastOptions & { message?: string }): ReactNode {
@@ -101,7 +101,7 @@ export function ToastHost(): ReactNode {
       position="bottom"
       autoHide={false}
       bottomOffset={Math.max(useBottomClearance(true) - 8, useTallestFooter() + 8)}
-      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+      animationConfig={AT_ONCE}
     />
   );
 }
