@@ -3,9 +3,10 @@ import type { Subtle } from '@/ports/crypto';
 import { canonicalRecoveryKey } from '@/secrets/recovery-key';
 import { stretch } from '@/secrets/stretch';
 import { BackupError } from './backup-error';
-import { chunkCipher, LENGTH_BYTES, MAX_CHUNK_BYTES, unwrapKey } from './cipher';
+import { chunkCipher, LENGTH_BYTES, MAX_CHUNK_BYTES, unwrapKey, type ChunkCipher } from './cipher';
 import { readBytes, readHeaderLine, type BackupHeader, type ReadableFile } from './header';
 import { parseJsonLines } from './json';
+import { plainPunctuation } from './plain-punctuation';
 import { relationCheck } from './relations';
 import { acceptLine, asShared, type BackupLine } from './rows';
 
@@ -35,26 +36,38 @@ export async function openBackup(
   secret: string,
 ): Promise<OpenBackup<BackupHeader>> {
   const { header, bytes } = await readHeaderLine(file);
-  const cipher = await chunkCipher(subtle, await fileKey(subtle, header, secret), bytes);
   const [start, size] = [bytes.length + 1, file.size];
   let relationsHold = false;
 
-  async function openChunk(offset: number, index: number): Promise<{ plain: Uint8Array; end: number }> {
+  async function openChunk(
+    using: ChunkCipher,
+    offset: number,
+    index: number,
+  ): Promise<{ plain: Uint8Array | null; end: number }> {
     const prefix = await readBytes(file, offset, LENGTH_BYTES);
     const length = new DataView(prefix.buffer, prefix.byteOffset).getUint32(0);
     if (length > MAX_CHUNK_BYTES) throw new BackupError('cannotOpen');
     const end = offset + LENGTH_BYTES + length;
-    const plain = await cipher.open({ index, last: end === size }, await readBytes(file, end - length, length));
-    if (!plain) throw new BackupError('cannotOpen');
-    return { plain, end };
+    return { plain: await using.open({ index, last: end === size }, await readBytes(file, end - length, length)), end };
   }
+
+  async function fittingCipher(): Promise<ChunkCipher> {
+    for (const form of new Set([secret, plainPunctuation(secret)])) {
+      const candidate = await chunkCipher(subtle, await fileKey(subtle, header, form), bytes);
+      if ((await openChunk(candidate, start, 0)).plain) return candidate;
+    }
+    throw new BackupError('cannotOpen');
+  }
+
+  const cipher = await fittingCipher();
 
   async function* chunks(): AsyncIterable<BackupChunk> {
     // The check holds every id in memory, and authenticated chunks can't differ from one reading to the next.
     const check = relationsHold ? null : relationCheck(header.kind);
     const facts = { schema: header.schema, dischargedAt: new Map<string, string>() };
     for (let offset = start, index = 0; offset < size; index += 1) {
-      const { plain, end } = await openChunk(offset, index);
+      const { plain, end } = await openChunk(cipher, offset, index);
+      if (!plain) throw new BackupError('cannotOpen');
       const accepted = parseJsonLines(plain, 'invalidRows').map((parsed) => acceptLine(parsed, facts));
       // A share file of schema 1 still holds its sender's ticks.
       const lines = header.kind === 'share' ? accepted.map(asShared) : accepted;
@@ -65,7 +78,6 @@ export async function openBackup(
     relationsHold = true;
   }
 
-  await openChunk(start, 0);
   return { header, chunks };
 }
 

@@ -21,7 +21,7 @@ async function makeBackup(app, passphrase) {
   await app.field('Repeat passphrase').fill(passphrase);
   await app.button('Make backup').tap();
   const file = await offeredFile(app, 'Save or send');
-  await app.button('Done').tap();
+  await app.button('It arrived').tap();
   return file;
 }
 

@@ -206,7 +206,7 @@ test('Areas mentions a week without a backup, and one made with the recovery key
   await app.button('Make backup').tap();
   await enterPin(app, '1234');
   const file = await offeredFile(app, 'Save or send');
-  await app.button('Done').tap();
+  await app.button('It arrived').tap();
   await expect(app.id('area-row')).toHaveCount(3);
   await expect(app.button('Back up')).toHaveCount(0);
 

@@ -165,7 +165,7 @@ async function makeFiles(app) {
   await app.button('Make backup').tap();
   await enterPin(app, PIN);
   const backup = await offeredFile(app, 'Save or send');
-  await app.button('Done').tap();
+  await app.button('It arrived').tap();
 
   await app.id('backup-share').tap();
   await app.role('checkbox', /^Ward 5/).tap();

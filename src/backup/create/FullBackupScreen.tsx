@@ -28,12 +28,16 @@ export function FullBackupScreen(): ReactNode {
   const form = useSecretForm();
   const outgoing = useOutgoingFile({
     make: (passphrase, report) => makeFullBackup(ports, notebook, passphrase, report),
-    // A file that never reached the share sheet protects nothing, so it doesn't count.
-    onOffered: (lastBackupAt) => changeSettings(notebook, { lastBackupAt }),
+
     leaving: { ready: { ...full.leaving, danger: true } },
   });
   const make = (): Promise<void> => attempt(() => form.submit(outgoing.prepare));
   useAnnouncement(outgoing.stage !== 'choosing' && full[outgoing.stage].title);
+
+  async function recordArrival(): Promise<void> {
+    await changeSettings(notebook, { lastBackupAt: outgoing.madeAt });
+    goBack('/backup');
+  }
 
   return (
     <Screen aboveKeyboard>
@@ -58,7 +62,11 @@ export function FullBackupScreen(): ReactNode {
           <EmptyState icon={outgoing.stage === 'ready' ? ShieldCheck : FileLock} {...full[outgoing.stage]} />
         )}
       </ScreenBody>
-      <OutgoingFooter outgoing={outgoing} offerLabel={full.offer}>
+      <OutgoingFooter
+        outgoing={outgoing}
+        offerLabel={full.offer}
+        closing={{ label: full.arrived, onPress: recordArrival }}
+      >
         <Button label={full.make} onPress={make} className="grow" />
       </OutgoingFooter>
     </Screen>

@@ -13,12 +13,15 @@ import type { OutgoingFile } from './use-outgoing-file';
 interface Props {
   outgoing: OutgoingFile;
   offerLabel: string;
+  /** In place of Done, once the file has been offered. */
+  closing?: { label: string; onPress(): unknown };
   /** The button that makes the file. */
   children: ReactNode;
 }
 
 /** The next step for a backup or a share file, with what went wrong in the last one. */
-export function OutgoingFooter({ outgoing: { stage, work, failure, offer }, offerLabel, children }: Props): ReactNode {
+export function OutgoingFooter({ outgoing, offerLabel, closing, children }: Props): ReactNode {
+  const { stage, work, failure, offer } = outgoing;
   const { backup, common } = useWords();
   const actions = {
     choosing: children,
@@ -26,7 +29,7 @@ export function OutgoingFooter({ outgoing: { stage, work, failure, offer }, offe
     offered: (
       <>
         <Button look="secondary" icon={Share} label={backup.offerAgain} onPress={offer} className="grow" />
-        <Button label={common.done} onPress={() => goBack('/backup')} className="grow" />
+        <Button label={common.done} onPress={() => goBack('/backup')} {...closing} className="grow" />
       </>
     ),
   };

@@ -12,12 +12,12 @@ import { usePorts } from '@/ports/use-ports';
 import { confirm, type Question } from '@/ui/overlays/confirm';
 import { useLongWork, type LongWork } from '../use-long-work';
 
-/** A share sheet doesn't report whether anything was sent, so a file is only ever known to have been offered. */
+/** A share sheet doesn't report whether anything was sent, so only the user can say that an offered file arrived. */
 type Stage = 'choosing' | 'ready' | 'offered';
 
 interface Recipe {
   make(passphrase: string, report: ReportProgress): Promise<TemporaryFile>;
-  onOffered?(madeAt: string): Promise<void>;
+  onOffered?(): Promise<void>;
   /** What to ask before the screen is left at each stage. */
   leaving: Partial<Record<Stage, Question>>;
 }
@@ -26,6 +26,8 @@ export interface OutgoingFile {
   stage: Stage;
   /** Held only while the screen is open. */
   passphrase: string;
+  /** When the file that was last offered was made. */
+  madeAt: string | null;
   work: LongWork;
   failure: string | null;
   prepare(passphrase: string): Promise<void>;
@@ -42,6 +44,7 @@ export function useOutgoingFile({ make, onOffered, leaving }: Recipe): OutgoingF
   const work = useLongWork();
   const [stage, setStage] = useState<Stage>('choosing');
   const [passphrase, setPassphrase] = useState('');
+  const [madeAt, setMadeAt] = useState<string | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const waiting = useRef<{ file: TemporaryFile; madeAt: string }>(undefined);
 
@@ -88,8 +91,9 @@ export function useOutgoingFile({ make, onOffered, leaving }: Recipe): OutgoingF
       return setFailure(backup.notOffered);
     }
     setStage('offered');
-    await onOffered?.(made.madeAt);
+    setMadeAt(made.madeAt);
+    await onOffered?.();
   }
 
-  return { stage, passphrase, work, failure, prepare, offer };
+  return { stage, passphrase, madeAt, work, failure, prepare, offer };
 }

@@ -1,4 +1,5 @@
 import { useForm, type Control } from 'react-hook-form';
+import { plainPunctuation } from '@/backup-file/plain-punctuation';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { canonicalRecoveryKey, isRecoveryKey } from '@/secrets/recovery-key';
@@ -38,7 +39,8 @@ export function useSecretForm(): SecretForm {
       return known ? seal(canonicalRecoveryKey(recoveryKey)) : refuse('recoveryKey', full.wrongKey);
     }
     if (!isLongEnough(passphrase)) return refuse('passphrase', full.tooShort(MIN_PASSPHRASE_LENGTH));
-    return repeated === passphrase ? seal(passphrase) : refuse('repeated', full.different);
+    const chosen = plainPunctuation(passphrase);
+    return plainPunctuation(repeated) === chosen ? seal(chosen) : refuse('repeated', full.different);
   };
 
   return { control, submit, focusRepeat: () => setFocus('repeated') };

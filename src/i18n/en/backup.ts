@@ -31,8 +31,10 @@ export const backup = {
     offer: 'Save or send',
     offered: {
       title: 'Check that the file arrived',
-      message: 'Roundbook can’t tell whether it was saved, and keeps no copy. If it isn’t there, send it again.',
+      message:
+        'Roundbook can’t tell whether it was saved, and keeps no copy. It counts as a backup once you say that it arrived. If it isn’t there, send it again.',
     },
+    arrived: 'It arrived',
     leaving: {
       title: 'Discard this backup?',
       message: 'It hasn’t been saved anywhere yet.',
