@@ -114,8 +114,19 @@ test('Android: Firebase stays off, and the app turns and mirrors', () => {
   assert.equal(application.$['android:supportsRtl'], 'true');
 });
 
-test('iOS: there is no entitlement, so no push and no iCloud', () => {
-  assert.deepEqual(Object.keys(plist.parse(read('ios/Roundbook/Roundbook.entitlements'))), []);
+test('iOS: the one entitlement is for time-sensitive reminders, so there is no push and no iCloud', () => {
+  assert.deepEqual(Object.entries(plist.parse(read('ios/Roundbook/Roundbook.entitlements'))), [
+    ['com.apple.developer.usernotifications.time-sensitive', true],
+  ]);
+});
+
+test('iOS: the app starts in one scene, as iOS 27 requires', () => {
+  const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } = info.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(UIApplicationSupportsMultipleScenes, false);
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(read('ios/Roundbook/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(read('ios/Roundbook/AppDelegate.swift'), /startReactNative/);
 });
 
 test('iOS: the app asks for Face ID alone, and opens neither the network nor its folders', () => {

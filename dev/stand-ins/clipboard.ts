@@ -7,4 +7,6 @@ export const clipboard: ClipboardPort = {
     return item ? (await item.getType('text/html')).text() : '';
   },
   write: (text) => navigator.clipboard.writeText(text),
+  // A page can't mark a copy.
+  writeSecret: (text) => clipboard.write(text),
 };

@@ -28,6 +28,9 @@ export const browserPorts: Ports = {
     appVersion: expo.version,
     languages: () => navigator.languages.map((tag) => tag.split('-')[0]!),
     region: () => /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? null,
+    // A browser's `Date` follows the system.
+    hasChangedZone: () => false,
+    reload: async () => location.reload(),
   },
   files,
   keepAwake: {

@@ -14,6 +14,8 @@ export type Opening =
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On iOS a plain fsync leaves the write in the drive's cache. Other systems ignore this.
+  'fullfsync = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
   'foreign_keys = ON',

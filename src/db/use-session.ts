@@ -7,6 +7,8 @@ export interface Session {
   opening: Opening;
   /** Where the gates send any route that belongs to another phase. */
   home: Href;
+  /** How many start-ups in a row before this one ended in recovery. */
+  retries: number;
   /** Opens the notebook that setup has just made. */
   enter(notebook: Notebook, landing: Href): Promise<void>;
   /** Takes every screen down, drops unsaved text, closes the notebook and runs start-up again. */

@@ -80,6 +80,7 @@ export function sheet({ subject, kind, facts }: Masthead, content: Content, cont
   const { words, now, asOf } = context;
   return markup`<table class="sheet" role="presentation">
 <thead><tr><td><header class="masthead">
+<template>${fields([subject, ...facts])}</template>
 <div class="spread"><h1><bdi>${subject}</bdi></h1><b><bdi>${kind}</bdi></b></div>
 <div class="spread"><span>${fields(facts)}</span><span>${words.documents.printed(fullTime(now, words))}</span></div>
 ${asOf && markup`<b>${words.documents.asOf(fullTime(asOf, words))}</b>`}
@@ -87,6 +88,12 @@ ${asOf && markup`<b>${words.documents.asOf(fullTime(asOf, words))}</b>`}
 </header></td></tr></thead>
 <tbody><tr><td>${content}</td></tr></tbody>
 </table>`;
+}
+
+/** The masthead of a document that has only one, as a line. Users' text is escaped, so it can't pass for one. */
+export function runningHead(html: string): Markup | null {
+  const [only, another] = html.matchAll(/<template>(.*?)<\/template>/gs);
+  return only && !another ? new Markup(only[1]!) : null;
 }
 
 /** Names the patient on each page of a document that is about them alone. */

@@ -1,6 +1,6 @@
 import type { Words } from '@/i18n/words';
-import { directionRuns, type DirectionRun } from '@/text/direction';
-import { piecesOf } from '@/text/pieces';
+import type { DirectionRun } from '@/text/direction';
+import { partsOf } from '@/text/parts';
 import { isBlank } from '@/text/typed-text';
 
 /** HTML that is ready to be sent. Anything else that is put into a document is escaped. */
@@ -24,37 +24,13 @@ export function markup(parts: TemplateStringsArray, ...values: Content[]): Marku
 /** A part is at most about a third of a page. A longer paragraph is cut, since its cost to lay out is quadratic. */
 const PART = { lines: 20, lineLength: 100 };
 
-function printedLines(text: string, words: Words): DirectionRun[] {
-  return directionRuns(text, words.direction).flatMap(({ direction, text: run }) =>
-    run
-      .split('\n')
-      .flatMap((line) => piecesOf(line, PART.lines * PART.lineLength))
-      .map((piece) => ({ direction, text: piece })),
-  );
-}
-
 function paragraph({ direction, text }: DirectionRun): Markup {
   return isBlank(text) ? markup`<br>` : markup`<p dir="${direction}">${text}</p>`;
 }
 
 /** Text that the user wrote. Each paragraph runs in the direction that it has on screen. */
 export function paragraphs(text: string, words: Words): Markup[] {
-  return printedLines(text, words).map(paragraph);
-}
-
-function partsOf(text: string, words: Words): Markup[][] {
-  const parts: Markup[][] = [];
-  let room = 0;
-  for (const line of printedLines(text, words)) {
-    const height = Math.ceil(line.text.length / PART.lineLength) || 1;
-    if (height > room) {
-      parts.push([]);
-      room = PART.lines;
-    }
-    parts.at(-1)!.push(paragraph(line));
-    room -= height;
-  }
-  return parts;
+  return partsOf(text, words.direction, PART).flat().map(paragraph);
 }
 
 /**
@@ -62,10 +38,10 @@ function partsOf(text: string, words: Words): Markup[][] {
  * parts that no page break divides, since WebKit doesn't repeat a table's head.
  */
 export function paragraphsAbout(name: string, texts: readonly string[], words: Words): (text: string) => Markup[] {
-  if (partsOf(texts.join('\n'), words).length <= 2) return (text) => paragraphs(text, words);
-  const named = (part: Markup[]): Markup =>
-    markup`<div class="part"><div class="quiet"><bdi>${name}</bdi></div>${part}</div>`;
-  return (text) => partsOf(text, words).map(named);
+  if (partsOf(texts.join('\n'), words.direction, PART).length <= 2) return (text) => paragraphs(text, words);
+  const named = (part: DirectionRun[]): Markup =>
+    markup`<div class="part"><div class="quiet"><bdi>${name}</bdi></div>${part.map(paragraph)}</div>`;
+  return (text) => partsOf(text, words.direction, PART).map(named);
 }
 
 /** Fields that stay in the order given, whatever their scripts. Blank ones are left out. */

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { Words } from '@/i18n/words';
 import type { Ports } from '@/ports';
 import type { PrintContext } from './document-frame';
+import { footersHtml } from './footers-html';
 import { paperFor } from './paper';
 
 /** A file is named by its kind and time alone, since other apps show and keep file names. */
@@ -15,6 +16,8 @@ export async function sharePdf(
 ): Promise<void> {
   const [now, paper] = [clock.now(), paperFor(device.region())];
   const fileName = `${kind}-${lightFormat(now, 'yyyy-MM-dd-HHmm')}.pdf`;
-  const file = await print.toPdf(toHtml({ words, now, paper }), paper, fileName);
+  const context = { words, now, paper };
+  const html = toHtml(context);
+  const file = await print.toPdf(html, paper, fileName, (pages) => footersHtml(html, pages, context));
   if (file) await share.file(file, 'application/pdf');
 }

@@ -58,8 +58,13 @@ export function RecoveryKeyStep({ recoveryKey, eyebrow, confirmLabel, onConfirm,
           look="tinted"
           icon={copied ? Check : Copy}
           label={copied ? words.copied : words.copy}
-          onPress={() => copying.run(() => clipboard.write(recoveryKey).then(() => setCopied(true)))}
+          onPress={() => copying.run(() => clipboard.writeSecret(recoveryKey).then(() => setCopied(true)))}
         />
+        {copied && (
+          <Text variant="caption" tone="soft" align="center">
+            {words.copyExpires}
+          </Text>
+        )}
       </Card>
       {copying.failed && <Banner tint="danger" title={words.copyFailed} />}
       <Banner tint="warn" {...words.shownOnce} />

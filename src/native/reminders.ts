@@ -41,7 +41,7 @@ async function arm({ id, dueAt, title, body }: Reminder): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     // iOS gives a trigger back as an interval, so the time also travels as data.
-    content: { title, body, sound: true, data: { dueAt } },
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive', data: { dueAt } },
     trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
   });
 }

@@ -10,6 +10,8 @@ export const screenReader: ScreenReaderPort = {
   announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   focus(view) {
     clearTimeout(pendingFocus);
-    pendingFocus = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), LAYOUT_SETTLES_MS);
+    pendingFocus = setTimeout(() => {
+      if (view.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+    }, LAYOUT_SETTLES_MS);
   },
 };

@@ -1,8 +1,11 @@
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import type { SharePort } from '@/ports/share';
 
-/** Android's share sheet can close before the receiving app has read the file. */
+/**
+ * Android's share sheet can close before the receiving app has read the file. iOS reports the end when one
+ * destination is cancelled, while its sheet stays up for another.
+ */
 const READING_TIME_MS = 3 * 60_000;
 
 export const share: SharePort = {
@@ -16,7 +19,6 @@ export const share: SharePort = {
       await discard();
       throw error;
     }
-    if (Platform.OS === 'android') setTimeout(discard, READING_TIME_MS);
-    else await discard();
+    setTimeout(discard, READING_TIME_MS);
   },
 };

@@ -4,4 +4,8 @@ export interface DevicePort {
   languages(): string[];
   /** An ISO 3166 code. */
   region(): string | null;
+  /** Whether the device has left the time zone in which `Date` still counts. Only `reload` brings `Date` along. */
+  hasChangedZone(): boolean;
+  /** Starts the app's JavaScript afresh. */
+  reload(): Promise<void>;
 }

@@ -8,6 +8,14 @@ export interface PageSetup {
 }
 
 export interface PrintPort {
-  /** Null where the platform shows its own print dialog, leaving no file to share. */
-  toPdf(html: string, page: PageSetup, fileName: string): Promise<TemporaryFile | null>;
+  /**
+   * Null where the platform shows its own print dialog, leaving no file to share. Where the engine neither repeats a
+   * heading nor numbers pages, the top strip of each page of `footers` goes into the bottom margin of that page.
+   */
+  toPdf(
+    html: string,
+    page: PageSetup,
+    fileName: string,
+    footers: (pages: number) => string,
+  ): Promise<TemporaryFile | null>;
 }

@@ -15,6 +15,7 @@ import { LanguageSwitch } from '@/preferences/LanguageSwitch';
 import { SetupScreen, type SetupPurpose } from '@/setup/SetupScreen';
 import { Button } from '@/ui/Button';
 import type { Glyph } from '@/ui/Icon';
+import { confirm } from '@/ui/overlays/confirm';
 import { PointList } from '@/ui/PointList';
 
 const ICONS: Record<OpenProblem, Glyph> = {
@@ -25,6 +26,9 @@ const ICONS: Record<OpenProblem, Glyph> = {
   'half-deleted': Trash,
 };
 
+/** A store that has failed again this often may never answer. */
+const LASTING_AFTER_RETRIES = 3;
+
 export function RecoveryScreen(): ReactNode {
   const { opening } = useSession();
   return opening.phase === 'recovery' && <Problem problem={opening.problem} />;
@@ -33,18 +37,24 @@ export function RecoveryScreen(): ReactNode {
 function Problem({ problem }: { problem: OpenProblem }): ReactNode {
   const { recovery, setup, common } = useWords();
   const { appState } = usePorts();
-  const { restart } = useSession();
+  const { restart, retries } = useSession();
   const [purpose, setPurpose] = useState<SetupPurpose>();
 
   useEffect(() => {
     // The key store answers again once the device is unlocked.
-    if (problem === 'unavailable') return appState.subscribe((presence) => presence === 'active' && restart());
-  }, [problem, appState, restart]);
+    if (problem === 'unavailable' && !purpose)
+      return appState.subscribe((presence) => presence === 'active' && restart());
+  }, [problem, purpose, appState, restart]);
 
   if (purpose) return <SetupScreen purpose={purpose} onBack={() => setPurpose(undefined)} />;
 
   // A notebook that is sound, and only out of reach for now, must never be set aside.
   const lost = problem === 'missing-key' || problem === 'unreadable';
+  const lasting = problem === 'unavailable' && retries >= LASTING_AFTER_RETRIES;
+  async function restoreAnyway(): Promise<void> {
+    if (await confirm({ ...recovery.giveUp, danger: true })) setPurpose('restore');
+  }
+
   const { title, message, remedy } = recovery.problems[problem];
   const advice = { icon: LifeBuoy, title: recovery.whatToDo, message: remedy };
   const actions = lost ? (
@@ -54,7 +64,10 @@ function Problem({ problem }: { problem: OpenProblem }): ReactNode {
       <Button small look="plain" label={common.retry} onPress={restart} />
     </>
   ) : (
-    <Button label={common.retry} onPress={restart} />
+    <>
+      <Button label={common.retry} onPress={restart} />
+      {lasting && <Button look="secondary" label={setup.restore} onPress={restoreAnyway} />}
+    </>
   );
   return (
     <StepScreen
@@ -65,7 +78,9 @@ function Problem({ problem }: { problem: OpenProblem }): ReactNode {
       corner={lost && <LanguageSwitch />}
       actions={actions}
     >
-      <PointList points={lost ? [advice, { icon: Archive, ...recovery.setAside }] : [advice]} />
+      <PointList
+        points={lost || lasting ? [advice, { icon: Archive, ...recovery[lost ? 'setAside' : 'lasting'] }] : [advice]}
+      />
     </StepScreen>
   );
 }

@@ -17,12 +17,18 @@ interface Props {
 export function Gate({ phase, notice, children }: Props): ReactNode {
   const { opening, home } = useSession();
   const { page } = usePalette();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    contentStyle: { backgroundColor: page },
+    // From iOS 26 a swipe anywhere would go back, the swipe to the previous patient included.
+    fullScreenGestureEnabled: false,
+  } as const;
   if (opening.phase !== phase) return <Redirect href={home} />;
   return (
     <>
       {notice}
-      <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }} />
+      <Stack screenOptions={screenOptions} />
       {children}
     </>
   );

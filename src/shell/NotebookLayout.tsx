@@ -4,6 +4,7 @@ import { ReminderService } from '@/follow-ups/ReminderService';
 import { SeenReset } from '@/patients/SeenReset';
 import { BackgroundErasure } from './BackgroundErasure';
 import { Gate } from './Gate';
+import { ZoneWatch } from './ZoneWatch';
 
 export function NotebookLayout(): ReactNode {
   return (
@@ -11,6 +12,7 @@ export function NotebookLayout(): ReactNode {
       <SeenReset />
       <BackgroundErasure />
       <ReminderService />
+      <ZoneWatch />
     </Gate>
   );
 }

@@ -62,6 +62,11 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
     return () => cancelAnimationFrame(frame);
   }, [autoFocus, concealed]);
 
+  useEffect(() => {
+    // Or the rest of a word would go to a patient whose page has been turned.
+    if (concealed) control.current?.blur();
+  }, [concealed]);
+
   // A phone puts `defaultValue` back whenever the text's colour, font or size changes, so it must catch up then.
   // An empty one too, or what has been typed since would keep its old colour.
   const { fontScale } = useWindowDimensions();

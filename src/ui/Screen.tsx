@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
@@ -26,12 +26,22 @@ export function Screen({ width = 'column', aboveKeyboard, children }: ScreenProp
       <View className={classes('w-full flex-1 self-center', WIDTHS[width])}>{children}</View>
     </View>
   );
-  return aboveKeyboard ? (
-    <KeyboardAvoidingView behavior="padding" style={FILL}>
-      {page}
+  return aboveKeyboard ? <AboveKeyboard>{page}</AboveKeyboard> : page;
+}
+
+/** The library measures from its parent, so it is told the height of any notice above. A screen ends with the window. */
+function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  const { height } = useWindowDimensions();
+  const [bottom, setBottom] = useState(height);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={height - bottom}
+      onLayout={({ nativeEvent: { layout } }) => setBottom(layout.y + layout.height)}
+      style={FILL}
+    >
+      {children}
     </KeyboardAvoidingView>
-  ) : (
-    page
   );
 }
 

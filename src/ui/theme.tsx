@@ -23,7 +23,7 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
   return (
     <PaletteContext value={PALETTES[mode]}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
-      <View className="flex-1 overflow-hidden bg-page" style={VARIABLES[mode]}>
+      <View testID="theme-root" className="flex-1 overflow-hidden bg-page" style={VARIABLES[mode]}>
         <FontScaleContext value={fontScale}>
           <LanguageRoot>{children}</LanguageRoot>
         </FontScaleContext>

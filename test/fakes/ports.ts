@@ -91,6 +91,7 @@ export function fakePorts(overrides: Partial<FakePorts> = {}): FakePorts {
     read: async () => clipboard.text,
     readHtml: async () => clipboard.html ?? clipboard.text,
     write: async (text) => void (clipboard.text = text),
+    writeSecret: (text) => clipboard.write(text),
   };
   const keepAwake: FakePorts['keepAwake'] = {
     holds: 0,
@@ -134,7 +135,13 @@ export function fakePorts(overrides: Partial<FakePorts> = {}): FakePorts {
       subtle: webcrypto.subtle,
     },
     database: overrides.database ?? fileDatabase(),
-    device: { appVersion: '1.0.0', languages: () => ['en'], region: () => 'GB' },
+    device: {
+      appVersion: '1.0.0',
+      languages: () => ['en'],
+      region: () => 'GB',
+      hasChangedZone: () => false,
+      reload: async () => {},
+    },
     files,
     keepAwake,
     keyStore: fakeKeyStore(),

@@ -149,3 +149,19 @@ test('Undo waits behind the lock, and a face clears the count of wrong PINs', as
   expect(await screen.findByText('Undo')).toBeOnTheScreen();
   await waitFor(() => expect(ports.keyStore.items.has(PIN_ATTEMPTS_ITEM)).toBe(false));
 });
+
+test('a key that stays out of reach leads to Restore after three more tries, and a warning', async () => {
+  const { ports, notebook } = await wardOf([], quickPorts());
+  await notebook.close();
+  ports.keyStore.unavailable = true;
+  await renderApp(ports);
+  for (let tries = 0; tries < 3; tries += 1) {
+    const retry = await screen.findByText('Try again');
+    expect(screen.queryByText('Restore from a backup')).toBeNull();
+    await act(async () => fireEvent.press(retry));
+  }
+  await press('Restore from a backup', 'Set aside');
+  await screen.findByText('I understand and accept');
+  await act(async () => ports.appState.set('active'));
+  expect(screen.getByText('I understand and accept')).toBeOnTheScreen();
+});

@@ -20,10 +20,12 @@ export const common = {
   undoNext: 'Undo is the next control.',
   optional: 'Optional',
   clearSearch: 'Clear search',
+  textGoesOn: 'This text goes on. Show more',
   hideKeyboard: 'Hide the keyboard',
   optionsFor: (subject: string): string => `Options for ${subject}`,
   tabs: { areas: 'Areas', followUps: 'Follow-ups', search: 'Search', settings: 'Settings' },
   actionFailed: 'That didn’t work, and nothing was lost. Try again.',
+  zoneChanged: 'The time zone has changed. Times are in the old one until you finish here and go back to Areas.',
   loadFailed: { title: 'This couldn’t be read', message: 'Nothing has been changed. Try again.' },
   crashed: {
     title: 'Something went wrong',

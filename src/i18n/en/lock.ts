@@ -42,6 +42,7 @@ export const lock = {
     shownOnce: { title: 'It is shown only this once', message: 'Keep it somewhere private, away from this device.' },
     copy: 'Copy',
     copied: 'Copied',
+    copyExpires: 'Paste it somewhere safe within two minutes.',
     copyFailed: 'The key couldn’t be copied. Try again, or write it down.',
     kept: 'I have copied it or written it down',
   },

@@ -33,5 +33,16 @@ export const recovery = {
     message:
       'Restoring or starting empty sets it aside on this device, still encrypted. Only “Delete all data” removes it.',
   },
+  lasting: {
+    title: 'If it never opens again',
+    message:
+      'Restore from a backup. If that fails too, reinstall Roundbook, which erases this notebook, and restore then.',
+  },
+  giveUp: {
+    title: 'Set this notebook aside?',
+    message:
+      'Restart the device first: it may open again. Once it is set aside, anything written since your last backup is out of reach.',
+    confirm: 'Set aside',
+  },
   startEmpty: 'Start empty',
 };

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
@@ -95,13 +96,16 @@ const CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  // The library follows the keyboard only on iOS, and knows nothing of the footer that rides on it.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={CONFIG}
       position="bottom"
       autoHide={false}
-      bottomOffset={Math.max(useBottomClearance(true) - 8, useTallestFooter() + 8)}
       animationConfig={AT_ONCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(useBottomClearance(true) - 8, keyboard + useTallestFooter() + 8)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { I18nManager, Keyboard } from 'react-native';
+import { I18nManager } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Concealable, useIsConcealed } from '../Concealable';
 import { idInSlot, moveRing, SLOTS, type Ring } from './page-ring';
@@ -40,7 +40,7 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
   function swipe(step: number): boolean {
     const nextId = pages[index + step];
     if (nextId === undefined) return false;
-    Keyboard.dismiss();
+
     onTurn(nextId);
     return true;
   }

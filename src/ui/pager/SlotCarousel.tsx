@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { I18nManager, View, type ViewStyle } from 'react-native';
+import { I18nManager, Keyboard, View, type ViewStyle } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +11,8 @@ const TURN = { duration: 200 };
 const EDGE_WIDTH = 16;
 const FLICK_SPEED = 300;
 const LONG_DRAG_SHARE = 0.3;
+
+const dismissKeyboard = (): void => Keyboard.dismiss();
 
 interface Props {
   ring: Ring;
@@ -57,6 +59,10 @@ function SizedCarousel({ ring, contents, width, size, atStart, atEnd, onSwipe }:
         .activeOffsetX([-12, 12])
         .failOffsetY([-12, 12])
         .hitSlop({ horizontal: -EDGE_WIDTH })
+        .onStart(() => {
+          'worklet';
+          scheduleOnRN(dismissKeyboard);
+        })
         .onEnd(({ translationX, velocityX }, completed) => {
           'worklet';
           scheduleOnRN(release, completed ? translationX : 0, velocityX);
