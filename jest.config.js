@@ -40,14 +40,14 @@ const shared = {
   ],
 };
 
-/** Screens and adapters, once for each phone platform. */
+/** Screens and adapters, once for each phone platform. `npm test` leaves Android's turn to `.ci/run`. */
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.js'],
   transform: transform(platform),
-  setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js', '<rootDir>/test/support/native-styles.js'],
 });
 
 /** Rules and queries, which need nothing of React Native. */

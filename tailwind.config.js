@@ -51,7 +51,8 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  corePlugins: Object.fromEntries(['borderWidth', ...ON_EVERY_ELEMENT].map((plugin) => [plugin, false])),
+  // `accentColor` would make a class of the tone "accent-ink".
+  corePlugins: Object.fromEntries(['accentColor', 'borderWidth', ...ON_EVERY_ELEMENT].map((plugin) => [plugin, false])),
   plugins: [borderWidths],
   theme: {
     colors: {

@@ -1,10 +1,7 @@
 import { changeAppState } from './libraries';
-import path from 'node:path';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
-import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { devicePorts } from '@/native';
@@ -14,36 +11,9 @@ import { PALETTES } from '@/ui/palette';
 import { useAppearance } from '@/ui/theme';
 import { wardOf } from '../support/notebook';
 import { openDialogs } from './date-dialogs';
-import './compiled-styles';
-import '../support/render-app';
-
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-
-/** Metro gives each module a `require.context`. Under Jest they inherit one while the entry loads. */
-function loadEntry() {
-  const inherited = Object.getPrototypeOf(require);
-  inherited.context = (folder, ...rest) => requireContext(path.resolve('src/shell', folder), ...rest);
-  require('../../index');
-  delete inherited.context;
-  return registerRootComponent.mock.calls[0][0];
-}
+import { button, launch, press } from './phone-app';
 
 const ANDROID = Platform.OS === 'android';
-const PhoneApp = loadEntry();
-const button = (name) => screen.findByRole('button', { name });
-
-// The adapter moves focus on a timer, which would outlive this file and fail whichever ran next.
-jest.spyOn(devicePorts.screenReader, 'focus').mockImplementation(() => {});
-
-async function press(name) {
-  const target = await button(name);
-  await act(async () => fireEvent.press(target));
-}
-
-async function launch() {
-  render(<PhoneApp />);
-  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
-}
 
 async function pick(label, text, dialogs) {
   const moment = new Date(text);
@@ -115,26 +85,29 @@ describe('with a notebook', () => {
     expect(onChange).toHaveBeenLastCalledWith('08:00');
   });
 
-  test("a sheet's input gets its classes as native styles, and keeps its text when dark mode starts", async () => {
-    await launch();
-    act(() => void openSheet({ title: 'Flag', render: () => <TextField label="Reason" defaultValue="K" /> }));
-    const input = await screen.findByLabelText('Reason');
-    const { light, dark } = PALETTES;
-    expect(input).toHaveStyle({
-      fontFamily: 'Manrope_500Medium',
-      fontSize: 15,
-      color: light.ink,
-      borderColor: light.outline,
-    });
-    fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
-    expect(input).toHaveStyle({ borderColor: light.accent });
-    fireEvent.changeText(input, 'K 5.9');
-    // Echoing each change would end dictation.
-    expect(input).toHaveProp('defaultValue', 'K');
+  test.each(['K', ''])(
+    'an input that opened with "%s" keeps its text, recoloured, when dark mode starts',
+    async (opened) => {
+      await launch();
+      act(() => void openSheet({ title: 'Flag', render: () => <TextField label="Reason" defaultValue={opened} /> }));
+      const input = await screen.findByLabelText('Reason');
+      const { light, dark } = PALETTES;
+      expect(input).toHaveStyle({
+        fontFamily: 'Manrope_500Medium',
+        fontSize: 15,
+        color: light.ink,
+        borderColor: light.outline,
+      });
+      fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
+      expect(input).toHaveStyle({ borderColor: light.accent });
+      fireEvent.changeText(input, 'K 5.9');
+      // Echoing each change would end dictation.
+      expect(input).toHaveProp('defaultValue', opened);
 
-    act(() => useAppearance.setState({ appearance: 'dark' }));
-    await waitFor(() => expect(input).toHaveStyle({ color: dark.ink, backgroundColor: dark.card }));
-    // A phone shows this again whenever the text's colour changes.
-    expect(input).toHaveProp('defaultValue', 'K 5.9');
-  });
+      act(() => useAppearance.setState({ appearance: 'dark' }));
+      await waitFor(() => expect(input).toHaveStyle({ color: dark.ink, backgroundColor: dark.card }));
+      // A phone shows this again whenever the text's colour changes.
+      expect(input).toHaveProp('defaultValue', 'K 5.9');
+    },
+  );
 });

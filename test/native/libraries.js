@@ -2,9 +2,20 @@
 // expo-file-system runs on the in-memory disk that it ships for tests.
 import { AppState } from 'react-native';
 
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  reloadAppAsync: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
+}));
+
 jest.mock('../../modules/roundbook-device', () => ({
   RoundbookDevice: {
     noBackupFolder: jest.fn(() => 'file:///mock/document/No%20Backup/'),
+    copySecret: jest.fn(async () => undefined),
     ...require('react-native').Platform.select({
       ios: { excludeFromBackup: jest.fn() },
       android: { canScheduleExactAlarms: jest.fn(() => false), openExactAlarmSettings: jest.fn() },
@@ -32,14 +43,20 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();
+  // On Android a full disk goes unnoticed by a write, which stays in memory, and fails any deletion.
+  const disk = { full: false };
   return {
+    disk,
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
     getItemAsync: jest.fn(async (name) => items.get(name) ?? null),
     setItemAsync: jest.fn(async (name, value) => {
       if (!/^[\w.-]+$/.test(name)) throw new Error('Invalid key provided to SecureStore');
       items.set(name, value);
     }),
-    deleteItemAsync: jest.fn(async (name) => void items.delete(name)),
+    deleteItemAsync: jest.fn(async (name) => {
+      items.delete(name);
+      if (disk.full) throw new Error('Could not delete the item from SecureStore');
+    }),
   };
 });
 

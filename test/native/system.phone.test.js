@@ -5,7 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { AndroidImportance, reinstall, scheduleNotificationAsync, system, tap } from 'expo-notifications';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Linking, Platform, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 import { appState } from '@/native/app-state';
 import { biometrics } from '@/native/biometrics';
 import { clipboard } from '@/native/clipboard';
@@ -14,6 +14,7 @@ import { device } from '@/native/device';
 import { keepAwake } from '@/native/keep-awake';
 import { privacy } from '@/native/privacy';
 import { reminders } from '@/native/reminders';
+import { screenReader } from '@/native/screen-reader';
 import { share } from '@/native/share';
 import { RoundbookDevice } from '../../modules/roundbook-device';
 
@@ -138,6 +139,17 @@ test('capture is blocked under one key with the switcher blurred on iOS, and afr
   await privacy.blockCapture();
   expect(new Set(preventScreenCaptureAsync.mock.calls.map(([key]) => key)).size).toBe(ANDROID ? 2 : 1);
   expect(enableAppSwitcherProtectionAsync.mock.lastCall).toEqual(ANDROID ? undefined : [1]);
+});
+
+test('a screen reader is never sent to a view that has gone meanwhile', () => {
+  jest.useFakeTimers();
+  for (const stays of [false, true]) {
+    const view = { isConnected: true };
+    screenReader.focus(view);
+    view.isConnected = stays;
+    jest.runAllTimers();
+  }
+  expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls).toEqual([[{ isConnected: true }, 'focus']]);
 });
 
 test('an app state that is not known counts as inactive', () => {
