@@ -7,7 +7,7 @@ import { joinFields } from '@/text/direction';
 import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
 import { Text, type TextProps } from '@/ui/Text';
-import { latestSets, resultText, setHeading, type ShownResult } from './latest';
+import { latestSets, setHeading, unbroken, type ShownResult } from './latest';
 
 interface Props extends Pick<TextProps, 'variant'> {
   patient: Pick<Patient, 'stays'>;
@@ -24,10 +24,7 @@ export function LatestResults({ patient, results, variant }: Props): ReactNode {
         {setHeading(set, (time) => describeTime(time, today, words), words)}
       </Text>
       <Text variant={variant} weight="strong" className="max-w-full">
-        {joinFields(
-          set.results.map((each) => resultText(each).replace(' ', '\u00a0')),
-          words.direction,
-        )}
+        {joinFields(set.results.map(unbroken), words.direction)}
       </Text>
     </View>
   ));

@@ -62,6 +62,11 @@ export function resultText({ label, value }: Pick<Result, 'label' | 'value'>): s
   return directionOf(label) === 'rtl' ? `${label} \u2066${value}\u2069` : `${label} ${value}`;
 }
 
+/** The same, never parted at the end of a line. */
+export function unbroken(result: Pick<Result, 'label' | 'value'>): string {
+  return `${result.label}\u00a0${resultText(result).slice(result.label.length + 1)}`;
+}
+
 /** One for each label: its latest result, and the set that holds it. */
 export function tableRows(latest: readonly ResultSet[]): (ShownResult & { set: ResultSet })[] {
   return [
@@ -78,8 +83,7 @@ export function setHeading(set: ResultSet, when: (takenAt: string) => string, wo
 
 /** "8 Jan 2027, 06:00: Hb 84 · Plt 76". */
 export function setLine(set: ResultSet, when: (takenAt: string) => string, words: Words): string {
-  return words.documents.labelled(
-    setHeading(set, when, words),
-    joinFields(set.results.map(resultText), words.direction),
-  );
+  // Where a line runs against its labels, a value that wrapped would land beside another label.
+  const texts = set.results.map((each) => (words.direction === 'rtl' ? unbroken(each) : resultText(each)));
+  return words.documents.labelled(setHeading(set, when, words), joinFields(texts, words.direction));
 }
