@@ -5,10 +5,11 @@ import { databaseKeyItem, databaseName } from '@/db/slots';
 import { setUpNotebook } from '@/setup/set-up-notebook';
 import { MemoryFile } from '../fakes/files';
 import { fakeClock, fakePorts } from '../fakes/ports';
+import { DATABASE_KEY } from '../fixtures/keys';
 import { everyRow, PASSPHRASE, receive } from './doctors';
 
 // Both files hold one notebook as version 1 wrote it. Users have files like them, so they are never made again.
-const DATABASE_KEY = 'dbc274cdd151052de2127357303df2d4e3489e8e4c0228e6983f0e56f6825ae0';
+
 const RECOVERY_KEY = 'AAAA-BBBB-CCCC-DDDD-EEEE-FFFF';
 
 let stored;
