@@ -28,7 +28,7 @@ test('a list goes in with three taps, and the next day’s updates it', async ({
   await expect(app.text('From 1 to 7')).toBeVisible();
   await expect(app.text('Allergies differ for 1 patient.')).toBeVisible();
   await expect(app.id('list-import-skipped')).toContainText('Line 5: An empty bed');
-  await app.role('checkbox', /^Allergies/).tap();
+  await app.role('radio', 'Replace').tap();
   await app.role('checkbox', 'Include Cy Dunn').tap();
   await app.role('checkbox', 'Discharge ليلى حسن').tap();
   await app.button('Add 1, update 1, discharge 1').tap();
@@ -36,6 +36,68 @@ test('a list goes in with three taps, and the next day’s updates it', async ({
 
   await app.button('Undo').tap();
   await expect(app.id('patient-bed')).toHaveText(['1', '2']);
+});
+
+test('a second morning with two moves, an arrival, a departure and new bloods and problems takes six taps', async ({
+  app,
+  page,
+}) => {
+  const copy = (day, patients) => {
+    const rows = patients.map(([bed, name]) => `<tr><td>${bed}<td>${name} Ruiz<br>45F<td>Day ${day}<td>Hb 8${day}`);
+    const html = `<table><tr><th>Bed<th>Patient<th>Problems<th>Bloods${rows.join('')}</table>`;
+    return page.evaluate(
+      (text) =>
+        navigator.clipboard.write([
+          new globalThis.ClipboardItem({ 'text/html': new Blob([text], { type: 'text/html' }) }),
+        ]),
+      html,
+    );
+  };
+  const tapEach = async (...controls) => {
+    for (const control of controls) await control.tap();
+  };
+  await app.openList('empty');
+  await copy(1, [
+    [1, 'Ana'],
+    [2, 'Bea'],
+    [3, 'Cy'],
+    [4, 'Di'],
+  ]);
+  await tapEach(app.id('list-import'), app.button('Paste'), app.role('radio', 'Now'), app.button('Add 4 patients'));
+
+  await copy(2, [
+    [1, 'Ana'],
+    [7, 'Bea'],
+    [8, 'Cy'],
+    [4, 'Eve'],
+  ]);
+  await tapEach(
+    app.id('list-import'),
+    app.button('Paste'),
+    app.role('radio', 'Now'),
+    app.role('checkbox', 'Discharge Di Ruiz'),
+    app.id('list-import-change').getByRole('radio', { name: 'Add below' }),
+    app.button('Add 1, update 3, discharge 1'),
+  );
+  await expect(app.id('patient-bed')).toHaveText(['1', '7', '8', '4']);
+  await app.openPatient('Ana Ruiz');
+  await expect(app.id('field-problems')).toContainText(/Day 1\s*Day 2/);
+});
+
+test('a misread message is put right in the preview', async ({ app }) => {
+  await app.openList('empty');
+  await openImport(app, 'Bed 1 Ana Ruiz 45F DKA\nSliding Scale\nAllergies: latex\nBed 2');
+  await expect(app.id('list-import-confirm')).toHaveText('Add 1 patient');
+  await app.id('list-import-source').first().tap();
+  await app.button(/^Join it to/).tap();
+  await expect(app.id('list-import-patient')).toHaveText([/Ana Ruiz.*Allergies\s*latex/s]);
+
+  await app.id('list-import-skipped').last().tap();
+  await app.button('Make it a patient').tap();
+  await app.field('Name').fill('Ben Osei');
+  await app.button('Save').tap();
+  await app.button('Add 2 patients').tap();
+  await expect(app.row('Ben Osei').getByTestId('patient-bed')).toHaveText('2');
 });
 
 test('files: a refusal, a workbook, a date question and a reassigned column @tablet', async ({ app, page }) => {

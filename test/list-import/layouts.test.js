@@ -82,6 +82,8 @@ describe('grouped tables', () => {
     ['Ward: Elm (1 patient) / Bed,Name / 1,Ana Ruiz / Ward: 3 / Bed,Name / 1,Ben Osei', ['Elm', 'Ward 3']],
     ['Unit,Bed,Name / Elm,1,Ana Ruiz / ,2,Ben Osei / Oak,1, / ,2,Cy Dunn', ['Elm', 'Elm', 'Oak']],
     ['Ward,Bed,Name / ,1,Ana Ruiz / AMU,2,Ben Osei / ,3,Cy Dunn', ['', 'AMU', '']],
+    ['Bed,Name,Site / Ward 2,,North / 1,Ana Ruiz,North / ICU,,North / 1,Ben Osei,North', ['Ward 2', 'ICU']],
+    ['Ward 2 / C3 Ana Ruiz 45F /  / Thanks! /  / C4 Ben Osei 60M', ['', '']],
     ['Location,Bed,Name / Elm,1,Ana Ruiz', ['Elm']],
     ['Location,Name / AMU Bed 2,Ana Ruiz', ['AMU']],
     ['Bed,Name / Dr Lin, / 1,Ana Ruiz / Dr Roy, / 2,Ben Osei', ['', '']],
@@ -109,6 +111,14 @@ describe('grouped tables', () => {
   test('a prefix that the headings share is ignored, unless it names someone else', () => {
     const { values } = lines('KIN_NAME,KIN_DOB,KIN_SEX,ADT_NAME,ADT_MRN,ADT_SEX / Al Ruiz,1950-01-02,M,Ana Ruiz,7,F');
     expect(values).toEqual([{ name: 'Ana Ruiz', mrn: '7', sex: 'F' }]);
+  });
+
+  test('further lines of a name’s cell are no part of the name', () => {
+    const reading = lines('Bed,Patient / 1,"Ana Ruiz / DNACPR / Dr Lin" / 2,"OSEI, / Ben"');
+    expect(reading).toMatchObject({
+      values: [{ name: 'Ana Ruiz', resusStatus: 'DNACPR' }, { name: 'OSEI, Ben' }],
+      notes: ['Dr Lin'],
+    });
   });
 
   test('Nil is a patient if the row says more, and twins stay two', () => {

@@ -65,7 +65,7 @@ export const listImport: ListImport = {
     later: (date) => `هذا القرن: ${date}`,
   },
 
-  taken: { title: 'متى أُخذت النتائج؟', hint: 'تسري إجابتك على كل نتيجة لا تذكر القائمة تاريخها.' },
+  taken: { title: 'متى أُخذت النتائج؟', hint: 'للنتائج التي لا تذكر القائمة تاريخها.', other: 'وقت آخر' },
 
   columns: {
     question: (heading) => `ما محتوى العمود «${heading}»؟`,

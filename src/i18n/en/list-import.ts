@@ -67,7 +67,8 @@ export const listImport = {
 
   taken: {
     title: 'When were the results taken?',
-    hint: 'Your answer holds for every result that the list gives no date for.',
+    hint: 'For those that the list gives no date.',
+    other: 'Other time',
   },
 
   columns: {
@@ -155,7 +156,7 @@ export const listImport = {
     other: 'Someone else',
   },
   correct: {
-    action: 'Correct',
+    action: 'Edit',
     edit: 'Edit its fields',
     moreFields: 'More fields',
     bringBack: 'Make it a patient',

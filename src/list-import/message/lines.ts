@@ -107,7 +107,7 @@ function lineOf(raw: string): Omit<Line, 'line' | 'parted'> {
 /** The lines that say something. */
 export function linesOf(raws: readonly string[]): Line[] {
   const lines: Line[] = [];
-  let [parted, stamped, people] = [false, false, 0];
+  let [parted, stamped, people, lastPerson] = [false, false, 0, 0];
   for (const [index, raw] of raws.entries()) {
     const line = saysSomething(raw) ? lineOf(raw) : undefined;
     stamped ||= !!line?.stamped;
@@ -116,6 +116,8 @@ export function linesOf(raws: readonly string[]): Line[] {
       continue;
     }
     if (line.kind === 'person') requireWithin('rows', ++people - TITLE_ROWS);
+    if (line.kind === 'person' || line.bed) lastPerson = lines.length;
+    requireWithin('rows', lines.length - lastPerson - TITLE_ROWS);
     lines.push({ ...line, line: index + 1, parted: parted || stamped, stamped });
     [parted, stamped] = [false, false];
   }

@@ -106,7 +106,7 @@ export function readDetails(text: string): Written | null {
   return takeClauses(takeMarks(AFTER_BREAK, text, written), 'diagnosis', written, WITHIN_PROSE);
 }
 
-/** Picks apart a name cell such as "COLE, Sam (67 M) 0012345". Null if it holds no name, or no such detail. */
+/** Picks apart a name cell such as "COLE, Sam (67 M) 0012345". Null if it holds no name, or nothing else. */
 export function readNameCell(text: string): Written | null {
   const written: Written = {};
   // A name may wrap, or give the surname a line of its own.
@@ -116,6 +116,6 @@ export function readNameCell(text: string): Written | null {
     .split('\n')
     .map((line) => takeMarks(AFTER_BREAK, line, written))
     .filter(Boolean);
-  if (!written.name || Object.keys(written).length === 1) return null;
+  if (!written.name || (Object.keys(written).length === 1 && !afterName.startsWith('\n'))) return null;
   return takeClauses(unplaced.join('\n'), 'unplaced', written, WITHIN_PROSE);
 }

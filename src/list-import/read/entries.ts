@@ -1,8 +1,18 @@
-import { isProse, showsPerson, withPart, type Doubt, type Role, type Row, type SkipReason, type Table } from '../table';
+import {
+  isProse,
+  namesSomeone,
+  showsPerson,
+  withPart,
+  type Doubt,
+  type Role,
+  type Row,
+  type SkipReason,
+  type Table,
+} from '../table';
 import { wholeName } from './cell-values';
 import type { Remark, Source } from './listed-patient';
 import { looksLikeName } from './names';
-import { reasonToSkip, saysGone } from './other-rows';
+import { reasonToSkip, saysGone, wardAnnounced } from './other-rows';
 import { writtenIn } from './written-row';
 
 /** What the user has said about one row. */
@@ -32,6 +42,17 @@ export interface Entry extends Source {
 /** An edit settles these, since the user has then read the row. */
 const SETTLED_BY_EDIT: readonly (Doubt | undefined)[] = ['unclear', 'between', 'shifted'];
 
+/** What a row says, if that is one thing. A label, a count of patients or a column that isn't used may stand beside it. */
+function loneText(cells: readonly string[], { columns, isMessage }: Table): string | undefined {
+  const filled = cells.filter(Boolean);
+  if (filled.length === 1 || isMessage) return filled.length === 1 ? filled[0] : undefined;
+  const [first = '', second = ''] = filled;
+  if (filled.length === 2 && (first.endsWith(':') || /^\(?\d+ (patients?|pts)/i.test(second))) return filled.join('\t');
+  const [at = -1, ...others] = columns.flatMap(({ role }, index) => (role && cells[index] ? index : []));
+  const text = others.length === 0 ? cells[at] : undefined;
+  return text && (!namesSomeone(columns[at]!.role) || wardAnnounced(text)) ? text : undefined;
+}
+
 function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore: boolean): Entry {
   const { columns, isMessage, inferred } = table;
   let { cells, doubt, struck = [] } = row;
@@ -52,8 +73,7 @@ function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore
   }
 
   const name = wholeName(written);
-  const counted = filled.length === 2 && (filled[0]!.endsWith(':') || /^\(?\d+ (patients?|pts)/i.test(filled[1]!));
-  const alone = filled.length === 1 || (counted && !isMessage) ? filled.join('\t') : undefined;
+  const alone = loneText(cells, table);
   const unheaded = (isMessage && !row.labelled) || inferred;
   if (cells.some((cell, index) => !columns[index]?.role && saysGone(cell))) doubt ??= 'gone';
   if (!isMessage && alone && mostRowsSayMore && (!!cells[0] || !looksLikeName(name))) doubt ??= 'unclear';

@@ -3,7 +3,7 @@ const NAME_PARTICLE =
   /^((al|el|d|l)['’-].+|al|el|bin|binti?|ibn|abu|abd|van|von|de[lnr]?|d[aiu]|d[ao]s|l[ae]|of|y|[bsdw]\/o)$/;
 
 const anyWord = (words: string): RegExp =>
-  new RegExp(`(?:^|[ ,/])(?:${words.trim().split(/\s+/).join('|')})(?=$|[ ,:./])`, 'i');
+  new RegExp(`(?:^|[ ,/])(?:${words.trim().split(/\s+/).join('|')})(?=$|[ ,،:./!])`, 'i');
 
 /** Greetings, and the words of titles. */
 const CHATTER = anyWord(`good.(morning|afternoon|evening|night) hello dear thanks thank regards cheers ok okay noted

@@ -20,7 +20,7 @@ const BAY =
   /^(?:(?:bay|room|(?:ال)?غرف[ةه]):? ?(\p{L}?\p{N}{1,3}\p{L}?|(?<= )\p{L})|side ?rooms)(?: ?[(:–-] ?(?:fe)?males?\)?)?$/iu;
 /** Words that head a group of patients, or start a job, and name no place. */
 const NO_PLACE =
-  /\b(dr|mr|mrs|ms|prof|consultant|new|jobs|sick|(un)?stable|(fe)?males?$|others?|overnight|repeat|chase|check|await\w*|for|home|nkda|dna?cpr|dna?r|nbm)\b|^د\./i;
+  /\b(dr|mr|mrs|ms|prof|consultant|new|jobs|sick|(un)?stable|(fe)?males?$|others?|overnight|repeat|chase|check|await\w*|for|home|nkda|dna?cpr|dna?r|nbm)\b|^د\.|[!?؟]|\.$/i;
 const MOST_PLACE_WORDS = 4;
 
 /** "Ward 5", "5", "W5" and "جناح ٥" are one ward. */

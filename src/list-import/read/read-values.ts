@@ -48,7 +48,7 @@ interface Context {
 function faultIn(role: Role, text: string): RemarkCause | undefined {
   if (isTooLong(text, MEASURED_LATER.includes(role) ? LIMITS.longText : limitOf(role))) return 'tooLong';
   if (STAND_IN.test(text) || text.includes('\ufffd')) return 'unreadable';
-  if (role === 'mrn' && SCIENTIFIC.test(text)) return 'rounded';
+  if ((role === 'mrn' || role === 'bed') && SCIENTIFIC.test(text)) return 'rounded';
   return (role === 'bed' || role === 'room') && DATE_LIKE.test(text) ? 'becameDate' : undefined;
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/text/limits';
 import type { Table } from '../table';
 import type { Entry } from './entries';
-import { mayBeSomeone } from './names';
+import { isChatter, mayBeSomeone } from './names';
 import { bayAnnounced, mayBePlace, placeName, saysGone, wardAnnounced } from './other-rows';
 
 /** Where the rows above a patient say that they are. */
@@ -108,7 +108,8 @@ export function sectionsOf(
       if (ward && strangeLine && !entry.written.ward) underStrangeLine.push([entry, strangeLine]);
     }
     const unexplained = !kind && !entry.correction.as && (entry.skip === 'notAPatient' || (!entry.skip && entry.doubt));
-    if (unexplained && entry.alone && !amongLeavers) strangeLine = entry.alone;
+    if (unexplained && entry.alone && !amongLeavers && !isChatter(entry.alone.slice(0, LIMITS.patientName)))
+      strangeLine = entry.alone;
   }
 
   // One heading above everybody is the list's title, and sends nobody elsewhere.

@@ -45,7 +45,7 @@ export function writtenIn(cells: readonly string[], columns: readonly Column[]):
   });
   const { name = '' } = written;
   const details =
-    name.length <= LIMITS.diagnosis && /(^|[^\p{L}\p{N}])\p{L}{0,3}\p{N}/u.test(name) ? readNameCell(name) : null;
+    name.length <= LIMITS.diagnosis && /\n|(^|[^\p{L}\p{N}])\p{L}{0,3}\p{N}/u.test(name) ? readNameCell(name) : null;
   if (!details) return withPlaceApart(written);
   // A column of its own outranks the same detail beside the name.
   const more = Object.entries(details).filter(([role]) => isProse(role as Role) || !(role in written));

@@ -1,12 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { isolate } from '@/text/direction';
-import { calendarDate, noonOn } from '@/time/calendar';
+import { noonOn, roundDay } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
 import { classes } from '@/ui/classes';
 import { Choices } from '@/ui/forms/Choices';
@@ -120,35 +119,45 @@ function ResultsQuestion({ draft, preview, takenAt }: Props & { takenAt?: string
   const words = useWords();
   const { clock } = usePorts();
   const [now] = useState(() => clock.now());
-  const [typed, setTyped] = useState<string | null>(null);
-  const { title, hint } = words.listImport.taken;
-  const mornings = [now, subDays(now, 1)].map((day) => parseISO(`${calendarDate(day)}T${MORNING}`));
-  const options = [now, ...mornings.filter((morning) => morning < now)].map((moment) => ({
-    value: moment.toISOString(),
-    label: moment === now ? words.results.now : describeTime(moment.toISOString(), preview.today, words),
-  }));
-
-  function answer(moment: Date | null, wallClock: string | null = null): void {
-    setTyped(wallClock);
+  const [way, setWay] = useState<'now' | 'morning' | 'other' | null>(takenAt ? 'other' : null);
+  const [typed, setTyped] = useState(takenAt ? lightFormat(new Date(takenAt), "yyyy-MM-dd'T'HH:mm") : null);
+  const { title, hint, other } = words.listImport.taken;
+  const moments = {
+    now,
+    morning: parseISO(`${roundDay(now, MORNING)}T${MORNING}`),
+    other: typed ? parseISO(typed) : null,
+  };
+  const answer = (moment: Date | null): void =>
     draft.decide({ takenAt: moment && moment <= clock.now() ? moment.toISOString() : undefined });
-  }
 
   return (
     <Question title={title} hint={hint} answered={!!takenAt}>
       <Choices
         fill
         label={title}
-        options={options}
-        value={takenAt ?? ''}
-        onChange={(chosen) => answer(new Date(chosen))}
+        options={[
+          { value: 'now', label: words.results.now },
+          { value: 'morning', label: describeTime(moments.morning.toISOString(), preview.today, words) },
+          { value: 'other', label: other },
+        ]}
+        value={takenAt || way === 'other' ? way : null}
+        onChange={(chosen) => {
+          setWay(chosen);
+          answer(moments[chosen!]);
+        }}
       />
-      <DateField
-        mode="datetime"
-        label={words.results.taken}
-        value={takenAt ? lightFormat(new Date(takenAt), "yyyy-MM-dd'T'HH:mm") : typed}
-        error={typed && !takenAt ? words.common.input.inTheFuture : undefined}
-        onChange={(value) => answer(value ? parseISO(value) : null, value)}
-      />
+      {way === 'other' && (
+        <DateField
+          mode="datetime"
+          label={words.results.taken}
+          value={typed}
+          error={typed && !takenAt ? words.common.input.inTheFuture : undefined}
+          onChange={(value) => {
+            setTyped(value);
+            answer(value ? parseISO(value) : null);
+          }}
+        />
+      )}
     </Question>
   );
 }

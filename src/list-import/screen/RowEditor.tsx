@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
+import { joinFields } from '@/text/direction';
 import type { InputProblem } from '@/text/input-error';
 import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
@@ -40,7 +41,11 @@ export function RowEditor({ source, onSave }: { source: Source; onSave(written: 
     <>
       <View className="rounded-chip bg-well px-3 py-2">
         <Paragraphs variant="caption" tone="soft">
-          {source.text.slice(0, LONGEST_LINE).replaceAll('\t', ' · ')}
+          {source.text
+            .slice(0, LONGEST_LINE)
+            .split('\n')
+            .map((line) => joinFields(line.split('\t'), words.direction))
+            .join('\n')}
         </Paragraphs>
       </View>
       <View className="flex-row flex-wrap gap-3">

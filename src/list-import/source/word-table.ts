@@ -23,6 +23,11 @@ const SYMBOLS: Record<string, string> = {
   F0FE: '✓',
 };
 
+/** Most of a document is formatting. With no JIT, the parser takes many times longer over it than this does. */
+function withOnlyTags(xml: string, names: readonly string[]): string {
+  return xml.replace(new RegExp(`(?:<(?!/?(?:${names.join('|')})[\\s/>])[/\\w][^<>]*>){1,50}`, 'g'), '');
+}
+
 const isOn = (value = 'true'): boolean => !/^(0|false|off)$/.test(value);
 
 /** Reads the tables of a Word document's body, or its paragraphs as a message if it has none. */
@@ -75,7 +80,7 @@ export function wordTable(xml: string): Table {
       },
     },
     { xmlMode: true },
-  ).end(xml);
+  ).end(withOnlyTags(xml, ['w:p', 'w:t', 'w:delText', ...openers.keys(), ...NOT_SHOWN]));
 
   return grid.hasTable ? findTable(grid.rows()) : textTable(grid.asText());
 }
