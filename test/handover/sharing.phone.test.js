@@ -51,7 +51,7 @@ test('an export that the clipboard or the share sheet refuses says so, and works
   await screen.findByText(en.documents.failed.copy);
 
   press(copy);
-  await screen.findByText(copied);
+  await screen.findByText(copied('Amina Haddad'));
   expect(ports.clipboard.text).toContain('Amina Haddad');
   press(pdfLabel);
   await waitFor(() => expect(ports.share.sent).toHaveLength(1));
