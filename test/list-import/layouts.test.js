@@ -57,6 +57,12 @@ describe('a message’s layout', () => {
     },
   );
 
+  test('a word that stands where another line has NKDA is marked', () => {
+    expect(lines('C3 Ana Ruiz 45F - Gout - NKDA / C4 Ben Osei 60M - Fall - Codeine').remarks).toEqual([
+      'diagnosis guessed',
+    ]);
+  });
+
   test('a name alone is ticked only under a Name label or heading', () => {
     expect(lines('Ana Ruiz / Ben Osei').doubts).toEqual(['nameOnly', 'nameOnly']);
     expect([...lines('Name / Ana Ruiz').doubts, ...lines('Name: Ana Ruiz').doubts]).toEqual([undefined, undefined]);
@@ -99,6 +105,10 @@ describe('grouped tables', () => {
     expect(lines(text).values.map(({ bed }) => bed)).toEqual(['A-1', 'B-1', 'SR2']);
   });
 
+  test('patients under what may be another ward’s heading are marked', () => {
+    expect(lines('Bed,Name / Ward 2, / 1,Ana Ruiz / 6B, / 1,Ben Osei').remarks).toEqual(['text maybeHeading']);
+  });
+
   test('a row of text alone carries on the patient above, and says so', () => {
     const reading = lines('Bed,Name,Allergy / 1,Ana Ruiz,Latex / ,,Nuts / 2,,Codeine');
     expect(reading).toMatchObject({
@@ -111,6 +121,7 @@ describe('grouped tables', () => {
   test('a prefix that the headings share is ignored, unless it names someone else', () => {
     const { values } = lines('KIN_NAME,KIN_DOB,KIN_SEX,ADT_NAME,ADT_MRN,ADT_SEX / Al Ruiz,1950-01-02,M,Ana Ruiz,7,F');
     expect(values).toEqual([{ name: 'Ana Ruiz', mrn: '7', sex: 'F' }]);
+    expect(lines('ResidentFirstName,ResidentLastName / Ana,Ruiz').values).toEqual([{ name: 'Ana Ruiz' }]);
   });
 
   test('further lines of a name’s cell are no part of the name', () => {

@@ -74,6 +74,14 @@ function settleBeds(blocks: readonly Block[]): void {
   }
 }
 
+/** Where some lines say "gout - NKDA", the end of "gout - penicillin" may be an allergy. */
+function markBareAllergens(blocks: readonly Block[]): void {
+  if (!blocks.some(({ first }) => /[,|–-] nkd?a\b/i.test(first.body))) return;
+  for (const { first, written, guessed } of blocks) {
+    if (!written.allergies && /(,| [|–-]) \p{L}+$/u.test(first.written.diagnosis ?? '')) guessed.add('diagnosis');
+  }
+}
+
 /** Reads a message that gives a line, or a block of lines, to each patient. */
 export function messageTable(raws: readonly string[]): Table {
   const lines = linesOf(raws);
@@ -82,6 +90,7 @@ export function messageTable(raws: readonly string[]): Table {
   const blocks = groups.filter((group) => group instanceof Block);
   requireWithin('rows', blocks.length);
   settleBeds(blocks);
+  markBareAllergens(blocks);
 
   const roles = ROLES.filter((role) => role === 'name' || blocks.some(({ written }) => written[role]));
   const rows = groups.map((group): Row => {

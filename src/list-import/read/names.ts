@@ -19,7 +19,7 @@ const WARD_TALK =
   ct mri cxr ecg uss bp hr hb crp wcc inr news gcs التهاب فشل جلطة كسر الحالة مستقرة? متابعة تحليل أشعة`);
 
 export const isNameWord = (word: string): boolean =>
-  /^["“(']?[\p{Lu}\p{Lo}\p{N}]/u.test(word) || NAME_PARTICLE.test(word);
+  /^["“(']?[\p{Lu}\p{Lo}\p{N}ა-ჰ]/u.test(word) || NAME_PARTICLE.test(word);
 
 /** Two or more words that start with a capital, in scripts that have them. */
 export function looksLikeName(text: string): boolean {

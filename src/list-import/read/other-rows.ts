@@ -12,7 +12,7 @@ const ARABIC_FOOTER = /^((ال)?(مجموع|اجمالي|عدد)|صفحه)( |:|$
 
 /** Ward is also a surname, so the word alone doesn't make a heading. */
 const WARD =
-  /^(ward|unit|floor|level) ?([a-z]?\d|[a-z]$)|^(fe)?male .*ward|(medical|surgical|renal|stroke|cardiac|respiratory|maternity|labour|ology|iatrics?|children's) ward| unit$|^(coronary|intensive|critical) care$|^\d{1,2} ?(north|south|east|west)$|^([mnps]?icu|ccu|hdu|itu|amu|sau)( ?\d+)?$|^(ال)?(جناح|قسم|عنبر|وحده|ردهه|عنايه) /;
+  /^(ward|unit|floor|level) ?([a-z]?\d|[a-z]$)|^(fe)?male .*ward|(medical|surgical|renal|stroke|cardiac|respiratory|ortho|elderly|maternity|labour|ology|iatrics?|children's) ward| unit$|^(coronary|intensive|critical) care$|^\d{1,2} ?(north|south|east|west)$|^([mnps]?icu|ccu|hdu|itu|amu|sau)( ?\d+)?$|^(ال)?(جناح|قسم|عنبر|وحده|ردهه|عنايه) /;
 const AFTER_WARD =
   /\s+[-–—(]|[,:،\t]|\s+(today|tonight|morning|evening|night|list|handover|round|patients|census|اليوم)(?![a-z])/i;
 const WARD_LABEL = /^(?:ward|unit|location|area|department|الجناح|القسم) ?:\s*/i;
@@ -58,11 +58,17 @@ export function bayAnnounced(text: string): string | null {
 }
 
 /** Whether a line could be the name of a ward that isn't known here. */
-export function mayBePlace(text: string): boolean {
+export function mayBePlace(text: string, inAnyCase = false): boolean {
   const name = placeName(text);
   const words = name.split(' ').filter((word) => !/^(and|&|ward|unit)$/.test(word));
   const short = text.length <= LIMITS.areaName && words.length <= MOST_PLACE_WORDS;
-  return short && /\p{L}{2}/u.test(name) && words.every(isNameWord) && !NO_PLACE.test(name) && !isChatter(name);
+  return (
+    short &&
+    /\p{L}{2}/u.test(name) &&
+    (inAnyCase || words.every(isNameWord)) &&
+    !NO_PLACE.test(name) &&
+    !isChatter(name)
+  );
 }
 
 /** Whether a heading or a status cell says that its patients have left. */

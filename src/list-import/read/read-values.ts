@@ -25,9 +25,9 @@ import { BETWEEN_CELLS } from './written-row';
 const STAND_IN = /^(["〃]|#{3,}|#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!))$/;
 const SCIENTIFIC = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 
-/** A spreadsheet turns bed 1-3 into a date. */
+/** A spreadsheet turns bed 1-3 into a date, or into that date's serial number. */
 const DATE_LIKE =
-  /^(\d{4}-\d\d-\d\d( .*)?|\d\d?[/.]\d\d?[/.]\d{4}|(\d\d?[- ])?(jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)([- ]\d{1,4})?)$/i;
+  /^(4[5-9]\d{3}|\d{4}-\d\d-\d\d( .*)?|\d\d?[/.]\d\d?[/.]\d{4}|(\d\d?[- ])?(jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)([- ]\d{1,4})?)$/i;
 const TICKED = /^(\[x\]|[✓✔✅☑☒])/iu;
 const MENTIONS = [
   ['allergies', 'mentionsAllergy', /allerg(y|ies|ic to)|anaphyla\w+ (to|with)|\bnkda\b|حساسي[ةه] (من|ضد)/i],

@@ -50,7 +50,15 @@ function headingsAmong(
     const unread = skip === 'notAPatient' || skip === 'noName' || skip === 'title' || (!skip && isNoName(entry, table));
     const inFirstCell = !!entry.row.cells[0] || !!entry.written.ward || !!entry.written.bed;
     if (heading) headings.set(entry, heading);
-    else if (abovePatient && unread && inFirstCell && alone && !correction.as && mayBePlace(alone) && !saysGone(alone))
+    else if (
+      abovePatient &&
+      unread &&
+      inFirstCell &&
+      alone &&
+      !correction.as &&
+      mayBePlace(alone, !table.isMessage && skip === 'notAPatient') &&
+      !saysGone(alone)
+    )
       others.push(entry);
     if (heading?.[0] !== 'bay' && skip !== 'headings' && (heading || skip !== 'emptyBed'))
       abovePatient = !skip && !heading;
@@ -95,7 +103,9 @@ export function sectionsOf(
   const underStrangeLine: [Entry, string][] = [];
   let [ward, bay, strangeLine, amongLeavers] = ['', '', '', false];
 
-  for (const entry of entries) {
+  const bedsSeen = new Set<string>();
+
+  for (const [at, entry] of entries.entries()) {
     const [kind, name = ''] = headings.get(entry) ?? [];
     entry.skip = kind ?? entry.skip;
     if (kind === 'ward')
@@ -105,6 +115,10 @@ export function sectionsOf(
     else if (!entry.skip) {
       if (amongLeavers) entry.doubt ??= 'gone';
       sections.set(entry, { ward, room: PLAIN_BED.test(entry.written.bed ?? '1') ? bay : '' });
+      // "6B" alone reads as an empty bed, but is a ward if the beds start again under it.
+      const bedRepeats =
+        !!entry.written.bed && bedsSeen.size === bedsSeen.add([ward, bay, entry.written.bed].join()).size;
+      if (bedRepeats && entries[at - 1]!.skip === 'emptyBed') strangeLine = entries[at - 1]!.alone ?? strangeLine;
       if (ward && strangeLine && !entry.written.ward) underStrangeLine.push([entry, strangeLine]);
     }
     const unexplained = !kind && !entry.correction.as && (entry.skip === 'notAPatient' || (!entry.skip && entry.doubt));
@@ -114,9 +128,11 @@ export function sectionsOf(
 
   // One heading above everybody is the list's title, and sends nobody elsewhere.
   const chosen = entries.some(({ correction }) => correction.as === 'ward');
-  if (chosen || new Set([...sections.values()].map((section) => section.ward)).size > 1) {
+  const isTitle = !chosen && new Set([...sections.values()].map((section) => section.ward)).size <= 1;
+  if (!isTitle || [...headings.keys()].some(({ line }) => line > (table.headingLine ?? Infinity))) {
     for (const [{ remarks }, written] of underStrangeLine) remarks.push({ written, cause: 'maybeHeading' });
-  } else {
+  }
+  if (isTitle) {
     for (const section of sections.values()) section.ward = '';
     for (const entry of headings.keys()) if (entry.skip === 'ward') entry.skip = 'title';
   }

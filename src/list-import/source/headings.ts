@@ -75,7 +75,9 @@ export function roleOfHeading(heading: string): Role | null {
 
 /** A database's export may start most of its headings with one word: PAT_FIRST_NAME, PAT_DOB. */
 function meaningsOf(headings: readonly string[]): (Meaning | undefined)[] {
-  const parts = headings.map((heading) => /^([a-z]+)[_. ](.{1,60})$/i.exec(heading));
+  const parts = headings.map((heading) =>
+    /^([A-Z]{1,20}(?=[_. ])|[A-Z]?[a-z]{1,20}(?=[_. A-Z]))[_. ]?(.{1,60})$/.exec(heading),
+  );
   const shares = (prefix: string): boolean => {
     const count = parts.filter((other) => other?.[1] === prefix).length;
     return count > 1 && count * 2 >= Math.min(headings.length, 6) && !SOMEONE_ELSE.test(prefix.toLowerCase());
