@@ -28,6 +28,7 @@ describe('a message’s layout', () => {
 
   test('a ward below each name is that patient’s, and one above is a heading', () => {
     expect(lines('Ana Ruiz 45F / Ward 2 / Ben Osei 60M / Ward 3').wards).toEqual(['Ward 2', 'Ward 3']);
+    expect(lines('Ward 2 / 1 Ana Ruiz 45F / Ward 3 / 2 Ben Osei').wards).toEqual(['Ward 2', 'Ward 3']);
     expect(lines('Ward 2 / Ana Ruiz 45F / Ward 3 / Ben Osei 60M').wards).toEqual(['Ward 2', 'Ward 3']);
   });
 

@@ -101,8 +101,8 @@ export function layoutOf(lines: readonly Line[]): Layout {
   function trails(role: 'ward' | 'room'): boolean {
     const places = entries.filter(({ place }) => place?.[role] !== undefined);
     const below = places.filter(({ at, parted }) => at > (firsts[0]?.at ?? at) && !parted);
-    const closes = (below.at(-1)?.at ?? -1) > (firsts.at(-1)?.at ?? 0);
-    if (below.length < places.length) return closes && below.length >= firsts.length;
+    const closes = (below.at(-1)?.at ?? -1) > Math.max(firsts.at(-1)?.at ?? 0, likely.at(-1)?.at ?? 0);
+    if (below.length < places.length) return closes && below.length >= Math.max(firsts.length, 2);
     return (
       most(below, ({ label }) => label) ||
       (below.length * 2 >= firsts.length && (closes || (!bedFirst && below.length > 1)))

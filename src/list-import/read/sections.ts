@@ -118,7 +118,8 @@ export function sectionsOf(
       // "6B" alone reads as an empty bed, but is a ward if the beds start again under it.
       const bedRepeats =
         !!entry.written.bed && bedsSeen.size === bedsSeen.add([ward, bay, entry.written.bed].join()).size;
-      if (bedRepeats && entries[at - 1]!.skip === 'emptyBed') strangeLine = entries[at - 1]!.alone ?? strangeLine;
+      if ((bedRepeats || entry.written.bed === '1') && entries[at - 1]?.skip === 'emptyBed')
+        strangeLine = entries[at - 1]!.alone ?? strangeLine;
       if (ward && strangeLine && !entry.written.ward) underStrangeLine.push([entry, strangeLine]);
     }
     const unexplained = !kind && !entry.correction.as && (entry.skip === 'notAPatient' || (!entry.skip && entry.doubt));
