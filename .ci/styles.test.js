@@ -6,7 +6,7 @@ const ts = require('typescript');
 const compileStyles = require('../test/support/compile-styles');
 
 /** Each does for a browser what a phone does in another way. */
-const BROWSER_ONLY = ['touch-pan-y'];
+const BROWSER_ONLY = ['touch-pan-x', 'touch-pan-y'];
 
 const isPlainText = (node) => ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node);
 

@@ -33,6 +33,18 @@ function faultOf({ element, node, lineHeight }) {
   return needed > lineHeight && inner < needed && `is cut: its lines need ${needed} and get ${inner}`;
 }
 
+/**
+ * In a row, Yoga starts a growing box from its least width, where CSS starts it from its content. That only shares the
+ * spare room differently, so Chromium is made to do the same.
+ */
+function shareRoomAsYoga(app) {
+  for (const element of app.querySelectorAll('[class*=grow][class*=min-w-]')) {
+    const { flexBasis, minWidth } = window.getComputedStyle(element);
+    const inRow = window.getComputedStyle(element.parentElement).flexDirection === 'row';
+    if (inRow && flexBasis === 'auto') element.style.flexBasis = `calc-size(auto, max(size, ${minWidth}))`;
+  }
+}
+
 const inView = (box) => (box.element.inert ? [] : [box, ...box.children.flatMap(inView)]);
 
 /** `lineHeights` maps class names to what they compile to for a phone. */
@@ -54,6 +66,7 @@ window.compareWithYoga = async (lineHeights) => {
   root.node.setPosition(Edge.Top, STATUS_BAR);
   root.node.calculateLayout(app.offsetWidth, app.offsetHeight);
 
+  shareRoomAsYoga(app);
   const boxes = inView(root);
   const faults = boxes.filter(faultOf).map((box) => `${describe(box.element)} ${faultOf(box)}`);
   root.node.freeRecursive();

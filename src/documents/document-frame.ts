@@ -17,6 +17,9 @@ export interface PrintContext {
 
 const { ink, card, soft, outline, well } = PALETTES.light;
 
+/** Text is laid out far more slowly in a font that the engine has to fall back on. */
+const ARABIC_FONTS = '"Geeza Pro", "Segoe UI", "Noto Sans Arabic", -apple-system, sans-serif';
+
 // Black, white and grey only, since wards print in black and white.
 const frameStyle = ({ width, height, margin }: PageSetup): string => `
 @page {
@@ -34,6 +37,7 @@ table { width: 100%; border-spacing: 0; table-layout: fixed }
 th, td { text-align: start; vertical-align: top }
 thead, .part { break-inside: avoid }
 p { white-space: pre-wrap }
+p[dir="rtl"] { font-family: ${ARABIC_FONTS} }
 h1 { font-size: 14pt; line-height: 1.25 }
 h3, .quiet { font-size: 7.5pt; color: var(--soft) }
 .sheet + .sheet { margin-top: 16pt }

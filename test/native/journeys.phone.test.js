@@ -190,6 +190,12 @@ test('in a new time zone the app reloads, but not from under a form', async () =
   );
 });
 
+test('only a swipe from the edge goes back', async () => {
+  await launchWith(PATIENTS);
+  await openFirstPatient();
+  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.fullScreenSwipeEnabled).toBe('false');
+});
+
 test('the recovery key is copied as a secret', async () => {
   await launchWith([]);
   await go('/settings');
