@@ -1,4 +1,5 @@
 import { addArea } from '@/areas/area-queries';
+import { makeFullBackup } from '@/backup/create/make-files';
 import { area, followUp, listedCells, note, patient, result } from '@/db/schema';
 import { completeFollowUp } from '@/follow-ups/follow-up-queries';
 import { lastImport } from '@/list-import/last-import';
@@ -9,6 +10,7 @@ import { deletePatient } from '@/patients/delete-patients';
 import { addPatient } from '@/patients/details';
 import { dischargePatient } from '@/patients/discharge';
 import { saveField } from '@/patients/record';
+import { PASSPHRASE, receive } from '../backup-import/doctors';
 import { wardWith } from './ward';
 
 const wholeColumn = (field, way) => (plan) => ({
@@ -144,6 +146,17 @@ test('a plan beside jobs is asked about, and as a note is added only when it cha
   expect(await ward.rows(listedCells)).toHaveLength(1);
   await deletePatient(ward.notebook, (await ward.named('Ana Ruiz')).id);
   expect(await ward.rows(listedCells)).toEqual([]);
+});
+
+test('what is remembered comes back with a restore', async () => {
+  const [ward, restored] = [await wardWith(), await wardWith()];
+  const list = ['Name,MRN,Overnight', 'Ana Ruiz,1,Settled', 'Ben Osei,2,Fell'];
+  await ward.bring(list.slice(0, 2), { roles: { 2: 'note' } });
+  await receive(restored, {
+    file: await makeFullBackup(ward.ports, ward.notebook, PASSPHRASE),
+    passphrase: PASSPHRASE,
+  });
+  expect((await restored.plan(list)).entries).toMatchObject([{ notes: [] }, { notes: [{ text: 'Overnight: Fell' }] }]);
 });
 
 test('results go into the table with their time, and no old cell or line comes again as today’s', async () => {

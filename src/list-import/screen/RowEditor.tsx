@@ -24,9 +24,8 @@ export function RowEditor({ source, onSave }: { source: Source; onSave(written: 
   const typed = useRef({ ...source.written });
   const [showsAll, setShowsAll] = useState(false);
   const [problem, setProblem] = useState<InputProblem>();
-  const roles = ROLES.filter(
-    (role) => source.written[role] || (showsAll ? role !== 'unplaced' : ALWAYS_SHOWN.includes(role)),
-  );
+  const usual = ROLES.filter((role) => source.written[role] || ALWAYS_SHOWN.includes(role));
+  const roles = showsAll ? [...new Set([...usual, ...ROLES.filter((role) => role !== 'unplaced')])] : usual;
   const error = inputMessage(problem, LIMITS.patientName, words);
 
   function save(): void {
