@@ -1,11 +1,8 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { FieldLine } from '@/ui/FieldLine';
-import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
@@ -45,55 +42,49 @@ export function PatientLink({
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, today, words);
 
-  const title = (
-    <Text testID="patient-name" variant="row" numberOfLines={2} className={open > 0 || noted ? 'flex-1' : undefined}>
-      {name}
-    </Text>
-  );
-  const facts = wholeDetails ? (
-    <Text variant="caption" tone="soft">
-      {joinFields(line, words.direction)}
-    </Text>
-  ) : (
-    <FieldLine variant="caption" tone="soft" fields={line} />
-  );
+  const tagged = flags.length > 0 || lookalikes.length > 0 || !!status;
+  // Words, since an icon costs a phone several views in every row.
+  const marks = [noted && words.patients.noted, open > 0 && words.followUps.open(open)].filter(Boolean).join('\n');
+  const spoken = [
+    noted && words.patients.notedToday,
+    open > 0 && words.patients.openFollowUps(open),
+    !!overdue && words.followUps.overdue(overdue),
+  ];
+
   return (
-    <Touchable {...touchable} className="flex-1 flex-row items-center gap-2.5 py-1.5 ps-2.5">
+    <Touchable {...touchable} className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1.5 ps-2.5">
       <BedBadge testID="patient-bed" bed={bed} muted={muted} />
-      <View className="flex-1">
-        {open > 0 || noted ? (
-          <View className="flex-row items-center gap-1.5">
-            {title}
-            {noted && (
-              <View role="img" aria-label={words.patients.notedToday}>
-                <Icon glyph={PenLine} tone="accent-ink" size={15} />
-              </View>
-            )}
-            {open > 0 && <Tag icon={SquareCheck} label={String(open)} spoken={words.patients.openFollowUps(open)} />}
-          </View>
+      <View className="min-w-24 flex-1">
+        <Text testID="patient-name" variant="row" numberOfLines={2}>
+          {name}
+        </Text>
+        {wholeDetails ? (
+          <Text variant="caption" tone="soft">
+            {joinFields(line, words.direction)}
+          </Text>
         ) : (
-          title
-        )}
-        {overdue ? (
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <View className="min-w-20 flex-1">{facts}</View>
-            <Text variant="caption" weight="strong" tone="danger">
-              {words.followUps.overdue(overdue)}
-            </Text>
-          </View>
-        ) : (
-          facts
-        )}
-        {(flags.length > 0 || lookalikes.length > 0 || !!status) && (
-          <View className="mt-0.5 flex-row flex-wrap gap-1">
-            {flags.map(({ flag, text }) => (
-              <Tag key={flag} {...FLAG_LOOKS[flag]} label={text} />
-            ))}
-            <LookalikeTags kinds={lookalikes} />
-            {!!status && <Tag label={status} />}
-          </View>
+          <FieldLine variant="caption" tone="soft" fields={line} />
         )}
       </View>
+      {!!marks && (
+        <Text aria-label={spoken.filter(Boolean).join(', ')} variant="caption" tone="accent-ink" align="end">
+          {marks}
+          {!!overdue && (
+            <Text variant="caption" weight="strong" tone="danger" align="end">
+              {`\n${words.followUps.overdue(overdue)}`}
+            </Text>
+          )}
+        </Text>
+      )}
+      {tagged && (
+        <View className="mt-1 w-full flex-row flex-wrap gap-1">
+          {flags.map(({ flag, text }) => (
+            <Tag key={flag} {...FLAG_LOOKS[flag]} label={text} />
+          ))}
+          <LookalikeTags kinds={lookalikes} />
+          {!!status && <Tag label={status} />}
+        </View>
+      )}
     </Touchable>
   );
 }

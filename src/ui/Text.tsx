@@ -60,7 +60,7 @@ export function Text({
   ...text
 }: TextProps): ReactNode {
   const [latinSize, arabicSize, usualWeight] = VARIANTS[variant];
-  const arabic = typeof text.children === 'string' && hasArabic(text.children);
+  const arabic = [text.children].flat().some((part) => typeof part === 'string' && hasArabic(part));
   const font = (arabic ? ARABIC_FONTS : LATIN_FONTS)[weight ?? usualWeight];
   const lines = useScaledLines(variant, arabic, text.maxFontSizeMultiplier ?? MOST_GROWTH[variant]);
   return (

@@ -45,7 +45,7 @@ test('a round over four areas takes one tap a patient, and one area’s round of
 test('Detail runs the list without opening a page, and is remembered where a filter is not', async ({ app, page }) => {
   await app.openList();
   await expect(app.row('أحمد')).toContainText('1 overdue');
-  await expect(app.row('Margaret').getByRole('img', { name: 'Note written today' })).toBeVisible();
+  await expect(app.row('Margaret')).toContainText('Noted');
   await app.id('list-detail').tap();
   await app.role('checkbox', 'Leaving by tomorrow').tap();
   await expect(app.id('patient-bed')).toHaveText(['A3', 'A4', 'SR1']);

@@ -12,6 +12,7 @@ test('an edit outlasts a full disk and a failing printer or share sheet, and not
   await renderApp(ports);
   fireEvent.press(await screen.findByTestId('area-row'));
   fireEvent.press(await screen.findByRole('button', { name: 'Handover' }));
+  fireEvent.press(await screen.findByTestId('handover-fold'));
   fireEvent.press(await screen.findByText('Patient summary'));
 
   ports.database.fault = fullDisk;

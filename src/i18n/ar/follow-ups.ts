@@ -6,6 +6,7 @@ export const followUps: Words['followUps'] = {
   title: 'المتابعات',
   scope: (open) => (open === 0 ? 'كل الأقسام' : `${count(open, OPEN_FOLLOW_UP)} في كل الأقسام`),
   overdue: (overdue) => `${overdue} متأخرة`,
+  open: (open) => `${open} مفتوحة`,
   groups: { overdue: 'متأخرة', today: 'اليوم', later: 'لاحقًا', undated: 'دون موعد' },
   overdueSince: (time) => `متأخرة · ${time}`,
   empty: { title: 'لا متابعات مفتوحة', message: 'أضف متابعة من صفحة المريض، وحدّد لها موعدًا ليذكّرك راوندبوك.' },

@@ -17,6 +17,7 @@ export const patients: Words['patients'] = {
   notRecorded: 'غير مسجَّل',
   fromLastAdmission: 'من التنويم السابق',
   seen: 'عاينتُ',
+  noted: 'دُوِّنت',
   notedToday: 'كُتبت ملاحظة اليوم',
   seenLabel: (name) => `عاينتُ: ${name}`,
   openFollowUps: (open) => count(open, OPEN_FOLLOW_UP),

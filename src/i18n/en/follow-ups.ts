@@ -3,6 +3,7 @@ export const followUps = {
   title: 'Follow-ups',
   scope: (open: number): string => (open === 0 ? 'All areas' : `${open} open in all areas`),
   overdue: (overdue: number): string => `${overdue} overdue`,
+  open: (open: number): string => `${open} open`,
   groups: { overdue: 'Overdue', today: 'Today', later: 'Later', undated: 'Undated' },
   overdueSince: (time: string): string => `Overdue · ${time}`,
   empty: {

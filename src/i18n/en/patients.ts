@@ -23,6 +23,7 @@ export const patients = {
   notRecorded: 'Not recorded',
   fromLastAdmission: 'From the last admission',
   seen: 'Seen',
+  noted: 'Noted',
   notedToday: 'Note written today',
   seenLabel: (name: string): string => `Seen: ${name}`,
   openFollowUps: (open: number): string => count(open, 'open follow-up'),

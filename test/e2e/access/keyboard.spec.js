@@ -12,7 +12,7 @@ test('a keyboard works every kind of control, and focus enters a sheet and comes
   await expect(app.id('sort-bed')).toBeChecked();
 
   const row = app.row('Elif').getByRole('button');
-  await expect(row).toHaveAccessibleName(/^Bed B2 Elif Yılmaz 3 open follow-ups 25F · Diabetic ketoacidosis Follow-up/);
+  await expect(row).toHaveAccessibleName(/^Bed B2 Elif Yılmaz 25F · Diabetic ketoacidosis 3 open follow-ups Follow-up/);
   await row.press('Enter');
   await app.id('flag-unstable').press('Space');
   await expect(app.field('Reason')).toBeFocused();
