@@ -227,6 +227,7 @@ describe('messages', () => {
     ['C3 Ana Ruiz 4y 3m F croup', { ageYears: 4, diagnosis: 'croup' }],
     ['C3 Ana Ruiz 45F ?PE, allergic to latex. DNACPR', { diagnosis: '?PE', allergies: 'latex', resusStatus: 'DNACPR' }],
     ['[7/1, 08:16] Jo FY1: C3 Ana Ruiz 45F', {}],
+    ['[7/1;  08:16] Jo: C3 Ana Ruiz 45F', {}],
     ['غرفة ٧ سرير أ ليلى حسن ٤٥ سنة أنثى', { bed: '٧-أ', name: 'ليلى حسن' }],
     ['4F Ana Ruiz 45F - fever 39F', { bed: '4F', diagnosis: 'fever 39F' }],
     ['Name: Ana Ruiz, Age: 45, Sex: F, Bed: C3', {}],

@@ -2,7 +2,7 @@ import { westernDigits } from '@/text/fold';
 
 const TIME = String.raw`\d{1,2}:\d\d(?::\d\d)?(?: ?(?:[ap]\.?m\.?|[صم]))?`;
 const DAY = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{1,4})?`;
-const MOMENT = `(?:${DAY}[,،]? ${TIME}|${TIME}(?:[,،]? ${DAY})?)`;
+const MOMENT = `(?:${DAY}[ ,،;]{1,3}${TIME}|${TIME}(?:[ ,،;]{1,3}${DAY})?)`;
 const SENDER = String.raw`(?:[^:\d]{1,40}(?:\b(?:fy?|st|ct|r)\d)?|\+[\d ()-]{7,20}):`;
 /** What chat apps put before a copied message. A time with no sender is part of the text: "14:00 repeat Hb". */
 const CHAT_STAMP = new RegExp(
