@@ -8,7 +8,7 @@ module.exports = {
     ['/follow-ups', 'follow-up'],
     ['/search', 'global-search'],
     ['/area/AREA', 'patient-row'],
-    ['/area/AREA/patient/PATIENT', 'field-problems'],
+    ['/area/AREA/patient/PATIENT', 'results-table'],
     ['/area/AREA', 'list-detail', 'row-detail'],
     ['/', 'all-patients', 'patient-row'],
     ['/patient/PATIENT', 'results-add', 'results-text'],
