@@ -1,18 +1,10 @@
 import { LIMITS } from '@/text/limits';
+import { onceEach } from '@/text/once-each';
 import { matchesSearch, searchTerms, type SearchTerms } from '@/text/search-key';
 
 /** No description of a patient is longer, and a pasted page would make a very large statement. */
 export function isTooLongToSearch(query: string): boolean {
   return query.length > LIMITS.patientName + LIMITS.mrn + LIMITS.bed;
-}
-
-/** Works something out once for each text that it is asked about. */
-export function onceEach<Value>(make: (text: string) => Value): (text: string) => Value {
-  const made = new Map<string, Value>();
-  return (text) => {
-    if (!made.has(text)) made.set(text, make(text));
-    return made.get(text)!;
-  };
 }
 
 type Matcher = (patient: { searchKey: string }, areaName: string) => boolean;

@@ -1,5 +1,6 @@
+import { onceEach } from '@/text/once-each';
 import { inFull, matchesSearch, readDescription, similarTerms, withoutArticle } from '@/text/search-key';
-import { exactMatcher, isTooLongToSearch, matcherOf, onceEach } from './exact-match';
+import { exactMatcher, isTooLongToSearch, matcherOf } from './exact-match';
 import { lineFinder, type SoughtWord, type Stretch } from './line-finder';
 import { PASSAGES, type Part, type PartRows, type Passage } from './record-parts';
 

@@ -5,7 +5,7 @@ import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
 import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
 import { PATIENT_FIELDS, type DerivedKeys, type PlainPatient } from '@/tables/patient-table';
-import { editorOf, historyAfter, type History } from '@/tables/versions';
+import { editorOf, historyAfter, type Editor, type History } from '@/tables/versions';
 import { fold, foldCode } from '@/text/fold';
 import { InputError } from '@/text/input-error';
 import { searchKeyOf } from '@/text/search-key';
@@ -88,17 +88,36 @@ export async function readPatient({ db }: Reader, id: string): Promise<Patient |
   return row ?? null;
 }
 
-/** Writes only the fields that differ, and gives only those a new version and edit time. */
-export async function changePatient(writer: Writer, before: Patient, changes: PatientChanges): Promise<void> {
-  const { db, at } = writer;
+/** The fields that differ, with a new version and edit time for those alone. Null if none does. */
+function edited(
+  before: Patient,
+  changes: PatientChanges,
+  editor: Editor,
+): (PatientChanges & History & { updatedAt: string }) | null {
   const changed = differences(before, changes);
-  if (Object.keys(changed).length === 0) return;
+  if (Object.keys(changed).length === 0) return null;
+  const { editTimes, versions } = historyAfter<PlainPatient>(PATIENT_FIELDS, before, changed, editor);
+  return { ...changed, versions, editTimes: { ...editTimes, ...stamp(changed, editor.at) }, updatedAt: editor.at };
+}
+
+export async function changePatient(writer: Writer, before: Patient, changes: PatientChanges): Promise<void> {
+  const changed = edited(before, changes, { ...(await editorOf(writer)), at: writer.at });
+  if (!changed) return;
   const keys = 'name' in changed || 'mrn' in changed || 'bed' in changed ? derivedKeys({ ...before, ...changed }) : {};
-  const { editTimes, versions } = historyAfter<PlainPatient>(PATIENT_FIELDS, before, changed, await editorOf(writer));
-  await db
+  await writer.db
     .update(patient)
-    .set({ ...changed, ...keys, versions, editTimes: { ...editTimes, ...stamp(changed, at) }, updatedAt: at })
+    .set({ ...changed, ...keys })
     .where(eq(patient.id, before.id));
+}
+
+/** The same for many at once. A statement for each would take several times as long. */
+export async function changePatients(writer: Writer, edits: readonly [Patient, PatientChanges][]): Promise<void> {
+  const editor = await editorOf(writer);
+  const rows = edits.flatMap(([before, changes]) => {
+    const changed = edited(before, changes, editor);
+    return changed ? { ...before, ...changed } : [];
+  });
+  await storePatients(writer, rows, 'overwrite');
 }
 
 /** Stores whole rows that carry their own edit times: new patients, and those from a file. */

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { bedAndName } from './describe';
@@ -22,11 +22,13 @@ export function useRoundPlace(listing: Listing, first: () => RoundPlace): Round 
   if (place !== held) startAt(place);
 
   // A page that turned back beneath another screen would do so unseen.
-  useFocusEffect(
-    useCallback(
-      () => () => startAt((former) => (former.displacedId ? { ...former, displacedId: undefined } : former)),
-      [],
-    ),
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        startAt((former) => (former.displacedId ? { ...former, displacedId: undefined } : former)),
+      ),
+    [navigation],
   );
   const turnTo = useCallback(
     (currentId?: string) => startAt((former) => ({ ...former, currentId, displacedId: undefined })),

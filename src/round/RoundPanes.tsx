@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
@@ -29,6 +29,17 @@ export interface PanesProps {
   start?: RoundStart;
   /** Present where the page was opened by name, and not from the list. */
   byName?: { onTurn(id: string): void };
+}
+
+// Each of these hooks draws its caller a second time, so they stand apart and mount only when they are needed.
+
+function InPlaceOfBack({ run }: { run(): void }): ReactNode {
+  usePreventRemove(true, run);
+  return null;
+}
+function OnceUncovered({ run }: { run(): void }): ReactNode {
+  useFocusEffect(run);
+  return null;
 }
 
 /** One tree for both widths, so that rotating keeps the patient, the caret and the draft. */
@@ -75,13 +86,11 @@ export function RoundPanes({ rosters, seenIds, areaId, start, byName }: PanesPro
       onward: byName ? undefined : nextAreaAction(rosters, areaId, opened ?? {}, seenIds),
     });
 
-  // A tablet that is turned upright shows the selected page in the list's place, and Back uncovers the list.
-  usePreventRemove(!start && !wide && !!current, closePage);
-  const emptied = !!start && !current;
-  useFocusEffect(useCallback(() => (emptied ? closePage() : undefined), [emptied, closePage]));
-
   return (
     <View className="flex-1 flex-row">
+      {/* A tablet that is turned upright shows the selected page in the list's place, and Back uncovers the list. */}
+      {!start && !wide && current && <InPlaceOfBack run={closePage} />}
+      {start && !current && <OnceUncovered run={closePage} />}
       {(wide || !start) && (
         <View
           className={wide ? 'border-e border-line' : current ? 'hidden' : 'flex-1'}

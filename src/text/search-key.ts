@@ -123,7 +123,7 @@ export function readDescription(query: string, areaName: string): Description {
   const folded = fold(query).replace(/^mrn:? (?=\S*\d)/, '');
   const stated = statedBed(folded);
   const all = (stated?.rest ?? folded).split(' ').filter(Boolean);
-  const rest = apartFromArea(all, fold(areaName));
+  const rest = stated || all.length > 1 ? apartFromArea(all, fold(areaName)) : all;
   // An area only narrows a search, or nobody called Victoria could be found on Victoria Ward.
   const words = stated || rest.length > 0 ? rest : all;
   const bed = stated ? [[...asBed(stated.code, true), ` ${stated.phrase}`]] : [];

@@ -93,7 +93,7 @@ test('a tick draws only its own row again, and a key draws no row or page', asyn
 
   fireEvent.press(screen.getByRole('button', { name: /Amina Haddad/ }));
   await screen.findByTestId('neighbour-page', { includeHiddenElements: true });
-  fireEvent.press(screen.getByText('Past surgical history'));
+  fireEvent.press(screen.getByText(/^Past surgical history/));
   drawn.mockClear();
   fireEvent.changeText(screen.getByLabelText('Past surgical history'), 'None');
   expect(drawn).not.toHaveBeenCalled();

@@ -10,6 +10,7 @@ import type { Words } from '@/i18n/words';
 import { nextNotePlace } from '@/notes/note-order';
 import { markDischarged } from '@/patients/discharge';
 import {
+  changePatients,
   newPatientRow,
   nextRoundPosition,
   removePatients,
@@ -20,7 +21,7 @@ import { markReadmitted } from '@/patients/readmit';
 import { newResultRows } from '@/results/add-results';
 import type { PlainPatient } from '@/tables/patient-table';
 import { calendarDate } from '@/time/calendar';
-import { changePatients, readPatients, restorePatients } from './change-patients';
+import { readPatients, restorePatients } from './change-patients';
 import { areaNamed, type Destination } from './destinations';
 import { remember, type CellMemory } from './list-memory';
 import { cellsTaken, changesTo, replacedTexts, withKeptLines } from './patient-rows';

@@ -1,7 +1,8 @@
-import { useEffect, useState, type Ref } from 'react';
+import { createRef, useEffect, useState, type Ref } from 'react';
 import type { ScrollViewProps, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { createStore, type StoreApi } from 'zustand';
+import { onceEach } from '@/text/once-each';
 
 export const LATER_SECTIONS = [
   'problems',
@@ -33,7 +34,7 @@ export function useSectionInView(): SectionInView {
 interface SectionScroll {
   scroller: ScrollViewProps & { ref: Ref<KeyboardAwareScrollViewRef> };
   /** The ref of a section, of `content` as a whole, or of anything else that may have to be shown. */
-  anchor(name: string): (view: View | null) => void;
+  anchor(name: string): Ref<View>;
   /** Brings an anchor to the top. */
   show(name: string): Promise<void>;
   /** Scrolls no further than it takes to have an anchor's start in sight. */
@@ -41,13 +42,13 @@ interface SectionScroll {
 }
 
 function sectionScroll(patientId: string, inView: SectionInView): SectionScroll {
-  const anchors = new Map<string, View | null>();
+  const anchor = onceEach(() => createRef<View>());
   let control: KeyboardAwareScrollViewRef | null = null;
   let [offset, height, steeredTo] = [0, 0, 0];
 
   const topOf = (name: string): Promise<number> =>
     new Promise((resolve) => {
-      const [view, content] = [anchors.get(name), anchors.get('content')];
+      const [view, content] = [anchor(name).current, anchor('content').current];
       if (view && content) view.measureLayout(content, (_x, y) => resolve(y));
     });
   function steer(y: number): void {
@@ -62,7 +63,7 @@ function sectionScroll(patientId: string, inView: SectionInView): SectionScroll 
   }
 
   return {
-    anchor: (name) => (view) => void anchors.set(name, view),
+    anchor,
     async show(name) {
       const top = await topOf(name);
       // The flags and allergies come with the history, where both fit.

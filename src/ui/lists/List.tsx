@@ -25,7 +25,10 @@ export function List<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance(underTabs);
   const control = useRef<FlatList<Item>>(null);
-  useEffect(() => control.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  const scrolled = useRef(false);
+  useEffect(() => {
+    if (scrolled.current) control.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   const inSight = useRef<string[]>([]);
   const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
@@ -52,6 +55,7 @@ export function List<Item extends { id: string }>({
       ref={control}
       viewabilityConfig={WHOLLY_IN_SIGHT}
       onViewableItemsChanged={noteInSight}
+      onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y > 0)}
       onScrollToIndexFailed={approach}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom }}
