@@ -9,7 +9,6 @@ import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
 import { Banner } from '@/ui/Banner';
 import { TextField } from '@/ui/forms/Field';
-import { onReturnKey } from '@/ui/forms/return-key';
 import { useSubmit } from '@/ui/forms/use-submit';
 import type { InputHandle } from '@/ui/Input';
 import { SheetTypingContext } from '@/ui/overlays/sheet';
@@ -89,8 +88,7 @@ export function NewFollowUpForm({ onAdd, onDone }: Props): ReactNode {
         autoFocus
         defaultValue={refused.text}
         error={inputMessage(problems.text, LIMITS.followUp, words)}
-        enterKeyHint="next"
-        {...onReturnKey(addAndStay)}
+        onReturn={addAndStay}
         onChangeText={(text) => {
           follow(text);
           setProblems({});

@@ -11,7 +11,7 @@ import type { FollowUpContent } from './follow-up-content';
 import { addFollowUps, completeFollowUp, deleteFollowUp, editFollowUp, setWaiting } from './follow-up-queries';
 import type { ShownFollowUp } from './follow-up-reading';
 import { NewFollowUpForm } from './NewFollowUpForm';
-import { offerExactAlarms } from './reminder-offer';
+import { offerExactAlarms } from './reminder-actions';
 import { useReminders } from './use-reminders';
 
 /** Permission is asked for at the first timed item, and only once that item is safely stored. */

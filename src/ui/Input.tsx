@@ -12,6 +12,7 @@ import { TextInput, useWindowDimensions, type TextInputProps } from 'react-nativ
 import { useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { hasArabic } from '@/text/direction';
+import { attempt } from './attempt';
 import { classes } from './classes';
 import { useIsConcealed } from './Concealable';
 import { SheetTypingContext } from './overlays/sheet';
@@ -23,12 +24,38 @@ export interface InputProps extends TextInputProps {
   /** No box of its own, for text that is edited in place. */
   bare?: boolean;
   invalid?: boolean;
+  /** Makes an input that takes pasted lines, while its own Return key does this. */
+  onReturn?(): unknown;
   ref?: Ref<InputHandle>;
 }
 
 export const INPUT_BOX = 'rounded-card border bg-card px-4 py-3.5';
 
-export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, ...input }: InputProps): ReactNode {
+function returnKeyProps(action: () => unknown): TextInputProps {
+  return {
+    multiline: true,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => attempt(action),
+    // Where a key press can be cancelled, `submitBehavior` alone doesn't stop the new line.
+    onKeyPress(event) {
+      if (event.nativeEvent.key !== 'Enter' || !event.cancelable) return;
+      event.preventDefault();
+      void attempt(action);
+    },
+  };
+}
+
+export function Input({
+  onReturn,
+  bare,
+  invalid,
+  autoFocus,
+  className,
+  onChangeText,
+  ref,
+  ...input
+}: InputProps): ReactNode {
   const palette = usePalette();
   const { direction } = useWords();
   const { SheetTextInput } = usePorts().controls;
@@ -86,6 +113,7 @@ export function Input({ bare, invalid, autoFocus, className, onChangeText, ref, 
       cursorColor={palette.accent}
       textAlignVertical={input.multiline ? 'top' : 'center'}
       aria-invalid={invalid}
+      {...(onReturn && returnKeyProps(onReturn))}
       {...input}
       ref={control}
       // An input's left and right are the true ones, unlike a text's. Paragraphs take their own direction.

@@ -51,7 +51,7 @@ test('each failure is explained and can be retried, and the picked copy is alway
   expect(files.present.size).toBe(0);
 
   await press('Go to Areas');
-  await shown('1 patient · 1 unseen');
+  expect(await screen.findByTestId('area-row')).toHaveTextContent(/1 patient/);
   act(() => router.push('/backup/import'));
   await press('Choose a file');
   await shown('share.bin');

@@ -133,7 +133,7 @@ test("a deleted area's patients, discharged ones included, move in order or go w
 });
 
 test('a discharged patient is found by their MRN, and their discharge is not undone into a duplicate', async () => {
-  const { notebook, ids, add, record, names } = await wardOf([{ name: 'Amina', mrn: '00123' }]);
+  const { notebook, ids, add, names } = await wardOf([{ name: 'Amina', mrn: '00123' }]);
   const returning = (mrn) => notebook.read((reader) => readReturning(reader, mrn));
   const undo = await dischargePatient(notebook, ids[0]);
   expect([await returning(' 00-123'), await returning('123'), await returning('')]).toMatchObject([

@@ -9,7 +9,6 @@ import { useToday } from '@/time/use-now';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/forms/Choices';
-import { onReturnKey } from '@/ui/forms/return-key';
 import { Input, type InputHandle } from '@/ui/Input';
 import { Text } from '@/ui/Text';
 import { askTakenAt } from '../result-actions';
@@ -46,7 +45,7 @@ function EntryText({ entering: { entry, change }, onNext, ref }: Omit<Props, 'mo
       placeholder={results.textHint}
       defaultValue={initial}
       invalid={entry.text.length > LIMITS.resultsEntry}
-      {...(onNext && { enterKeyHint: 'next', ...onReturnKey(onNext) })}
+      onReturn={onNext}
       onChangeText={(text) => change({ text })}
       style={TEXT_BOX}
     />

@@ -20,7 +20,6 @@ import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
 import { Field } from '@/ui/forms/Field';
-import { onReturnKey } from '@/ui/forms/return-key';
 import { useSubmit } from '@/ui/forms/use-submit';
 import type { InputHandle } from '@/ui/Input';
 import { showToast } from '@/ui/overlays/toast';
@@ -90,8 +89,7 @@ export function PreRoundStop({
               placeholder={preRound.overnightHint}
               target={overnight.target}
               stored=""
-              enterKeyHint="next"
-              {...onReturnKey(() => resultsInput.current?.focus())}
+              onReturn={() => resultsInput.current?.focus()}
             />
           </Field>
           <EntryFields
