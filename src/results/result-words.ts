@@ -30,7 +30,6 @@ export const isSureUnit = (token: string): boolean => SURE_UNIT.test(token);
 export const isUnit = (token: string): boolean => isSureUnit(token) || LIKELY_UNIT.test(token);
 export const isRemark = (token: string): boolean => REMARK.test(token);
 export const isLink = (token: string): boolean => LINK.test(token);
-export const isSpan = (token: string): boolean => SPAN.test(token);
 export const isRange = (token: string): boolean => SPAN.test(token) || BOUND.test(token);
 export const isLabelWord = (token: string): boolean =>
   /^\p{L}/u.test(token) && !PROSE.test(token) && !isSureUnit(token) && !QUALITY.test(token);
