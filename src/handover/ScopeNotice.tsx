@@ -29,7 +29,11 @@ export function ScopeNotice({ scoped: { rosters, leftOut, conditions } }: { scop
       ),
     });
   return (
-    <Touchable testID="handover-left-out" onPress={showAll} className="min-h-11 w-full justify-center">
+    <Touchable
+      testID="handover-left-out"
+      onPress={showAll}
+      className="min-h-11 w-full justify-center rounded-chip bg-warn-tint px-2.5 py-1"
+    >
       {areas}
       <Text variant="caption" weight="strong" tone="warn" numberOfLines={3}>
         {words.documents.labelled(title, joinFields(lines, words.direction))}

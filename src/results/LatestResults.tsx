@@ -20,10 +20,15 @@ export function LatestResults({ patient, results, variant }: Props): ReactNode {
   const today = useToday();
   return latestSets(results, patient, usePorts().clock.now()).map((set) => (
     <View key={set.results[0]!.id} testID="latest-results" className="flex-row flex-wrap gap-x-1.5">
-      <Text variant={variant} weight="regular" tone={set.earlierStay ? 'warn' : 'soft'} className="max-w-full">
+      <Text variant={variant} weight="regular" tone="soft" className="max-w-full">
         {setHeading(set, (time) => describeTime(time, today, words), words)}
       </Text>
-      <Text variant={variant} weight="strong" className="max-w-full">
+      <Text
+        variant={variant}
+        weight={set.earlierStay ? 'regular' : 'strong'}
+        tone={set.earlierStay ? 'soft' : 'ink'}
+        className="max-w-full"
+      >
         {joinFields(set.results.map(unbroken), words.direction)}
       </Text>
     </View>

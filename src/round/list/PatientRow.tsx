@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { leavingActions } from '@/patients/patient-actions';
@@ -46,8 +47,9 @@ export const PatientRow = memo(function PatientRow({
       testID="patient-row"
       rowId={patient.id}
       actions={actions}
-      className={classes('flex-row flex-wrap', cardRow(place), selected ? 'bg-accent-tint' : 'bg-card')}
+      className={classes('flex-row flex-wrap bg-card', cardRow(place))}
     >
+      {selected && <View className="absolute inset-y-2.5 start-0 w-1 rounded-full bg-accent" />}
       <PatientLink
         patient={patient}
         today={today}

@@ -28,7 +28,7 @@ export const SectionBar = memo(function SectionBar({ inView }: { inView: Section
             repeatable
             role="tab"
             testID={`section-${section}`}
-            aria-label={names[section]}
+            aria-label={`${patients.page.briefly[section]}, ${names[section]}`}
             aria-selected={section === current}
             onPress={() => inView.setState({ section, scrolledOn: null })}
             className={classes(
