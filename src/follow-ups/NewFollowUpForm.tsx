@@ -4,7 +4,7 @@ import { inputMessage } from '@/i18n/input-message';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
 import { InputError } from '@/text/input-error';
-import { withoutBullet } from '@/text/lifted-lines';
+import { asTask, liftLines } from '@/text/lifted-lines';
 import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
 import { Banner } from '@/ui/Banner';
@@ -23,12 +23,9 @@ interface Props {
 }
 
 const itemsIn = (typed: string): string[] =>
-  typed
-    .split('\n')
-    .map(withoutBullet)
-    .filter((line) => !isBlank(line));
+  typed.trim().includes('\n') ? liftLines(typed).map(asTask) : isBlank(typed) ? [] : [typed];
 
-/** Each line becomes an item. Return adds it and stays open for the next, and a time adds it and closes. */
+/** Each line becomes an item, with its heading. Return adds it and stays open for the next, and a time adds it and closes. */
 export function NewFollowUpForm({ onAdd, onDone }: Props): ReactNode {
   const words = useWords();
   const { form } = words.followUps;

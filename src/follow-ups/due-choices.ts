@@ -41,11 +41,15 @@ const CLOCK_TIMES = [
   /(?:\bat |@ ?)([01]\d|2[0-3])([0-5]\d)(?:h|hrs)?$/,
 ];
 
-/** The next moment that a text such as "Repeat Hb 14:00" or "CT tomorrow 9am" names. It is only ever offered. */
+/** A weekday, a date or "in 2 days". */
+const LATER_DAY =
+  /\b((mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|next|weekend|in \w+ (day|week|month)s?|\d{1,2}\/(0?\d|1[0-2]|52)|\d+(st|nd|rd|th)|jan|feb|mar(ch)?|apr(il)?|june?|july?|aug|sept?|oct|nov|dec|\w+(uary|ember|ober|ugust)|\d+ may)\b|الأحد|ال[اإ]ثنين|الثلاثاء|الأربعاء|الخميس|الجمعة|السبت|بعد (غد|يوم|أسبوع|\d+ أيام)/;
+
+/** The next moment that a text such as "Repeat Hb 14:00" or "CT tomorrow 9am" names. Null if it names a later day. */
 export function typedTime(text: string, now: Date): Date | null {
   const plain = westernDigits(text).toLowerCase().replace(/\p{M}/gu, '');
   const [, hours, minutes = '00', half] = CLOCK_TIMES.map((form) => form.exec(plain)).find(Boolean) ?? [];
-  if (!hours || Number(hours) > (half ? 12 : 23)) return null;
+  if (!hours || LATER_DAY.test(plain) || Number(hours) > (half ? 12 : 23)) return null;
   const hour = half ? (Number(hours) % 12) + (/^[pم]/.test(half) ? 12 : 0) : Number(hours);
   const time = `${String(hour).padStart(2, '0')}:${minutes}`;
   const tomorrow = /tomorrow|\btmrw?\b|غدا|الغد(?!\p{L})/u.test(plain) || onDay(now, time) <= now;

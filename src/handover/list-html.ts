@@ -6,7 +6,6 @@ import { flagLines } from '@/patients/describe';
 import type { PageSetup } from '@/ports/print';
 import { latestSets, resultText, setHeading, type ShownResult } from '@/results/latest';
 import type { TextField } from '@/tables/patient-fields';
-import { liftLines, withHeadings } from '@/text/lifted-lines';
 import { calendarDate } from '@/time/calendar';
 import { blockFacts, type AreaHandover, type Block } from './blocks';
 
@@ -53,8 +52,10 @@ function columnLines(
   { words, now, results = [] }: ListContext,
 ): Markup[] {
   const section = (field: TextField): Markup =>
-    markup`<div class="problems">${fields(liftLines(sectionText(patient, field, words)).map(withHeadings))}</div>`;
-  if (column !== 'results') return (column === 'history' ? (['pmh', 'psh'] as const) : [column]).map(section);
+    markup`<div class="problems">${fields(filledLines(sectionText(patient, field, words)))}</div>`;
+  if (column === 'history') return [section('pmh'), section('psh')];
+  // Line for line, since a gap or an indent may be all that says which drugs a "Held" covers.
+  if (column === 'medications') return paragraphs(sectionText(patient, column, words), words);
   const own = results.filter(({ patientId }) => patientId === patient.id);
   return latestSets(own, patient, now).map(
     (set) =>

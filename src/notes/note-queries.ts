@@ -24,7 +24,7 @@ export async function readNotes({ db }: Reader, patientId: string): Promise<Note
 }
 
 /** A note with the one that prefilled it, against which its new lines are told. */
-export type ReadNote = Note & { source: Pick<Note, 'id' | 'body'> | null };
+export type ReadNote = Note & { source: Pick<Note, 'id' | 'body' | 'noteDate'> | null };
 
 /** Newest first, and no more than `limit`, so that the cost doesn't grow with the stay. */
 export async function readSomeNotes(
@@ -35,7 +35,7 @@ export async function readSomeNotes(
 ): Promise<ReadNote[]> {
   const source = alias(note, 'source');
   const rows = await db
-    .select({ note, source: { id: source.id, body: source.body } })
+    .select({ note, source: { id: source.id, body: source.body, noteDate: source.noteDate } })
     .from(note)
     .leftJoin(source, and(eq(source.id, note.copiedFromId), eq(source.patientId, patientId)))
     .where(
@@ -76,7 +76,7 @@ export async function readRecentEvents(reader: Reader, patientId: string): Promi
 }
 
 /** What an editor starts from: the note itself, or for a new one the newest and then the last round note. */
-export async function readNotesToEdit(reader: Reader, patientId: string, id: string): Promise<Note[]> {
+export async function readNotesToEdit(reader: Reader, patientId: string, id: string): Promise<ReadNote[]> {
   const stored = await readSomeNotes(reader, patientId, 1, { id });
   if (stored.length > 0) return stored;
   return (

@@ -56,17 +56,28 @@ export function withLinesAdded(before: Patient, field: TextField, lines: string)
   return { [field]: text };
 }
 
+/** Returns the work that undoes it, which refuses once the section has changed again. */
+export async function appendLines(
+  writer: Writer,
+  before: Patient,
+  field: TextField,
+  lines: string,
+): Promise<(undoing: Writer) => Promise<void>> {
+  const changes = withLinesAdded(before, field, lines);
+  await changePatient(writer, before, changes);
+  return (undoing) =>
+    revisePatient(undoing, before.id, (since) => {
+      if (since[field] !== changes[field]) throw new InputError({ text: 'changedSince' });
+      return { [field]: before[field] };
+    });
+}
+
 export function addLines(notebook: Notebook, id: string, field: TextField, lines: string): Promise<Undo> {
   const topics = [`record:${id}`] as const;
   return notebook.write(async (writer) => {
     const before = await readPatient(writer, id);
     if (!before) throw new Error('The patient has been deleted');
-    const changes = withLinesAdded(before, field, lines);
-    await changePatient(writer, before, changes);
-    const restore = (since: Patient): PatientChanges => {
-      if (since[field] !== changes[field]) throw new InputError({ text: 'changedSince' });
-      return { [field]: before[field] };
-    };
-    return () => notebook.write((undoing) => revisePatient(undoing, id, restore), topics);
+    const remove = await appendLines(writer, before, field, lines);
+    return () => notebook.write(remove, topics);
   }, topics);
 }

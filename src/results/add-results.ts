@@ -1,9 +1,10 @@
 import { insertRows } from '@/db/batches';
+import { deleteOwnRows } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
 import { result, type Patient, type Result } from '@/db/schema';
 import type { Words } from '@/i18n/words';
-import { changePatient, readPatient } from '@/patients/patient-row';
-import { withLinesAdded } from '@/patients/record';
+import { readPatient } from '@/patients/patient-row';
+import { appendLines } from '@/patients/record';
 import { isolate } from '@/text/direction';
 import type { ResultPiece, TypedResult } from './parse-results';
 
@@ -34,26 +35,32 @@ export function newResultRows(
   return typed.map(({ label, value }, position) => ({ ...common, id: newId(), label, value, position }));
 }
 
-/** Stores the results, and adds the rest to the Investigations text. */
+/** Stores the results, and adds the rest to the Investigations text. Returns the work that undoes this. */
 export async function storeResults(
   writer: Writer,
   patientId: string,
   pieces: readonly ResultPiece[],
   takenAt: string,
   words: Words,
-): Promise<void> {
+): Promise<(undoing: Writer) => Promise<void>> {
   const owner = await readPatient(writer, patientId);
   if (!owner) throw new Error('The patient has been deleted');
-  await insertRows(
+  const rows = newResultRows(
     writer,
-    result,
-    newResultRows(
-      writer,
-      owner,
-      pieces.filter((piece) => piece.kind === 'result'),
-      takenAt,
-    ),
+    owner,
+    pieces.filter((piece) => piece.kind === 'result'),
+    takenAt,
   );
+  await insertRows(writer, result, rows);
   const line = keptLine(pieces, takenAt, words);
-  if (line) await changePatient(writer, owner, withLinesAdded(owner, 'investigations', line));
+  const removeLine = line ? await appendLines(writer, owner, 'investigations', line) : undefined;
+  return async (undoing) => {
+    await removeLine?.(undoing);
+    await deleteOwnRows(
+      undoing,
+      result,
+      patientId,
+      rows.map(({ id }) => id),
+    );
+  };
 }

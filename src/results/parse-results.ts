@@ -1,7 +1,21 @@
 import { westernDigits } from '@/text/fold';
 import { LIMITS } from '@/text/limits';
 import { isBlank, withoutDictationMark } from '@/text/typed-text';
-import { isLabelWord, isLink, isRange, isRemark, isSureUnit, isUnit, isValue } from './result-words';
+import {
+  isBound,
+  isLabelWord,
+  isLedByRemark,
+  isLink,
+  isNotNow,
+  isProse,
+  isRange,
+  isRemark,
+  isState,
+  isSureUnit,
+  isUnit,
+  isValue,
+  namesSpecimen,
+} from './result-words';
 
 export interface TypedResult {
   label: string;
@@ -22,7 +36,7 @@ const MOST_LABEL_WORDS = 4;
 const LONGEST_TOKEN = 60;
 /** A bracket, a range or a bound with its spaces, a separator, or a word. A comma or colon between digits is no separator. */
 const TOKEN =
-  /[([][^()[\]]{0,100}[)\]]|[\d.]{1,9} [-–] [\d.]+|[<>≤≥]=? ?[\d.]+(?![^\s;])|[,;،؛|:=]|(?:\d[,:]\d|[^\s,;،؛|:=(])(?:(?<=\d)[,:](?=\d)|[^\s,;،؛|:=(])*|\(/gu;
+  /[([][^()[\]]{0,100}[)\]]|[x×] 10[^\s,;]+|[\d.]{1,9} [-–] [\d.]+|[<>≤≥]=? ?[\d.]+(?![^\s;])|[,;،؛|:=]|(?:\d[,:]\d|[^\s,;،؛|:=(])(?:(?<=\d)[,:](?=\d)|[^\s,;،؛|:=(])*|\(/gu;
 
 const isBreak = (text: string): boolean => /^[,;،؛|]$/.test(text);
 const isColon = (text: string): boolean => text === ':' || text === '=';
@@ -44,26 +58,41 @@ class LineReader {
   ) {
     const matches = [...westernDigits(line).matchAll(TOKEN)];
     // A full stop after a number is no part of it.
-    this.tokens = matches.map(({ 0: text, index }) => ({
-      text: text.length > LONGEST_TOKEN && !isBracket(text) ? '?' : text.replace(/(?<=\d)\.$/, ''),
-      start: index,
-      end: index + text.length,
-    }));
+    this.tokens = matches.map(({ 0: whole, index }) => {
+      const text = whole.replace(/(?<=\d)\.$/, '');
+      return {
+        text: text.length > LONGEST_TOKEN && !isBracket(text) ? '?' : text,
+        start: index,
+        end: index + text.length,
+      };
+    });
     let textFrom: number | undefined;
+    let ofSpecimen = false;
     for (let at = 0; at < this.tokens.length;) {
-      const read = this.readResult(at);
+      // After "Urine osm 450", a plain "Na 20" may be the urine's or the blood's.
+      const named = namesSpecimen(`${this.word(at)} ${this.word(at + 1)}`);
+      const read = (named || !ofSpecimen) && this.readResult(at);
+      ofSpecimen ||= named;
       if (read) {
         this.keepText(textFrom, at);
         this.pieces.push(...read.pieces);
         [textFrom, at] = [undefined, read.next];
       } else {
-        // What follows in a sentence is part of it, even where it looks like a result.
         if (!isBreak(this.word(at))) textFrom ??= at;
-        while (!this.endsAt(at)) at += 1;
-        at += 1;
+        at = this.endOfText(at);
       }
     }
     this.keepText(textFrom, this.tokens.length);
+  }
+
+  /** What follows in a sentence is part of it, even where it looks like a result. */
+  private endOfText(from: number): number {
+    for (let at = from; ; at += 1) {
+      const word = this.word(at);
+      // A heading, a date or a condition holds for the rest of its line: "Transfuse if Hb <70, Plt <10".
+      if (word === ':' || isProse(word) || (at === from && /^\d/.test(word))) return this.tokens.length;
+      if (this.endsAt(at) || (at <= from + 1 && isState(word))) return at + 1;
+    }
   }
 
   private word(at: number): string {
@@ -84,6 +113,7 @@ class LineReader {
   }
 
   private labelsAValue(at: number): boolean {
+    if (isLedByRemark(`${this.word(at)} ${this.word(at + 1)}`)) return true;
     return isColon(this.word(at + 1)) || (isValue(this.word(at + 1)) && !isSureUnit(this.word(at)));
   }
 
@@ -98,11 +128,15 @@ class LineReader {
     if (labelEnd === from || !isValue(this.word(valueFrom))) return null;
     const label = this.cut(from, labelEnd);
     // In "K 5.9 repeated Na 131", the first of several words may belong to the value before.
-    const startsPlainly = from === 0 || isBreak(this.word(from - 1)) || labelEnd - from === 1 || /^\p{Lu}/u.test(label);
-    if (!startsPlainly && !this.knownKeys.has(resultKey(label))) return null;
+    const startsPlainly =
+      from === 0 || isBreak(this.word(from - 1)) || this.labelsAValue(from) || /^\p{Lu}/u.test(label);
+    const holdsAnother = /\d[\d.]+ +[^([]/.test(westernDigits(label));
+    if ((!startsPlainly || holdsAnother) && !this.knownKeys.has(resultKey(label))) return null;
 
     const valueEnd = this.endOfRemarks(valueFrom + 1);
     const ranged = isRange(this.word(valueEnd));
+    // Straight after the number it is more likely an arrow: "CRP 212 >142".
+    if (valueEnd === valueFrom + 1 && isBound(this.word(valueEnd))) return null;
     const next = ranged ? this.endOfRemarks(valueEnd + 1) : valueEnd;
     const afterRange = next > valueEnd + 1 ? ` ${this.cut(valueEnd + 1, next)}` : '';
     const typed = { label, value: (this.cut(valueFrom, valueEnd) + afterRange).replace(/\s+/g, ' ') };
@@ -139,7 +173,9 @@ class LineReader {
 function tableRow(line: string): ResultPiece[] | null {
   const [label = '', first = '', ...others] = line.split('\t').map((cell) => cell.trim());
   const rest = others.filter(Boolean);
-  const ranges = rest.filter((cell) => isRange(westernDigits(cell).replace(/ \p{L}\S*$/u, '')));
+  const ranges = rest.filter((cell) =>
+    isRange(westernDigits(cell).replace(/^(ref\w*\.?|normal|range|:| )+| \p{L}\S*$/giu, '')),
+  );
   const remarks = rest.filter((cell) => !ranges.includes(cell));
   const typed = { label, value: [first, ...remarks].join(' ') };
   const startsWithNumber = (cell: string): boolean => isValue(westernDigits(cell).replace(/(?<=\d) .*/, ''));
@@ -167,7 +203,14 @@ function linePieces(line: string, knownKeys: ReadonlySet<string>): ResultPiece[]
 /** Sorts a text into results and the rest, and drops nothing. `knownLabels` are those that the patient has already. */
 export function parseResults(text: string, knownLabels: readonly string[] = []): ResultPiece[] {
   const knownKeys = new Set(knownLabels.map(resultKey));
+  // Under "CSF:" or "Yesterday", lines aren't the blood results of now. A blank line or another heading ends that.
+  let setApart = false;
   return withoutDictationMark(text)
     .split(/\r?\n/)
-    .flatMap((line) => linePieces(line, knownKeys));
+    .flatMap((line): ResultPiece[] => {
+      const heading = line.length < LIMITS.resultLabel && !/\p{N}/u.test(line) && line.trim();
+      if (heading && (namesSpecimen(heading) || isNotNow(heading)) && /:$|^\S+( \S+)?$/.test(heading)) setApart = true;
+      else if (heading === '' || (heading && heading.endsWith(':'))) setApart = false;
+      return setApart ? [{ kind: 'text', text: line.trim() }] : linePieces(line, knownKeys);
+    });
 }

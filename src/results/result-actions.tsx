@@ -3,8 +3,11 @@ import type { Patient } from '@/db/schema';
 import { currentWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
 import { LIMITS } from '@/text/limits';
+import { calendarDate } from '@/time/calendar';
+import { describeTime } from '@/time/describe-time';
 import { Button } from '@/ui/Button';
 import { TextPrompt } from '@/ui/forms/TextPrompt';
+import { choose } from '@/ui/overlays/menu';
 import { openSheet, type SheetRequest } from '@/ui/overlays/sheet';
 import { showToast } from '@/ui/overlays/toast';
 import { acceptResult, acceptTakenAt, deleteResult, editResult, renameRow } from './change-results';
@@ -22,6 +25,12 @@ export function askTakenAt(owner: Owner, takenAt: string | null): Promise<string
   return ask<string>(owner, currentWords().results.whenTaken, (close) => (
     <ResultForm initial={{ takenAt }} onSubmit={(typed, now) => close(acceptTakenAt(typed.takenAt, now))} />
   ));
+}
+
+export function chooseTakenAt(owner: Owner, times: string[], now: Date): Promise<string | undefined> {
+  const words = currentWords();
+  const options = times.map((value) => ({ value, label: describeTime(value, calendarDate(now), words) }));
+  return choose({ title: words.results.whenTaken, subtitle: bedAndName(owner, words), options });
 }
 
 /** Lets a piece of an entry be made a result, another result, or text. */

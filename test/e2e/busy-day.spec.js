@@ -73,8 +73,12 @@ test('a busy page starts with the medicine, and any section is one tap away and 
     await expect(app.patientName).toHaveText(name);
     await expect(app.id('field-medications')).toBeInViewport({ ratio: 0.9 });
   }
+  await app.button('Previous patient').tap();
   await app.id('note-new').tap();
-  await app.id('note-body').fill('Family updated');
+  await app.id('note-body').fill('Family updated\nVomiting has stopped. Ketones falling.');
+  await app.button('Add to hospital course').tap();
+  await expect(app.id('note-line')).toHaveText([/^8 Jan 2027: Family/, /^7 Jan 2027: Vomiting/]);
+  await app.button('Close').tap();
   await app.id('note-done').tap();
   await expect(app.patientPage.getByText('Family updated')).toBeInViewport({ ratio: 1 });
 });
@@ -114,7 +118,7 @@ test('five follow-ups come from a written plan in seven taps, and Return adds mo
   });
   expect(taps).toBe(7);
   await app.button('Add to hospital course').tap();
-  await app.role('checkbox', 'Plan: CT head').tap();
+  await app.role('checkbox', '8 Jan 2027: Plan: CT head').tap();
   await app.button('Add 1').tap();
   await app.button('Dismiss').tap();
   await app.button('Record').tap();
@@ -125,11 +129,11 @@ test('five follow-ups come from a written plan in seven taps, and Return adds mo
 
   await app.id('follow-up-new').tap();
   await expect(app.id('follow-up-text')).toBeFocused();
-  await page.keyboard.insertText('- Swab\n- Weigh');
+  await page.keyboard.insertText('Swab\nHold:\n- ramipril');
   await page.keyboard.type('\nCannula\nGas 14:00');
   await app.button('As typed Today, 14:00').tap();
   await app.id('follow-ups-fold').tap();
-  await expect(app.id('follow-up')).toHaveText(['Gas 14:0014:00', ...plan, 'Swab', 'Weigh', 'Cannula']);
+  await expect(app.id('follow-up')).toHaveText(['Gas 14:0014:00', ...plan, 'Swab', 'Hold: ramipril', 'Cannula']);
   await app.drag(item(app, 'Repeat Hb'), { restMs: 900 });
   await expect(item(app, 'Repeat Hb')).toContainText('Waiting');
 });

@@ -57,6 +57,7 @@ test('a half-typed entry waits for its own patient through a restart, and keeps 
   await app.field('Label').fill('Haemoglobin');
   await app.button('Save').tap();
   await app.id('results-save').tap();
+  await app.button(/^Yesterday/).tap();
   await expect(app.id('results-table').getByLabel(/^Haemoglobin 84, Yesterday/)).toBeVisible();
   await expect(app.id('field-investigations')).toContainText('8 Jan 2027: CXR: 2 small effusions');
 });
@@ -73,8 +74,8 @@ test('Pre-round takes one tap a patient, never moves on by the keyboard, and tic
     ]) {
       await expect(app.id('bar-name')).toContainText(name);
       await expect(app.id('results-text')).toBeFocused();
-      await page.keyboard.type(`Hb ${value}\nSlept ${value}\n`);
-      await expect(app.id('results-understood')).toBeInViewport({ ratio: 1 });
+      await page.keyboard.type(`K 4\nHb ${value}\n\nSlept ${value}\n`);
+      await expect(app.id('results-text')).toBeInViewport({ ratio: 1 });
       await app.doubleTap(app.button(`Next: ${next}`));
     }
   });

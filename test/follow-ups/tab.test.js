@@ -91,6 +91,9 @@ test.each([
   ['Fluids at 1000 ml', null],
   ['٥ مغ', null],
   ['25:00', null],
+  ['CT Monday 09:00', null],
+  ['Clinic 15/1 14:00', null],
+  ['Level in 2 days 14:00', null],
 ])('the time in %j is %s', (text, time) => {
   expect(typedTime(text, new Date('2027-01-07T09:00'))).toEqual(time && new Date(`2027-01-${time}`));
 });

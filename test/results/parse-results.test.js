@@ -19,6 +19,16 @@ test.each([
   ['na 131 k 4.1 mg 0.7', ['na=131', 'k=4.1', 'mg=0.7']],
   ['Sats 94% on 2 L RR 18', ['Sats=94% on 2 L', 'RR=18']],
   ['Hb 84 was 96 Alk phos 120', ['Hb=84 was 96', 'Alk phos=120']],
+  ['Ca 2.15 Corrected Ca 2.31 RR 18 O2 sats 94%', ['Ca=2.15', 'Corrected Ca=2.31', 'RR=18', 'O2 sats=94%']],
+  ['glucose 6.1 fasting Na 131 fasting glucose 5', ['glucose=6.1 fasting', 'Na=131', 'fasting glucose=5']],
+  ['Na 131 K haemolysed Urea 8', ['Na=131', 'text: K haemolysed', 'Urea=8']],
+  ['Afebrile HR 110 AF BP 100/60', ['text: Afebrile', 'HR=110 AF', 'BP=100/60']],
+  ['Urine osm 450, Na 20', ['Urine osm=450', 'text: Na 20']],
+  ['Urine output 30 ml/h, HR 88', ['Urine output=30 ml/h', 'HR=88']],
+  ['CSF:\nWCC 400\nBloods:\nWCC 12', ['text: CSF:', 'text: WCC 400', 'text: Bloods:', 'WCC=12']],
+  ['Hb 84. Plt 76.', ['Hb=84', 'Plt=76']],
+  ['WBC 11.2 x 10^9/L 4.0 - 11.0', ['WBC=11.2 x 10^9/L', 'range: WBC 4.0 - 11.0']],
+  ['Hb\t84\tg/L\tRef 115-165', ['Hb=84 g/L', 'range: Hb Ref 115-165']],
   ['Na=131,K=4.2', ['Na=131', 'K=4.2']],
   ['COVID negative, eGFR >90', ['COVID=negative', 'eGFR=>90']],
   ['Hb 84, CXR: 2 small effusions, no line', ['Hb=84', 'text: CXR: 2 small effusions, no line']],
@@ -42,6 +52,13 @@ test.each([
   'CT shows 3 cm mass',
   'Transfuse if Hb 70',
   'Na 131 128',
+  'Urine: osm 450, Na 20',
+  'On admission Na 121, K 5.9',
+  'Yesterday: Hb 96, Plt 80',
+  '6/1 Hb 96, CRP 200',
+  'Aim sats 88-92%, MAP >65',
+  'CRP 212 >142',
+  'Na131 K4.2 Cr 88',
   'sats 88-92%',
   '07/01 Hb 84',
   'Collected 07/01/2027 08:30',
@@ -79,7 +96,7 @@ test('no number ever moves to another label', () => {
 });
 
 test('every character of any input is in a label, a value or the kept line, separators aside', () => {
-  const letters = (text) => [...text.replace(/[\s,;،؛|:=\p{Cf}\ufffc]/gu, '')].sort().join('');
+  const letters = (text) => [...text.replace(/[\s.,;،؛|:=\p{Cf}\ufffc]/gu, '')].sort().join('');
   const noise = fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 4 }),
     fc.constantFrom('\t', '(', ')', '135-145', 'on', 'small', ':', '.'),

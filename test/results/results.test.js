@@ -74,6 +74,19 @@ test('a half-typed entry is stored, and keeps its corrections and its day when i
   expect(await record(id)).toMatchObject({ resultsDraft: '', investigations: '7 Jan 2027: CXR: 2 small effusions' });
 });
 
+test('Undo of a save takes back its results and its line, and leaves the entry to be mended', async () => {
+  const { id, enter, latest, record } = await bedside();
+  const { added, undo } = await enter('2027-01-07T09:00', 'Hb 84\nFilm is clear');
+  await undo();
+  const { investigations, resultsDraft } = await record(id);
+  expect([added, await latest(), investigations, readEntry(resultsDraft).text]).toEqual([
+    1,
+    [],
+    '',
+    'Hb 84\nFilm is clear',
+  ]);
+});
+
 test('an entry past the limit is refused whole', async () => {
   const { enter, rows } = await bedside();
   await expect(enter('2027-01-07T09:00', 'Hb 84 '.repeat(4000))).rejects.toThrow('tooLong');

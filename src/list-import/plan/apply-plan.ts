@@ -151,7 +151,8 @@ export async function applyPlan(writer: Writer, plan: Plan, words: Words): Promi
     const results = datedResults(entry, plan);
     const row = record && (readmitted.get(record.id) ?? before.get(record.id));
     if (row) {
-      const place = places.known(destination) === row.areaId ? {} : await places.next(destination);
+      const staying = places.known(destination) === row.areaId && !readmitted.has(row.id);
+      const place = staying ? {} : await places.next(destination);
       edits.push([row, withKeptLines({ ...changesTo(row, entry), ...place }, row, results, words)]);
     } else if (record) {
       throw new Error('The patient has been deleted');

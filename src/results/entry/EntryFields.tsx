@@ -22,7 +22,7 @@ interface Props {
   entering: Entering;
   mode: EntryMode;
   onMode(mode: EntryMode): void;
-  /** Where the keyboard's Next goes from the last field. Without it, Return starts a new line of the text. */
+  /** Where the keyboard goes on to: by Next from the last label, or by Return on an empty line of the text. */
   onNext?(): void;
   /** The first field. */
   ref?: Ref<InputHandle>;
@@ -45,8 +45,10 @@ function EntryText({ entering: { entry, change }, onNext, ref }: Omit<Props, 'mo
       placeholder={results.textHint}
       defaultValue={initial}
       invalid={entry.text.length > LIMITS.resultsEntry}
-      onReturn={onNext}
-      onChangeText={(text) => change({ text })}
+      onChangeText={(text) => {
+        change({ text });
+        if (text === `${entry.text}\n` && /(^|\n)\n$/.test(text)) onNext?.();
+      }}
       style={TEXT_BOX}
     />
   );

@@ -1,5 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as z from 'zod/mini';
-import type { Notebook } from '@/db/notebook';
+import type { Notebook, Undo, Writer } from '@/db/notebook';
 import type { Words } from '@/i18n/words';
 import { revisePatient } from '@/patients/patient-row';
 import { InputError } from '@/text/input-error';
@@ -21,13 +22,21 @@ const ENTRY = z.object({
   /** Each holds for as long as the text still gives the piece that it corrects. */
   corrections: z.array(z.object({ from: piece, to: piece })),
   startedAt: z.nullable(z.iso.datetime()),
+  changedAt: z.nullable(z.iso.datetime()),
   pickedAt: z.nullable(z.iso.datetime()),
 });
 
 /** Results that are being typed. It is stored with its patient, as JSON, until it is saved. */
 export type ResultsEntry = z.infer<typeof ENTRY>;
 
-const BLANK_ENTRY: ResultsEntry = { text: '', filled: [], corrections: [], startedAt: null, pickedAt: null };
+const BLANK_ENTRY: ResultsEntry = {
+  text: '',
+  filled: [],
+  corrections: [],
+  startedAt: null,
+  changedAt: null,
+  pickedAt: null,
+};
 
 export const isEmptyEntry = ({ text, filled }: ResultsEntry): boolean =>
   isBlank(text) && filled.every(({ value }) => isBlank(value));
@@ -45,8 +54,13 @@ export function readEntry(stored: string): ResultsEntry {
 
 /** An entry keeps the time at which it was begun, so that one saved the next morning doesn't pass as that day's. */
 export function changeEntry(before: ResultsEntry, changes: Partial<ResultsEntry>, now: Date): ResultsEntry {
-  const entry = { ...before, ...changes };
+  const entry = { ...before, ...changes, changedAt: now.toISOString() };
   return { ...entry, startedAt: isEmptyEntry(entry) ? null : (entry.startedAt ?? now.toISOString()) };
+}
+
+/** An entry that was taken up again much later may hold that time's values or the first's, so the user is asked. */
+export function isTimeInDoubt({ startedAt, changedAt, pickedAt }: ResultsEntry): boolean {
+  return !pickedAt && Date.parse(changedAt ?? '') - Date.parse(startedAt ?? '') > millisecondsInHour;
 }
 
 /** Each piece as it was read, and as it will be saved. A text that is too long gives none. */
@@ -66,25 +80,37 @@ export function entryPieces(
   return [...beside, ...typed].map((from) => ({ from, to: corrected.get(Object.values(from).join('\n')) ?? from }));
 }
 
-/** Files the entry and empties it, in one transaction. Returns how many results it held. */
+export interface SavedEntry {
+  added: number;
+  undo: Undo;
+}
+
+/** Files the entry and empties it, in one transaction. Undo makes it an unsaved entry again. */
 export async function saveEntry(
   notebook: Notebook,
   patientId: string,
   entry: ResultsEntry,
   knownLabels: readonly string[],
   words: Words,
-): Promise<number> {
+): Promise<SavedEntry> {
   if (entry.text.length > LIMITS.resultsEntry) throw new InputError({ text: 'tooLong' });
   const pieces = entryPieces(entry, knownLabels).map(({ to }) => to);
-  await notebook.write(
+  const remove = await notebook.write(
     async (writer) => {
       const begun = entry.startedAt && entry.startedAt < writer.at ? entry.startedAt : writer.at;
-      await storeResults(writer, patientId, pieces, entry.pickedAt ?? begun, words);
       await revisePatient(writer, patientId, () => ({ resultsDraft: '' }));
+      return storeResults(writer, patientId, pieces, entry.pickedAt ?? begun, words);
     },
     [`record:${patientId}`],
   );
-  return pieces.filter(({ kind }) => kind === 'result').length;
+  async function reopen(undoing: Writer): Promise<void> {
+    await remove(undoing);
+    await revisePatient(undoing, patientId, ({ resultsDraft }) => {
+      if (resultsDraft) throw new InputError({ text: 'changedSince' });
+      return { resultsDraft: storedEntry(entry) };
+    });
+  }
+  return { added: pieces.filter(({ kind }) => kind === 'result').length, undo: () => notebook.write(reopen) };
 }
 
 export function keepEntry(notebook: Notebook, patientId: string, resultsDraft: string): Promise<void> {

@@ -10,6 +10,7 @@ import { LatestResults } from '@/results/LatestResults';
 import { calendarDate } from '@/time/calendar';
 import { FieldLine } from '@/ui/FieldLine';
 import { Loaded } from '@/ui/Loaded';
+import { Text } from '@/ui/Text';
 import { useRecord } from '../page/use-page-content';
 
 const USUAL_HEIGHT = { facts: 44, followUp: 44 };
@@ -30,6 +31,11 @@ export function RowDetail({ patientId, openFollowUps }: { patientId: string; ope
               <SafetyLine patient={patient} />
               <FieldLine variant="caption" tone="accent-ink" fields={stayFacts(patient, words)} />
               <LatestResults patient={patient} results={results} variant="caption" />
+              {!!patient.resultsDraft && (
+                <Text variant="label" tone="warn">
+                  {words.results.unsaved}
+                </Text>
+              )}
             </View>
             {stillCurrent(followUps.current, calendarDate(now)).map((item) => (
               <FollowUpLine key={item.id} item={item} now={now} />

@@ -9,6 +9,7 @@ import type { FollowUpContent } from '@/follow-ups/follow-up-content';
 import { addFollowUps } from '@/follow-ups/follow-up-queries';
 import { isOpen } from '@/follow-ups/follow-up-reading';
 import { useWords } from '@/i18n/use-words';
+import type { ReadNote } from '@/notes/note-queries';
 import { bedAndName } from '@/patients/describe';
 import { addLines } from '@/patients/record';
 import { usePorts } from '@/ports/use-ports';
@@ -29,11 +30,13 @@ import { LinePicker } from './LinePicker';
 interface Props {
   record: OpenRecord;
   noteDate: string;
+  /** The note that this one was copied from. */
+  source: ReadNote['source'];
   text(): string;
 }
 
 /** Copy a note's lines to where else they are needed, so that nothing is typed twice. */
-export function LiftButtons({ record: { patient, followUps }, noteDate, text }: Props): ReactNode {
+export function LiftButtons({ record: { patient, followUps }, noteDate, source, text }: Props): ReactNode {
   const words = useWords();
   const { lifting } = words.notes;
   const notebook = useNotebook();
@@ -90,13 +93,18 @@ export function LiftButtons({ record: { patient, followUps }, noteDate, text }: 
   }
 
   async function addToCourse(): Promise<void> {
+    const carried = new Set(liftLines(source?.body ?? '').map(withHeadings));
+    // A line that was carried over unchanged says what was found on its own day.
     const dated = (line: string): string =>
-      words.documents.labelled(words.dates.date(noonOn(noteDate)), isolate(line.trim(), words.direction));
+      words.documents.labelled(
+        words.dates.date(noonOn(carried.has(line) ? source!.noteDate : noteDate)),
+        isolate(line, words.direction),
+      );
     const undo = await pick<Undo>(lifting.course, (lines, close) => (
       <LinePicker
-        lines={lines.map(withHeadings)}
+        lines={lines.map(withHeadings).map(dated)}
         limit={LIMITS.longText}
-        remarkOn={(line) => (patient.hospitalCourse.includes(dated(line)) ? lifting.alreadyThere : undefined)}
+        remarkOn={(line) => (patient.hospitalCourse.includes(line) ? lifting.alreadyThere : undefined)}
       >
         {(chosen, submit) => (
           <Button
@@ -104,7 +112,7 @@ export function LiftButtons({ record: { patient, followUps }, noteDate, text }: 
             disabled={chosen.length === 0}
             label={lifting.add(chosen.length)}
             onPress={() =>
-              submit(() => addLines(notebook, patient.id, 'hospitalCourse', chosen.map(dated).join('\n')).then(close))
+              submit(() => addLines(notebook, patient.id, 'hospitalCourse', chosen.join('\n')).then(close))
             }
           />
         )}

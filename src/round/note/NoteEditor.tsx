@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import { SaveStatusLabel } from '@/autosave/SaveStatusLabel';
-import type { Note } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
+import type { ReadNote } from '@/notes/note-queries';
 import { noteHeading } from '@/notes/note-reading';
 import { NoteKindPicker } from '@/notes/NoteKindPicker';
 import { PatientBar } from '@/patients/PatientBar';
@@ -33,7 +33,7 @@ export function NoteEditor({
 }: {
   record: OpenRecord;
   noteId: string;
-  notes: Note[];
+  notes: ReadNote[];
 }): ReactNode {
   const { patient } = record;
   const words = useWords();
@@ -47,8 +47,7 @@ export function NoteEditor({
   const [consulting, setConsulting] = useState(false);
   const stored = notes.find(({ id }) => id === noteId);
   const [isNew] = useState(!stored);
-  // An untouched copy still says what was found on its source's day.
-  const noteDate = (unfiled ? prefill?.note : stored)?.noteDate ?? today;
+
   const done = { testID: 'note-done', label: words.common.done, onPress: editing.finish };
 
   return (
@@ -109,7 +108,12 @@ export function NoteEditor({
               onPress={() => setConsulting(!consulting)}
             />
           )}
-          <LiftButtons record={record} noteDate={noteDate} text={body.text} />
+          <LiftButtons
+            record={record}
+            noteDate={stored?.noteDate ?? today}
+            source={prefill?.note ?? stored?.source ?? null}
+            text={body.text}
+          />
           <Button {...done} className="grow-[4]" />
         </ScreenFooter>
       )}

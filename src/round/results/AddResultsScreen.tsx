@@ -2,13 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { PatientBar } from '@/patients/PatientBar';
-import { isEmptyEntry } from '@/results/entry/entry';
+import type { SavedEntry } from '@/results/entry/entry';
 import { EntryFields, type EntryMode } from '@/results/entry/EntryFields';
 import { useEntry } from '@/results/entry/use-entry';
 import { LatestResults } from '@/results/LatestResults';
-import { LIMITS } from '@/text/limits';
 import { Button } from '@/ui/Button';
-import { useSubmit } from '@/ui/forms/use-submit';
 import { SectionLabel } from '@/ui/lists/Rows';
 import { Loaded } from '@/ui/Loaded';
 import { goBack, useVisit } from '@/ui/navigation';
@@ -31,18 +29,23 @@ function AddResults({ patient, results }: OpenRecord): ReactNode {
   const words = useWords();
   const entering = useEntry(patient, results);
   const [mode, setMode] = useState<EntryMode>(entering.entry.filled.length > 0 ? 'labels' : 'text');
-  const submit = useSubmit(() => showToast(words.common.input.tooLong(LIMITS.resultsEntry), { failure: true }));
+
   const close = (): void => goBack(`/patient/${patient.id}`);
 
-  async function save(): Promise<void> {
-    const added = await entering.save();
+  function report(saved?: SavedEntry): void {
     close();
-    if (!isEmptyEntry(entering.entry)) showToast(added > 0 ? words.results.saved(added) : words.results.keptAsText);
+    if (saved)
+      showToast(saved.added > 0 ? words.results.saved(saved.added) : words.results.keptAsText, { undo: saved.undo });
+  }
+
+  function leave(): void {
+    entering.remindIfUnsaved();
+    close();
   }
 
   return (
     <>
-      <PatientBar patient={patient} caption={words.results.add} onBack={close} />
+      <PatientBar patient={patient} caption={words.results.add} onBack={leave} />
       <ScreenBody>
         <EntryFields entering={entering} mode={mode} onMode={setMode} />
         {mode === 'text' && results.length > 0 && (
@@ -53,7 +56,12 @@ function AddResults({ patient, results }: OpenRecord): ReactNode {
         )}
       </ScreenBody>
       <ScreenFooter>
-        <Button testID="results-save" label={words.results.save} onPress={() => submit(save)} className="grow" />
+        <Button
+          testID="results-save"
+          label={words.results.save}
+          onPress={() => entering.save(report)}
+          className="grow"
+        />
       </ScreenFooter>
     </>
   );

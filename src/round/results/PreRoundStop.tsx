@@ -15,14 +15,11 @@ import { EntryFields, type EntryMode } from '@/results/entry/EntryFields';
 import { useEntry } from '@/results/entry/use-entry';
 import { LatestResults } from '@/results/LatestResults';
 import { isolate } from '@/text/direction';
-import { LIMITS } from '@/text/limits';
 import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
 import { Field } from '@/ui/forms/Field';
-import { useSubmit } from '@/ui/forms/use-submit';
 import type { InputHandle } from '@/ui/Input';
-import { showToast } from '@/ui/overlays/toast';
 import { ScreenBody, ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import type { OpenRecord } from '../page/use-page-content';
@@ -62,18 +59,16 @@ export function PreRoundStop({
   const filed = useRecentEvents(patient.id).filter(({ id }) => id !== overnight.opened.id);
   const overnightInput = useRef<InputHandle>(null);
   const resultsInput = useRef<InputHandle>(null);
-  const submit = useSubmit(() => showToast(words.common.input.tooLong(LIMITS.resultsEntry), { failure: true }));
+  const saveAndGo = (to?: RosterEntry): Promise<void> => entering.save(() => (to ? onTurn(to.id) : onClose()));
 
-  const saveAndGo = (to?: RosterEntry): Promise<void> =>
-    submit(async () => {
-      await entering.save();
-      if (to) onTurn(to.id);
-      else onClose();
-    });
+  function leave(): void {
+    entering.remindIfUnsaved();
+    onClose();
+  }
 
   return (
     <>
-      <PatientBar patient={patient} caption={caption} onBack={onClose} />
+      <PatientBar patient={patient} caption={caption} onBack={leave} />
       <ScreenBody>
         <View className="gap-1.5">
           <LatestResults patient={patient} results={results} variant="caption" />
