@@ -76,6 +76,12 @@ export const importActions = {
     const backup = world.pick(world.backup && model.patients.length > 0 ? [world.backup] : []);
     await receive(world, backup, ANSWERS);
 
+    // A share file carries no tick, so a patient who came back by one takes the tick in the doctor's own backup.
+    for (const patient of model.patients.filter(({ tickUnknown }) => tickUnknown))
+      Object.assign(patient, {
+        seenOn: backup.model.patients.find(({ id }) => id === patient.id)?.seenOn ?? null,
+        tickUnknown: false,
+      });
     for (const id in model.templates) model.templates[id] ??= backup.model.templates[id] ?? null;
 
     const once = await everyRow(notebook);
@@ -134,7 +140,7 @@ export const importActions = {
     const file = await share(world, patient.id);
     await deletePatient(world.notebook, patient.id);
     await receive(world, file, { area, undelete });
-    if (undelete) joinEnd(world.model, Object.assign(patient, { replaced: [], seenOn: null }), area);
+    if (undelete) joinEnd(world.model, Object.assign(patient, { replaced: [], seenOn: null, tickUnknown: true }), area);
     else remove(world.model.patients, patient);
   },
 

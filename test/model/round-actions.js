@@ -88,6 +88,7 @@ export const roundActions = {
   async tick(world) {
     const patient = world.patient();
     patient.seenOn = patient.seenOn === world.day ? null : world.day;
+    patient.tickUnknown = false;
     await setSeen(world.notebook, patient.id, patient.seenOn !== null);
   },
 
