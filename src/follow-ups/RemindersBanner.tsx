@@ -20,7 +20,7 @@ export function RemindersBanner({ expected }: { expected: boolean }): ReactNode 
     failed: { ...failed, onPress: () => scheduler?.reconcile() },
   }[status];
   return (
-    <View className="pb-2">
+    <View className="pb-1">
       <Banner
         tint={status === 'failed' ? 'danger' : 'warn'}
         icon={BellOff}

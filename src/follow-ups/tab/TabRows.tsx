@@ -24,7 +24,7 @@ const openPatient = (id: string): void => router.push(`/patient/${id}`);
 export function GroupHeading({ group, total }: { group: DueGroup; total: number }): ReactNode {
   const { groups } = useWords().followUps;
   return (
-    <View testID={`group-${group}`} className="flex-row items-center gap-2 pb-1.5">
+    <View testID={`group-${group}`} className="flex-row items-center gap-2 pb-1">
       <Text level={2} variant="label" tone={group === 'overdue' ? 'danger' : 'soft'}>
         {groups[group]}
       </Text>
@@ -33,7 +33,7 @@ export function GroupHeading({ group, total }: { group: DueGroup; total: number 
   );
 }
 
-const surface = (place: CardPlace): string => classes(cardRow(place), 'bg-card', place.last && 'mb-2.5');
+const surface = (place: CardPlace): string => classes(cardRow(place), 'bg-card', place.last && 'mb-1.5');
 
 function BedTag({ bed }: { bed: string | null }): ReactNode {
   const words = useWords();

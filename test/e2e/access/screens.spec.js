@@ -6,16 +6,13 @@ const { TOURS, tabletTour } = require('./tours');
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  test(`${name}: no axe violation in either theme, no small target, and no clipping at 200% @tour`, async ({
-    app,
-    page,
-  }) => {
+  test(`${name}: no axe violation in either theme, no small target, and no clipping at 200%`, async ({ app, page }) => {
     test.slow();
     await page.setViewportSize({ width: 360, height: 740 });
     await tour(app, await auditor(page));
   });
 }
 
-test('@tablet @tour the two-pane screens pass the same checks', async ({ app, page }) => {
+test('@tablet the two-pane screens pass the same checks', async ({ app, page }) => {
   await tabletTour(app, await auditor(page));
 });
