@@ -1,10 +1,11 @@
 import { and, eq, max, ne, type SQL } from 'drizzle-orm/sql';
 import { insertRows, isAmong } from '@/db/batches';
 import { rememberDeleted } from '@/db/deletion';
+import { editTime } from '@/db/edit-time';
 import type { Reader, Writer } from '@/db/notebook';
 import { patient, type EditTimes, type Patient } from '@/db/schema';
 import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
-import { PATIENT_FIELDS, type DerivedKeys, type PlainPatient } from '@/tables/patient-table';
+import { PATIENT_FIELDS, PERSONAL_COLUMNS, type DerivedKeys, type PlainPatient } from '@/tables/patient-table';
 import { editorOf, historyAfter, type Editor, type History } from '@/tables/versions';
 import { fold, foldCode } from '@/text/fold';
 import { InputError } from '@/text/input-error';
@@ -97,7 +98,11 @@ function edited(
   const changed = differences(before, changes);
   if (Object.keys(changed).length === 0) return null;
   const { editTimes, versions } = historyAfter<PlainPatient>(PATIENT_FIELDS, before, changed, editor);
-  return { ...changed, versions, editTimes: { ...editTimes, ...stamp(changed, editor.at) }, updatedAt: editor.at };
+  Object.assign(editTimes, stamp(changed, editor.at));
+  // A clock that is set back must not make an older backup's look like the later.
+  for (const column of PERSONAL_COLUMNS)
+    if (column in changed) editTimes[column] = editTime(editor.at, before.editTimes[column]);
+  return { ...changed, versions, editTimes, updatedAt: editor.at };
 }
 
 export async function changePatient(writer: Writer, before: Patient, changes: PatientChanges): Promise<void> {

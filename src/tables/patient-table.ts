@@ -25,6 +25,9 @@ export const STAY_FIELDS = {
   followFlag: field('text', 'followReason', 'followFlag'),
 };
 
+/** The user's own. They have no versions, so a backup's count only if their edit times are later. */
+export const PERSONAL_COLUMNS = ['roundPosition', 'seenOn', 'resultsDraft'] as const;
+
 export const PATIENT_FIELDS = {
   ...(Object.fromEntries(TEXT_FIELDS.map((name) => [name, field('prose', name)])) as Record<
     TextField,

@@ -2,9 +2,12 @@ import { renameArea } from '@/areas/area-queries';
 import { editFollowUp } from '@/follow-ups/follow-up-queries';
 import { en } from '@/i18n/en';
 import { dischargePatient } from '@/patients/discharge';
+import { setSeen } from '@/patients/seen';
+import { keepEntry } from '@/results/entry/entry';
 import { addTemplate, saveTemplate } from '@/templates/template-queries';
+import { fakeClock } from '../fakes/ports';
 import { addFollowUp } from '../support/follow-ups';
-import { doctors } from './doctors';
+import { doctors, doctorWith } from './doctors';
 
 test('after the clock is wound back, an older backup undoes no edit', async () => {
   const [ana] = await doctors(['Amina']);
@@ -35,4 +38,16 @@ test('after the clock is wound back, an older backup undoes no edit', async () =
     followUp: [{ text: 'Apixaban' }],
     template: expect.arrayContaining([expect.objectContaining({ id: templateId, body: 'Apixaban' })]),
   });
+});
+
+test('an older backup undoes no tick or typed result, even after the clock has been set back', async () => {
+  const ana = await doctorWith(['Amina'], fakeClock());
+  await setSeen(ana.notebook, ana.id, true);
+  await keepEntry(ana.notebook, ana.id, 'Hb 8');
+  const older = await ana.backUp();
+  ana.ports.clock.advance(-3_600_000);
+  await setSeen(ana.notebook, ana.id, false);
+  await keepEntry(ana.notebook, ana.id, 'Hb 84');
+  await ana.receive(older);
+  expect(await ana.record(ana.id)).toMatchObject({ seenOn: null, resultsDraft: 'Hb 84' });
 });

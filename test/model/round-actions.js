@@ -125,12 +125,15 @@ export const roundActions = {
   async discharge(world) {
     const patient = world.patient();
     const closed = discharge(patient, world.now);
+    const undo = await dischargePatient(world.notebook, patient.id);
+    const isRefused = () =>
+      !isActive(patient) && world.model.patients.some((each) => isActive(each) && each.mrn === patient.mrn);
     function comeBack() {
-      if (isActive(patient)) return;
+      if (isActive(patient) || isRefused()) return;
       patient.dischargedAt = null;
       for (const followUp of closed) followUp.done = false;
     }
-    return [await dischargePatient(world.notebook, patient.id), comeBack];
+    return [() => (isRefused() ? expect(undo()).rejects.toThrow('mrnTaken') : undo()), comeBack];
   },
 
   async readmit(world) {

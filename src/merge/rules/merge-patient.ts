@@ -2,7 +2,7 @@ import type { BackupKind } from '@/backup-file/header';
 import type { Patient } from '@/db/schema';
 import type { Side } from '@/tables/declaration';
 import { TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
-import { PATIENT_FIELDS, STAY_FIELDS, type PlainPatient } from '@/tables/patient-table';
+import { PATIENT_FIELDS, PERSONAL_COLUMNS, STAY_FIELDS, type PlainPatient } from '@/tables/patient-table';
 import { advance, hasSeen, joinVersions, versionOf, type Editor, type MergedFields } from '@/tables/versions';
 import { isBlank } from '@/text/typed-text';
 import {
@@ -67,7 +67,11 @@ export function mergePatient(
   if (arrives) Object.assign(merged, terms.place);
   // A round's order and ticks are the user's own, so they come from their backups and never from a colleague.
   else if (terms.kind === 'full' && stay === 'same' && merged.areaId === filed.areaId)
-    merged = withLaterOf(merged, theirs, ['roundPosition', 'seenOn', 'resultsDraft']);
+    merged = withLaterOf(
+      merged,
+      theirs,
+      PERSONAL_COLUMNS.filter((column) => column !== 'resultsDraft' || !mine.resultsDraft),
+    );
 
   merged.carriedOver = TEXT_FIELDS.filter((field) => isCarried(field, merged[field], sides, stay));
   if (!same(merged, mine)) merged.updatedAt = referee.editor.at;
