@@ -89,7 +89,7 @@ export function NoteEditor({
             className="flex-1"
           />
           {unfiled ? (
-            <NoteStarts editing={editing} notes={notes} offering={isNew && !cramped} />
+            <NoteStarts editing={editing} notes={notes} offering={isNew && !cramped && !consulting} />
           ) : (
             !cramped && <SaveStatusLabel draftKey={draft.target.key} />
           )}
