@@ -38,7 +38,7 @@ export function PatientLink({
 }: Props): ReactNode {
   const words = useWords();
   const { bed, name, dueTimes = [], lookalikes = [] } = patient;
-  const [open, noted] = [dueTimes.length, patient.lastNoteOn === today];
+  const [open, noted] = [dueTimes.length, patient.notedOn === today];
   const line = [ageAndSex(patient, today, words), ...details];
   const flags = patient.dischargedAt ? [] : flagLines(patient, today, words);
 

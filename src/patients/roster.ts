@@ -2,6 +2,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm/sql';
 import { asOneValue } from '@/db/as-one-value';
 import type { Notebook, Reader } from '@/db/notebook';
 import { area, patient, type Area, type Patient } from '@/db/schema';
+import { calendarDate } from '@/time/calendar';
 import { lookalikesAmong, type Lookalike } from './lookalikes';
 import { changePatient, readPatient } from './patient-row';
 
@@ -36,7 +37,8 @@ export type RosterEntry = PatientSummary &
     lookalikes: Lookalike[];
     /** One for each open follow-up. */
     dueTimes: (string | null)[];
-    lastNoteOn: string | null;
+    /** The day of the read, if the patient has a note of that day. */
+    notedOn: string | null;
   };
 
 export interface Roster {
@@ -46,13 +48,13 @@ export interface Roster {
 }
 
 /** Every area in order, with its active patients. */
-export async function readRosters({ db }: Reader): Promise<Roster[]> {
+export async function readRosters({ db, now }: Reader): Promise<Roster[]> {
   const { roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey, labels, expectedDischargeOn } = patient;
   const entry = asOneValue<Omit<RosterEntry, 'lookalikes'>>({
     ...SUMMARY_COLUMNS,
     ...{ roundPosition, nameNormalized, mrnKey, bedSortKey, searchKey, labels, expectedDischargeOn },
     dueTimes: sql`json((SELECT json_group_array(dueAt) FROM followUp WHERE patientId = patient.id AND followUp.status = 'open'))`,
-    lastNoteOn: sql`(SELECT noteDate FROM note WHERE patientId = patient.id ORDER BY orderedAt DESC LIMIT 1)`,
+    notedOn: sql`(SELECT noteDate FROM note WHERE noteDate = ${calendarDate(now)} AND patientId = patient.id)`,
   });
   const [areas, rows] = await Promise.all([
     db.select().from(area).orderBy(area.position, area.createdAt),

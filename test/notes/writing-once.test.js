@@ -52,7 +52,7 @@ test('a new note is prefilled from a phone call, with the last round note at han
     { id: 'n3' },
     { id: 'n1' },
   ]);
-  expect((await listed())[0].lastNoteOn).toBe('2027-01-08');
+  expect((await listed())[0].notedOn).toBe('2027-01-08');
 });
 
 test('a note that starts from a template is filed only by an edit or by Done', async () => {

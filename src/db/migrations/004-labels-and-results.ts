@@ -7,6 +7,8 @@ export const labelsAndResults: Migration = [
   `ALTER TABLE followUp ADD COLUMN waiting INTEGER NOT NULL DEFAULT 0`,
   `ALTER TABLE settings ADD COLUMN views TEXT NOT NULL DEFAULT '{}'`,
 
+  `CREATE INDEX noteByDate ON note (noteDate, patientId)`,
+
   `CREATE TABLE result (
     id TEXT PRIMARY KEY,
     patientId TEXT NOT NULL REFERENCES patient (id) ON DELETE CASCADE,

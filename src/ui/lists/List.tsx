@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, type FlatListProps, type ViewToken } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useBottomClearance } from '../layout';
@@ -21,6 +21,7 @@ export function List<Item extends { id: string }>({
   underTabs,
   selectedId,
   filterKey,
+  initialNumToRender = 10,
   ...list
 }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance(underTabs);
@@ -29,6 +30,11 @@ export function List<Item extends { id: string }>({
   useEffect(() => {
     if (scrolled.current) control.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
+
+  // A long list would fill its whole window with another filter's rows at once. Started afresh, it draws a screenful first.
+  const long = (list.data?.length ?? 0) > initialNumToRender;
+  const [drawn, setDrawn] = useState({ filterKey, long, starts: 0 });
+  if (drawn.filterKey !== filterKey) setDrawn({ filterKey, long, starts: drawn.starts + Number(long && drawn.long) });
 
   const inSight = useRef<string[]>([]);
   const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
@@ -48,8 +54,9 @@ export function List<Item extends { id: string }>({
   }
   return (
     <FlatList
+      key={drawn.starts}
       keyExtractor={idOf}
-      initialNumToRender={10}
+      initialNumToRender={initialNumToRender}
       maxToRenderPerBatch={6}
       windowSize={5}
       ref={control}
