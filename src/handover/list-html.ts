@@ -84,9 +84,11 @@ export function listHtml(areas: readonly AreaHandover[], context: ListContext): 
   const { words, paper, columns = [] } = context;
   const { title, patient, problems, jobs, columns: names } = words.documents.list;
   const heads = [words.patients.details.bed, patient, problems, ...columns.map((column) => names[column]), jobs];
+  // The first and last columns hold the most, and share what these leave.
+  const middleWidth = Math.floor(100 / (3 + 1.5 * columns.length));
   const body = areas.map(({ areaName, blocks, partial = [] }) => {
     const table = markup`<table class="list">
-<colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col span="${heads.length - 1}"></colgroup>
+<colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col><col span="${1 + columns.length}" style="width: ${middleWidth}%"><col></colgroup>
 <thead><tr>${heads.map((head) => markup`<th>${head}</th>`)}</tr></thead>
 <tbody>${blocks.map((block) => rowHtml(block, context))}</tbody>
 </table>`;

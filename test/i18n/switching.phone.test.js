@@ -28,7 +28,7 @@ test("a change of the device's language turns the layout and the reminders, and 
   expect(screen.getByRole('heading', { name: 'مريض جديد' })).toHaveStyle({
     fontFamily: 'IBMPlexSansArabic_700Bold',
     fontSize: 22,
-    
+
     letterSpacing: 0,
   });
   await waitFor(async () =>
