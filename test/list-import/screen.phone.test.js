@@ -13,7 +13,7 @@ test('a long paste that is refused, a failed picker or a full disk keeps the pas
   await renderApp(ports);
   fireEvent.press(await screen.findByTestId('area-row'));
   fireEvent.press(await screen.findByTestId('list-import'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Paste' }, { timeout: 30_000 }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Paste' }));
   await screen.findByText('Ana Ruiz');
 
   ports.clipboard.text = `Bed,Name\n${','.repeat(100_000)}`;

@@ -45,8 +45,7 @@ test('nothing reaches beneath the lock: not a screen reader, focus, the back but
   await screen.findByLabelText('Use face unlock');
   expect(screen.queryAllByText('Ward 5', MOUNTED)).toEqual([]);
   await press(...'1234');
-  // The route is compiled on first use.
-  await screen.findByText('Ward 5', {}, { timeout: 90_000 });
+  await screen.findByText('Ward 5');
 
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await act(async () => ports.appState.set('background'));

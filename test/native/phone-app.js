@@ -27,5 +27,5 @@ export async function press(target) {
 
 export async function launch() {
   render(<PhoneApp />);
-  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
+  await screen.findAllByRole('heading');
 }

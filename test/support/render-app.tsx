@@ -34,5 +34,5 @@ export async function renderApp(ports: FakePorts, location = '/'): Promise<void>
       <ExpoRoot context={requireContext(`${process.cwd()}/app`, true, /\.tsx?$/)} location={location} />
     </PortsContext>,
   );
-  await screen.findAllByRole('heading', {}, { timeout: 30_000 });
+  await screen.findAllByRole('heading');
 }
