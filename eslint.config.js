@@ -69,6 +69,10 @@ const imports = (...patterns) => ({
 });
 
 const EVERYWHERE = [
+  {
+    selector: ":function[id.name=/^(use)?[A-Z]/] CallExpression[callee.property.name='now']:not(:function :function *)",
+    message: 'The compiler would keep this time for good. Use a hook of time/use-now.ts.',
+  },
   { selector: "BinaryExpression > Literal[value='web']", message: 'Shipped code knows nothing of the browser.' },
   {
     selector:

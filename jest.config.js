@@ -22,7 +22,10 @@ const PLAIN_PACKAGES = [
 const quickTransform = (platform) => ['<rootDir>/test/support/quick-transform.js', { platform }];
 const transform = (platform) => ({
   [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]: quickTransform(platform),
-  '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform } }],
+  '\\.(m?js|tsx?)$': [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler: true } },
+  ],
 });
 
 const shared = {

@@ -11,6 +11,7 @@ const SELECTS = [
 ] as const;
 
 export function DeviceControls(): ReactNode {
+  'use no memo'; // It reads the clock as it draws.
   const device = useDevice();
   return (
     <>

@@ -21,6 +21,7 @@ export type InitialDetails = Details & { newAllergies?: string };
 
 /** Fields that the user hasn't changed follow `initial`. */
 export function useDetailsForm(initial: InitialDetails): DetailsForm {
+  'use no memo'; // The form changes its state in place, which the compiler can't see.
   const shown = { ...asTyped(initial, useToday()), allergies: initial.newAllergies ?? '' };
   const form = useForm<FormValues>({ values: shown, resetOptions: { keepDirtyValues: true } });
   const { control, getValues, setError, clearErrors } = form;

@@ -16,6 +16,6 @@ export function useSaveStatus(key: string): SaveStatus | undefined {
 
 /** What to show for a text outside its editor: the draft until it is saved, then what is stored. */
 export function useLatestText(key: string, stored: string): string {
-  useSaveStatus(key);
-  return useDrafts().unsaved(key) ?? stored;
+  const drafts = useDrafts();
+  return useStore(drafts.statuses, () => drafts.unsaved(key)) ?? stored;
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, useCallback, useContext } from 'react';
+import { createContext, useContext } from 'react';
 import type { Notebook, Reader } from './notebook';
 import type { Topic } from './topics';
 
@@ -40,8 +40,5 @@ export function useLiveQuery<Data, Selected = Data>(query: LiveQuery<Data, Selec
 export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
   const notebook = useNotebook();
   const cache = useQueryClient();
-  return useCallback(
-    (query) => cache.prefetchQuery({ ...cacheEntry(notebook, query), gcTime: Infinity }),
-    [notebook, cache],
-  );
+  return (query) => cache.prefetchQuery({ ...cacheEntry(notebook, query), gcTime: Infinity });
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { useMinute } from '@/time/use-now';
 import { Field } from '@/ui/forms/Field';
 import { Text } from '@/ui/Text';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import { dueChoices } from './due-choices';
-import { useMinute } from './use-follow-ups';
 
 const CHIP = 'min-h-12 grow items-center justify-center rounded-card px-2.5 py-1';
 

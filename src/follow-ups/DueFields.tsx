@@ -5,13 +5,13 @@ import { joinFields } from '@/text/direction';
 import { calendarDate } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
 import { fromPicked, toPicked } from '@/time/picked-time';
+import { useMinute } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/forms/Field';
 import { SheetTypingContext } from '@/ui/overlays/sheet';
 import { typedTime } from './due-choices';
 import { DueChoices } from './DueChoices';
 import type { FollowUpContent } from './follow-up-content';
-import { useMinute } from './use-follow-ups';
 
 interface Props {
   /** What has been typed: one text for each item. */

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { joinFields } from '@/text/direction';
+import { useMinute } from '@/time/use-now';
 import { FoldRow } from '@/ui/lists/FoldRow';
 import { countOverdue } from './due';
 import { isOpen, readDoneFollowUps, type OwnFollowUps } from './follow-up-reading';
 import { FollowUpLine } from './FollowUpLine';
-import { useMinute } from './use-follow-ups';
 
 /** More rows than this would push the history and the latest note off a phone's first screen. */
 const ROWS_AT_FIRST = 3;
@@ -46,7 +46,8 @@ function DoneItems({ patientId, discharged, wantedId, now }: Omit<Props, 'follow
 export function PatientFollowUps({ followUps: { current, done }, ...owner }: Props): ReactNode {
   const { followUps: words, direction } = useWords();
   const now = useMinute();
-  const [expanded = !!owner.wantedId, setExpanded] = useState<boolean>();
+  const [chosen, setExpanded] = useState<boolean>();
+  const expanded = chosen ?? !!owner.wantedId;
   const open = current.filter(isOpen);
   const folds = done > 0 || open.length > ROWS_AT_FIRST;
   const hidden = folds && !expanded ? open.slice(ROWS_AT_FIRST - 1) : [];

@@ -1,10 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import type { Words } from '@/i18n/words';
 import { westernDigits } from '@/text/fold';
-import { calendarDate } from '@/time/calendar';
+import { calendarDate, wholeMinute } from '@/time/calendar';
 
 const MORNING = '08:00';
 const EVENINGS = ['18:00', '21:00'];
@@ -15,10 +14,7 @@ type DueChoice = keyof Words['followUps']['form']['choices'];
 
 const onDay = (day: Date, time: string): Date => parseISO(`${calendarDate(day)}T${time}`);
 
-/** Counted from the epoch, as local time is ambiguous in the hour that repeats when the clocks go back. */
-export function wholeMinute(moment: Date): number {
-  return moment.getTime() - (moment.getTime() % millisecondsInMinute);
-}
+
 
 /** The one-tap times. Only those still ahead are offered. */
 export function dueChoices(now: Date): { choice: DueChoice; due: Date | null }[] {

@@ -1,15 +1,8 @@
-import { useMemo } from 'react';
 import { useLiveQuery } from '@/db/use-notebook';
+import { wholeMinute } from '@/time/calendar';
 import { useClockValue } from '@/time/use-now';
 import { isOverdue } from './due';
-import { wholeMinute } from './due-choices';
 import { readDueTimes } from './follow-up-reading';
-
-/** The start of the current minute, by which every screen judges what is overdue. */
-export function useMinute(): Date {
-  const minute = useClockValue(wholeMinute);
-  return useMemo(() => new Date(minute), [minute]);
-}
 
 const DUE_TIMES = { key: ['due-times'], read: readDueTimes, topics: ['roster'] } as const;
 

@@ -1,3 +1,4 @@
+import { endOfMinute } from 'date-fns/endOfMinute';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -8,14 +9,13 @@ import { useDrafts } from '@/autosave/use-drafts';
 import { HANDOVER_FIELDS } from '@/db/schema';
 import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { EarlierVersionsOf } from '@/earlier-versions/EarlierVersionsButton';
-import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
 import { useRecentEvents } from '@/notes/use-recent-events';
 import { bedAndName } from '@/patients/describe';
 import { flagGroup } from '@/patients/order';
 import type { RosterEntry } from '@/patients/roster';
-import { usePorts } from '@/ports/use-ports';
 import { isBlank } from '@/text/typed-text';
+import { useMinute } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
 import { CARD } from '@/ui/Card';
 import { classes } from '@/ui/classes';
@@ -37,13 +37,12 @@ interface Props {
 export const BlockCard = memo(function BlockCard({ listed, wide }: Props): ReactNode {
   const words = useWords();
   const { id } = listed;
-  const { clock } = usePorts();
-  // An edit grows old while it is on screen.
-  useMinute();
+  // An edit grows old while it is on screen, and one that was made within this minute isn't in the future.
+  const now = endOfMinute(useMinute());
   const query = useLiveQuery({
     key: ['handover', id],
     read: (reader) => readBlockRows(reader, id),
-    select: (rows) => handoverBlocks(rows, { words, now: clock.now() })[0] ?? null,
+    select: (rows) => handoverBlocks(rows, { words, now })[0] ?? null,
     topics: [`record:${id}`, `handover:${id}`],
   });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { identityFacts } from '@/documents/record-text';
 import { useWords } from '@/i18n/use-words';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** Who a block is about. It opens their page, where the record can be put right. */
-export const BlockHeading = memo(function BlockHeading({ patient, listed, folded }: Props): ReactNode {
+export function BlockHeading({ patient, listed, folded }: Props): ReactNode {
   const words = useWords();
   const facts = identityFacts(patient, useToday(), words);
 
@@ -47,4 +47,4 @@ export const BlockHeading = memo(function BlockHeading({ patient, listed, folded
       )}
     </Touchable>
   );
-});
+}

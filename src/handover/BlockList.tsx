@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FlagIcon from 'lucide-react-native/icons/flag';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { Area } from '@/db/schema';
@@ -21,7 +21,7 @@ interface Props {
   filtered: boolean;
 }
 
-export const BlockList = memo(function BlockList({ rosters, filtered }: Props): ReactNode {
+export function BlockList({ rosters, filtered }: Props): ReactNode {
   const { empty, nobodyPasses } = useWords().handover;
   const wide = useIsWide();
   const items = rosters.flatMap<Area | RosterEntry>(({ area, entries }) =>
@@ -49,4 +49,4 @@ export const BlockList = memo(function BlockList({ rosters, filtered }: Props): 
       }
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { usePorts } from '@/ports/use-ports';
 import { triesLeft, waitLeftMs } from './attempts';
@@ -25,17 +25,14 @@ export function usePinGuard(stored: StoredPin): GuardedPin {
   // If the count can't be read, checking a PIN fails too, and says so.
   useEffect(() => void guard.load(stored).catch(() => undefined), [guard, stored]);
 
-  const countDown = useCallback(
-    (notify: () => void) => {
-      if (waitLeftMs(attempts, clock.elapsed()) === 0) return () => undefined;
-      const timer = setInterval(() => {
-        if (waitLeftMs(attempts, clock.elapsed()) === 0) clearInterval(timer);
-        notify();
-      }, TICK_MS);
-      return () => clearInterval(timer);
-    },
-    [attempts, clock],
-  );
+  const countDown = (notify: () => void) => {
+    if (waitLeftMs(attempts, clock.elapsed()) === 0) return () => undefined;
+    const timer = setInterval(() => {
+      if (waitLeftMs(attempts, clock.elapsed()) === 0) clearInterval(timer);
+      notify();
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  };
   const waitSeconds = useSyncExternalStore(countDown, () => Math.ceil(waitLeftMs(attempts, clock.elapsed()) / 1000));
 
   return { check: (typed) => guard.check(typed, stored), triesLeft: triesLeft(attempts), waitSeconds };

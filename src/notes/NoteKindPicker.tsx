@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NOTE_KINDS } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
@@ -7,13 +7,7 @@ import { Choices } from '@/ui/forms/Choices';
 import { TextField } from '@/ui/forms/Field';
 import type { NoteDraft } from './note-draft';
 
-export const NoteKindPicker = memo(function NoteKindPicker({
-  draft,
-  onChange,
-}: {
-  draft: NoteDraft;
-  onChange(): void;
-}): ReactNode {
+export function NoteKindPicker({ draft, onChange }: { draft: NoteDraft; onChange(): void }): ReactNode {
   const { notes, common } = useWords();
   const [kind, setKind] = useState(draft.opened.kind);
   const [tooLong, setTooLong] = useState(false);
@@ -44,4 +38,4 @@ export const NoteKindPicker = memo(function NoteKindPicker({
       />
     </View>
   );
-});
+}

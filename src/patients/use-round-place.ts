@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { bedAndName } from './describe';
@@ -14,7 +14,7 @@ export interface Round {
   startAt(place: RoundPlace): void;
 }
 
-/** Holds a place in a round while its list changes. */
+/** Holds a place in a round while its list changes. A new `listing` counts as a change, so it must be memoised. */
 export function useRoundPlace(listing: Listing, first: () => RoundPlace): Round {
   const words = useWords();
   const [held, startAt] = useState(first);
@@ -30,13 +30,10 @@ export function useRoundPlace(listing: Listing, first: () => RoundPlace): Round 
       ),
     [navigation],
   );
-  const turnTo = useCallback(
-    (currentId?: string) => startAt((former) => ({ ...former, currentId, displacedId: undefined })),
-    [],
-  );
+  const turnTo = (currentId?: string) => startAt((former) => ({ ...former, currentId, displacedId: undefined }));
 
   const current = listing.active.get(place.currentId ?? '');
   // Focus stays on the button that turned the page, which says nothing of whose page it now is.
   useAnnouncement(current && bedAndName(current, words));
-  return { current, order: useMemo(() => swipeOrder(place), [place]), turnTo, startAt };
+  return { current, order: swipeOrder(place), turnTo, startAt };
 }

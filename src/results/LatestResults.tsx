@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Patient } from '@/db/schema';
 import { useWords } from '@/i18n/use-words';
-import { usePorts } from '@/ports/use-ports';
 import { joinFields } from '@/text/direction';
 import { describeTime } from '@/time/describe-time';
-import { useToday } from '@/time/use-now';
+import { useMinute, useToday } from '@/time/use-now';
 import { Text, type TextProps } from '@/ui/Text';
 import { latestSets, setHeading, unbroken, type ShownResult } from './latest';
 
@@ -18,7 +17,7 @@ interface Props extends Pick<TextProps, 'variant'> {
 export function LatestResults({ patient, results, variant }: Props): ReactNode {
   const words = useWords();
   const today = useToday();
-  return latestSets(results, patient, usePorts().clock.now()).map((set) => (
+  return latestSets(results, patient, useMinute()).map((set) => (
     <View key={set.results[0]!.id} testID="latest-results" className="flex-row flex-wrap gap-x-1.5">
       <Text variant={variant} weight="regular" tone="soft" className="max-w-full">
         {setHeading(set, (time) => describeTime(time, today, words), words)}

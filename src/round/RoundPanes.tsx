@@ -45,7 +45,7 @@ function OnceUncovered({ run }: { run(): void }): ReactNode {
 /** One tree for both widths, so that rotating keeps the patient, the caret and the draft. */
 export function RoundPanes({ rosters, seenIds, areaId, start, byName }: PanesProps): ReactNode {
   const words = useWords();
-  const own = useMemo(() => rostersOf(rosters, areaId), [rosters, areaId]);
+  const own = rostersOf(rosters, areaId);
   const [opened, setOpened] = useState(start);
   const listing = useMemo(() => listingOf(rosters, areaId), [rosters, areaId]);
   const roomForTwo = useIsWide();

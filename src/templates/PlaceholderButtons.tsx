@@ -1,15 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/Button';
 import { useIsWide } from '@/ui/layout';
 import type { Placeholder } from './fill-template';
 
-export const PlaceholderButtons = memo(function PlaceholderButtons({
-  onInsert,
-}: {
-  onInsert(placeholder: Placeholder): void;
-}): ReactNode {
+export function PlaceholderButtons({ onInsert }: { onInsert(placeholder: Placeholder): void }): ReactNode {
   const { placeholders, editor } = useWords().templates;
   const wide = useIsWide();
   const buttons = (
@@ -38,4 +34,4 @@ export const PlaceholderButtons = memo(function PlaceholderButtons({
       </ScrollView>
     </View>
   );
-});
+}

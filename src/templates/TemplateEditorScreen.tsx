@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AutosaveInput } from '@/autosave/AutosaveInput';
 import type { DraftTarget } from '@/autosave/drafts';
@@ -39,14 +39,11 @@ export function TemplateEditorScreen({ templateId }: { templateId: string }): Re
 function useTarget(id: string, field: 'name' | 'body', limit?: number): DraftTarget {
   const words = useWords();
   const notebook = useNotebook();
-  return useMemo(
-    () => ({
-      key: `template:${id}:${field}`,
-      limit,
-      save: (text) => saveTemplate(notebook, id, { [field]: text }, words),
-    }),
-    [notebook, id, field, limit, words],
-  );
+  return {
+    key: `template:${id}:${field}`,
+    limit,
+    save: (text) => saveTemplate(notebook, id, { [field]: text }, words),
+  };
 }
 
 function TemplateEditor({ template }: { template: Template }): ReactNode {

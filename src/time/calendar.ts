@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
@@ -15,4 +16,9 @@ export function roundDay(moment: Date, resetTime: string): string {
 /** A local moment that stands for a calendar date. Where daylight saving starts at midnight, midnight doesn't exist. */
 export function noonOn(date: string): Date {
   return parseISO(`${date}T12:00`);
+}
+
+/** Counted from the epoch, as local time is ambiguous in the hour that repeats when the clocks go back. */
+export function wholeMinute(moment: Date): number {
+  return moment.getTime() - (moment.getTime() % millisecondsInMinute);
 }

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import type { Ports } from '@/ports';
 import { usePorts } from '@/ports/use-ports';
-import { calendarDate } from './calendar';
+import { calendarDate, wholeMinute } from './calendar';
 
 const tickers = new WeakMap<Ports, (notify: () => void) => () => void>();
 
@@ -44,4 +44,10 @@ export function useClockValue<Value extends string | number | boolean | null>(de
 
 export function useToday(): string {
   return useClockValue(calendarDate);
+}
+
+/** The start of the current minute, by which every screen judges what is overdue or old. */
+export function useMinute(): Date {
+  const minute = useClockValue(wholeMinute);
+  return new Date(minute);
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import type { ColorRole } from './palette';
@@ -16,8 +16,8 @@ interface Props {
   mirrored?: boolean;
 }
 
-export const Icon = memo(function Icon({ glyph: Drawing, tone = 'ink', size = 20, bold, mirrored }: Props): ReactNode {
+export function Icon({ glyph: Drawing, tone = 'ink', size = 20, bold, mirrored }: Props): ReactNode {
   const { direction } = useWords();
   const drawing = <Drawing aria-hidden color={usePalette()[tone]} size={size} strokeWidth={bold ? 2.75 : 2} />;
   return mirrored && direction === 'rtl' ? <View style={{ transform: [{ scaleX: -1 }] }}>{drawing}</View> : drawing;
-});
+}

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAreas } from '@/areas/use-areas';
 import { useWords } from '@/i18n/use-words';
@@ -39,8 +39,8 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
   const areas = useAreas().data ?? [];
   const { choices, setChoices, chooseRecord, work, problem } = flow;
   const { patients } = preview;
-  const items = useMemo(() => previewItems(patients), [patients]);
-  const unsettled = useMemo(() => patients.filter((each) => !fateOf(each, choices)).length, [patients, choices]);
+  const items = previewItems(patients);
+  const unsettled = patients.filter((each) => !fateOf(each, choices)).length;
   useAnnouncement(unsettled > 0 && words.unsettled(unsettled));
 
   const areaName = (areaId?: string | null): string | undefined => areas.find(({ id }) => id === areaId)?.name;

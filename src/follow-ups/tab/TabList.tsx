@@ -4,13 +4,13 @@ import { useWords } from '@/i18n/use-words';
 import { ALL_AREAS } from '@/patients/list-scope';
 import { useRosters } from '@/patients/use-patient';
 import { isBlank } from '@/text/typed-text';
+import { useMinute } from '@/time/use-now';
 import { inCard } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/lists/List';
 import { isOverdue } from '../due';
 import { isOpen, type ListedFollowUp } from '../follow-up-reading';
 import { RemindersBanner } from '../RemindersBanner';
-import { useMinute } from '../use-follow-ups';
 import { tabGroups, type TabFilter, type TabGroup, type TabView } from './tab-lines';
 import { GroupHeading, ItemRow, OwnerRow } from './TabRows';
 

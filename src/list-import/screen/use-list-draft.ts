@@ -68,7 +68,7 @@ export function useListDraft(areaId: string, frozen: boolean): ListDraft {
     table,
     readings,
     preview,
-    plan: useMemo(() => (data ? planImport(data, areaId, decisions) : undefined), [data, areaId, decisions]),
+    plan: data ? planImport(data, areaId, decisions) : undefined,
     stale: preview.isPlaceholderData || revision !== latest.revision,
     setSource(next, nextSheet = -1) {
       setLatest((before) => ({ source: next, sheet: nextSheet, revision: before.revision + 1 }));

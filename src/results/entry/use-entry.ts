@@ -7,6 +7,7 @@ import { bedAndName } from '@/patients/describe';
 import type { PatientRecord } from '@/patients/use-patient';
 import { usePorts } from '@/ports/use-ports';
 import { LIMITS } from '@/text/limits';
+import { useMinute } from '@/time/use-now';
 import { useSubmit } from '@/ui/forms/use-submit';
 import { showToast } from '@/ui/overlays/toast';
 import { latestSets, type ResultSet, type ShownResult } from '../latest';
@@ -45,7 +46,7 @@ export function useEntry(patient: PatientRecord, results: readonly ShownResult[]
   const key = `patient:${patient.id}:resultsDraft`;
   const [entry, setEntry] = useState(() => readEntry(drafts.unsaved(key) ?? patient.resultsDraft));
   useEffect(() => () => void drafts.release(key), [drafts, key]);
-  const latest = latestSets(results, patient, clock.now());
+  const latest = latestSets(results, patient, useMinute());
   const labels = latest.flatMap((set) => set.results).map(({ label }) => label);
 
   const submitOnce = useSubmit(() => showToast(words.common.input.tooLong(LIMITS.resultsEntry), { failure: true }));

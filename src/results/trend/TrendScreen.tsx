@@ -5,10 +5,9 @@ import { useLiveQuery, useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { PatientBar } from '@/patients/PatientBar';
 import { usePatient, type PatientRecord } from '@/patients/use-patient';
-import { usePorts } from '@/ports/use-ports';
 import { joinFields } from '@/text/direction';
 import { describeTime } from '@/time/describe-time';
-import { useToday } from '@/time/use-now';
+import { useMinute, useToday } from '@/time/use-now';
 import { Button } from '@/ui/Button';
 import { cardRow, inCard } from '@/ui/Card';
 import { classes } from '@/ui/classes';
@@ -71,7 +70,7 @@ function Trend({
   });
   const row = query.data ?? [];
   const sets = resultSets(row, patient);
-  const points = plotPoints(sets, usePorts().clock.now());
+  const points = plotPoints(sets, useMinute());
   const plotted = new Set(points.map(({ id }) => id));
   const lines = inCard(sets.flatMap((set) => set.results.map((result) => ({ result, set })))).map((line) => ({
     ...line,

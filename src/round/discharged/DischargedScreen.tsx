@@ -12,9 +12,8 @@ import { readDischarged, SEARCHABLE_DAYS, searchableSince } from '@/patients/dis
 import { FoundPatientRow } from '@/patients/FoundPatientRow';
 import { leavingActions } from '@/patients/patient-actions';
 import type { FoundPatient } from '@/patients/roster';
-import { usePorts } from '@/ports/use-ports';
 import { matchesSearch, searchTerms } from '@/text/search-key';
-import { useToday } from '@/time/use-now';
+import { useMinute, useToday } from '@/time/use-now';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { SearchField } from '@/ui/forms/SearchField';
@@ -56,7 +55,7 @@ function DischargedList({ patients }: { patients: FoundPatient[] }): ReactNode {
   const today = useToday();
   const [query, setQuery] = useState('');
   const terms = searchTerms(query);
-  const cutOff = searchableSince(usePorts().clock.now());
+  const cutOff = searchableSince(useMinute());
   const old = patients.filter(({ dischargedAt }) => dischargedAt && dischargedAt < cutOff);
 
   async function deleteOld(): Promise<void> {

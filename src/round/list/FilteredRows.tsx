@@ -5,7 +5,6 @@ import useLatestCallback from 'use-latest-callback';
 import { useStore, type StoreApi } from 'zustand';
 import { FurtherMatches } from '@/finding/FurtherMatches';
 import { countOverdue } from '@/follow-ups/due';
-import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
 import { ALL_AREAS } from '@/patients/list-scope';
 import { sortPatients } from '@/patients/order';
@@ -14,6 +13,7 @@ import { useTick } from '@/patients/use-seen';
 import { isolate } from '@/text/direction';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
+import { useMinute } from '@/time/use-now';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/lists/List';
 import { SectionLabel } from '@/ui/lists/Rows';
@@ -58,7 +58,7 @@ export function FilteredRows({
     [rosters],
   );
 
-  const patientIds = useMemo(() => rosters.flatMap(({ entries }) => entries.map(({ id }) => id)), [rosters]);
+  const patientIds = rosters.flatMap(({ entries }) => entries.map(({ id }) => id));
 
   const tick = useTick();
   const open = useLatestCallback((patientId: string, spot?: PageSpot) =>

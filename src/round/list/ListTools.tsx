@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -22,7 +22,7 @@ interface Props {
   detailed: boolean;
 }
 
-export const ListTools = memo(function ListTools({ rosters, filter, detailed }: Props): ReactNode {
+export function ListTools({ rosters, filter, detailed }: Props): ReactNode {
   const { list } = useWords().patients;
   const notebook = useNotebook();
   const { unseen, ...patientFilter } = useStore(
@@ -84,4 +84,4 @@ export const ListTools = memo(function ListTools({ rosters, filter, detailed }: 
       </ChipStrip>
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { BedBadge } from '@/patients/BedBadge';
@@ -26,17 +26,13 @@ export function ReorderPatients({
   } = useWords();
   const notebook = useNotebook();
   useHardwareBack(true, onDone);
-  const groups = useMemo(
-    () =>
-      [flags.unstable, flags.followFlag, list.sorts.round]
-        .map((title, group) => ({
-          key: String(group),
-          title,
-          items: roster.entries.filter((entry) => flagGroup(entry) === group),
-        }))
-        .filter(({ items }) => items.length > 0),
-    [roster.entries, flags, list],
-  );
+  const groups = [flags.unstable, flags.followFlag, list.sorts.round]
+    .map((title, group) => ({
+      key: String(group),
+      title,
+      items: roster.entries.filter((entry) => flagGroup(entry) === group),
+    }))
+    .filter(({ items }) => items.length > 0);
   return (
     <>
       <Header eyebrow={roster.area.name} title={list.reorder} onBack={onDone} />

@@ -97,7 +97,7 @@ export function LiftButtons({ record: { patient, followUps }, noteDate, source, 
     // A line that was carried over unchanged says what was found on its own day.
     const dated = (line: string): string =>
       words.documents.labelled(
-        words.dates.date(noonOn(carried.has(line) ? source!.noteDate : noteDate)),
+        words.dates.date(noonOn(source && carried.has(line) ? source.noteDate : noteDate)),
         isolate(line, words.direction),
       );
     const undo = await pick<Undo>(lifting.course, (lines, close) => (

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMinute } from '@/follow-ups/use-follow-ups';
 import { useWords } from '@/i18n/use-words';
+import { useMinute } from '@/time/use-now';
 import { CARD } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/lists/List';

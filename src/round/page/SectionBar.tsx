@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/use-words';
@@ -8,7 +8,7 @@ import { Touchable } from '@/ui/Touchable';
 import { PAGE_SECTIONS, type SectionInView } from './use-section-scroll';
 
 /** Every section, one tap away and under the thumb. */
-export const SectionBar = memo(function SectionBar({ inView }: { inView: SectionInView }): ReactNode {
+export function SectionBar({ inView }: { inView: SectionInView }): ReactNode {
   const { patients, notes } = useWords();
   const current = useStore(inView, ({ section }) => section);
   const names = { ...patients.fields, history: patients.page.history, notes: notes.today };
@@ -44,4 +44,4 @@ export const SectionBar = memo(function SectionBar({ inView }: { inView: Section
       </ScrollView>
     </View>
   );
-});
+}

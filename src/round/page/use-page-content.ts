@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useLiveQuery, useReadAhead, type LiveQuery } from '@/db/use-notebook';
 import { readPatientFollowUps, type OwnFollowUps } from '@/follow-ups/follow-up-reading';
 import { readNewestNotes, type NewestNotes } from '@/notes/note-queries';
@@ -48,11 +47,8 @@ export function usePageContent(id: string): Loadable<PageContent> {
 
 export function useReadPagesAhead(): (ids: readonly string[]) => Promise<void> {
   const readAhead = useReadAhead();
-  return useCallback(
-    async (ids) => {
-      // One at a time, so that whatever the user does next waits for one page at most.
-      for (const id of ids) await Promise.all([readAhead(recordQuery(id)), readAhead(notesQuery(id))]);
-    },
-    [readAhead],
-  );
+  return async (ids) => {
+    // One at a time, so that whatever the user does next waits for one page at most.
+    for (const id of ids) await Promise.all([readAhead(recordQuery(id)), readAhead(notesQuery(id))]);
+  };
 }

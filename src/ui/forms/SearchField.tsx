@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useWords } from '@/i18n/use-words';
@@ -21,7 +21,7 @@ function ShownWhile({ condition, children }: { condition: StoreApi<boolean>; chi
   return <View className={useStore(condition) ? 'flex' : 'hidden'}>{children}</View>;
 }
 
-export const SearchField = memo(function SearchField({ onSearch, label, testID, ref }: Props): ReactNode {
+export function SearchField({ onSearch, label, testID, ref }: Props): ReactNode {
   const words = useWords();
   const input = useRef<InputHandle>(null);
   const [filled] = useState(() => createStore(() => false));
@@ -58,4 +58,4 @@ export const SearchField = memo(function SearchField({ onSearch, label, testID, 
       </ShownWhile>
     </View>
   );
-});
+}

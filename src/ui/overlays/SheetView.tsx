@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
@@ -25,7 +25,7 @@ export function SheetView({ sheet }: { sheet: OpenSheet }): ReactNode {
   const words = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState(false);
-  const noteTyping = useCallback((unsaved = true) => setTyped(unsaved), []);
+  const noteTyping = (unsaved = true) => setTyped(unsaved);
 
   async function dismiss(): Promise<void> {
     if (!typed || (await confirmDiscard())) sheet.close();

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { I18nManager } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Concealable, useIsConcealed } from '../Concealable';
@@ -22,7 +22,7 @@ export function Pager({ ids, currentId, onTurn, width, renderPage }: Props): Rea
   // The carousel follows only the system's direction, which the app's language may differ from.
   const rtl = useWords().direction === 'rtl';
   const reversed = rtl !== Boolean(I18nManager.isRTL);
-  const pages = useMemo(() => (reversed ? [...ids].reverse() : ids), [ids, reversed]);
+  const pages = reversed ? [...ids].reverse() : ids;
   const index = pages.indexOf(currentId);
 
   // A pager that is about to be uncovered must not show the page that it held before, even sliding away.
