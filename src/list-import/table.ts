@@ -59,6 +59,10 @@ export interface Row {
   labelled?: boolean;
   /** Roles that were given to text for its place alone. */
   guessed?: Role[];
+  /** The date of the chat message that it is in, as written. */
+  sentOn?: string;
+  /** The cells that it shares with the row above. */
+  merged?: string[];
   /** Words that are struck through, and so left out of `cells`. */
   struck?: string[];
   /** The cells with those words in them. */

@@ -157,6 +157,8 @@ export const listImport: ListImport = {
     moreFields: 'حقول أخرى',
     bringBack: 'جعله مريضًا',
     join: (name) => `ضمه إلى ${name} أعلاه`,
+    split: 'فصله إلى مريضين',
+    splitAt: 'بأي سطر يبدأ المريض الثاني؟',
     record: 'اختيار السجل المطابق',
     ward: 'تغيير الجناح',
     wardHeading: 'جعله عنوان جناح',

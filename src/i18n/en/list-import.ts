@@ -161,6 +161,8 @@ export const listImport = {
     moreFields: 'More fields',
     bringBack: 'Make it a patient',
     join: (name: string): string => `Join it to ${name}, above`,
+    split: 'Split it into two patients',
+    splitAt: 'Which line starts the second?',
     record: 'Choose which record it is',
     ward: 'Change its ward',
     wardHeading: 'Make it a ward heading',

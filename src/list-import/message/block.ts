@@ -73,7 +73,9 @@ export class Block {
     const body = line.ticked ? `✓ ${line.body}` : line.body;
     const expected = kind !== 'labelled' && this.expects(line);
     const elsewhere = marker ? this.layout.markers.has(marker) : parted || SOMEONE_ELSE.test(body);
-    const stray = kind !== 'labelled' && ((!expected && elsewhere) || statesAgeLater(body));
+    const stray =
+      (kind === 'labelled' ? parted && !this.layout.partedLabels : (!expected && elsewhere) || statesAgeLater(body)) ||
+      this.layout.speaksOfAnother(body, this.written);
     // A second "Allergies:" is the surest sign that the start of a patient was missed.
     this.adrift ||= stamped || stray || (!!label && isSafetyField(label) && !!this.written[label]);
 

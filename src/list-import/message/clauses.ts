@@ -2,9 +2,15 @@ import { roleOfHeading } from '../source/headings';
 import { isProse, type Role, type Written } from '../table';
 import { findMark, type Mark } from './marks';
 
+/** After these, "allergic to" is in doubt, untrue or someone else's. */
+const QUALIFIER =
+  /\b(?:not?|never|longer|if|is|was|be|maybe|query|denies|being|\w{3,12}ly|\w{0,5}(?:mother|father|parents?)|mum|dad|sister|brother|twin|son|daughter|wife|husband|family|baby)|[:?]/;
+
 /** An allergy needs only a space before it, as does a labelled MRN or date of birth that ends a clause. */
-export const CLAUSES =
-  /([,،;؛|\n]|\. | [-–—/] |(?<!\b(?:not|if|is|was|be)|:) (?=allergic to |nkda\b)| (?=(?:mrn|dob)[ .:#]{0,3}[\w/.-]{0,20}\d(?:$|[,;]| mrn| dob)))/i;
+export const CLAUSES = new RegExp(
+  String.raw`([,،;؛|\n]|\. | [-–—/] | (?=allergic to |nkda\b)(?<!(?:${QUALIFIER.source}) )| (?=(?:mrn|dob)[ .:#]{0,3}[\w/.-]{0,20}\d(?:$|[,;]| mrn| dob)))`,
+  'i',
+);
 
 const NO_ALLERGY = /^(nkd?a|no (known )?(drug )?allergies|لا (توجد |يوجد )?حساسية)$/i;
 const ALLERGIC_TO =

@@ -9,6 +9,7 @@ const CHAT_STAMP = new RegExp(
   String.raw`^(?:\[${MOMENT}\] (?:${SENDER})?|${MOMENT}(?: -)? ${SENDER}|[^\d]{1,40}, \[${MOMENT}\]$)`,
   'i',
 );
+const STAMP_DAY = new RegExp(String.raw`(?<!\+.*)${DAY}`);
 /** A query or an arrow changes what a line means, so neither is a bullet. */
 const BULLET = /^(?:\[x\]|[^\p{L}\p{N}(#?؟↑↓<])+/iu;
 const TICK = /\[x\]|[✓✔✅☑☒]/iu;
@@ -21,6 +22,8 @@ export interface Undecorated {
   marker: string;
   number?: string;
   stamped: boolean;
+  /** Its stamp's date, as written. */
+  sentOn?: string;
   ticked: boolean;
 }
 
@@ -43,6 +46,7 @@ export function undecorated(raw: string): Undecorated {
     marker: sign ? (/^\s{2}|^\t/.test(raw) ? ' ' : '') + sign : '',
     number,
     stamped: !!stamp,
+    sentOn: STAMP_DAY.exec(stamp)?.[0],
     ticked: TICK.test(bullet),
   };
 }

@@ -123,6 +123,7 @@ export function groupLines(lines: readonly Line[], layout: Layout): (Block | Asi
       open?.inHeader && open.written.name && layout.bedFirst && !line.parted && !line.bed && readDetails(line.body);
 
     if (line.kind === 'tooLong') open = setAside(line, 'tooLong');
+    else if (line.starts) groups.push((open = Object.assign(new Block(line, layout), { doubt: 'unclear' })));
     else if (open && placesOpenBlock(spot)) open.addDetails(line, line.place);
     else if (isHeading(spot)) open = setAside(line, 'notAPatient');
     else if (open && further && line.kind !== 'details' && !open.clashes(further)) {

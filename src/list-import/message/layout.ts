@@ -1,6 +1,7 @@
 import { isNameWord, mayBeSomeone } from '../read/names';
 import type { Role, Written } from '../table';
 import type { Line } from './lines';
+import { mentionsAmong } from './mentions';
 
 /** How a message is laid out. It is decided once, from all its lines, and each line is then read in its light. */
 export interface Layout {
@@ -23,6 +24,9 @@ export interface Layout {
   /** Patients take several lines. */
   blocks: boolean;
   diagnosisBelow: boolean;
+  /** Most patients have an empty line above a label of theirs. Otherwise such a label may be the whole ward's. */
+  partedLabels: boolean;
+  speaksOfAnother(text: string, own: Written): boolean;
   /** Patients' first lines give an age or an MRN. */
   identified: boolean;
   diagnosed: boolean;
@@ -96,6 +100,8 @@ export function layoutOf(lines: readonly Line[]): Layout {
     const line = offset < 0 || firstPlaces.has(from + 1 + offset) ? undefined : lines[from + 1 + offset];
     return line?.parted ? undefined : line;
   };
+  const hasPartedLabel = (first: number): boolean =>
+    lines.slice(firsts[first]!.at, firsts[first + 1]?.at).some(({ kind, parted }) => kind === 'labelled' && parted);
   const markers = [...new Set(firsts.map(({ marker }) => marker))];
   const bedFirst = most(firsts, ({ bed }) => bed) || bedLeads;
   function trails(role: 'ward' | 'room'): boolean {
@@ -122,6 +128,8 @@ export function layoutOf(lines: readonly Line[]): Layout {
     paragraphs: firsts.length > 1 && most(firsts.slice(1), ({ parted }) => parted),
     blocks: most(firsts, ({ at }) => belowDetails(at)),
     diagnosisBelow: most(firsts, ({ at, written }) => !written.diagnosis && belowDetails(at)?.kind === 'free'),
+    partedLabels: most([...firsts.keys()], hasPartedLabel),
+    speaksOfAnother: mentionsAmong(firsts.map(({ written }) => written)),
     identified: most(firsts, ({ written }) => written.ageYears ?? written.mrn),
     diagnosed: most(firsts, ({ written }) => written.diagnosis),
     lowerCase: most(firsts, ({ written: { name = '' } }) => /^\p{Ll}/u.test(name)),

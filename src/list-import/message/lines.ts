@@ -42,6 +42,8 @@ export interface Line extends Undecorated {
   buried?: boolean;
   /** Its name is struck through. */
   crossedOff?: boolean;
+  /** The user has said that a patient starts here. */
+  starts?: boolean;
 }
 
 function judged(body: string): Pick<Line, 'kind' | 'written' | 'label' | 'bed' | 'buried'> {
@@ -105,12 +107,14 @@ function lineOf(raw: string): Omit<Line, 'line' | 'parted'> {
 }
 
 /** The lines that say something. */
-export function linesOf(raws: readonly string[]): Line[] {
+export function linesOf(raws: readonly string[], starts: readonly string[]): Line[] {
+  let sentOn: string | undefined;
   const lines: Line[] = [];
   let [parted, stamped, people, lastPerson] = [false, false, 0, 0];
   for (const [index, raw] of raws.entries()) {
     const line = saysSomething(raw) ? lineOf(raw) : undefined;
     stamped ||= !!line?.stamped;
+    if (line?.stamped) sentOn = line.sentOn;
     if (!line || (line.stamped && !line.body)) {
       parted = true;
       continue;
@@ -118,7 +122,14 @@ export function linesOf(raws: readonly string[]): Line[] {
     if (line.kind === 'person') requireWithin('rows', ++people - TITLE_ROWS);
     if (line.kind === 'person' || line.bed) lastPerson = lines.length;
     requireWithin('rows', lines.length - lastPerson - TITLE_ROWS);
-    lines.push({ ...line, line: index + 1, parted: parted || stamped, stamped });
+    lines.push({
+      ...line,
+      line: index + 1,
+      parted: parted || stamped,
+      stamped,
+      sentOn,
+      starts: starts.includes(line.text),
+    });
     [parted, stamped] = [false, false];
   }
   // Where every line has an empty one above it, that says nothing.

@@ -10,6 +10,10 @@ import { linesOf } from './lines';
 import { statesAgeLater } from './marks';
 import { readSentence } from './sentence';
 
+const HAS_LEFT =
+  /(^|[,;،-] )(RIP|died|deceased|passed away|discharged|transferred (to|out)|went home|توفيت?|خرجت?)(?!\p{L})/iu;
+const HAS_MOVED = /\bmoved\b.{0,40}\bbed \w?\d/i;
+
 /** Whether lines with equally many commas are sentences all the same, which shows in cells that hold several things. */
 export function looksLikeMessage(lines: readonly string[][]): boolean {
   const mixed = (cell: string): boolean => {
@@ -55,6 +59,9 @@ function isUnclear({ lines, written }: Block, layout: Layout): boolean {
 function doubtOn(block: Block, layout: Layout): Doubt | undefined {
   if (block.lines.some(({ crossedOff }) => crossedOff)) return 'struck';
   if (layout.unsure) return 'between';
+  const { diagnosis = '' } = block.written;
+  if (HAS_LEFT.test(diagnosis)) return 'gone';
+  if (HAS_MOVED.test(diagnosis)) return 'unclear';
   return block.doubt ?? (isUnclear(block, layout) ? 'unclear' : undefined);
 }
 
@@ -82,9 +89,9 @@ function markBareAllergens(blocks: readonly Block[]): void {
   }
 }
 
-/** Reads a message that gives a line, or a block of lines, to each patient. */
-export function messageTable(raws: readonly string[]): Table {
-  const lines = linesOf(raws);
+/** Reads a message that gives a line, or a block of lines, to each patient. `starts` are lines that the user says begin one. */
+export function messageTable(raws: readonly string[], starts: readonly string[] = []): Table {
+  const lines = linesOf(raws, starts);
   const layout = layoutOf(lines);
   const groups = groupLines(lines, layout);
   const blocks = groups.filter((group) => group instanceof Block);
@@ -94,7 +101,7 @@ export function messageTable(raws: readonly string[]): Table {
 
   const roles = ROLES.filter((role) => role === 'name' || blocks.some(({ written }) => written[role]));
   const rows = groups.map((group): Row => {
-    const { line, text, body, number = '', written: opening } = group.first;
+    const { line, text, body, number = '', written: opening, sentOn } = group.first;
     if (!(group instanceof Block)) return { line, text, cells: [body], skip: group.skip };
     return {
       line,
@@ -103,6 +110,7 @@ export function messageTable(raws: readonly string[]): Table {
       doubt: doubtOn(group, layout),
       labelled: group.lines.some(({ label }) => namesSomeone(label)),
       guessed: [...group.guessed],
+      sentOn,
       struck: group.lines.flatMap(({ struck }) => struck),
       asPart: opening.name ? withPart({ unplaced: body }, group.rest) : undefined,
     };

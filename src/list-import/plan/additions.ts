@@ -19,7 +19,9 @@ interface SortedJobs {
   closed: { text: string; earlierStay: boolean }[];
 }
 
-const MOST_LINES_COMPARED = 60;
+const MOST_CUTS = 120;
+/** Where one result may end and the next begin. */
+const BETWEEN_RESULTS = /(?:\n|[,;،؛](?!\d))\s*|(?<=\p{N}\S{0,12}) +(?=\p{L})/gu;
 
 const jobKey = (job: string): string => fold(job).replace(/\.$/, '');
 
@@ -43,13 +45,17 @@ export function sortJobs(listed: readonly string[], held: readonly HeldJob[] = [
   return sorted;
 }
 
-/** A cell that grows by a line each day must not give its old lines again as today's. */
-function withoutOldLines(text: string, marks: readonly string[]): string {
-  const lines = text.split('\n');
-  if (marks.length === 0 || lines.length > MOST_LINES_COMPARED) return text;
-  for (let count = lines.length - 1; count > 0; count -= 1) {
-    if (marks.includes(markOf(lines.slice(0, count).join('\n')))) return lines.slice(count).join('\n');
-    if (marks.includes(markOf(lines.slice(-count).join('\n')))) return lines.slice(0, -count).join('\n');
+/** A cell that grows each day, at either end, must not give its old results again as today's. */
+function withoutOldPart(text: string, marks: readonly string[]): string {
+  const cuts = marks.length === 0 ? [] : [...text.matchAll(BETWEEN_RESULTS)];
+  const partsAt = ({ index, 0: gap }: RegExpExecArray): [string, string] => [
+    text.slice(0, index),
+    text.slice(index + gap.length),
+  ];
+  for (let count = 0; count < Math.min(cuts.length, MOST_CUTS); count += 1) {
+    const [[start, appended], [prepended, end]] = [partsAt(cuts.at(-1 - count)!), partsAt(cuts[count]!)];
+    if (marks.includes(markOf(start))) return appended;
+    if (marks.includes(markOf(end))) return prepended;
   }
   return text;
 }
@@ -58,7 +64,10 @@ export function newResults({ results }: ListedPatient, { results: marks = [] }: 
   const seen = new Set(marks);
   return results
     .filter(({ written }) => seen.size < seen.add(markOf(written)).size)
-    .map(({ text, takenAt }) => ({ pieces: parseResults(takenAt ? text : withoutOldLines(text, marks)), takenAt }))
+    .map(({ text, written, takenAt }) => ({
+      pieces: parseResults(text === written ? withoutOldPart(text, marks) : text),
+      takenAt,
+    }))
     .filter(({ pieces }) => pieces.length > 0);
 }
 

@@ -22,6 +22,9 @@ const UNITS: [number, RegExp][] = [
 /** Wards write three months as 3/12. */
 const FRACTIONS: Record<string, string> = { 12: ' mo ', 52: ' wk ', 7: ' d ', 365: ' d ' };
 
+/** Arabic says "two years" in one word. */
+const DUAL = /^(سنت|عام|شهر|اسبوع|يوم)(ين|ان)/;
+
 /** Above this, "M" beside a number is taken for the sex, unless the list shows otherwise. */
 const MOST_MONTHS = { M: 24, m: 36 };
 const INFANT_UNITS: Partial<Record<number, Age['unit']>> = { 1: 'months', 12: 'months', 52: 'weeks', 365: 'days' };
@@ -62,6 +65,7 @@ export function readAgeAndSex(text: string, statedSex?: Sex, m?: MeaningOfM): Ag
   if (text.length > LONGEST_AGE) return null;
   const plain = fold(text)
     .replaceAll('(s)', '')
+    .replace(DUAL, (_, unit: string) => `2 ${unit === 'سنت' ? 'y' : unit}`)
     .replace('♂', ' male ')
     .replace('♀', ' female ')
     .replace(/\/(12|52|7|365)(?!\d)/, (whole, parts: string, at: number, all: string) =>

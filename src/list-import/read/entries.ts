@@ -53,6 +53,16 @@ function loneText(cells: readonly string[], { columns, isMessage }: Table): stri
   return text && (!namesSomeone(columns[at]!.role) || wardAnnounced(text)) ? text : undefined;
 }
 
+/** A ward or a bay that is merged down several patients is theirs. Anything else may be only the first one's. */
+function mergedRemarks({ cells, merged }: Row, { columns }: Table): Remark[] {
+  if (!merged?.length) return [];
+  const shared = columns.flatMap(({ role }, index): Remark[] =>
+    role && cells[index] && merged.includes(cells[index]) ? [{ role, written: cells[index], cause: 'fromAbove' }] : [],
+  );
+  if (shared.some(({ role }) => role === 'name')) return [];
+  return shared.filter(({ role }) => role !== 'ward' && role !== 'room');
+}
+
 function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore: boolean): Entry {
   const { columns, isMessage, inferred } = table;
   let { cells, doubt, struck = [] } = row;
@@ -80,6 +90,7 @@ function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore
   if (unheaded && !showsPerson(written)) doubt ??= 'nameOnly';
   const remarks = [
     ...struck.map((words): Remark => ({ written: words, cause: 'struck' })),
+    ...mergedRemarks(row, table),
     ...(row.guessed ?? []).flatMap((role): Remark[] =>
       written[role] ? [{ role, written: written[role], cause: 'guessed' }] : [],
     ),

@@ -6,6 +6,8 @@ import { isChatter, isNameWord } from './names';
 
 const EMPTY_BED =
   /^[^\p{L}]*((bed )?(empty|vacant|free|available|unoccupied|closed|blocked|reserved|cleaning|no patient|none|nil|tb[ac]|n\/a)( bed)?|(سرير )?(فارغ|شاغر|خالي?|فاضي)ه?|لا يوجد( مريض)?)[^\p{L}]*$/u;
+const HELD_BED =
+  /^[^\p{L}]*(bed |سرير )?(closed|blocked|reserved|booked|awaiting|empty|vacant|cleaning|out of (use|service)|محجوز|مغلق|فارغ|شاغر)(?!\p{L})/u;
 const FOOTER =
   /^\W*((grand |sub)?totals?(\W*$|\W*\d|.*[:=]| (no|num|of|for|(in)?pa?t|bed|count|census|occ))|(count|census|patients|average|sum)\W*(\d|$)|(number|no\.?) of p|\d+ (patients?|pts|rows?|records?)\b|page \d+( of|\/|$)|(printed|generated|exported|last updated|confidential|sent from)\b|(prepared|updated) (by|on|at)\b|end of (list|report)|(source|notes?):)/;
 const ARABIC_FOOTER = /^((ال)?(مجموع|اجمالي|عدد)|صفحه)( |:|$)/;
@@ -95,7 +97,7 @@ export function reasonToSkip(name: string, firstCell: string, written: Written):
   const occupied =
     /[1-9\u0661-\u0669]/.test(`${mrn}${dob}${ageYears}`) ||
     (/^nil$/i.test(name) && !onlyPlace && written.diagnosis !== name);
-  if (!occupied && EMPTY_BED.test(fold(name))) return 'emptyBed';
+  if (!occupied && [EMPTY_BED, HELD_BED].some((words) => words.test(fold(name)))) return 'emptyBed';
   if (/\p{L}/u.test(name) && !/^#[A-Z/]+/.test(name)) return null;
   if (!onlyPlace || name) return 'noName';
   return /^(bed )?\S*\p{N}\S*$/iu.test((written.bed ?? written.room ?? '').slice(0, LIMITS.bed))

@@ -52,7 +52,7 @@ export function readList(
   const patients = people.map((entry): ListedPatient => {
     const { ward, room } = sections.get(entry) ?? {};
     const written = { ...(ward && { ward }), ...(room && { room }), ...entry.written };
-    const read = readValues(wholeName(written), written, context);
+    const read = readValues(wholeName(written), written, { ...context, sentOn: entry.row.sentOn });
     const recent = (read.values.dob ?? '') >= String(now.getFullYear() - 1);
     if (recent && !birthsHeaded && !entry.correction.edit && !/dob|born|birth/i.test(entry.text)) {
       read.remarks.push({ role: 'dob', written: written.dob!, cause: 'maybeAdmission' });

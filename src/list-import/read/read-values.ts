@@ -43,6 +43,7 @@ interface Context {
   now: Date;
   dates: DateColumns;
   m: MeaningOfM;
+  sentOn?: string;
 }
 
 function faultIn(role: Role, text: string): RemarkCause | undefined {
@@ -96,7 +97,11 @@ function accepted(typed: TypedDetails, now: Date, report: Report): ListedValues 
 }
 
 /** Turns what a row says into what would be stored, with a remark for every value that falls short. */
-export function readValues(name: string, row: Written, { now, dates, m }: Context): Omit<ListedPatient, keyof Source> {
+export function readValues(
+  name: string,
+  row: Written,
+  { now, dates, m, sentOn }: Context,
+): Omit<ListedPatient, keyof Source> {
   const remarks: Remark[] = [];
   const report: Report = (role, cause) =>
     void remarks.push({ role, cause, written: role === 'bed' ? wholeBed(row) : (row[role] ?? '') });
@@ -147,6 +152,6 @@ export function readValues(name: string, row: Written, { now, dates, m }: Contex
   }
   const notes = (written.note?.split(BETWEEN_CELLS) ?? []).map((text) => ({ text, unplaced: false }));
   if (written.unplaced) notes.push({ text: written.unplaced, unplaced: true });
-  const results = written.results ? listedResults(written.results, dates, now) : [];
+  const results = written.results ? listedResults(written.results, dates, now, sentOn) : [];
   return { values, ward: written.ward ?? '', jobs, results, notes, remarks };
 }

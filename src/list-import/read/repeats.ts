@@ -33,14 +33,20 @@ function absorb(first: ListedPatient, repeat: ListedPatient): void {
 export function gatherRepeats(patients: readonly ListedPatient[], corrections: Corrections): Set<ListedPatient> {
   const firsts = new Map<string, ListedPatient>();
   const repeats = new Set<ListedPatient>();
+  const people = new Set<string>();
   // A row in doubt never takes the place of a sure one, or adds to it.
   for (const listed of [...patients.filter(({ doubt }) => !doubt), ...patients.filter(({ doubt }) => doubt)]) {
     const { name, mrn = null, dob, ageYears, sex, bed = '' } = listed.values;
-    const key = mrnKeyOf(mrn) ?? [nameKey(name), dob ?? ageYears, sex, foldCode(bed), wardKey(listed.ward)].join(' ');
+    const person = [nameKey(name), dob ?? ageYears, sex].join(' ');
+    const key = mrnKeyOf(mrn) ?? [person, foldCode(bed), wardKey(listed.ward)].join(' ');
     const first = firsts.get(key);
     const broughtBack = !!corrections[listed.line]?.edit;
     if (!first) {
       firsts.set(key, listed);
+      // One patient may be listed before and after a move.
+      if (!mrn && people.has(person) && !broughtBack)
+        listed.remarks.push({ role: 'name', written: name, cause: 'maybeTwin' });
+      people.add(person);
     } else if (!mrn && (broughtBack || isPlaceholderName(name) || !(bed || dob))) {
       // Twins share a name, a birthday and a room.
       if (!broughtBack) listed.remarks.push({ role: 'name', written: name, cause: 'maybeTwin' });

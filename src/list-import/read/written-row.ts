@@ -2,6 +2,7 @@ import { isSafetyField } from '@/tables/patient-fields';
 import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
 import { readNameCell } from '../message/sentence';
+import { roleOfHeading } from '../source/headings';
 import { isProse, namesSomeone, withPart, type Column, type Role, type Written } from '../table';
 import { isPlaceholder } from './cell-values';
 
@@ -9,15 +10,18 @@ import { isPlaceholder } from './cell-values';
 export const BETWEEN_CELLS = '\n\n';
 
 const YES_OR_NO = /^(y|n|yes|no|true|false|x|✓|نعم|لا)$/i;
-const LONE_VALUE = /^[<>]?-?\p{N}[\p{N}.,٫/]*(?: ?[^\s\p{N}]\S*)?$/u;
+/** A number with any remark, or words alone: "84 (was 92)", "pending". */
+const UNLABELLED = /^[<>]?-?\p{N}[\p{N}.,٫/]*(?: ?[^\s\p{N}]\S*)?(?: \(.*\))?$|^[^\p{N}\n]+$/u;
 const WARD_AND_BED = /^(ward \w{1,12})[\s,/-]+(\S.*)$|^(\S.{0,30}?)[\s,/-]+bed (\S+)$/i;
 
 /** Some cells mean nothing, or the opposite, without their heading: "Yes" under DNACPR, or 84 under Hb. */
 function withHeading(role: Role, heading: string, text: string): string {
   if (!heading) return text;
   if (role === 'note' || (isSafetyField(role) && YES_OR_NO.test(text))) return `${heading.replace(/:$/, '')}: ${text}`;
-  if (role === 'results')
-    return text.length < LIMITS.resultValue && LONE_VALUE.test(text) ? `${heading} ${text}` : text;
+  if (role === 'results') {
+    const namesTest = !roleOfHeading(heading) && text.length < LIMITS.resultValue;
+    return namesTest && UNLABELLED.test(text) ? `${heading} ${text}` : text;
+  }
   const unit = role === 'ageYears' && !/\p{L}/u.test(text) && /month|week|day|شهر/i.exec(heading)?.[0];
   return unit ? `${text} ${unit}` : text;
 }

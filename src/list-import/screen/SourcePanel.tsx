@@ -67,7 +67,7 @@ export function SourcePanel({ draft, roomy }: { draft: ListDraft; roomy: boolean
           autoCorrect={false}
           spellCheck={false}
           defaultValue={field.initial}
-          onChangeText={(text) => setSource({ text })}
+          onChangeText={(text) => setSource({ ...source, text })}
           className={roomy ? 'h-48' : 'h-20'}
         />
       ) : (

@@ -2,12 +2,13 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Heading from 'lucide-react-native/icons/heading';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { currentWords } from '@/i18n/use-words';
 import { askWhichRecord } from '@/patients/PatientChooser';
 import { isolate } from '@/text/direction';
-import { choose, openMenu } from '@/ui/overlays/menu';
+import { choose, openMenu, type MenuAction } from '@/ui/overlays/menu';
 import { openSheet } from '@/ui/overlays/sheet';
 import type { Destination } from '../plan/destinations';
 import type { PlannedPatient } from '../plan/plan';
@@ -16,6 +17,8 @@ import type { Written } from '../table';
 import { excerpt } from './describe-list';
 import { RowEditor } from './RowEditor';
 import type { ListDraft } from './use-list-draft';
+
+const MOST_LINES_OFFERED = 60;
 
 async function editRow(draft: ListDraft, source: Source): Promise<void> {
   const written = await openSheet<Written>({
@@ -43,6 +46,24 @@ async function changeWard(draft: ListDraft, { listed, destination }: PlannedPati
   if (chosen) draft.decide({ places: { [listed.line]: chosen } });
 }
 
+/** Offers a row's further lines, one of which may start a patient whom the message hid. */
+function splitAction({ source: list, table, setSource }: ListDraft, { text }: Source): MenuAction | false {
+  const { split, splitAt } = currentWords().listImport.correct;
+  const options = text
+    .split('\n')
+    .slice(1, MOST_LINES_OFFERED)
+    .map((line) => ({ value: line, label: line }));
+  if (!table?.isMessage || !('text' in list) || options.length === 0) return false;
+  return {
+    label: split,
+    icon: Scissors,
+    async run() {
+      const start = await choose({ title: split, subtitle: splitAt, options });
+      if (start) setSource({ ...list, starts: [...(list.starts ?? []), start] });
+    },
+  };
+}
+
 export async function chooseRecord(draft: ListDraft, { listed: { line, values } }: PlannedPatient): Promise<void> {
   const recordId = await askWhichRecord({ name: values.name, mrn: values.mrn ?? null });
   if (recordId !== undefined) draft.correct(line, { recordId });
@@ -68,6 +89,7 @@ export function openRowMenu(draft: ListDraft, source: Source, entry?: PlannedPat
     actions: [
       { label: entry ? said.edit : said.bringBack, icon: Pencil, run: () => editRow(draft, source) },
       !!above && !above.lines.includes(line) && canBe('joined', said.join(isolate(above.values.name, words.direction))),
+      !!entry && splitAction(draft, source),
       !!entry && { label: said.record, icon: UserSearch, run: () => chooseRecord(draft, entry) },
       !!entry && { label: said.ward, icon: MapPin, run: () => changeWard(draft, entry) },
       canBe('ward', said.wardHeading),

@@ -6,13 +6,15 @@ import type { Decisions, Plan } from '../plan/plan';
 import { planImport } from '../plan/plan-import';
 import { readPreview, type Preview, type Readings } from '../plan/read-preview';
 import type { Correction } from '../read/entries';
+import { correctionsTo, withCorrection, type KeptCorrections } from '../read/kept-corrections';
 import type { PickedList } from '../source/pick-list';
 import { textTable } from '../source/text-table';
 import { hasNames, tableOrRefusal, type Table } from '../table';
 
-export type ListSource = { text: string } | PickedList;
+/** `starts` are lines of a message at which the user has said that a patient starts. */
+export type ListSource = { text: string; starts?: string[] } | PickedList;
 
-/** A list, and everything that the user has said about it. None of that outlives a change to the list's rows. */
+/** A list, and everything that the user has said about it. A change to the list keeps only the corrections to unchanged rows. */
 export interface ListDraft {
   source: ListSource;
   tables: Table[];
@@ -44,13 +46,15 @@ function tablesIn(source: ListSource): Table[] {
 export function useListDraft(areaId: string, frozen: boolean): ListDraft {
   const draftId = useId();
   const [latest, setLatest] = useState({ source: { text: '' } as ListSource, sheet: -1, revision: 0 });
-  const [readings, setReadings] = useState<Readings>({});
+  const [said, setSaid] = useState<Pick<Readings, 'roles' | 'answers'>>({});
+  const [kept, setKept] = useState<KeptCorrections>({});
   const [decisions, setDecisions] = useState(NO_DECISIONS);
   const { source, sheet, revision } = useDeferredValue(latest);
 
   const tables = useMemo(() => tablesIn(source), [source]);
   const table = tables[sheet] ?? tables.find((each) => !each.inferred && hasNames(each)) ?? tables[0];
 
+  const readings = { ...said, corrections: correctionsTo(table ?? NO_TABLE, kept) };
   const preview = useLiveQuery({
     key: ['list-preview', draftId, revision, readings],
     async read(reader) {
@@ -72,20 +76,13 @@ export function useListDraft(areaId: string, frozen: boolean): ListDraft {
     stale: preview.isPlaceholderData || revision !== latest.revision,
     setSource(next, nextSheet = -1) {
       setLatest((before) => ({ source: next, sheet: nextSheet, revision: before.revision + 1 }));
-      setReadings({});
+      setSaid({});
+      if (!('text' in next) || isBlank(next.text)) setKept({});
       setDecisions(NO_DECISIONS);
     },
     reread: ({ roles, answers }) =>
-      setReadings((before) => ({
-        ...before,
-        roles: { ...before.roles, ...roles },
-        answers: { ...before.answers, ...answers },
-      })),
-    correct: (line, more) =>
-      setReadings(({ corrections, ...rest }) => ({
-        ...rest,
-        corrections: { ...corrections, [line]: { ...corrections?.[line], ...more } },
-      })),
+      setSaid((before) => ({ roles: { ...before.roles, ...roles }, answers: { ...before.answers, ...answers } })),
+    correct: (line, more) => setKept((before) => withCorrection(data?.table ?? NO_TABLE, before, line, more)),
     decide: (more) =>
       setDecisions((before) => ({
         ...before,

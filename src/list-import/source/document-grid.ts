@@ -1,7 +1,7 @@
 import { requireWithin } from '../refusal';
 import type { Row } from '../table';
 import { headsPatients, saysSomething } from './find-table';
-import { gridRow, textOf, type Run } from './grid';
+import { gridRow, mergedCells, textOf, type Run } from './grid';
 import { TITLE_ROWS } from './headings';
 
 interface GridLine {
@@ -34,8 +34,8 @@ export class DocumentGrid {
   private listWidth?: number;
   private depth = 0;
 
-  write(text: string, struck = false): void {
-    (this.open.at(-1)?.cell ?? this.paragraph).push({ text, struck });
+  write(text: string, look?: Omit<Run, 'text'>): void {
+    (this.open.at(-1)?.cell ?? this.paragraph).push({ text, struck: look?.struck, raised: look?.raised });
   }
 
   endLine(): void {
@@ -111,7 +111,11 @@ export class DocumentGrid {
   }
 
   rows(): Row[] {
-    return this.lines.map(({ cells, hidden, marks }, index) => ({ ...gridRow(index + 1, cells, hidden), ...marks }));
+    return this.lines.map(({ cells, hidden, marks }, index) => ({
+      ...gridRow(index + 1, cells, hidden),
+      merged: mergedCells(cells, this.lines[index - 1]?.cells),
+      ...marks,
+    }));
   }
 
   /** A document with no table, as a message. Struck words are marked as chat apps mark them. */
@@ -138,7 +142,7 @@ export class DocumentGrid {
   private writeOut(lines: readonly GridLine[]): void {
     for (const { cells } of lines) {
       for (const runs of cells) {
-        for (const { text, struck } of runs) this.write(text === '\n' ? ' ' : text, struck);
+        for (const run of runs) this.write(run.text === '\n' ? ' ' : run.text, run);
         if (!this.afterSpace) this.write(' ');
       }
       this.endLine();

@@ -11,6 +11,9 @@ const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe
 /** A terminal's colours and its end-of-file mark. */
 const TERMINAL_CODES = /\x1b\[[\d;]*m|\x1a/g;
 
+const GLUCOSE_OR_GROUP = /^([\d.,]+|(A|B|AB|O) ?(Rh ?D? ?)?([+-](ve)?|pos|neg))$/i;
+const OBSTETRIC = /^(gest|ga$|gravid|parity|para$|lmp)/i;
+
 export const LINE_BREAK = /\r\r?\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 
 export function plainText(text: string): string {
@@ -103,6 +106,11 @@ function byTheirCells(columns: readonly Column[], body: readonly Row[]): Column[
   const isFree = (role: Role): boolean => columns.every((column) => column.role !== role);
   return columns.map((column, index): Column => {
     if (/^id$/i.test(column.heading) && countsFromOne(valuesIn(body, index))) return { ...column, role: null };
+    // BG is also blood glucose or group, and in obstetrics EDD is the date of delivery.
+    if (/^bg$/i.test(column.heading) && valuesIn(body, index).some((value) => GLUCOSE_OR_GROUP.test(value)))
+      return { ...column, role: null };
+    if (/^edd$/i.test(column.heading) && columns.some(({ heading }) => OBSTETRIC.test(heading)))
+      return { ...column, role: null };
     if (!/^((current|patient) )?loc(ation)?$|^(ال)?موقع$/i.test(column.heading)) return column;
     const values = valuesIn(body, index);
     const role = values.some((value) => bayAnnounced(value)) ? 'room' : 'ward';

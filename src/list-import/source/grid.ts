@@ -5,10 +5,19 @@ import { findTable, plainText, saysSomething } from './find-table';
 export interface Run {
   text: string;
   struck?: boolean;
+  raised?: boolean;
 }
 
 export function textOf(runs: readonly Run[]): string {
-  return plainText(runs.length === 1 ? runs[0]!.text : runs.map(({ text }) => text).join('')).trim();
+  // Or ten to the ninth would read as 109.
+  const written = ({ text, raised }: Run, at: number): string =>
+    raised && !runs[at - 1]?.raised && /^\d-?\d/.test(`${runs[at - 1]?.text.slice(-1)}${text}`) ? `^${text}` : text;
+  return plainText(runs.length === 1 ? runs[0]!.text : runs.map(written).join('')).trim();
+}
+
+/** A cell that is merged down several rows has the very same runs in each. */
+export function mergedCells(cells: readonly Run[][], above: readonly Run[][] = []): string[] {
+  return cells.filter((runs, column) => runs === above[column]).map(textOf);
 }
 
 /** A row as it looks, which is without its struck words. One that is struck from end to end is kept, and doubted. */

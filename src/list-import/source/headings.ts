@@ -22,7 +22,7 @@ const SOMEONE_ELSE =
 const KEYWORDS: [Role, RegExp][] = [
   ['allergies', /allerg(?!.*\b(date|time|by|checked|reviewed|band|code|id)\b)/],
   ['resusStatus', /\b(resus|dna?cpr|dna?r|cpr)\b(?!.*\b(date|time|by|discussed|reviewed|bay|bed)\b)/],
-  ['results', /^(hb|hgb|wcc|wbc|plts?|crp|na|k|urea|creat(inine)?|egfr|inr|lactate|bp|hr|rr|temp|spo2|news2?)$/],
+  ['results', /^(hb|hgb|wcc|wbc|plts?|crp|na|k|urea|cr|creat(inine)?|egfr|inr|lactate|bp|hr|rr|temp|spo2|news2?)$/],
 ];
 
 const spaced = (heading: string): string => fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' '));

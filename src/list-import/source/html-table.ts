@@ -13,6 +13,7 @@ const DEEPEST_NESTING = 500;
 
 interface Look {
   struck: boolean;
+  raised: boolean;
   unseen: boolean;
 }
 
@@ -41,6 +42,7 @@ export function htmlTable(html: string): Table {
       const outer = looks.at(-1);
       const depth = looks.push({
         struck: !!outer?.struck || STRIKES.test(name) || STRUCK_STYLE.test(declarations),
+        raised: !!outer?.raised || name === 'sup',
         // Word writes out each bullet as a letter of a symbol font.
         unseen:
           !!outer?.unseen ||
@@ -64,7 +66,7 @@ export function htmlTable(html: string): Table {
       if (look?.unseen) return;
       const spaced = text.replace(/\s+/g, ' ');
       const shown = grid.afterSpace ? spaced.trimStart() : spaced;
-      if (shown) grid.write(shown, look?.struck);
+      if (shown) grid.write(shown, look);
     },
     onclosetag(name) {
       looks.pop();

@@ -67,7 +67,7 @@ function usualWidth(lines: readonly string[][]): number {
 }
 
 /** Reads pasted or decoded text as whichever it is: a delimited table, aligned columns or a message. */
-export function textTable(written: string): Table {
+export function textTable(written: string, starts?: readonly string[]): Table {
   requireWithin('megabytes', written.length / MEGABYTE);
   requireWithin('rows', written.split(LINE_BREAK, LIST_LIMITS.rows * LINES_A_ROW + 1).length / LINES_A_ROW);
   // Excel's "sep=" line is left empty, so that lines keep their numbers.
@@ -99,6 +99,6 @@ export function textTable(written: string): Table {
   if (best.score > 0) return findTable(alignedRows(lines, best.line));
 
   const regular = trials.find(({ rows }) => usualWidth(rows) > 1);
-  if (!regular || (regular.delimiter !== '\t' && looksLikeMessage(regular.rows))) return messageTable(lines);
+  if (!regular || (regular.delimiter !== '\t' && looksLikeMessage(regular.rows))) return messageTable(lines, starts);
   return delimitedTable(text, regular.delimiter, usualWidth(regular.rows));
 }

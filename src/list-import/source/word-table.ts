@@ -33,11 +33,11 @@ const isOn = (value = 'true'): boolean => !/^(0|false|off)$/.test(value);
 /** Reads the tables of a Word document's body, or its paragraphs as a message if it has none. */
 export function wordTable(xml: string): Table {
   const grid = new DocumentGrid();
-  let run: { struck: boolean; unseen: boolean } | undefined;
+  let run: { struck: boolean; unseen: boolean; raised?: boolean } | undefined;
   let within = '';
   let [depth, skipping] = [0, 0];
   const write = (text: string): void => {
-    if (run && !run.unseen) grid.write(text, run.struck || within === 'w:delText');
+    if (run && !run.unseen) grid.write(text, { ...run, struck: run.struck || within === 'w:delText' });
   };
 
   const openers = new Map<string, (attributes: Record<string, string>) => unknown>(
@@ -52,6 +52,7 @@ export function wordTable(xml: string): Table {
       'w:strike': (given) => run && (run.struck ||= isOn(given['w:val'])),
       'w:dstrike': (given) => run && (run.struck ||= isOn(given['w:val'])),
       'w:vanish': (given) => run && (run.unseen = isOn(given['w:val'])),
+      'w:vertAlign': (given) => run && (run.raised = given['w:val'] === 'superscript'),
       'w:br': () => grid.endLine(),
       'w:cr': () => grid.endLine(),
       'w:tab': () => write('\t'),

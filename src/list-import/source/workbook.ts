@@ -3,7 +3,7 @@ import type { Cell, Sheet } from 'hucre/xlsx';
 import { format } from 'numfmt';
 import { LIST_LIMITS, ListRefusal } from '../refusal';
 import { refusedTable, tableOrRefusal, type Table } from '../table';
-import { gridRow, visibleTable, type Run } from './grid';
+import { gridRow, mergedCells, visibleTable, type Run } from './grid';
 import { TITLE_ROWS } from './headings';
 import { officePart } from './office-file';
 
@@ -34,7 +34,11 @@ function runsOf(value: unknown, cell?: Cell): Run[] {
   const struck = cell?.style?.font?.strikethrough;
   if (value === null) return [];
   if (!cell?.richText) return [{ text: cellText(value, cell?.style?.numFmt), struck }];
-  return cell.richText.map(({ text, font }) => ({ text, struck: font ? font.strikethrough : struck }));
+  return cell.richText.map(({ text, font }) => ({
+    text,
+    struck: font ? font.strikethrough : struck,
+    raised: font?.vertAlign === 'superscript',
+  }));
 }
 
 const isFilled = (values: readonly unknown[]): boolean => values.some((value) => value !== null);
@@ -57,7 +61,10 @@ function sheetTable(sheet: Sheet): Table {
     }
   }
   return visibleTable(
-    [...rows].map(([index, cells]) => gridRow(index + 1, cells, sheet.rowDefs?.get(index)?.hidden)),
+    [...rows].map(([index, cells]) => ({
+      ...gridRow(index + 1, cells, sheet.rowDefs?.get(index)?.hidden),
+      merged: mergedCells(cells, rows.get(index - 1)),
+    })),
     new Set(sheet.columns?.flatMap((column, index) => (column?.hidden || column?.width === 0 ? index : []))),
   );
 }
