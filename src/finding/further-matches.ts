@@ -6,13 +6,14 @@ import { PASSAGES, type Part, type PartRows, type Passage } from './record-parts
 
 export const MOST_IN_GROUP = 30;
 const SHORT_WORD = 2;
+const SHORTEST_TOPIC = 5;
 
 /** How many patients are read at a time. Keys and saves get their turn between reads. */
 const SLICES: Record<Part, number> = { heading: 200, sections: 50, followUps: 200, results: 50, notes: 15 };
 
 /** What "the man with the GI bleed" says besides "GI bleed". */
 const FILLER = new Set(
-  `the a an that with who has had is was on in of for and man woman lady gentleman boy girl patient
+  `the a an that with who has had is was on in of for to and man woman lady gentleman boy girl patient
   مريض مريضه رجل سيده مراه ذي تي لي عنده عندها لديه لديها مصاب مصابه يعاني تعاني مع في من علي`.split(/\s+/),
 );
 
@@ -51,8 +52,10 @@ function soughtWords(words: readonly string[], stillTyping: boolean): SoughtWord
   }));
 }
 
+type Finder = (text: string, topic?: string) => Stretch[] | null;
+
 /** Gives each patient the finder of what their name and place leave unexplained, or null if that is nothing. */
-function findersFor(query: string): (patient: Findable) => ReturnType<typeof lineFinder> | null {
+function findersFor(query: string): (patient: Findable) => Finder | null {
   const readingIn = onceEach((areaName) => {
     const { bed, words } = readDescription(query, areaName);
     return { bed, sought: soughtWords(words, !/\s$/.test(query)) };
@@ -62,7 +65,11 @@ function findersFor(query: string): (patient: Findable) => ReturnType<typeof lin
     const { bed, sought } = readingIn(areaName);
     const left = sought.filter(({ word }) => !matchesSearch(searchKey, inFull([[` ${word}`]])));
     const telling = left.some(({ word }) => /\p{L}.|.\p{L}|\d.+\d/u.test(word));
-    return telling && matchesSearch(searchKey, bed) ? finderOf(JSON.stringify(left)) : null;
+    if (!telling || !matchesSearch(searchKey, bed)) return null;
+    const beyond = (topic: string): SoughtWord[] =>
+      left.filter(({ word }) => word.length < SHORTEST_TOPIC || !` ${topic}`.includes(` ${word}`));
+    const finderUnder = onceEach((topic) => finderOf(JSON.stringify(beyond(topic))));
+    return (text, topic = '') => finderUnder(topic)(text);
   };
 }
 
@@ -109,7 +116,7 @@ export async function findFurther<Patient extends Findable>(
       const hits = new Map<string, RecordHit<Patient>>();
       for (const { patientId, text, ...origin } of await passagesIn(part, readers, slice)) {
         const candidate = sought.get(patientId);
-        const line = candidate?.find(text);
+        const line = candidate?.find(text, origin.topic);
         if (!line) continue;
         hits.set(patientId, { ...origin, patient: candidate!.patient, line });
         sought.delete(patientId);

@@ -4,7 +4,7 @@ import type { Words } from '@/i18n/words';
 import { noteTitle } from '@/notes/note-reading';
 import { flaggedAt } from '@/patients/describe';
 import type { ShownResult } from '@/results/latest';
-import { FLAG_REASONS, FLAGS, TEXT_FIELDS, type TextField } from '@/tables/patient-fields';
+import { FLAG_REASONS, FLAGS, TEXT_FIELDS, type Flag, type TextField } from '@/tables/patient-fields';
 import { joinFields, type Fields } from '@/text/direction';
 import { describeDay } from '@/time/describe-time';
 
@@ -21,6 +21,10 @@ export interface Passage {
   place: PagePlace;
   /** When it was written, if that is known. */
   at: string | undefined;
+  /** `at` is the whole text's last edit, and one line of it may be far older. */
+  revised?: boolean;
+  /** Folded words that its place on the page says for it. */
+  topic?: string;
   source(words: Words): Fields;
 }
 
@@ -41,16 +45,30 @@ export interface PartRows {
 
 export type Part = keyof PartRows;
 
+const TOPICS: Partial<Record<TextField | Flag, string>> = {
+  allergies: 'allergy allergies allergic حساسيه',
+  resusStatus: 'resuscitation انعاش',
+  unstable: 'unstable flagged',
+  followFlag: 'flagged',
+};
+
 /** In the order in which they are searched, so a diagnosis comes before a mention in a note. */
 export const PASSAGES: { [Each in Part]: (row: PartRows[Each]) => Passage[] } = {
   heading({ id: patientId, editTimes, ...row }) {
-    const passage = (text: string | null, at: string | undefined, label: (words: Words) => string): Passage[] =>
-      text ? [{ patientId, text, place: {}, at, source: (words) => [label(words)] }] : [];
+    const passage = (
+      text: string | null,
+      at: string | undefined,
+      label: (words: Words) => string,
+      topic?: string,
+    ): Passage[] => (text ? [{ patientId, text, place: {}, at, topic, source: (words) => [label(words)] }] : []);
     return [
       ...passage(row.diagnosis, editTimes.diagnosis, ({ patients }) => patients.details.diagnosis),
       ...FLAGS.flatMap((flag) =>
-        passage(row[FLAG_REASONS[flag]], flaggedAt({ editTimes }, flag), ({ patients }) =>
-          patients.flagging.label(patients.flags[flag]),
+        passage(
+          row[FLAG_REASONS[flag]],
+          flaggedAt({ editTimes }, flag),
+          ({ patients }) => patients.flagging.label(patients.flags[flag]),
+          TOPICS[flag],
         ),
       ),
       ...passage(row.labels, editTimes.labels, ({ patients }) => patients.details.labels),
@@ -62,6 +80,8 @@ export const PASSAGES: { [Each in Part]: (row: PartRows[Each]) => Passage[] } = 
       text: row[section],
       place: { section },
       at: row.editTimes[section],
+      revised: true,
+      topic: TOPICS[section],
       source: ({ patients }) => [
         patients.fields[section],
         row.carriedOver.includes(section) && patients.fromLastAdmission,
@@ -100,6 +120,11 @@ export const PASSAGES: { [Each in Part]: (row: PartRows[Each]) => Passage[] } = 
 };
 
 /** "Round note · Yesterday". */
-export function describeSource({ source, at }: Pick<Passage, 'source' | 'at'>, today: string, words: Words): string {
-  return joinFields([...source(words), !!at && at !== OLDEST && describeDay(at, today, words)], words.direction);
+export function describeSource(
+  { source, at, revised }: Pick<Passage, 'source' | 'at' | 'revised'>,
+  today: string,
+  words: Words,
+): string {
+  const day = !!at && at !== OLDEST && describeDay(at, today, words);
+  return joinFields([...source(words), day && revised ? words.search.sectionEdited(day) : day], words.direction);
 }

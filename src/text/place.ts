@@ -6,18 +6,32 @@ const STATED_BED = new RegExp(
   'u',
 );
 const LONE_BED_WORD = new RegExp(`(?<!\\p{L})${BED_WORD}(?!\\p{L})`, 'gu');
+const ROOM = '(?<=^| )(?:bay|room|(?:ال)?غرفه) (\\d+|\\p{L})';
+const BED = `${BED_WORD} (\\d+|\\p{L})`;
+const ROOM_THEN_BED = new RegExp(`${ROOM}[,،]? ${BED}(?= |$)`, 'u');
+const BED_THEN_ROOM = new RegExp(`${BED}[,،]? (?:in |في )?${ROOM}(?= |$)`, 'u');
+const LONE_ROOM = new RegExp(`${ROOM}(?= |$)`, 'u');
 const SEPARATORS = /[-./,،# ]+/g;
 
 /** These lead up to an area's name, and don't say which area it is. */
 const LEAD_IN = /^(on|in|at|the|ward|unit|في|(ال|ب)?(قسم|جناح|وحده|عنبر))$/;
 const SHORTEST_ABBREVIATION = 4;
 
-/** "C-7", "c 7" and "Bed C7" are all c7. A separator counts only between digits, since bed 3-2 is not bed 32. */
+/** "C-7", "c 07" and "Bed C7" are all c7. A separator counts only between digits, since bed 3-2 is not bed 32. */
 export function bedCode(bed: string): string {
   return bed
     .replace(LONE_BED_WORD, ' ')
     .replace(SEPARATORS, '-')
-    .replace(/(?<!\d)-|-(?!\d)/g, '');
+    .replace(/(?<!\d)-|-(?!\d)|(?<!\d)0+(?=\d)/g, '');
+}
+
+/** Words a bay or a room as beds are written: "bay C, bed 7" is bed c-7, and "side room 2" is bed sr2. */
+export function roomsAsBeds(text: string): string {
+  return text
+    .replace(/\bside ?room ?(?=\d)/, 'bed sr')
+    .replace(ROOM_THEN_BED, 'bed $1-$2')
+    .replace(BED_THEN_ROOM, 'bed $2-$1')
+    .replace(LONE_ROOM, 'bed $1');
 }
 
 /** Takes "bed 3" out of "bed 3 on AMU". */

@@ -1,6 +1,6 @@
 import { fold, foldCode } from './fold';
 import { soundsOf } from './name-sounds';
-import { apartFromArea, bedCode, statedBed } from './place';
+import { apartFromArea, bedCode, roomsAsBeds, statedBed } from './place';
 
 // A key is a list of entries, each between spaces, so that a prefix match is a substring match. A capital marks what an
 // entry is, and can't be typed, because folded text has none. Keys are stored: changing one needs a migration.
@@ -25,6 +25,12 @@ const JOINERS = /[-'.,"()/،]+/g;
 /** Words that are written both apart from and joined to the next: عبد الله, ابو بكر, El Sayed. */
 const LOOSE_PARTICLE = /(?<=^| )(عبد|ابو|al|el|abd|abdel|abdul|abu) (?=\S)/g;
 const JOINED_PARTICLE = /(?<=^| )(عبد(?=ال)|ابو(?=[^ -]{2}))/g;
+
+/** How a caller leads up to a name or a place: "Mrs", "the lady in". */
+const LEAD_UP =
+  /^((the|a) (man|woman|lady|gentleman|chap|boy|girl|patient) (in|called|named)|(mrs?|ms|miss)\.?|السيده) (?=\S)/;
+/** "AMU3" may be an area and a bed. */
+const RUN_TOGETHER = /^([a-z]{3,})-?(\d{1,3})$/;
 
 const joined = (word: string): string => word.replace(JOINERS, '');
 const compounds = (name: string): string[] =>
@@ -103,7 +109,8 @@ function asMrn(typed: string): string[] {
 }
 
 function asBed(typed: string, certainly: boolean): string[] {
-  const code = bedCode(typed);
+  // Two zeros more likely start an MRN than a bed.
+  const code = !certainly && typed.startsWith('00') ? typed : bedCode(typed);
   return [...marked(` ${BED}`, [code || typed]), ...marked(` ${BED_NUMBER}`, [certainly ? code : ''])];
 }
 
@@ -120,9 +127,13 @@ interface Description {
 
 /** Reads a search as it applies to the patients of one area. */
 export function readDescription(query: string, areaName: string): Description {
-  const folded = fold(query).replace(/^mrn:? (?=\S*\d)/, '');
+  const folded = roomsAsBeds(
+    fold(query)
+      .replace(/^mrn:? (?=\S*\d)/, '')
+      .replace(LEAD_UP, ''),
+  );
   const stated = statedBed(folded);
-  const all = (stated?.rest ?? folded).split(' ').filter(Boolean);
+  const all = (stated?.rest ?? folded.replace(RUN_TOGETHER, '$1 $2')).split(' ').filter(Boolean);
   const rest = stated || all.length > 1 ? apartFromArea(all, fold(areaName)) : all;
   // An area only narrows a search, or nobody called Victoria could be found on Victoria Ward.
   const words = stated || rest.length > 0 ? rest : all;

@@ -93,6 +93,7 @@ describe('in the record', () => {
     const [tom, gina] = ward.ids;
     await saveField(notebook, tom, 'medications', 'Omeprazole\n\nStop\n- aspirin\n- warfarin');
     await saveField(notebook, tom, 'pmh', 'Ménière’s disease\nAF');
+    await saveField(notebook, tom, 'allergies', 'Latex\nCodeine');
     await write(notebook, 'old', tom, 'Melaena twice. Chest X-ray clear.');
     await write(notebook, 'other', gina, 'Afebrile. Given fluids.\nNo bleeding.');
     ports.clock.set('2027-01-08T09:00');
@@ -107,10 +108,12 @@ describe('in the record', () => {
     ['gi bl', 'Upper [GI] [bleed]', 'Admitting diagnosis · Yesterday', {}],
     ['Tom bleed on ward 5', 'Upper GI [bleed]', 'Admitting diagnosis · Yesterday', {}],
     ['hypot', '[Hypotension]', 'Unstable flag · Today', {}],
+    ['unstable', 'Hypotension', 'Unstable flag · Today', {}],
+    ['allergic to codeine', '[Codeine]', 'Allergies · Section last edited: Yesterday', { section: 'allergies' }],
     ['haddad', 'Dr [Haddad]', 'Labels · Today', {}],
-    ['WARFARIN', 'Stop: [warfarin]', 'Medications · Yesterday', { section: 'medications' }],
-    ['menieres', '[Ménière’s] disease', 'Past medical history · Yesterday', { section: 'pmh' }],
-    ['af ', '[AF]', 'Past medical history · Yesterday', { section: 'pmh' }],
+    ['WARFARIN', 'Stop: [warfarin]', 'Medications · Section last edited: Yesterday', { section: 'medications' }],
+    ['menieres', '[Ménière’s] disease', 'Past medical history · Section last edited: Yesterday', { section: 'pmh' }],
+    ['af ', '[AF]', 'Past medical history · Section last edited: Yesterday', { section: 'pmh' }],
     ['melaena', 'No more [melaena.]', 'Round note · Today', { section: 'notes', itemId: 'new' }],
     ['xray', 'Melaena twice. Chest [X-ray] clear.', 'Round note · Yesterday', { section: 'notes', itemId: 'old' }],
     ['صداع الاسهال', 'يشكو من [الصُّداع] [وبالإسهال]', 'Round note · Today', { section: 'notes', itemId: 'new' }],

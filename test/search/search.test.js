@@ -189,3 +189,19 @@ test('any name is found by the starts of its words, in any order', () => {
     },
   );
 });
+
+test.each([
+  ['01', ['bed 1', '1', '01', 'AMU1', 'amu-1', 'Mrs Lowe'], ['001', 'icu1']],
+  ['3', ['bed 03'], ['30']],
+  ['C07', ['C7', 'the lady in C7'], ['C70']],
+  ['C-7', ['bay C bed 7', 'bed 7 in bay C', 'bay c'], ['bay D bed 7']],
+  ['12-A', ['room 12 bed A', 'room 12'], ['room 12 bed B']],
+  ['٥-٢', ['غرفة ٥ سرير ٢'], ['52']],
+  ['SR2', ['side room 2'], ['side room 3']],
+  ['Side room 2', ['side room 2'], []],
+])('bed %s is found as it is spoken', async (bed, finding, missing) => {
+  const own = await wardOf([]);
+  await own.add({ name: 'Ann Lowe', bed, areaId: await addArea(own.notebook, 'AMU') });
+  for (const query of [...finding, ...missing])
+    expect([query, await found(query, own)]).toEqual([query, finding.includes(query) ? ['Ann Lowe'] : []]);
+});

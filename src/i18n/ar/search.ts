@@ -14,6 +14,7 @@ export const search: Words['search'] = {
   },
   similar: 'أسماء مشابهة',
   inRecord: 'في السجل',
+  sectionEdited: (day) => `آخر تعديل للقسم: ${day}`,
   noMatch: { title: 'لا نتائج مطابقة', message: 'تحقق من كتابة الاسم، أو جرّب الرقم الطبي أو السرير.' },
   shortWord: 'للبحث في السجلات عن كلمة من حرفين، أضف مسافة بعدها.',
   failed: { title: 'تعذّر البحث في السجلات', message: 'قد توجد نتائج أخرى غير المعروضة.' },

@@ -10,6 +10,7 @@ export const search = {
   },
   similar: 'Similar names',
   inRecord: 'In the record',
+  sectionEdited: (day: string): string => `Section last edited: ${day}`,
   noMatch: { title: 'No one matches', message: 'Check the spelling, or try the MRN or bed.' },
   shortWord: 'To look in the records for a word of two letters, add a space after it.',
   failed: { title: 'The records couldn’t be searched', message: 'There may be more matches than are shown.' },

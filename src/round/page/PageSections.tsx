@@ -16,7 +16,7 @@ import { Investigations } from './Investigations';
 import { fieldOf, RecordField } from './RecordField';
 import { StayFacts } from './StayFacts';
 import type { PageContent } from './use-page-content';
-import { LATER_SECTIONS, useSectionScroll, type SectionInView } from './use-section-scroll';
+import { LATER_SECTIONS, PAGE_SECTIONS, useSectionScroll, type SectionInView } from './use-section-scroll';
 
 /** Fields with no button of their own: the details, flag reasons, follow-ups, results and handover. */
 const HEADER_FIELDS = [
@@ -60,8 +60,11 @@ export const PageSections = memo(function PageSections({
   useEffect(() => {
     const start =
       section === 'notes' && itemId ? 'wanted' : (SECTION_OF[section ?? ''] ?? section ?? inView.getState().section);
-    if (laidOut && (section || start !== 'history')) void show(start);
-  }, [laidOut, section, itemId, inView, show]);
+    if (!laidOut || (!section && start === 'history')) return;
+    void show(start);
+    const opened = PAGE_SECTIONS.find((each) => each === section);
+    if (opened) inView.setState({ section: opened, scrolledOn: id });
+  }, [id, laidOut, section, itemId, inView, show]);
 
   // A note that has just been written is shown once its editor has gone.
   const focused = useIsFocused();
