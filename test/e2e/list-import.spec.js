@@ -129,3 +129,23 @@ test('files: a refusal, a workbook, a date question and a reassigned column @tab
   await app.id('list-import-confirm').tap();
   await expect(app.row('Inès Ruiz').getByTestId('patient-bed')).toHaveText('C3');
 });
+
+test('a hidden patient is split out, and an edit to them outlasts a change to the text', async ({ app }) => {
+  const list = 'Bed 1 Tom Reed 70M COPD\nBed 2 Ann Lowe 81F UTI\nmrs khan, c diff\nAllergy: vancomycin';
+  const correct = async (action) => {
+    await app.button(/mrs khan.*Edit$/s).tap();
+    await app.button(action).tap();
+  };
+  await app.openList('empty');
+  await openImport(app, list);
+  await correct('Split it into two patients');
+  await app.button('mrs khan, c diff').tap();
+  await correct('Edit its fields');
+  await app.field('Bed').fill('SR1');
+  await app.button('Save').tap();
+  await app.id('list-import-text').fill(`Bed 9 Li Wei 50F gout\n${list}`);
+  await app.button('Add 4 patients').tap();
+  await app.openPatient('mrs khan');
+  await expect(app.id('page-bed')).toHaveText('SR1');
+  await expect(app.id('field-allergies')).toContainText('vancomycin');
+});

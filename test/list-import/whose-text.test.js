@@ -130,4 +130,8 @@ test('a correction follows its row while the rest of the text changes, and never
   const kept = withCorrection(tableOf(...WARD), {}, 2, edit(2));
   expect(correctionsTo(tableOf('Bed 9 Li Wei 50F gout', ...WARD), kept)).toEqual({ 3: edit(3) });
   expect(correctionsTo(tableOf(WARD[0], WARD[2]), kept)).toEqual({});
+
+  const joined = withCorrection(tableOf(...WARD), {}, 3, { as: 'joined' });
+  expect(correctionsTo(tableOf(WARD[1], WARD[2]), joined)).toEqual({ 2: { as: 'joined' } });
+  expect(correctionsTo(tableOf(WARD[0], WARD[2]), joined)).toEqual({ 2: {} });
 });

@@ -39,7 +39,7 @@ const NO_TABLE: Table = { columns: [], rows: [] };
 
 function tablesIn(source: ListSource): Table[] {
   if ('tables' in source) return source.tables;
-  return isBlank(source.text) ? [] : [tableOrRefusal(() => textTable(source.text))];
+  return isBlank(source.text) ? [] : [tableOrRefusal(() => textTable(source.text, source.starts))];
 }
 
 /** While `frozen`, the preview doesn't follow the notebook, so it stays as it was confirmed. */
