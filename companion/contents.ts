@@ -28,6 +28,7 @@ export interface Contents {
   patients: Chart[];
   followUps: BackupRow<'followUp'>[];
   handovers: BackupRow<'handover'>[];
+  notes: BackupRow<'note'>[];
   templates: BackupRow<'template'>[];
 }
 
@@ -54,6 +55,7 @@ export async function readContents(
     patients: chartsOf(rows),
     followUps: rows.followUp,
     handovers: rows.handover,
+    notes: rows.note,
     templates: rows.template,
   };
 }

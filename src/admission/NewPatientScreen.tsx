@@ -54,23 +54,18 @@ function NewPatientForm({ areaId, onAnother, onReturning }: FormProps): ReactNod
 
   async function save(then: 'another' | 'open' | 'back'): Promise<void> {
     const staysOpen = then === 'another';
-    let addedId = '';
-    const open = (): void => router.replace(`/patient/${addedId}`);
-    const { mrn, bed, admittedOn, diagnosis, allergies, ...values } = form.getValues();
-    const patientId = await askIfReturning(notebook, mrn, today);
-    if (patientId)
-      onReturning({
-        patientId,
-        stay: { areaId: values.areaId, bed, admittedOn, allergies, ...(diagnosis && { diagnosis }) },
-      });
+    const values = form.getValues();
+    let patientId = await askIfReturning(notebook, values.mrn, today);
+    const leave = then === 'open' ? () => router.replace(`/patient/${patientId}`) : undefined;
+    if (patientId) onReturning({ patientId, typed: values, leave });
     if (patientId !== null) return;
     await form.submit(
       async (typed, changes) => {
-        addedId = await addPatient(notebook, typed, 'admittedOn' in changes ? {} : { admittedOn });
+        patientId = await addPatient(notebook, typed, 'admittedOn' in changes ? {} : { admittedOn: typed.admittedOn });
         showToast(words.patients.form.added(isolate(typed.name.trim(), words.direction)));
         if (staysOpen) onAnother(typed.areaId);
       },
-      { staysOpen, leave: then === 'open' ? open : undefined },
+      { staysOpen, leave },
     );
   }
 

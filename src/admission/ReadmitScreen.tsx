@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
-import { readmitPatient, type Readmission } from '@/patients/readmit';
-import { usePatient } from '@/patients/use-patient';
+import { readmitPatient } from '@/patients/readmit';
+import { usePatient, type PatientRecord } from '@/patients/use-patient';
 import { isolate } from '@/text/direction';
 import { useToday } from '@/time/use-now';
 import { Loaded } from '@/ui/Loaded';
@@ -12,27 +12,42 @@ import { showToast } from '@/ui/overlays/toast';
 import { Screen } from '@/ui/Screen';
 import { BedAndMrn, DetailChoice, DetailDate, DetailText } from './DetailFields';
 import { StoredPatientForm } from './StoredPatientForm';
-import type { FormValues } from './use-details-form';
+import type { FormValues, InitialDetails } from './use-details-form';
 
-function stayFields(control: Control<FormValues>, withAllergies: boolean): ReactNode {
+function stayFields(control: Control<FormValues>, typed: Partial<FormValues>): ReactNode {
   return (
     <>
       <DetailChoice control={control} name="areaId" />
       <BedAndMrn control={control} />
+      {!!typed.allergies && <DetailText control={control} name="allergies" />}
+      {!!typed.dob && <DetailDate control={control} name="dob" />}
       <DetailDate control={control} name="admittedOn" />
       <DetailText control={control} name="diagnosis" />
-      {withAllergies && <DetailText control={control} name="allergies" />}
     </>
   );
 }
 
-export interface Returning {
-  patientId: string;
-  /** What has been typed about the new stay already. */
-  stay?: Readmission;
+/** The new stay as it was typed, with the allergies beneath those on record. Other details only fill the record's gaps. */
+function withTyped(patient: PatientRecord, typed: Partial<FormValues>, today: string): InitialDetails {
+  const { areaId = patient.areaId, bed = null, admittedOn = today, dob = null, allergies = '' } = typed;
+  return {
+    ...{ ...patient, areaId, bed, admittedOn },
+    dob: patient.dob ?? dob,
+    sex: patient.sex === 'unknown' ? (typed.sex ?? patient.sex) : patient.sex,
+    diagnosis: typed.diagnosis || patient.diagnosis,
+    newAllergies: allergies && [...new Set([patient.allergies.trim(), allergies.trim()])].filter(Boolean).join('\n'),
+  };
 }
 
-export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
+export interface Returning {
+  patientId: string;
+  /** What had been typed about them as a new patient. */
+  typed?: Partial<FormValues>;
+  /** Takes the place of going back, once they are readmitted. */
+  leave?(): void;
+}
+
+export function ReadmitScreen({ patientId, typed = {}, leave }: Returning): ReactNode {
   const {
     direction,
     patients: { discharge },
@@ -45,8 +60,18 @@ export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
   if (!status && query.data) setStatus(query.data.status);
   if (status === 'active' && query.data?.status === 'active') return <Redirect href={`/patient/${patientId}`} />;
 
-  async function save({ name, areaId, bed, mrn, admittedOn, diagnosis, allergies }: FormValues): Promise<void> {
-    await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis, allergies });
+  async function save({
+    name,
+    areaId,
+    bed,
+    mrn,
+    admittedOn,
+    diagnosis,
+    allergies,
+    dob,
+    sex,
+  }: FormValues): Promise<void> {
+    await readmitPatient(notebook, patientId, { areaId, bed, mrn, admittedOn, diagnosis, allergies, dob, sex });
     showToast(discharge.readmitted(isolate(name, direction)));
   }
 
@@ -56,10 +81,11 @@ export function ReadmitScreen({ patientId, stay }: Returning): ReactNode {
         {(patient) => (
           <StoredPatientForm
             title={discharge.readmit}
-            initial={{ ...patient, bed: null, admittedOn: today, ...stay, newAllergies: stay?.allergies }}
+            initial={withTyped(patient, typed, today)}
+            leave={leave}
             submitLabel={discharge.readmit}
             save={save}
-            fields={(control) => stayFields(control, !!stay?.allergies)}
+            fields={(control) => stayFields(control, typed)}
           />
         )}
       </Loaded>

@@ -13,18 +13,19 @@ interface Props {
   initial: InitialDetails;
   submitLabel: string;
   save: SaveDetails;
+  leave?(): void;
   fields(control: Control<FormValues>): ReactNode;
 }
 
 /** A form that changes a stored patient and closes once it has saved. */
-export function StoredPatientForm({ title, initial, submitLabel, save, fields }: Props): ReactNode {
+export function StoredPatientForm({ title, initial, submitLabel, save, leave, fields }: Props): ReactNode {
   const form = useDetailsForm(initial);
   return (
     <>
       <Header eyebrow={bedAndName(initial, useWords())} title={title} onBack={goBack} />
       <ScreenBody key={useVisit()}>{fields(form.control)}</ScreenBody>
       <ScreenFooter>
-        <Button label={submitLabel} onPress={() => form.submit(save)} className="grow" />
+        <Button label={submitLabel} onPress={() => form.submit(save, { staysOpen: false, leave })} className="grow" />
       </ScreenFooter>
     </>
   );

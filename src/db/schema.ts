@@ -131,6 +131,8 @@ export const result = sqliteTable('result', {
   /** Exactly as typed, with any unit or remark. */
   value: text().notNull(),
   takenAt: text().notNull(),
+  /** It was still in the future when a later result was entered, so a wrong clock dated it. */
+  dateInDoubt: integer({ mode: 'boolean' }).notNull(),
   /** Its place among the results that were typed with it. */
   position: integer().notNull(),
   stayId: text(),

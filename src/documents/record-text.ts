@@ -59,7 +59,7 @@ export function followUpsText(followUps: readonly PlainFollowUp[], today: string
   return openFollowUps(followUps)
     .map((item) => {
       const facts = followUpFacts(item, today, words, (dueAt) => words.documents.due(fullTime(dueAt, words)));
-      return facts.length > 0 ? joinFields([item.text, ...facts], words.direction) : item.text;
+      return joinFields([item.text, ...facts], words.direction);
     })
     .join('\n');
 }

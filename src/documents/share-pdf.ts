@@ -13,8 +13,10 @@ export async function sharePdf(
   kind: DocumentKind,
   words: Words,
   toHtml: (context: PrintContext) => string,
+  landscape = false,
 ): Promise<void> {
-  const [now, paper] = [clock.now(), paperFor(device.region())];
+  const [now, upright] = [clock.now(), paperFor(device.region())];
+  const paper = landscape ? { ...upright, width: upright.height, height: upright.width } : upright;
   const fileName = `${kind}-${lightFormat(now, 'yyyy-MM-dd-HHmm')}.pdf`;
   const context = { words, now, paper };
   const html = toHtml(context);

@@ -43,13 +43,13 @@ function DoneItems({ patientId, discharged, wantedId, now }: Omit<Props, 'follow
 }
 
 /** Rows for a card: the most pressing items, with the rest and those that are done folded away. */
-export function PatientFollowUps({ followUps: { current, done }, ...owner }: Props): ReactNode {
+export function PatientFollowUps({ followUps: { current, done, closed }, ...owner }: Props): ReactNode {
   const { followUps: words, direction } = useWords();
   const now = useMinute();
   const [chosen, setExpanded] = useState<boolean>();
   const expanded = chosen ?? !!owner.wantedId;
   const open = current.filter(isOpen);
-  const folds = done > 0 || open.length > ROWS_AT_FIRST;
+  const folds = done + closed > 0 || open.length > ROWS_AT_FIRST;
   const hidden = folds && !expanded ? open.slice(ROWS_AT_FIRST - 1) : [];
   const overdue = countOverdue(
     hidden.map(({ dueAt }) => dueAt),
@@ -59,13 +59,14 @@ export function PatientFollowUps({ followUps: { current, done }, ...owner }: Pro
     hidden.length > 0 && words.more(hidden.length),
     overdue > 0 && words.overdue(overdue),
     done > 0 && words.doneCount(done),
+    closed > 0 && words.closedCount(closed),
   ];
   return (
     <>
       {open.slice(0, open.length - hidden.length).map((item) => (
         <FollowUpLine key={item.id} item={item} now={now} className={ROW} />
       ))}
-      {expanded && done > 0 && <DoneItems {...owner} now={now} />}
+      {expanded && done + closed > 0 && <DoneItems {...owner} now={now} />}
       {folds && (
         <FoldRow
           testID="follow-ups-fold"

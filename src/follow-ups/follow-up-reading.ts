@@ -1,5 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, desc, eq, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm/sql';
+import { and, count, desc, eq, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm/sql';
 import type { Reader } from '@/db/notebook';
 import { area, followUp, patient, type FollowUp, type Patient } from '@/db/schema';
 import { isOtherDay } from '@/time/describe-time';
@@ -17,7 +17,9 @@ export type ListedFollowUp = ShownFollowUp & Pick<Patient, 'name' | 'bed' | 'are
 export interface OwnFollowUps {
   /** The open ones and those ticked today, soonest first. */
   current: ShownFollowUp[];
+  /** How many were ticked, and how many only closed by a discharge. */
   done: number;
+  closed: number;
 }
 
 const isCurrent = (now: Date): SQL | undefined =>
@@ -32,15 +34,18 @@ export function stillCurrent<Item extends ShownFollowUp>(items: readonly Item[],
 
 export async function readPatientFollowUps({ db, now }: Reader, ownerId: string): Promise<OwnFollowUps> {
   const own = eq(patientId, ownerId);
-  const [items, done] = await Promise.all([
+  const [items, [ended]] = await Promise.all([
     db
       .select(COLUMNS)
       .from(followUp)
       .where(and(own, isCurrent(now)))
       .orderBy(...OLDEST_FIRST),
-    db.$count(followUp, and(own, IS_DONE)),
+    db
+      .select({ all: count(), closed: count(closure) })
+      .from(followUp)
+      .where(and(own, IS_DONE)),
   ]);
-  return { current: sortByDue(items), done };
+  return { current: sortByDue(items), done: ended!.all - ended!.closed, closed: ended!.closed };
 }
 
 function readListed(

@@ -43,7 +43,7 @@ export const BlockCard = memo(function BlockCard({ listed, wide }: Props): React
     key: ['handover', id],
     read: (reader) => readBlockRows(reader, id),
     select: (rows) => handoverBlocks(rows, { words, now })[0] ?? null,
-    topics: [`record:${id}`, `handover:${id}`],
+    topics: [`record:${id}`, `handover:${id}`, `notes:${id}`],
   });
 
   return (

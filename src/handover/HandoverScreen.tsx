@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -25,6 +24,7 @@ import { readEscalatedIds } from './handover-queries';
 import { HandoverTools } from './HandoverTools';
 import { applyScope, type Scope } from './scope';
 import { ScopeNotice } from './ScopeNotice';
+import { shareScoped } from './share-actions';
 import { useHandoverCommands } from './use-handover-commands';
 import { usePrintedList } from './use-printed-list';
 
@@ -84,7 +84,7 @@ function HandoverView({
         {
           label: words.backup.share.title,
           icon: Users,
-          run: () => router.push(`/backup/share?areaIds=${scope.areaIds.join()}`),
+          run: () => shareScoped(scoped),
         },
         { label: handover.regenerate.all, icon: RotateCcw, run: commands.regenerateAll },
       ],

@@ -16,6 +16,7 @@ import { FLAG_REASONS, FLAGS } from '@/tables/patient-fields';
 import type { PlainPatient } from '@/tables/patient-table';
 import { isBlank } from '@/text/typed-text';
 import { calendarDate } from '@/time/calendar';
+import { currentMarks, type QuotedNote } from './quoted-notes';
 import { stalenessOf, type Grounds, type Staleness } from './staleness';
 
 export type WrittenField = (typeof WRITTEN_FIELDS)[number];
@@ -49,6 +50,8 @@ export interface HandoverRows {
   patients: readonly MarkedPatient[];
   followUps: readonly PlainFollowUp[];
   handovers: readonly Edits[];
+  /** At least those that a summary quotes. */
+  notes: readonly QuotedNote[];
 }
 
 export interface AreaHandover {
@@ -71,6 +74,7 @@ function blockOf(
   patient: MarkedPatient,
   followUps: PlainFollowUp[],
   edits: Edits | undefined,
+  notes: HandoverRows['notes'],
   { words, now }: Moment,
 ): Block {
   function entry<Field extends HandoverField>(
@@ -105,7 +109,7 @@ function blockOf(
       summary: entry(
         'summary',
         lines(diagnosis, sectionText(patient, 'problems', words)),
-        lines(diagnosis, problems.trim()),
+        lines(diagnosis, problems.trim()) + currentMarks(edits?.editedFrom.summary, notes),
       ),
       actionList: entry('actionList', followUpsText(followUps, today, words), lines(...jobs)),
       situationAwareness: entry(
@@ -119,11 +123,11 @@ function blockOf(
 }
 
 /** A block for each patient, in the order given. */
-export function handoverBlocks({ patients, followUps, handovers }: HandoverRows, moment: Moment): Block[] {
+export function handoverBlocks({ patients, followUps, handovers, notes }: HandoverRows, moment: Moment): Block[] {
   const edits = new Map(handovers.map((row) => [row.patientId, row]));
   const jobs = new Map(patients.map(({ id }) => [id, [] as PlainFollowUp[]]));
   for (const followUp of followUps) jobs.get(followUp.patientId)?.push(followUp);
-  return patients.map((patient) => blockOf(patient, jobs.get(patient.id)!, edits.get(patient.id), moment));
+  return patients.map((patient) => blockOf(patient, jobs.get(patient.id)!, edits.get(patient.id), notes, moment));
 }
 
 /** Each area's active patients, in the order of its list. `rows` may hold other areas' too. */

@@ -1,6 +1,7 @@
 import type { Notebook, Undo } from '@/db/notebook';
 import type { BlockField, Severity } from './blocks';
 import { reviseEdits, type StoredEdit } from './edit-store';
+import { quoteMarks, type QuotedNote } from './quoted-notes';
 import { keepsOldLine } from './staleness';
 
 /** An edit made in full view of the record as `entry` shows it. */
@@ -14,6 +15,11 @@ export function saveEdit(notebook: Notebook, shown: BlockField, value: string): 
   return reviseEdits(notebook, [shown], (stored, entry, at) =>
     stored && mended ? { ...stored, value } : freshEdit(value, entry, at),
   );
+}
+
+/** Makes an edit rest on these notes too, so that it is outdated once one is corrected or deleted. */
+export function restOnNotes(notebook: Notebook, shown: BlockField, notes: readonly QuotedNote[]): Promise<void> {
+  return reviseEdits(notebook, [shown], (stored) => stored && { ...stored, source: stored.source + quoteMarks(notes) });
 }
 
 export function chooseSeverity(notebook: Notebook, shown: BlockField, severity: Severity): Promise<void> {

@@ -7,7 +7,7 @@ import { readRecentEvents } from '@/notes/note-queries';
 import { isolate } from '@/text/direction';
 import { InputError } from '@/text/input-error';
 import { handoverBlocks } from './blocks';
-import { saveEdit } from './edits';
+import { restOnNotes, saveEdit } from './edits';
 import { readBlockRows } from './handover-queries';
 
 /** The event notes that a summary doesn't hold yet, each under its time. */
@@ -39,7 +39,9 @@ export async function insertEventNotes(
     const missing = missingEvents(summary.value, events, words);
     const text = [summary.value.trimEnd(), ...missing].filter(Boolean).join('\n');
     if (isTooLong(text)) throw new InputError({ text: 'tooLong' });
-    if (missing.length > 0) await saveEdit(notebook, summary, text);
+    if (missing.length === 0) continue;
+    await saveEdit(notebook, summary, text);
+    await restOnNotes(notebook, summary, events);
     inserted += missing.length;
   }
   return inserted;

@@ -1,11 +1,12 @@
 import { eq, inArray, ne, type SQL } from 'drizzle-orm/sql';
 import { isAmong } from '@/db/batches';
 import type { Reader } from '@/db/notebook';
-import { followUp, handover, patient } from '@/db/schema';
+import { followUp, handover, note, patient } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { rostersOf } from '@/patients/list-scope';
 import { readRosters, type RosterEntry } from '@/patients/roster';
 import { areaHandovers, type AreaHandover, type HandoverRows } from './blocks';
+import { quotedIds } from './quoted-notes';
 import { applyScope, partialFacts, type Scope } from './scope';
 
 async function readRows(
@@ -16,10 +17,13 @@ async function readRows(
   const markers = new Map(listed.map(({ id, lookalikes }) => [id, lookalikes]));
   const patients = await db.select().from(patient).where(which).orderBy(patient.roundPosition);
   const ids = db.select({ id: patient.id }).from(patient).where(which);
+  const handovers = await db.select().from(handover).where(inArray(handover.patientId, ids));
+  const quoted = handovers.flatMap(({ editedFrom }) => quotedIds(editedFrom.summary));
   return {
     patients: patients.map((row) => ({ ...row, lookalikes: markers.get(row.id) ?? [] })),
     followUps: await db.select().from(followUp).where(inArray(followUp.patientId, ids)),
-    handovers: await db.select().from(handover).where(inArray(handover.patientId, ids)),
+    handovers,
+    notes: quoted.length > 0 ? await db.select().from(note).where(isAmong(note.id, quoted)) : [],
   };
 }
 

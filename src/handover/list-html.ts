@@ -22,7 +22,8 @@ const listStyle = ({ height, margin }: PageSetup): string => `
 .list th, .list td { padding: 2pt 4pt; border-bottom: var(--rule) }
 .list td + td { border-inline-start: var(--rule) }
 .list th { background: var(--well) }
-.list .problems bdi { display: inline-block; vertical-align: top }
+.list .problems bdi { display: inline-block; max-width: calc(100% - 7pt); vertical-align: top }
+.list .medications p { padding-inline-start: 7pt; text-indent: -7pt }
 .list h2 { font-size: 9pt }
 .list .box { width: 9pt; height: 9pt; margin-top: 4pt }
 .list .severity { padding: 0 2pt; border-width: 0.75pt; font-size: 6.5pt }`;
@@ -74,7 +75,7 @@ function rowHtml(block: Block, context: ListContext): Markup {
 <td><h2><bdi>${patient.bed ?? '–'}</bdi></h2><span class="box"></span></td>
 <td><h2><bdi>${patient.name}</bdi></h2>${fields(blockFacts(block, { words, now }))}${safetyLine(patient, words)}</td>
 <td>${flags}<b><bdi>${patient.diagnosis}</bdi></b><div class="problems">${fields(filledLines(sectionText(patient, 'problems', words)))}</div></td>
-${columns.map((column) => markup`<td>${columnLines(column, block, context)}</td>`)}
+${columns.map((column) => markup`<td class="${column}">${columnLines(column, block, context)}</td>`)}
 <td class="tasks">${paragraphs(entries.actionList.generated, words)}</td>
 </tr>`;
 }
@@ -85,7 +86,7 @@ export function listHtml(areas: readonly AreaHandover[], context: ListContext): 
   const { title, patient, problems, jobs, columns: names } = words.documents.list;
   const heads = [words.patients.details.bed, patient, problems, ...columns.map((column) => names[column]), jobs];
   // The first and last columns hold the most, and share what these leave.
-  const middleWidth = Math.floor(100 / (3 + 1.5 * columns.length));
+  const middleWidth = Math.floor(100 / (3.2 + 1.1 * columns.length));
   const body = areas.map(({ areaName, blocks, partial = [] }) => {
     const table = markup`<table class="list">
 <colgroup><col style="width: ${bedColumnWidth(blocks)}pt"><col><col span="${1 + columns.length}" style="width: ${middleWidth}%"><col></colgroup>

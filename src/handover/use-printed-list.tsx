@@ -49,7 +49,15 @@ export function usePrintedList(scopeNow: () => Scope): Record<'printList' | 'cho
       const results = columns.includes('results')
         ? await notebook.read((reader) => readLatestResults(reader, ids))
         : [];
-      await sharePdf(ports, 'patient-list', words, (context) => listHtml(areas, { ...context, columns, results }));
+      // Upright, a second added column would break drugs' names.
+      const landscape = columns.length > 1;
+      await sharePdf(
+        ports,
+        'patient-list',
+        words,
+        (context) => listHtml(areas, { ...context, columns, results }),
+        landscape,
+      );
     });
 
   async function chooseColumns(): Promise<void> {

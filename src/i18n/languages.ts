@@ -1,15 +1,23 @@
 import { ar } from './ar';
 import { en } from './en';
+import type { Words } from './words';
 
-export const DICTIONARIES = { en, ar };
+/** Getters, so that start-up builds only the dictionary that it shows. */
+export const DICTIONARIES = {
+  get en(): Words {
+    return en;
+  },
+  get ar(): Words {
+    return ar;
+  },
+};
 
 export type Language = keyof typeof DICTIONARIES;
 
 /** What a switch offers: each language under its own name. */
-export const LANGUAGE_OPTIONS = (Object.keys(DICTIONARIES) as Language[]).map((value) => ({
-  value,
-  label: DICTIONARIES[value].ownName,
-}));
+export function languageOptions(): { value: Language; label: string }[] {
+  return (Object.keys(DICTIONARIES) as Language[]).map((value) => ({ value, label: DICTIONARIES[value].ownName }));
+}
 
 /** The first of a user's languages that has a dictionary. It takes codes or whole tags: `ar` or `ar-EG`. */
 export function bestLanguage(preferred: readonly string[]): Language {

@@ -71,8 +71,12 @@ export async function writeRecords(
   { backup, preview, choices }: SettledImport,
   report: ReportProgress,
 ): Promise<ImportResult> {
-  const { patients, skipped, chosenRecords } = preview;
-  const matches = await readFileMatches(writer, [...patients.map(({ theirs }) => theirs), ...skipped], chosenRecords);
+  const { patients, skipped, later, chosenRecords } = preview;
+  const matches = await readFileMatches(
+    writer,
+    [...patients.map(({ theirs }) => theirs), ...skipped, ...later],
+    chosenRecords,
+  );
   if (matches.some((match, index) => match?.id !== patients[index]?.match?.id)) throw new OutdatedPreview();
 
   const restoring =

@@ -4,12 +4,17 @@ import { byTable, type BackupLine } from '@/backup-file/rows';
 import { pagesOf, patientsOnly } from '@/backup-file/snapshot';
 import { insertRows } from '@/db/batches';
 import { forgetDeleted } from '@/db/deletion';
-import type { Notebook, Reader, Undo } from '@/db/notebook';
+import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { idAlias, patient } from '@/db/schema';
+import { lostText } from '@/earlier-versions/lost-text';
+import { keepLostTexts } from '@/earlier-versions/version-queries';
 import { birthsDiffer, mrnsDiffer, type Identity } from '@/patients/identity';
-import { removePatients, storePatients } from '@/patients/patient-row';
+import { removePatients, revisePatient, storePatients } from '@/patients/patient-row';
 import type { PatientSummary } from '@/patients/roster';
+import { readEntry } from '@/results/entry/entry';
+import { resultText } from '@/results/latest';
 import { BACKUP_TABLES, TABLES } from '@/tables';
+import type { PlainPatient } from '@/tables/patient-table';
 import { InputError } from '@/text/input-error';
 import { writeRecords, type SettledImport } from './apply-import';
 import { previewImport } from './preview-import';
@@ -59,6 +64,17 @@ export async function previewJoin(notebook: Notebook, one: PatientSummary, other
   };
 }
 
+/** A record has room for one half-typed entry, so a second becomes an earlier version. */
+async function keepUnsavedResults(writer: Writer, id: string, records: readonly PlainPatient[]): Promise<void> {
+  const [first, second] = records.filter(({ resultsDraft }) => resultsDraft);
+  if (first) await revisePatient(writer, id, () => ({ resultsDraft: first.resultsDraft }));
+  if (!second) return;
+  const { filled, text } = readEntry(second.resultsDraft);
+  const typed = [...filled.filter(({ value }) => value).map(resultText), text].join('\n').trim();
+  const lost = { field: 'investigations', text: typed, editedAt: second.editTimes.resultsDraft };
+  await keepLostTexts(writer, lostText({ patientId: id, ownerId: id }, lost));
+}
+
 export function joinRecords(notebook: Notebook, joining: Joining, choices: ImportChoices): Promise<Undo> {
   const { keptId, goingId, lines } = joining;
   return notebook.write(async (writer) => {
@@ -72,6 +88,7 @@ export function joinRecords(notebook: Notebook, joining: Joining, choices: Impor
     // It goes first, so that its rows keep their ids and colleagues' copies of them still match.
     await removePatients(writer, eq(patient.id, goingId));
     await writeRecords(writer, { ...joining, choices }, () => undefined);
+    await keepUnsavedResults(writer, keptId, before.patient);
     const joined = await readRecord(writer, keptId);
 
     return () =>

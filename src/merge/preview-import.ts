@@ -42,7 +42,7 @@ async function readIncoming(
     reader,
     matches.filter((match) => match !== null),
   );
-  const { wasDeleted } = await recallIds(reader, patients.map(idOf));
+  const { wasDeleted, aliases } = await recallIds(reader, patients.map(idOf));
   const taken = await reader.db
     .select({ id: patient.id })
     .from(patient)
@@ -50,16 +50,18 @@ async function readIncoming(
   return patients.map((theirs, index) => {
     const match = comparisons.get(matches[index]?.id ?? '') ?? null;
     const deleted = match?.by !== 'id' && !chosen.has(theirs.id) && wasDeleted(theirs.id);
-    return { theirs, match, deleted, idTaken: taken.some(({ id }) => id === theirs.id) };
+    const joined = deleted && !match && comparisons.has(aliases.get(theirs.id) ?? '');
+    return { theirs, match, deleted, joined, idTaken: taken.some(({ id }) => id === theirs.id) };
   });
 }
 
-/** Reads the whole file, so that damage anywhere in it shows now, and writes nothing. */
+/** Reads the whole file, so that damage anywhere in it shows now, and writes nothing. `only` is an earlier preview's `later`. */
 export async function previewImport(
   notebook: Notebook,
   backup: OpenBackup,
   report: ReportProgress,
   chosenRecords: ChosenRecords = new Map(),
+  only?: readonly PatientOutline[],
 ): Promise<Preview> {
   // Matched patients take a second reading, and a notebook with no patients can't have any.
   const firstShare = (await notebook.read(({ db }) => db.$count(patient))) > 0 ? 0.3 : 1;
@@ -74,15 +76,16 @@ export async function previewImport(
 
   return notebook.read(async (reader) => {
     const { kind } = backup.header;
-    const everyone = await readIncoming(reader, outlines, chosenRecords);
+    const everyone = await readIncoming(reader, only ?? outlines, chosenRecords);
     const isSkipped = ({ theirs, match }: IncomingPatient): boolean =>
       kind === 'share' && !match && theirs.status === 'discharged';
-    const patients = everyone.filter((each) => !isSkipped(each));
+    const patients = everyone.filter((each) => !isSkipped(each) && !each.joined);
     const known = { stored: await readAreas(reader), ...(await recallIds(reader, areas.map(idOf))) };
     const preview = {
       ...{ kind, counts, patients, chosenRecords, templates },
       areas: suggestAreas(kind, areas, patients, known),
       skipped: everyone.filter(isSkipped).map(({ theirs }) => theirs),
+      later: everyone.filter((each) => each.joined && !isSkipped(each)).map(({ theirs }) => theirs),
       deletedTemplates: (await readDeleted(reader, templates.map(idOf))).size,
     };
     if (patients.some(({ match }) => match)) {

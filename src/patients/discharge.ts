@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, type SQL } from 'drizzle-orm/sql';
+import { and, eq, type SQL, sql } from 'drizzle-orm/sql';
 import type { Notebook, Reader, Undo, Writer } from '@/db/notebook';
 import { followUp, patient } from '@/db/schema';
 import { closeFollowUps, liftClosures } from './closures';
@@ -57,8 +57,13 @@ export function readDischarged(reader: Reader, which?: SQL): Promise<FoundPatien
   return readFoundPatients(reader, and(eq(patient.status, 'discharged'), which));
 }
 
+/** The discharged patients who have this MRN, leading zeros aside. */
+export async function readFormerHolders(reader: Reader, mrn: string | null): Promise<FoundPatient[]> {
+  const key = mrnKeyOf(mrn);
+  return key ? readDischarged(reader, sql`ltrim(${patient.mrnKey}, '0') = ltrim(${key}, '0')`) : [];
+}
+
 /** The discharged patients whom a new patient with this MRN may be. */
 export async function readReturning(reader: Reader, mrn: string | null): Promise<FoundPatient[]> {
-  const key = mrnKeyOf(mrn);
-  return key && !(await isMrnTaken(reader, mrn)) ? readDischarged(reader, eq(patient.mrnKey, key)) : [];
+  return (await isMrnTaken(reader, mrn)) ? [] : readFormerHolders(reader, mrn);
 }

@@ -2,6 +2,7 @@ import type { Notebook } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
 import { fingerprint } from '@/text/fingerprint';
 import { fold } from '@/text/fold';
+import { InputError } from '@/text/input-error';
 import { accept, optionalDate, optionalText } from '@/text/input-rules';
 import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
@@ -33,7 +34,13 @@ export async function setLabels(notebook: Notebook, id: string, labels: readonly
 
 export function setExpectedDischarge(notebook: Notebook, id: string, date: string | null): Promise<void> {
   return notebook.write(
-    (writer) => revisePatient(writer, id, () => ({ expectedDischargeOn: accept(optionalDate(), date) })),
+    (writer) =>
+      revisePatient(writer, id, ({ admittedOn }) => {
+        const expectedDischargeOn = accept(optionalDate(), date);
+        // It is shown without its year, so a slip in that would look like a date to come.
+        if (date && admittedOn && date < admittedOn) throw new InputError({ text: 'beforeAdmission' });
+        return { expectedDischargeOn };
+      }),
     ['roster', `record:${id}`],
   );
 }

@@ -3,14 +3,16 @@ import type { Notebook, Writer } from '@/db/notebook';
 import type { Patient } from '@/db/schema';
 import { PATIENT_TABLES, patientTableOf } from '@/tables';
 import { TEXT_FIELDS } from '@/tables/patient-fields';
+import { accept, optionalText } from '@/text/input-rules';
+import { LIMITS } from '@/text/limits';
 import { isBlank } from '@/text/typed-text';
 import { liftClosures } from './closures';
 import { acceptDetails } from './details';
 import { nextRoundPosition, readPatient, requireFreeMrn, revisePatient } from './patient-row';
-import { withLinesAdded } from './record';
 
+/** Allergies that are given are the whole text, as it holds for the new stay. */
 export type Readmission = Pick<Patient, 'areaId'> &
-  Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis' | 'allergies'>>;
+  Partial<Pick<Patient, 'bed' | 'admittedOn' | 'mrn' | 'diagnosis' | 'allergies' | 'dob' | 'sex'>>;
 
 /** Deletes the rows that belong to a stay which has ended. */
 export async function clearStayRows(writer: Writer, patientIds: readonly string[]): Promise<void> {
@@ -27,14 +29,18 @@ export async function clearStayRows(writer: Writer, patientIds: readonly string[
 export async function markReadmitted(writer: Writer, id: string, typed: Readmission): Promise<void> {
   await revisePatient(writer, id, async (before) => {
     const stay = { ...before, ageYears: null, bed: null, admittedOn: null, ...typed };
-    const { areaId, bed, admittedOn, mrn, diagnosis } = acceptDetails(stay, writer.now);
+    const { areaId, bed, admittedOn, mrn, diagnosis, dob, sex } = acceptDetails(stay, writer.now);
     await requireFreeMrn(writer, mrn, id);
+    const allergies = accept(optionalText(LIMITS.longText), typed.allergies);
+    const stated = allergies ? { allergies } : {};
     return {
       areaId,
       bed,
       admittedOn,
       mrn,
       diagnosis,
+      sex,
+      ...(dob && { dob, ageYears: null, infantAge: null }),
       status: 'active',
       dischargedAt: null,
       roundPosition: await nextRoundPosition(writer, areaId),
@@ -46,8 +52,8 @@ export async function markReadmitted(writer: Writer, id: string, typed: Readmiss
       unstableReason: null,
       followFlag: false,
       followReason: null,
-      ...(typed.allergies?.trim() && withLinesAdded(before, 'allergies', typed.allergies.trim())),
-      carriedOver: TEXT_FIELDS.filter((field) => !isBlank(before[field])),
+      ...stated,
+      carriedOver: TEXT_FIELDS.filter((field) => !isBlank(before[field]) && !(field in stated)),
     };
   });
   await liftClosures(writer, [id], 'readmission');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { LANGUAGE_OPTIONS } from '@/i18n/languages';
+import { languageOptions } from '@/i18n/languages';
 import { useLanguage, useWords } from '@/i18n/use-words';
 import { usePorts } from '@/ports/use-ports';
 import { Choices } from '@/ui/forms/Choices';
@@ -11,7 +11,7 @@ export function LanguageSwitch(): ReactNode {
   return (
     <Choices
       label={useWords().settings.language.label}
-      options={LANGUAGE_OPTIONS}
+      options={languageOptions()}
       value={useLanguage()!}
       onChange={(language) => changeDisplay(keyStore, { language })}
     />

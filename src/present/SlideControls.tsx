@@ -10,8 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotebook } from '@/db/use-notebook';
 import { askNewFollowUp } from '@/follow-ups/follow-up-actions';
 import { useWords } from '@/i18n/use-words';
+import type { PatientFilter } from '@/patients/list-scope';
 import type { RosterEntry } from '@/patients/roster';
 import { IconButton } from '@/ui/Button';
+import { withParams } from '@/ui/navigation';
 import { ScreenFooter } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
@@ -22,13 +24,14 @@ interface Props {
   rail: boolean;
   /** The area, and any filter. */
   scope: string;
+  filter: PatientFilter;
   order: readonly string[];
   patient: RosterEntry;
   onTurn(id: string): void;
   onClose(): void;
 }
 
-export function SlideControls({ rail, scope, order, patient, onTurn, onClose }: Props): ReactNode {
+export function SlideControls({ rail, scope, filter, order, patient, onTurn, onClose }: Props): ReactNode {
   const { common, patients, present, followUps } = useWords();
   const notebook = useNotebook();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 8);
@@ -51,7 +54,11 @@ export function SlideControls({ rail, scope, order, patient, onTurn, onClose }: 
         </Text>
       </View>
       <IconButton icon={X} label={common.close} onPress={onClose} />
-      <IconButton icon={BookOpen} label={present.openRecord} onPress={() => router.push(`/patient/${patient.id}`)} />
+      <IconButton
+        icon={BookOpen}
+        label={present.openRecord}
+        onPress={() => router.push(withParams(`/patient/${patient.id}`, filter))}
+      />
       <IconButton
         icon={ListPlus}
         label={followUps.newLabel}

@@ -56,6 +56,7 @@ export function Slides({ rosters, areaId, filter, firstId, onClose }: Props): Re
       <SlideControls
         rail={rail}
         scope={joinFields([areaName, ...describeFilter(filter, [current], words)], words.direction)}
+        filter={filter}
         order={order}
         patient={current}
         onTurn={turnTo}

@@ -24,8 +24,8 @@ export function LatestResults({ patient, results, variant }: Props): ReactNode {
       </Text>
       <Text
         variant={variant}
-        weight={set.earlierStay ? 'regular' : 'strong'}
-        tone={set.earlierStay ? 'soft' : 'ink'}
+        weight={set.caveat ? 'regular' : 'strong'}
+        tone={set.caveat ? 'soft' : 'ink'}
         className="max-w-full"
       >
         {joinFields(set.results.map(unbroken), words.direction)}

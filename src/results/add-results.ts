@@ -1,3 +1,4 @@
+import { and, eq, gt } from 'drizzle-orm/sql';
 import { insertRows } from '@/db/batches';
 import { deleteOwnRows } from '@/db/deletion';
 import type { Writer } from '@/db/notebook';
@@ -6,6 +7,7 @@ import type { Words } from '@/i18n/words';
 import { readPatient } from '@/patients/patient-row';
 import { appendLines } from '@/patients/record';
 import { isolate } from '@/text/direction';
+import { lastCredibleTime } from './latest';
 import type { ResultPiece, TypedResult } from './parse-results';
 
 /** What is no result, as a dated line for the Investigations text. Empty if there is none. */
@@ -26,6 +28,7 @@ export function newResultRows(
   const common = {
     patientId: owner.id,
     takenAt,
+    dateInDoubt: false,
     stayId: owner.stays.current[0]!,
     createdAt: at,
     updatedAt: at,
@@ -51,6 +54,12 @@ export async function storeResults(
     pieces.filter((piece) => piece.kind === 'result'),
     takenAt,
   );
+  // Unmarked, they would pass for the latest once their date came round.
+  const ahead = and(eq(result.dateInDoubt, false), gt(result.takenAt, lastCredibleTime(writer.now)));
+  await writer.db
+    .update(result)
+    .set({ dateInDoubt: true })
+    .where(and(eq(result.patientId, patientId), ahead));
   await insertRows(writer, result, rows);
   const line = keptLine(pieces, takenAt, words);
   const removeLine = line ? await appendLines(writer, owner, 'investigations', line) : undefined;

@@ -28,7 +28,7 @@ async function changeResult(writer: Writer, before: Result, changes: Partial<Res
   const history = historyAfter<Result>(resultTable.fields, before, changes, await editorOf(writer));
   await writer.db
     .update(result)
-    .set({ ...changes, ...history, updatedAt: writer.at })
+    .set({ ...changes, ...history, ...(changes.takenAt && { dateInDoubt: false }), updatedAt: writer.at })
     .where(eq(result.id, before.id));
 }
 

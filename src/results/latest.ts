@@ -2,45 +2,53 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Patient, Result } from '@/db/schema';
 import type { Words } from '@/i18n/words';
 import { directionOf, joinFields } from '@/text/direction';
-import { resultKey } from './parse-results';
 
-export type ShownResult = Pick<Result, 'id' | 'patientId' | 'label' | 'value' | 'takenAt' | 'position' | 'stayId'>;
+export type ShownResult = Pick<
+  Result,
+  'id' | 'patientId' | 'label' | 'value' | 'takenAt' | 'position' | 'stayId' | 'dateInDoubt'
+>;
 
 /** The results that were taken together. */
 export interface ResultSet {
   takenAt: string;
-  earlierStay: boolean;
+  /** Why they aren't to be taken for recent ones. */
+  caveat: 'earlierStay' | 'dateInDoubt' | null;
   results: ShownResult[];
 }
 
 type Owner = Pick<Patient, 'stays'>;
+
+/** Labels that differ only in case or spacing are one row. */
+export const resultKey = (label: string): string => label.toLowerCase().replace(/\s/g, '');
 
 /** A time past this came from a wrong clock. A colleague's clock may be a little ahead. */
 export function lastCredibleTime(now: Date): string {
   return new Date(now.getTime() + millisecondsInHour).toISOString();
 }
 
-export function isOfEarlierStay({ stayId }: ShownResult, { stays }: Owner): boolean {
-  return stayId !== null && stays.past.includes(stayId);
+function caveatOf({ stayId, dateInDoubt }: ShownResult, { stays }: Owner): ResultSet['caveat'] {
+  if (stayId !== null && stays.past.includes(stayId)) return 'earlierStay';
+  return dateInDoubt ? 'dateInDoubt' : null;
 }
 
-/** Newest first, each in the order in which it was typed. */
+/** Newest first, and those whose date is in doubt last. Each is in the order in which it was typed. */
 export function resultSets(results: readonly ShownResult[], owner: Owner): ResultSet[] {
   const sets: ResultSet[] = [];
   const newer = (a: ShownResult, b: ShownResult): number =>
-    Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt);
+    Number(!b.dateInDoubt) - Number(!a.dateInDoubt) || Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt);
   for (const each of [...results].sort((a, b) => newer(a, b) || a.position - b.position)) {
-    const [last, earlierStay] = [sets.at(-1), isOfEarlierStay(each, owner)];
-    if (last?.takenAt === each.takenAt && last.earlierStay === earlierStay) last.results.push(each);
-    else sets.push({ takenAt: each.takenAt, earlierStay, results: [each] });
+    const [last, caveat] = [sets.at(-1), caveatOf(each, owner)];
+    if (last?.takenAt === each.takenAt && last.caveat === caveat) last.results.push(each);
+    else sets.push({ takenAt: each.takenAt, caveat, results: [each] });
   }
   return sets;
 }
 
-/** For each label, the last taken. One that is dated in the future counts only where the label has no other. */
+/** For each label, the last taken. One that is or was dated in the future counts only where the label has no other. */
 export function latestSets(results: readonly ShownResult[], owner: Owner, now: Date): ResultSet[] {
   const horizon = lastCredibleTime(now);
-  const rankOf = ({ takenAt }: ShownResult): string => `${Number(takenAt <= horizon)}${takenAt}`;
+  const rankOf = ({ takenAt, dateInDoubt }: ShownResult): string =>
+    `${Number(!dateInDoubt && takenAt <= horizon)}${takenAt}`;
   const best = new Map<string, string>();
   for (const each of results) {
     const key = resultKey(each.label);
@@ -78,7 +86,7 @@ export function tableRows(latest: readonly ResultSet[]): (ShownResult & { set: R
 
 /** When a set was taken, and whether that was in an earlier stay. `when` words the time. */
 export function setHeading(set: ResultSet, when: (takenAt: string) => string, words: Words): string {
-  return set.earlierStay ? `${when(set.takenAt)} (${words.results.earlierStay})` : when(set.takenAt);
+  return set.caveat ? `${when(set.takenAt)} (${words.results[set.caveat]})` : when(set.takenAt);
 }
 
 /** "8 Jan 2027, 06:00: Hb 84 · Plt 76". */

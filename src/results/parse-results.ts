@@ -1,6 +1,7 @@
 import { westernDigits } from '@/text/fold';
 import { LIMITS } from '@/text/limits';
 import { isBlank, withoutDictationMark } from '@/text/typed-text';
+import { resultKey } from './latest';
 import {
   isBound,
   isLabelWord,
@@ -43,9 +44,6 @@ const isColon = (text: string): boolean => text === ':' || text === '=';
 const isBracket = (text: string): boolean => /^[([].*[)\]]$/.test(text);
 const fits = ({ label, value }: TypedResult): boolean =>
   label.length <= LIMITS.resultLabel && value.length <= LIMITS.resultValue;
-
-/** Two labels are one row if their keys are the same. */
-export const resultKey = (label: string): string => label.toLowerCase().replace(/\s/g, '');
 
 /** Reads one line from the start, a label and its value at a time. */
 class LineReader {

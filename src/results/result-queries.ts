@@ -2,17 +2,16 @@ import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm/sql';
 import { isAmong } from '@/db/batches';
 import type { Reader } from '@/db/notebook';
 import { result } from '@/db/schema';
-import { lastCredibleTime, type ShownResult } from './latest';
-import { resultKey } from './parse-results';
+import { lastCredibleTime, resultKey, type ShownResult } from './latest';
 
 function readResults({ db }: Reader, which: SQL | undefined): Promise<ShownResult[]> {
-  const { id, patientId, label, value, takenAt, position, stayId } = result;
-  return db.select({ id, patientId, label, value, takenAt, position, stayId }).from(result).where(which);
+  const { id, patientId, label, value, takenAt, position, stayId, dateInDoubt } = result;
+  return db.select({ id, patientId, label, value, takenAt, position, stayId, dateInDoubt }).from(result).where(which);
 }
 
 /** Reads only the index, however long the stay. */
 const isLatestAmong = (owners: SQL, now: Date): SQL => sql`(patientId, label, takenAt) IN (
-  SELECT patientId, label, coalesce(max(takenAt) FILTER (WHERE takenAt <= ${lastCredibleTime(now)}), max(takenAt))
+  SELECT patientId, label, coalesce(max(takenAt) FILTER (WHERE NOT dateInDoubt AND takenAt <= ${lastCredibleTime(now)}), max(takenAt))
   FROM result WHERE ${owners} GROUP BY patientId, label)`;
 
 /** All that `latestSets` needs of these patients' results. */
@@ -30,10 +29,11 @@ export function readTableResults(
 ): Promise<ShownResult[]> {
   const own = eq(result.patientId, patientId);
   const lastTimes = reader.db
-    .selectDistinct({ takenAt: result.takenAt })
+    .select({ takenAt: result.takenAt })
     .from(result)
     .where(own)
-    .orderBy(desc(result.takenAt))
+    .groupBy(result.dateInDoubt, result.takenAt)
+    .orderBy(result.dateInDoubt, desc(result.takenAt))
     .limit(columns + 1);
   return readResults(reader, or(and(own, inArray(result.takenAt, lastTimes)), isLatestAmong(own, reader.now)));
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AddFollowUpButton } from '@/follow-ups/AddFollowUpButton';
 import { useWords } from '@/i18n/use-words';
 import { NewNoteButton } from '@/notes/NewNoteButton';
+import type { PatientFilter } from '@/patients/list-scope';
 import type { RosterEntry } from '@/patients/roster';
 import { useTick } from '@/patients/use-seen';
 import { Button, IconButton } from '@/ui/Button';
@@ -23,6 +24,7 @@ import type { PageSpot } from './round-start';
 
 interface Props {
   current: RosterEntry;
+  round: PatientFilter & { areaId: string };
   areaName: string;
   entries: ReadonlyMap<string, RosterEntry>;
   order: readonly string[];
@@ -39,6 +41,7 @@ interface Props {
 
 export function PatientPager({
   current,
+  round,
   areaName,
   entries,
   order,
@@ -76,7 +79,7 @@ export function PatientPager({
 
   return (
     <>
-      <PageBar patient={current} onBack={onClose} onDeleted={onDeleted}>
+      <PageBar patient={current} round={round} onBack={onClose} onDeleted={onDeleted}>
         <IconButton
           repeatable
           look="quiet"
@@ -108,7 +111,6 @@ export function PatientPager({
         ids={order}
         currentId={currentId}
         onTurn={onTurn}
-
         width={width}
         renderPage={(id, shown) => (
           <PatientPage

@@ -4,11 +4,11 @@ import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { DischargedPage } from './discharged/DischargedPage';
 import { useRecord } from './page/use-page-content';
-import type { PageSpot } from './round-start';
+import type { RoundStart } from './round-start';
 import { RoundScreen } from './RoundScreen';
 
 /** A patient who was opened by name, as from Search. The page follows them to another area, and out of hospital. */
-export function PatientScreen({ patientId: firstId, ...spot }: PageSpot & { patientId: string }): ReactNode {
+export function PatientScreen({ patientId: firstId, ...spot }: RoundStart): ReactNode {
   const [patientId, setPatientId] = useState(firstId);
   const page = useRecord(patientId);
   const rosters = useRosters();

@@ -6,7 +6,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useWords } from '@/i18n/use-words';
-import { rostersOf } from '@/patients/list-scope';
+import { ALL_AREAS, rostersOf } from '@/patients/list-scope';
 import type { Roster, RosterEntry } from '@/patients/roster';
 import { listingOf, placeAt, type RoundPlace } from '@/patients/round-place';
 import { useRoundPlace } from '@/patients/use-round-place';
@@ -111,6 +111,11 @@ export function RoundPanes({ rosters, seenIds, areaId, start, byName }: PanesPro
           {current ? (
             <PatientPager
               current={current}
+              round={{
+                areaId: areaId === ALL_AREAS ? areaId : current.areaId,
+                label: opened?.label,
+                leavingBy: opened?.leavingBy,
+              }}
               spot={opened?.patientId === current.id ? opened : undefined}
               areaName={rostersOf(rosters, current.areaId)[0]!.area.name}
               entries={listing.active}

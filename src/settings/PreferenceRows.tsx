@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import type { Settings } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
 import { useLanguageChoice, type LanguageChoice } from '@/i18n/LanguageRoot';
-import { LANGUAGE_OPTIONS } from '@/i18n/languages';
+import { languageOptions } from '@/i18n/languages';
 import { useWords } from '@/i18n/use-words';
 import { setSeenResetTime } from '@/patients/seen';
 import { usePorts } from '@/ports/use-ports';
@@ -60,7 +60,7 @@ function LanguageRow(): ReactNode {
   const { label, system } = useWords().settings.language;
   const { keyStore } = usePorts();
   const { choice } = useLanguageChoice();
-  const options: Option<LanguageChoice>[] = [{ value: 'system', label: system }, ...LANGUAGE_OPTIONS];
+  const options: Option<LanguageChoice>[] = [{ value: 'system', label: system }, ...languageOptions()];
 
   async function chooseLanguage(): Promise<void> {
     const language = await choose({ title: label, options, selected: choice });

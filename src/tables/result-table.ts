@@ -13,6 +13,7 @@ export const resultTable: PatientTableDeclaration<Result> = {
     label: filled(LIMITS.resultLabel),
     value: filled(LIMITS.resultValue),
     takenAt: time,
+    dateInDoubt: z._default(z.boolean(), false),
     position: z._default(z.int(), 0),
     stayId: orNull(text),
     createdAt: timeOrOldest,
@@ -22,6 +23,10 @@ export const resultTable: PatientTableDeclaration<Result> = {
   shared: true,
   onReadmission: 'keep',
   fields: { label: field('value', 'label'), value: field('text', 'value'), takenAt: field('value', 'takenAt') },
+  fit: (merged, sides) => ({
+    ...merged,
+    dateInDoubt: Object.values(sides).some(({ takenAt, dateInDoubt }) => dateInDoubt && takenAt === merged.takenAt),
+  }),
   likeness: ['takenAt', 'label', 'value'],
   gist: ({ label, value }) => `${label} ${value}`,
 };

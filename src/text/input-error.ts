@@ -4,6 +4,7 @@ export type InputProblem =
   | 'notADate'
   | 'inTheFuture'
   | 'beforeBirth'
+  | 'beforeAdmission'
   | 'notAnAge'
   | 'ageDisagrees'
   | 'mrnTaken'

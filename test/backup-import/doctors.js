@@ -47,6 +47,7 @@ export async function receive(
     undeleteTemplates,
     undeletedAreaIds = [],
     chosen,
+    only,
     answer,
     tick = [],
     decide,
@@ -54,7 +55,7 @@ export async function receive(
   } = {},
 ) {
   const backup = await openBackup(ports.crypto.subtle, file, passphrase);
-  const preview = await previewImport(notebook, backup, () => {}, chosen);
+  const preview = await previewImport(notebook, backup, () => {}, chosen, only);
   const areas = new Map(preview.areas.map(({ row }) => [row.id, area]));
   const answerTo = (clash, given = choice[clash.field] ?? answer) => [
     clash.key,

@@ -12,6 +12,8 @@ import { markExchanged } from '@/patients/patient-row';
 import { readmitPatient } from '@/patients/readmit';
 import { raiseFlag } from '@/patients/record';
 import { setSeen } from '@/patients/seen';
+import { keepEntry } from '@/results/entry/entry';
+import { differingLines } from '@/text/line-diff';
 import { addFollowUp, readOpenFollowUps } from '../support/follow-ups';
 import { colleagues, doctors } from './doctors';
 
@@ -255,3 +257,52 @@ describe('joining two records', () => {
     [{ mrn: '001', dob: '1960-01-01' }, { mrn: '1' }, null],
   ])('%j and %j: refused for %s', (one, other, refusal) => expect(joinRefusal(one, other)).toBe(refusal));
 });
+
+describe('after a join', () => {
+  async function joinedByAna(prepare) {
+    const [ana, ben] = await colleagues([{ name: 'David Cole', mrn: '7' }, 'Unknown male']);
+    await prepare?.(ana);
+    const records = await ana.listed();
+    const joining = await previewJoin(ana.notebook, ...records);
+    await joinRecords(
+      ana.notebook,
+      joining,
+      withChoice(NO_CHOICES, joining.preview.patients, (each) => answeringAll(each, 'mine')),
+    );
+    return [ana, ben, ...ana.ids];
+  }
+
+  test('a colleague’s work on the record that went reaches the one that stayed', async () => {
+    const [ana, ben, david, unknown] = await joinedByAna();
+    await ben.note(david, 'Family here');
+    await ben.note(unknown, 'GCS 8');
+    await raiseFlag(ben.notebook, unknown, 'unstable', 'Drowsy');
+    const sent = await ben.share();
+    const { patients, later } = await ana.preview(sent);
+    expect([patients.map(({ theirs }) => theirs.id), later.map(({ id }) => id)]).toEqual([[david], [unknown]]);
+
+    await ana.receive(sent);
+    await ana.receive(sent, { only: later, way: 'merge' });
+    expect(await ana.listed()).toMatchObject([{ name: 'David Cole', unstableReason: 'Drowsy' }]);
+    expect(await ana.column('note', 'patientId')).toEqual([david, david]);
+  });
+
+  test('both records’ unsaved results are still there', async () => {
+    const [ana] = await joinedByAna(async ({ notebook, ids }) => {
+      await keepEntry(notebook, ids[0], 'Hb 84');
+      await keepEntry(notebook, ids[1], 'Lactate 6.2');
+    });
+    expect(await ana.column('patient', 'resultsDraft')).toEqual(['Hb 84']);
+    expect(await ana.column('earlierVersion', 'text')).toContain('Lactate 6.2');
+  });
+});
+
+test.each([
+  [
+    'Stop:\naspirin\nStart:\nstatin\nwarfarin',
+    'Stop:\naspirin\nwarfarin\nStart:\nstatin',
+    ['Start: warfarin', 'Stop: warfarin'],
+  ],
+  ['Statin\nParacetamol', 'Statin', ['Paracetamol', '']],
+  ['AF\nCKD', 'CKD\nAF', null],
+])('a clash of %j with %j shows %j', (mine, theirs, shown) => expect(differingLines(mine, theirs)).toEqual(shown));

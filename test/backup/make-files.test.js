@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { addArea } from '@/areas/area-queries';
 import { readHeader } from '@/backup-file/read-backup';
 import { fieldsOf } from '@/backup-file/rows';
-import { isBackupDue } from '@/backup/create/backup-due';
+import { forgetFutureBackup, isBackupDue } from '@/backup/create/backup-due';
 import { makeFullBackup, makeShareFile } from '@/backup/create/make-files';
 import { newOneTimePassphrase } from '@/backup/create/one-time-passphrase';
 import { isLongEnough } from '@/backup/create/passphrase';
@@ -196,5 +196,8 @@ test('a backup made with the clock ahead does not silence the reminder', async (
   const { ports, notebook } = await wardOf(['Sam']);
   await changeSettings(notebook, { lastBackupAt: '2028-01-07T14:00:00.000Z' });
   ports.clock.advance(8 * DAY_MS);
+  expect(await notebook.read(isBackupDue)).toBe(true);
+  await forgetFutureBackup(notebook);
+  ports.clock.set('2028-01-08T09:00');
   expect(await notebook.read(isBackupDue)).toBe(true);
 });

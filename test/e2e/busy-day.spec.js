@@ -163,3 +163,20 @@ test('a tablet’s page shows history, notes, medications and results at once @t
   for (const id of ['field-pmh', 'new-lines', 'field-medications', 'results-table'])
     await expect(app.id(id).first()).toBeInViewport({ ratio: 0.6 });
 });
+
+test('a filter follows into Present, Export and Share patients', async ({ app }) => {
+  await app.load('demo');
+  await app.id('all-patients').tap();
+  await app.role('checkbox', 'Weekend').tap();
+  await app.button('List options').tap();
+  await app.button('Share patients').tap();
+  await expect(app.id('share-make')).toHaveText('Share 6 patients');
+  await app.button('Back').tap();
+  await app.openPatient('Margaret');
+  await app.button('Export').tap();
+  await expect(app.id('export-next')).toContainText('Priya');
+  await app.button('Back').tap();
+  await app.button('Patient options').tap();
+  await app.button('Present').tap();
+  await expect(app.id('slide-position')).toHaveText(/of 6$/);
+});

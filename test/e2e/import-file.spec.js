@@ -125,3 +125,44 @@ test('two records of one person are joined with Undo, and two people’s are ref
   await app.button('Share patients').tap();
   await expect(app.id('share-make')).toHaveText('Share 3 patients');
 });
+
+test('a colleague’s news on a record that has been joined comes in as a second step', async ({ app, browser }) => {
+  const colleague = new AppDriver(await browser.newPage());
+  async function receive() {
+    await colleague.page.goto('/');
+    const { file, words } = await shareArea(colleague, 'Ward 5');
+    await app.page.goto('/backup/import');
+    await pickFile(app, file);
+    await enterSecret(app, words.join(' '));
+    await app.id('import-confirm').tap();
+  }
+  await app.load('empty');
+  await colleague.openList('empty');
+  await colleague.addPatients({ Name: 'David Cole', MRN: '7' }, { Name: 'Unknown male' });
+  await receive();
+  await app.button('Go to Areas').tap();
+  await app.id('area-row').tap();
+  await app.openPatient('David');
+  await app.button('Patient options').tap();
+  await app.button('Join two records').tap();
+  await app.id('record-option').tap();
+  await app.id('clash-mine').tap();
+  await app.id('join-confirm').tap();
+  await expect(app.id('page-position')).toHaveText('1 of 1');
+
+  await colleague.openList();
+  await colleague.openPatient('Unknown');
+  await colleague.id('note-new').tap();
+  await colleague.id('note-body').fill('GCS 8');
+  await colleague.id('note-done').tap();
+  await colleague.id('note-card').waitFor();
+  await receive();
+  await expect(app.text('One more step')).toBeVisible();
+  await app.role('radio', 'Merge').tap();
+  await app.id('import-confirm').tap();
+  await app.button('Go to Areas').tap();
+  await app.id('area-row').tap();
+  await expect(app.id('patient-name')).toHaveText(['David Cole']);
+  await app.openPatient('David');
+  await expect(app.id('note-card')).toContainText('GCS 8');
+});

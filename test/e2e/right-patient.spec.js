@@ -151,3 +151,19 @@ test('a discharged patient’s MRN offers Readmit, and an error goes once its fi
   await expect(app.id('page-bed')).toHaveText('B7');
   await expect(app.id('field-allergies')).toContainText('Penicillin Latex');
 });
+
+test('an MRN that is added later leads to the earlier stay’s record', async ({ app }) => {
+  await app.openList('empty');
+  await app.addPatients({ Name: 'Amina Haddad', MRN: '2', Allergies: 'Nuts' }, { Name: 'Unknown female' });
+  await app.openPatient('Amina Haddad');
+  await app.button('Patient options').tap();
+  await app.button('Discharge').tap();
+  await expect(app.patientName).toHaveText('Unknown female');
+  await app.button('Patient options').tap();
+  await app.button('Edit details').tap();
+  await app.field('MRN').fill('002');
+  await app.button('Save').tap();
+  await app.button('Join two records').tap();
+  await app.id('record-option').filter({ hasText: 'Amina' }).tap();
+  await expect(app.id('import-clash').filter({ hasText: 'Allergies' })).toContainText('Nuts');
+});

@@ -75,4 +75,10 @@ test('only today’s event notes are inserted, each once and with its time', asy
   await write('Comfortable', 'round');
   expect([await insertEventNotes(notebook, ids, en), await insertEventNotes(notebook, ids, en)]).toEqual([1, 0]);
   expect((await blockOf(notebook, ids[0])).entries.summary.value).toBe('8 Jan 2027, 14:05: Rigors');
+
+  const state = async () => (await blockOf(notebook, ids[0])).entries.summary.state;
+  await write('Another event', 'event');
+  expect(await state()).toBe('edited');
+  await saveNote(notebook, { id: 'Rigors', patientId: ids[0], kind: 'event', title: null, body: 'No rigors' });
+  expect(await state()).toBe('outdated');
 });

@@ -75,13 +75,13 @@ test('lines join the end of the hospital course, and Undo leaves a later edit al
   await expect(undo()).rejects.toThrow('changedSince');
 });
 
-test('a line of the record keeps its heading and its stay, and a readmission adds to the allergies', async () => {
+test('a line of the record keeps its heading and its stay, and allergies given at readmission are the new stay’s', async () => {
   const { notebook, areaId, patientId, record } = await stayOf([]);
   await saveField(notebook, patientId, 'medications', 'Held:\n- ramipril');
   await dischargePatient(notebook, patientId);
-  await readmitPatient(notebook, patientId, { areaId, allergies: 'Penicillin' });
+  await readmitPatient(notebook, patientId, { areaId, allergies: 'Latex\nPenicillin' });
   const patient = await record(patientId);
   const [medications] = recordParts({ patient, followUps: { current: [] }, results: [] }, new Date(), en);
   expect(medications.lines).toEqual(['Held: ramipril (From the last admission)']);
-  expect(patient.allergies).toBe('Latex\nPenicillin');
+  expect(patient).toMatchObject({ allergies: 'Latex\nPenicillin', carriedOver: ['medications'] });
 });

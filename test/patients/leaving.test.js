@@ -136,11 +136,12 @@ test('a discharged patient is found by their MRN, and their discharge is not und
   const { notebook, ids, add, names } = await wardOf([{ name: 'Amina', mrn: '00123' }]);
   const returning = (mrn) => notebook.read((reader) => readReturning(reader, mrn));
   const undo = await dischargePatient(notebook, ids[0]);
-  expect([await returning(' 00-123'), await returning('123'), await returning('')]).toMatchObject([
-    [{ id: ids[0] }],
-    [],
-    [],
-  ]);
+  expect([
+    await returning(' 00-123'),
+    await returning('123'),
+    await returning('1230'),
+    await returning(''),
+  ]).toMatchObject([[{ id: ids[0] }], [{ id: ids[0] }], [], []]);
 
   await add({ name: 'Sam', mrn: '00123' });
   expect(await returning('00123')).toEqual([]);

@@ -44,8 +44,12 @@ test('the latest of each label keeps its own date, whatever its case and spacing
 test('a result entered under a wrong clock is not the latest once the clock is right', async () => {
   const { enter, latest } = await bedside();
   await enter('2037-01-07T09:00', 'Na 131');
+  await enter('2037-01-07T09:00', 'K 4.0');
   await enter('2027-01-08T09:00', 'Na 128');
-  expect(await latest()).toEqual(['8 Jan 2027: Na 128']);
+  const afterwards = ['8 Jan 2027: Na 128', '7 Jan 2037 (Wrong date?): K 4.0'];
+  expect(await latest()).toEqual(afterwards);
+  await enter('2037-01-07T12:00', 'Hb 90');
+  expect(await latest()).toEqual(['7 Jan 2037: Hb 90', ...afterwards]);
 });
 
 test('an earlier stay’s results say so, and go when their patient is deleted', async () => {

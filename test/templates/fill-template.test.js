@@ -34,7 +34,7 @@ test('each placeholder takes its own part of the record', () => {
 });
 
 test('the dates of a stay and the latest results fill the discharge summary, once each', () => {
-  const set = (takenAt, earlierStay, label, value) => ({ takenAt, earlierStay, results: [{ label, value }] });
+  const set = (takenAt, caveat, label, value) => ({ takenAt, caveat, results: [{ label, value }] });
   const record = {
     ...{
       dob: '1960-01-08',
@@ -43,7 +43,7 @@ test('the dates of a stay and the latest results fill the discharge summary, onc
       dischargedAt: NOW.toISOString(),
     },
     investigations: 'CXR clear',
-    latestResults: [set('2027-01-07T06:00', false, 'Hb', '84'), set('2026-11-01T08:00', true, 'HbA1c', '58')],
+    latestResults: [set('2027-01-07T06:00', null, 'Hb', '84'), set('2026-11-01T08:00', 'earlierStay', 'HbA1c', '58')],
   };
   const results = '7 Jan 2027, 06:00: Hb 84\n1 Nov 2026, 08:00 (Earlier stay): HbA1c 58';
   expect(fill('{dob}|{admitted}|{discharged}|{expected}', record)).toBe('8 Jan 1960|2 Jan 2027|7 Jan 2027|9 Jan 2027');

@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { SharePatientsScreen } from '@/backup/create/SharePatientsScreen';
 
 export default function ShareRoute(): ReactNode {
-  const { areaIds } = useLocalSearchParams<{ areaIds?: string }>();
-  return <SharePatientsScreen areaIds={areaIds?.split(',') ?? []} />;
+  const { areaIds, only } = useLocalSearchParams<{ areaIds?: string; only?: string }>();
+  return <SharePatientsScreen areaIds={areaIds?.split(',') ?? []} patientIds={only?.split(',') ?? []} />;
 }

@@ -18,14 +18,20 @@ import { PatientPicker } from './PatientPicker';
 import { idsInAreas, readShareablePatients } from './shareable-patients';
 import { useOutgoingFile } from './use-outgoing-file';
 
-/** It opens with the patients of `areaIds` chosen. */
-export function SharePatientsScreen({ areaIds }: { areaIds: string[] }): ReactNode {
+/** It opens with these areas and these patients chosen. */
+export function SharePatientsScreen({ areaIds, patientIds }: Record<'areaIds' | 'patientIds', string[]>): ReactNode {
   const { title, share } = useWords().backup;
   const ports = usePorts();
   const notebook = useNotebook();
   const query = useLiveQuery({ key: ['shareable-patients'], read: readShareablePatients, topics: ['roster'] });
   const [picked, setChosen] = useState<ReadonlySet<string>>();
-  if (!picked && query.data) setChosen(new Set(idsInAreas(query.data, areaIds)));
+  if (!picked && query.data)
+    setChosen(
+      new Set([
+        ...idsInAreas(query.data, areaIds),
+        ...query.data.flatMap(({ id }) => (patientIds.includes(id) ? id : [])),
+      ]),
+    );
   const chosen = picked ?? new Set<string>();
   // From the tap until the file is made the choice can't change, so the file holds just whom the screen says.
   const [settled, setSettled] = useState(false);

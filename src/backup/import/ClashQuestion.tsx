@@ -9,7 +9,7 @@ import type { Answer, Clash } from '@/merge/rules/merge-fields';
 import type { Side } from '@/tables/declaration';
 import { joinFields } from '@/text/direction';
 import { LIMITS } from '@/text/limits';
-import { lineRuns, type LineRun } from '@/text/line-diff';
+import { differingLines, lineRuns, linesIn } from '@/text/line-diff';
 import { withoutDictationMark } from '@/text/typed-text';
 import { describeTime } from '@/time/describe-time';
 import { useToday } from '@/time/use-now';
@@ -44,16 +44,14 @@ export function ClashQuestion({ clash, names, answer, onAnswer }: Props): ReactN
     () => (kind === 'prose' && mine.says && theirs.says ? lineRuns(mine.says, theirs.says) : null),
     [kind, mine, theirs],
   );
-  const linesIn = (...parts: LineRun['in'][]): string =>
-    (runs ?? []).flatMap((run) => (parts.includes(run.in) ? run.text : [])).join('\n');
   // An allergy is never shown in part.
-  const partial = !isSafetyClash(clash) && linesIn('both') !== '';
+  const partial = runs && !isSafetyClash(clash) && differingLines(mine.says!, theirs.says!);
   const title = labels.question(fieldLabel(field, words));
 
   function option(side: Side): ReactNode {
     const { editedAt } = clash[side];
     const text = partial
-      ? linesIn(side === 'mine' ? 'first' : 'second').trim() || labels.nothingMore
+      ? partial[SIDES.indexOf(side)] || labels.nothingMore
       : describeValue(clash, side, names.areas, today, words);
     const time = editedAt && editedAt !== OLDEST && labels.edited(describeTime(editedAt, today, words));
     return (
@@ -103,7 +101,7 @@ export function ClashQuestion({ clash, names, answer, onAnswer }: Props): ReactN
             role="radio"
             label={labels.both}
             checked={typeof answer === 'object'}
-            onPress={() => typeof answer === 'object' || onAnswer({ both: linesIn('first', 'second', 'both') })}
+            onPress={() => typeof answer === 'object' || onAnswer({ both: linesIn(runs, 'first', 'second', 'both') })}
           />
         )}
       </View>

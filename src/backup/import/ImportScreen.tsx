@@ -45,7 +45,7 @@ export function ImportScreen(): ReactNode {
       {step.name === 'secret' && (
         <SecretStep key={step.header.salt} flow={flow} file={step.file} header={step.header} />
       )}
-      {step.name === 'preview' && <PreviewStep flow={flow} preview={step.preview} />}
+      {step.name === 'preview' && <PreviewStep flow={flow} preview={step.preview} laterTurn={!!step.turn} />}
       {step.name === 'done' && (
         <>
           <ScreenBody>

@@ -21,8 +21,8 @@ export function MatchQuestions({ match, choice, names, onChange }: Props): React
   const words = useWords();
   const { fileImport, common } = words;
   const today = useToday();
-  const dated = (text: string, time: string | null | undefined): string =>
-    time && time !== OLDEST ? `${text}\n${describeTime(time, today, words)}` : text;
+  const dated = (text: string, time: string | null | undefined, worded: (when: string) => string = String): string =>
+    time && time !== OLDEST ? `${text}\n${worded(describeTime(time, today, words))}` : text;
   const { way, takeStatus, answers, ticks } = choice;
   if (way === 'keepBoth') return null;
   const changesStatus = !!takeStatus && !!match.status && match.status.kind !== 'newStay';
@@ -57,7 +57,7 @@ export function MatchQuestions({ match, choice, names, onChange }: Props): React
         <View key={key} className="border-t border-line">
           <TickRow
             label={fileImport.match.offers[kind]}
-            detail={dated(gist.trim(), at)}
+            detail={dated(gist.trim(), at, fileImport.clash.edited)}
             checked={ticks?.[key]}
             onPress={() => onChange({ ticks: { [key]: !ticks?.[key] } })}
           />

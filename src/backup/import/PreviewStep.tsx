@@ -33,7 +33,15 @@ import { IncomingCard } from './IncomingCard';
 import { PreviewSummary } from './PreviewSummary';
 import type { ImportFlow } from './use-import';
 
-export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Preview }): ReactNode {
+export function PreviewStep({
+  flow,
+  preview,
+  laterTurn,
+}: {
+  flow: ImportFlow;
+  preview: Preview;
+  laterTurn: boolean;
+}): ReactNode {
   const allWords = useWords();
   const { preview: words, match } = allWords.fileImport;
   const areas = useAreas().data ?? [];
@@ -86,7 +94,13 @@ export function PreviewStep({ flow, preview }: { flow: ImportFlow; preview: Prev
       <Concealable concealed={!!work.running} className={work.running ? 'flex-1 opacity-40' : 'flex-1'}>
         <List
           data={items}
-          ListHeaderComponent={<PreviewSummary flow={flow} preview={preview} areas={areas} />}
+          ListHeaderComponent={
+            laterTurn ? (
+              <Banner tint="warn" icon={CircleAlert} {...words.joinedHere} />
+            ) : (
+              <PreviewSummary flow={flow} preview={preview} areas={areas} />
+            )
+          }
           renderItem={({ item }) =>
             'section' in item ? (
               <View className="mt-2 min-h-11 flex-row flex-wrap content-center items-center justify-between">

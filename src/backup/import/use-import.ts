@@ -9,17 +9,23 @@ import { useWords } from '@/i18n/use-words';
 import { applyImport, type ImportResult } from '@/merge/apply-import';
 import { previewImport } from '@/merge/preview-import';
 import { choicesStillValid, NO_CHOICES, type ImportChoices } from '@/merge/rules/choices';
-import type { ChosenRecords, PatientOutline, Preview } from '@/merge/rules/preview';
+import { groupOf, type ChosenRecords, type PatientOutline, type Preview } from '@/merge/rules/preview';
 import { OutdatedPreview } from '@/merge/store/outdated-preview';
 import { askWhichRecord } from '@/patients/PatientChooser';
 import type { TemporaryFile } from '@/ports/files';
 import { usePorts } from '@/ports/use-ports';
 import { useLongWork, type LongWork } from '../use-long-work';
 
+/** The part of a file that had to wait until the rest was in. */
+interface LaterTurn {
+  patients: PatientOutline[];
+  soFar: ImportResult;
+}
+
 export type ImportStep =
   | { name: 'pick' }
   | { name: 'secret'; file: TemporaryFile; header: BackupHeader }
-  | { name: 'preview'; backup: OpenBackup<BackupHeader>; header: BackupHeader; preview: Preview }
+  | { name: 'preview'; backup: OpenBackup<BackupHeader>; header: BackupHeader; preview: Preview; turn?: LaterTurn }
   | { name: 'done'; result: ImportResult };
 
 export interface ImportFlow {
@@ -82,15 +88,23 @@ export function useImport(): ImportFlow {
     }
   }
 
+  function finish(result: ImportResult): void {
+    setStep({ name: 'done', result });
+    hold(null);
+  }
+
   async function showPreview(
     opened: () => Promise<OpenBackup<BackupHeader>>,
     chosenRecords?: ChosenRecords,
+    turn?: LaterTurn,
   ): Promise<void> {
     await work.run(words.fileImport.reading, async (report) => {
       const backup = await opened();
-      const preview = await previewImport(notebook, backup, report, chosenRecords);
+      const preview = await previewImport(notebook, backup, report, chosenRecords, turn?.patients);
+      if (turn && preview.later.length === 0 && preview.patients.every((each) => groupOf(each) === 'unchanged'))
+        return finish(turn.soFar);
       setChoices((before) => (step.name === 'preview' ? choicesStillValid(before, step.preview, preview) : NO_CHOICES));
-      setStep({ name: 'preview', backup, header: backup.header, preview });
+      setStep({ name: 'preview', backup, header: backup.header, preview, turn });
     });
   }
 
@@ -98,7 +112,7 @@ export function useImport(): ImportFlow {
     const chosenId = await askWhichRecord(theirs);
     if (step.name !== 'preview' || chosenId === undefined) return;
     const others = [...step.preview.chosenRecords].filter(([, id]) => id === null || id !== chosenId);
-    await showPreview(async () => step.backup, new Map(others).set(theirs.id, chosenId)).catch(explain);
+    await showPreview(async () => step.backup, new Map(others).set(theirs.id, chosenId), step.turn).catch(explain);
   });
 
   async function open(secret: string): Promise<void> {
@@ -113,14 +127,18 @@ export function useImport(): ImportFlow {
     // Text that is saved after the merge would overwrite what the file brought.
     if (!(await drafts.flush())) return setProblem(words.fileImport.unsavedText);
     try {
-      await work.run(words.fileImport.importing, async (report) => {
-        setStep({ name: 'done', result: await applyImport(notebook, { ...step, choices }, words, report) });
-        hold(null);
-      });
+      const result = await work.run(words.fileImport.importing, (report) =>
+        applyImport(notebook, { ...step, choices }, words, report),
+      );
+      if (!result) return;
+      const { added = 0, updated = 0 } = step.turn?.soFar ?? {};
+      const soFar = { added: added + result.added, updated: updated + result.updated };
+      if (step.preview.later.length === 0) finish(soFar);
+      else await showPreview(async () => step.backup, undefined, { patients: step.preview.later, soFar });
     } catch (error) {
       if (!(error instanceof OutdatedPreview)) return explain(error);
       setProblem(words.fileImport.outdated);
-      await showPreview(async () => step.backup, step.preview.chosenRecords).catch(explain);
+      await showPreview(async () => step.backup, step.preview.chosenRecords, step.turn).catch(explain);
     }
   }
 

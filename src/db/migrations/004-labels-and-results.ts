@@ -15,6 +15,7 @@ export const labelsAndResults: Migration = [
     label TEXT NOT NULL,
     value TEXT NOT NULL,
     takenAt TEXT NOT NULL,
+    dateInDoubt INTEGER NOT NULL DEFAULT 0,
     position INTEGER NOT NULL,
     stayId TEXT,
     createdAt TEXT NOT NULL,
@@ -22,6 +23,6 @@ export const labelsAndResults: Migration = [
     editTimes TEXT NOT NULL,
     versions TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX resultByTime ON result (patientId, takenAt)`,
-  `CREATE INDEX resultByLabel ON result (patientId, label, takenAt)`,
+  `CREATE INDEX resultByTime ON result (patientId, dateInDoubt, takenAt DESC)`,
+  `CREATE INDEX resultByLabel ON result (patientId, label, takenAt, dateInDoubt)`,
 ];

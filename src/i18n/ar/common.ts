@@ -43,6 +43,7 @@ export const common: Words['common'] = {
     tooLong: (limit) => `استخدم ما لا يزيد على ${genitive(limit, CHARACTER)}.`,
     notADate: 'تحقق من هذا التاريخ.',
     inTheFuture: 'هذا التاريخ في المستقبل.',
+    beforeAdmission: 'هذا التاريخ يسبق تاريخ الدخول.',
     beforeBirth: 'هذا التاريخ يسبق تاريخ الميلاد.',
     notAnAge: 'اكتب عددًا صحيحًا، من 0 إلى 130.',
     ageDisagrees: 'العمر لا يوافق تاريخ الميلاد. غيّر أحدهما أو امسحه.',

@@ -56,6 +56,7 @@ export const fileImport: Words['fileImport'] = {
     amount: numeral,
     groups: { new: 'جديد', matched: 'مطابق', unchanged: 'دون تغيير', deleted: 'محذوف هنا' },
     toCheck: 'للمراجعة',
+    joinedHere: { title: 'بقيت خطوة', message: 'استُورد الباقي. في الملف أيضًا جديد في سجل سبق أن ضممته إلى سجل آخر.' },
     nothingNew: { title: 'لا جديد', message: 'كل ما في هذا الملف عن مرضاه موجود لديك.' },
     confirm: 'استيراد',
     unsettled: (patients) => `${count(patients, PATIENT)} بانتظار قرارك`,

@@ -17,6 +17,7 @@ export const followUps: Words['followUps'] = {
   filter: 'تصفية',
   search: 'نص أو اسم أو سرير',
   more: (more) => `متابعات أخرى (${more})`,
+  closedCount: (closed) => `المغلقة بالتخريج (${closed})`,
   doneCount: (done) => `المنجزة (${done})`,
   showFewer: 'إظهار أقل',
   newFor: (patient) => `إضافة متابعة: ${patient}`,

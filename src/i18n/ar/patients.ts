@@ -138,6 +138,7 @@ export const patients: Words['patients'] = {
     title: 'هذا الرقم الطبي مسجَّل من قبل',
     message: 'تحفظ إعادة الإدخال الحساسية والتاريخ الطبي والملاحظات.',
     readmit: (patient) => `إعادة إدخال ${patient}`,
+    joinMessage: 'يجلب ضمّ السجلين الحساسية والتاريخ الطبي والملاحظات.',
     someoneElse: 'إضافة سجل لمريض آخر',
   },
   discharge: {

@@ -31,6 +31,7 @@ export const results: Words['results'] = {
   renameHint: 'استخدام اسم صف آخر يدمج الصفين.',
   older: 'الأقدم',
   earlierStay: 'تنويم سابق',
+  dateInDoubt: 'تاريخ خاطئ؟',
   notPlotted: 'غير مرسوم',
   timeRuns: 'الأقدم على اليسار، والأحدث على اليمين',
   latestRight: '→ الأحدث',

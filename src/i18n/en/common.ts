@@ -50,6 +50,7 @@ export const common = {
     tooLong: (limit: number): string => `Use ${count(limit, 'character')} or fewer.`,
     notADate: 'Check this date.',
     inTheFuture: 'This date is in the future.',
+    beforeAdmission: 'This is before the admission date.',
     beforeBirth: 'This is before the date of birth.',
     notAnAge: 'Use a whole number, 0 to 130.',
     ageDisagrees: 'This doesn’t fit the date of birth. Change or clear one.',

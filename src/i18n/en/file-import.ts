@@ -44,6 +44,10 @@ export const fileImport = {
     amount: (amount: number): string => amount.toLocaleString('en'),
     groups: { new: 'New', matched: 'Matched', unchanged: 'Unchanged', deleted: 'Deleted here' },
     toCheck: 'Check these',
+    joinedHere: {
+      title: 'One more step',
+      message: 'The rest is imported. The file also has news under a record that you have joined to another.',
+    },
     nothingNew: { title: 'Nothing new', message: 'You already have what this file says about its patients.' },
     confirm: 'Import',
     unsettled: (patients: number): string => `${count(patients, 'patient needs', 'patients need')} your answer`,

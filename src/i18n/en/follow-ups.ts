@@ -17,6 +17,7 @@ export const followUps = {
   filter: 'Filter',
   search: 'Text, name or bed',
   more: (more: number): string => count(more, 'more follow-up'),
+  closedCount: (closed: number): string => `${closed} closed by discharge`,
   doneCount: (done: number): string => `${done} done`,
   showFewer: 'Show fewer',
   newFor: (patient: string): string => `Add follow-up: ${patient}`,

@@ -152,6 +152,7 @@ export const patients = {
     title: 'This MRN was here before',
     message: 'Readmitting keeps their allergies, history and notes.',
     readmit: (patient: string): string => `Readmit ${patient}`,
+    joinMessage: 'Joining the two brings in their allergies, history and notes.',
     someoneElse: 'Add as a different patient',
   },
   discharge: {

@@ -29,6 +29,7 @@ export const results = {
   renameHint: 'Another row’s name joins the two.',
   older: 'Older',
   earlierStay: 'Earlier stay',
+  dateInDoubt: 'Wrong date?',
   notPlotted: 'Not plotted',
   timeRuns: 'Earlier on the left, later on the right',
   latestRight: 'Latest →',

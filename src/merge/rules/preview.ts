@@ -62,6 +62,8 @@ export interface IncomingPatient {
   match: Comparison | null;
   /** A record here has their id, although the user says that they are nobody here. */
   idTaken: boolean;
+  /** They were joined here to a record that another patient of the file has matched. */
+  joined: boolean;
   deleted: boolean;
 }
 
@@ -86,6 +88,8 @@ export interface Preview {
   patients: IncomingPatient[];
   /** A share file's discharged patients who match nobody. */
   skipped: PatientOutline[];
+  /** Records that have been joined here to another of the file's. They are merged in a turn of their own, after it. */
+  later: PatientOutline[];
   chosenRecords: ChosenRecords;
   templates: Template[];
   deletedTemplates: number;

@@ -111,7 +111,7 @@ function Trend({
                 onPress={() => askToEditResult(notebook, patient, result)}
                 className={classes(cardRow(place), 'min-h-11 flex-row items-center gap-3 bg-card px-3.5 py-1')}
               >
-                <Text variant="caption" tone={set.earlierStay ? 'warn' : 'soft'} className="min-w-28 flex-1">
+                <Text variant="caption" tone={set.caveat ? 'warn' : 'soft'} className="min-w-28 flex-1">
                   {joinFields(
                     [
                       setHeading(set, (time) => describeTime(time, today, words), words),

@@ -33,7 +33,7 @@ function plainPoint({ id, takenAt, value }: ShownResult): (PlotPoint & { unit: s
  */
 export function plotPoints(sets: readonly ResultSet[], now: Date): PlotPoint[] {
   const plain = sets
-    .filter(({ earlierStay, takenAt }) => !earlierStay && takenAt <= lastCredibleTime(now))
+    .filter(({ caveat, takenAt }) => !caveat && takenAt <= lastCredibleTime(now))
     .flatMap(({ results }) => results.flatMap((each) => plainPoint(each) ?? []));
   const mixed = new Set(plain.map(({ unit }) => unit).filter(Boolean)).size > 1;
   return plain

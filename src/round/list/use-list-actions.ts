@@ -11,6 +11,8 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Users from 'lucide-react-native/icons/users';
 import type { StoreApi } from 'zustand';
 import { useNotebook } from '@/db/use-notebook';
+import { applyScope, type Scope } from '@/handover/scope';
+import { shareScoped } from '@/handover/share-actions';
 import { usePrintedList } from '@/handover/use-printed-list';
 import { useWords } from '@/i18n/use-words';
 import type { PatientFilter } from '@/patients/list-scope';
@@ -44,7 +46,8 @@ export function useListActions(
     const { label, leavingBy } = filter.getState();
     return { label, leavingBy };
   }
-  const { printList, chooseColumns } = usePrintedList(() => ({ areaIds, flaggedOnly: false, ...patientFilter() }));
+  const scope = (): Scope => ({ areaIds, flaggedOnly: false, ...patientFilter() });
+  const { printList, chooseColumns } = usePrintedList(scope);
 
   const openFiltered = (screen: string) => (): void =>
     router.push(withParams(`/area/${areaId}/${screen}`, patientFilter()));
@@ -72,7 +75,7 @@ export function useListActions(
       {
         label: words.backup.share.title,
         icon: Users,
-        run: () => router.push(`/backup/share?areaIds=${areaIds.join()}`),
+        run: () => shareScoped(applyScope(rosters, scope(), [], words)),
       },
       patients > 1 && { label: list.reorder, icon: ArrowUpDown, run: inOneArea(onReorder) },
       patients > 0 && {

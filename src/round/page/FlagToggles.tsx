@@ -71,7 +71,7 @@ export function FlagToggles({ patient }: { patient: PatientRecord }): ReactNode 
             aria-label={line ?? flagging.offers[flag]}
             onPress={() => askReason(flag)}
             className={classes(
-              'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-card px-2.5 py-1',
+              'min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-card px-2 py-1',
               raised.length === FLAGS.length ? 'flex-1' : 'shrink',
               surface,
             )}

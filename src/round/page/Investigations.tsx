@@ -26,7 +26,7 @@ export function Investigations({
           {words.patients.fields.investigations}
         </Text>
       )}
-      {tabled && <ResultsTable patient={patient} results={results} />}
+      {tabled && <ResultsTable patient={{ id: patient.id, stays: patient.stays }} results={results} />}
       <RecordField
         {...fieldOf(patient, 'investigations')}
         title={tabled ? words.results.freeText : undefined}

@@ -12,25 +12,29 @@ import { useDrafts } from '@/autosave/use-drafts';
 import { useNotebook } from '@/db/use-notebook';
 import { useWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
+import type { PatientFilter } from '@/patients/list-scope';
 import { leavingActions } from '@/patients/patient-actions';
 import type { PatientSummary } from '@/patients/roster';
 import { IconButton } from '@/ui/Button';
+import { withParams } from '@/ui/navigation';
 import { openMenu } from '@/ui/overlays/menu';
 
 interface Props {
   patient: PatientSummary;
+  /** The list that the round follows, which Present and Export follow too. */
+  round?: PatientFilter & { areaId: string };
   onBack?(): void;
-
   onDeleted?(): void;
   children?: ReactNode;
 }
 
-export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactNode {
+export function PageBar({ patient, round, onBack, onDeleted, children }: Props): ReactNode {
   const words = useWords();
   const { page, form, list } = words.patients;
   const notebook = useNotebook();
   const drafts = useDrafts();
-  const { id, areaId, dischargedAt } = patient;
+  const { id, dischargedAt } = patient;
+  const { areaId, ...filter } = round ?? { areaId: patient.areaId };
 
   const showOptions = (): Promise<void> =>
     openMenu({
@@ -40,7 +44,7 @@ export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactN
         !dischargedAt && {
           label: list.present,
           icon: Presentation,
-          run: () => router.push(`/area/${areaId}/present?patientId=${id}`),
+          run: () => router.push(withParams(`/area/${areaId}/present`, { ...filter, patientId: id })),
         },
         { label: words.fileImport.join.title, icon: Merge, run: () => router.push(`/patient/${id}/join`) },
         ...leavingActions(notebook, patient, onDeleted),
@@ -49,7 +53,7 @@ export function PageBar({ patient, onBack, onDeleted, children }: Props): ReactN
 
   async function exportNote(): Promise<void> {
     await drafts.flush();
-    router.push(`/patient/${id}/export`);
+    router.push(withParams(`/patient/${id}/export`, filter));
   }
 
   return (

@@ -1,26 +1,24 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
+import { passesFilter, type PatientFilter } from '@/patients/list-scope';
 import { sortPatients } from '@/patients/order';
 import { useRosters } from '@/patients/use-patient';
 import { joinFields } from '@/text/direction';
 import { Button, IconButton } from '@/ui/Button';
 
-/** Moves along the patient's list, and on into the next area's. The screen is keyed by its patient, so it starts afresh. */
+/** Moves along the patient's list, under the round's filter, and on into the next area's. */
 export function NeighbourButtons({ patientId, disabled }: { patientId: string; disabled: boolean }): ReactNode {
   const words = useWords();
   const labels = words.templates.export;
   const { data: rosters } = useRosters();
-  const order = useMemo(
-    () =>
-      (rosters ?? []).flatMap(({ area, entries }) =>
-        sortPatients(entries, area.sort).map((entry) => ({ area, entry })),
-      ),
-    [rosters],
-  );
+  const filter = useLocalSearchParams<PatientFilter>();
+  const order = (rosters ?? [])
+    .flatMap(({ area, entries }) => sortPatients(entries, area.sort).map((entry) => ({ area, entry })))
+    .filter(({ entry }) => entry.id === patientId || passesFilter(entry, filter));
   const place = order.findIndex(({ entry }) => entry.id === patientId);
   if (place < 0 || order.length === 1) return null;
 

@@ -115,6 +115,18 @@ async function bedside(app, stop) {
   await stop('template editor', app.field('Template text'));
 }
 
+async function joining(app, stop) {
+  await app.openList('empty');
+  await app.addPatients({ Name: 'David Cole', Allergies: 'Latex' }, { Name: 'Unknown male', Allergies: 'Nuts' });
+  await app.openPatient('David');
+  await app.button('Patient options').tap();
+  await app.button('Join two records').tap();
+  await stop('choose a record', app.id('record-option'));
+  await app.id('record-option').tap();
+  await app.id('clash-both').tap();
+  await stop('clashes', app.field('Check the joined text'));
+}
+
 async function resultsAndPlans(app, stop) {
   await app.load('demo');
   await app.id('all-patients').tap();
@@ -227,6 +239,7 @@ async function tabletTour(app, stop) {
 }
 
 const TOURS = {
+  joining,
   'first run': firstRun,
   lists,
   bedside,
