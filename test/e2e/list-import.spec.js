@@ -140,6 +140,7 @@ test('a hidden patient is split out, and an edit to them outlasts a change to th
   await openImport(app, list);
   await correct('Split it into two patients');
   await app.button('mrs khan, c diff').tap();
+  await app.role('checkbox', 'Include mrs khan').waitFor();
   await correct('Edit its fields');
   await app.field('Bed').fill('SR1');
   await app.button('Save').tap();
