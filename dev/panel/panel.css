@@ -8,6 +8,12 @@
     sans-serif;
 }
 
+.dev-panel {
+  flex: none;
+  max-height: 25vh;
+  overflow-y: auto;
+}
+
 .dev-problem {
   padding: 24px;
   font-size: 16px;

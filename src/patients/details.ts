@@ -17,7 +17,7 @@ import {
   type PatientChanges,
 } from './patient-row';
 
-export const MAX_AGE = 130;
+const MAX_AGE = 130;
 
 export type Details = Pick<
   Patient,

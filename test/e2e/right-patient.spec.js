@@ -167,3 +167,20 @@ test('an MRN that is added later leads to the earlier stay’s record', async ({
   await app.id('record-option').filter({ hasText: 'Amina' }).tap();
   await expect(app.id('import-clash').filter({ hasText: 'Allergies' })).toContainText('Nuts');
 });
+
+test('a reminder waits while a note has only its title', async ({ app, page }) => {
+  await app.openList('empty');
+  await app.addPatients({ Name: 'Amina Haddad' });
+  await app.openPatient('Amina Haddad');
+  await app.id('follow-up-new').tap();
+  await page.getByRole('dialog').getByRole('textbox').fill('ECG');
+  await app.button(/^In 1 h/).tap();
+  await app.id('note-new').tap();
+  await app.role('radio', 'Custom').tap();
+  await app.field('Note title').fill('Family');
+  await app.moveClock('+1 h');
+  await app.panel.getByRole('button', { name: 'Open' }).dispatchEvent('click');
+  await app.id('note-body').fill('Son updated');
+  await app.id('note-done').tap();
+  await expect(app.id('note-card')).toContainText(/Family.*Son updated/);
+});

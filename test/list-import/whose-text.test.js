@@ -17,6 +17,12 @@ test.each([
   [WARD, ['Plan: ABG for Tom']],
   [WARD, ['To do: bed 1 ABG, bed 2 TWOC']],
   [WARD, ['mrs khan in side room, c diff', 'allergy: vanc']],
+  [WARD, ['Side room Hugh Tran, C diff', 'Allergies: gentamicin']],
+  [WARD, ['Stopped:', '- Warfarin', 'Done:', '- Gentamicin']],
+  [WARD, ['Social:', '- Lives alone']],
+  [WARD, ['- REED needs a level']],
+  [['B1 Tom Reed 70M COPD', 'B2 Ann Lowe 81F UTI'], ['- Chase K for B1']],
+  [ARABIC_WARD, ['- ليلى تحتاج صورة']],
   [ARABIC_WARD, ['المطلوب:', '- صورة صدر ليلى حسن']],
 ])('what may be another patient’s stays out of the last one’s fields: %j %j', (ward, tail) => {
   const { patients, notes } = read(...ward, ...tail);
@@ -26,6 +32,46 @@ test.each([
 
 test('a line that names its own patient or bed is theirs', () => {
   expect(read(...WARD, 'Plan: weigh Mr Marsh; keep Joe in bed 3').patients[2].jobs).toHaveLength(2);
+});
+
+test('another patient’s job on a first line is set aside too', () => {
+  const { patients, notes } = read(WARD[0], `${WARD[1]}. Plan: level for Tom Reed`);
+  expect([patients[1].jobs, notes]).toEqual([[], ['level for Tom Reed']]);
+});
+
+test.each([
+  'Consultant: Mr Hughes',
+  'Consultant: Dr Reed',
+  'Social: lives with son Tom',
+  'Moved from bed 7',
+  'Stepdown from ICU bed 1',
+  'Head of bed 30 degrees',
+  '',
+])('after “%s”, a patient’s own allergy and plan are still theirs', (line) => {
+  const { patients } = read(WARD[0], WARD[1], line, 'Allergy - latex', 'Plan: d/w Mr Hughes', WARD[2]);
+  expect(patients).toMatchObject([{}, { values: { allergies: 'latex' }, jobs: ['d/w Mr Hughes'] }, {}]);
+});
+
+test('a heading is read with the words that qualify it', () => {
+  const tiers = ['Bed,Patient,,Next of kin,,Dx', ',Name,Age,Name,Phone,', '1,Rosa Keane,78,Tom Keane,0770,CAP'];
+  expect(read(...tiers).values).toEqual([{ name: 'Rosa Keane', bed: '1', ageYears: 78, diagnosis: 'CAP' }]);
+  const { patients } = read('Name,Meds (stopped),Meds (current),Jobs (done)', 'Rosa Keane,Warfarin,Apixaban,ECG');
+  expect(patients).toMatchObject([{ values: { medications: 'Apixaban' }, jobs: [] }]);
+});
+
+test('a bay ends with its ward', () => {
+  const rows = ['Ward 7,A,1,Bob Adams', ',,2,Dan Cole', ',B,1,Fay Evans', 'Ward 9,,1,Hal Gray', ',,2,Jo Ives'];
+  expect(read('Ward,Bay,Bed,Name', ...rows).values.map(({ bed }) => bed)).toEqual(['A-1', 'A-2', 'B-1', '1', '2']);
+});
+
+test('the team and those who have left aren’t added unasked', () => {
+  const rows = ['1,Rosa Keane,871', 'FY1,Sam Cole,', 'Discharged - results to chase,,', '2,Idris Bello,872'];
+  expect(read('Bed,Name,MRN', ...rows).doubts).toEqual([undefined, 'unclear', 'gone']);
+});
+
+test('two babies with the same details stay two', () => {
+  const { values, remarks } = read('Room,Name,DOB', '4,BB Jones,2027-01-02', '4,BB Jones,2027-01-02');
+  expect([values.length, remarks]).toEqual([2, ['name maybeTwin']]);
 });
 
 test.each(['mother', 'no longer', 'possibly', '?'])('“%s allergic to” is no allergy of the patient’s', (before) => {

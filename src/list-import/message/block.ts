@@ -2,15 +2,14 @@ import { isSafetyField } from '@/tables/patient-fields';
 import { isPlaceholder } from '../read/cell-values';
 import { mayBeSomeone } from '../read/names';
 import { requireWithin } from '../refusal';
+import { roleOfHeading } from '../source/headings';
 import { isProse, withPart, type Doubt, type Role, type Written } from '../table';
 import { safetyIn, takeClauses } from './clauses';
 import { isPlainMarker } from './decoration';
 import type { Layout } from './layout';
 import type { Line } from './lines';
 import { statesAgeLater } from './marks';
-
-const SOMEONE_ELSE =
-  /\b(new (admission|admit|patient|pt)|another (patient|pt)|the (man|woman|lady|gentleman|chap|one)|bed \d)|مريضة? (جديد|آخر)|حالة جديدة/i;
+import { mayIntroduce } from './mentions';
 
 /** One patient's lines, and what they say. Whatever can't be placed with confidence is kept as `unplaced`. */
 export class Block {
@@ -32,7 +31,9 @@ export class Block {
     private readonly layout: Layout,
   ) {
     this.lines = [first];
-    this.written = { ...first.written };
+    const { jobs, ...others } = first.written;
+    const doubted = jobs && layout.speaksOfAnother(jobs, others);
+    this.written = doubted ? withPart(others, { unplaced: jobs }) : { ...first.written };
     this.inHeader = first.kind !== 'labelled';
   }
 
@@ -72,19 +73,27 @@ export class Block {
     const { kind, label, marker, parted, stamped } = line;
     const body = line.ticked ? `✓ ${line.body}` : line.body;
     const expected = kind !== 'labelled' && this.expects(line);
-    const elsewhere = marker ? this.layout.markers.has(marker) : parted || SOMEONE_ELSE.test(body);
+    const elsewhere = marker
+      ? this.layout.markers.has(marker)
+      : parted || mayIntroduce(body, this.awaitsDiagnosis(line));
+    const mention = this.layout.speaksOfAnother(body, this.written);
+    const closing = parted && line.line > this.layout.closingFrom;
     const stray =
-      (kind === 'labelled' ? parted && !this.layout.partedLabels : (!expected && elsewhere) || statesAgeLater(body)) ||
-      this.layout.speaksOfAnother(body, this.written);
+      mention === 'plainly' || (kind === 'labelled' ? closing : (!expected && elsewhere) || statesAgeLater(body));
     // A second "Allergies:" is the surest sign that the start of a patient was missed.
     this.adrift ||= stamped || stray || (!!label && isSafetyField(label) && !!this.written[label]);
 
-    if (this.adrift) this.add(line, { unplaced: body });
+    if (this.adrift || mention) this.add(line, { unplaced: body });
     else if (kind === 'labelled') this.add(line, line.written);
     else this.add(line, takeClauses(body, expected ? this.heading!.role : this.roleOf(line)));
 
     if (expected) this.heading!.items.push(line);
-    else this.heading = kind === 'labelled' ? { role: label!, bare: !line.written[label!], items: [] } : undefined;
+    else if (kind === 'labelled')
+      this.heading = { role: label!, bare: !line.written[label!] || body.endsWith(':'), items: [] };
+    // What stands under a label that no field takes, such as "Stopped:", stays with that label.
+    else
+      this.heading =
+        body.endsWith(':') || roleOfHeading(body) ? { role: 'unplaced', bare: true, items: [] } : undefined;
     this.inHeader = false;
   }
 

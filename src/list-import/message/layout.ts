@@ -1,7 +1,7 @@
 import { isNameWord, mayBeSomeone } from '../read/names';
 import type { Role, Written } from '../table';
 import type { Line } from './lines';
-import { mentionsAmong } from './mentions';
+import { mentionsAmong, type Mention } from './mentions';
 
 /** How a message is laid out. It is decided once, from all its lines, and each line is then read in its light. */
 export interface Layout {
@@ -24,9 +24,9 @@ export interface Layout {
   /** Patients take several lines. */
   blocks: boolean;
   diagnosisBelow: boolean;
-  /** Most patients have an empty line above a label of theirs. Otherwise such a label may be the whole ward's. */
-  partedLabels: boolean;
-  speaksOfAnother(text: string, own: Written): boolean;
+  /** From this line on, a label after an empty line may be the whole list's and not the last patient's. */
+  closingFrom: number;
+  speaksOfAnother(text: string, own: Written): Mention;
   /** Patients' first lines give an age or an MRN. */
   identified: boolean;
   diagnosed: boolean;
@@ -38,6 +38,8 @@ const DETAILS = ['bed', 'room', 'mrn', 'ageYears'] as const;
 
 /** Oxygen, the third day of a drug, and the like. */
 const WARD_SHORTHAND = /^(o2|b12|t[12]|(pod|d|x)\d+)$/i;
+
+const isFreeText = (line?: Line): boolean => line?.kind === 'free' || WARD_SHORTHAND.test(line?.written.bed ?? '');
 
 const prefixOf = (bed = ''): string => /^\p{L}*/u.exec(bed)![0].toLowerCase();
 
@@ -127,8 +129,8 @@ export function layoutOf(lines: readonly Line[]): Layout {
     trailing: (['ward', 'room'] as const).filter(trails),
     paragraphs: firsts.length > 1 && most(firsts.slice(1), ({ parted }) => parted),
     blocks: most(firsts, ({ at }) => belowDetails(at)),
-    diagnosisBelow: most(firsts, ({ at, written }) => !written.diagnosis && belowDetails(at)?.kind === 'free'),
-    partedLabels: most([...firsts.keys()], hasPartedLabel),
+    diagnosisBelow: most(firsts, ({ at, written }) => !written.diagnosis && isFreeText(belowDetails(at))),
+    closingFrom: most([...firsts.keys()], hasPartedLabel) ? Infinity : (firsts.at(-1)?.line ?? Infinity),
     speaksOfAnother: mentionsAmong(firsts.map(({ written }) => written)),
     identified: most(firsts, ({ written }) => written.ageYears ?? written.mrn),
     diagnosed: most(firsts, ({ written }) => written.diagnosis),

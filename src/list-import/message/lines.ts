@@ -14,7 +14,7 @@ import { readBuried, readDetails, readSentence } from './sentence';
 const STRUCK = /(?<=^|[ *_])~~?([^\s~\d](?:[^~]*[^\s~])?|\d[^~]*[^\s~])~~?(?!\w)/g;
 /** Labels that are plain even without their colon. */
 const LOOSE_LABEL =
-  /^(?:(plan|jobs|to ?do|tasks|meds|issues|problems|diagnosis|name|age|sex|resus|الخطة|المطلوب|التشخيص|الاسم)(?: ?[-–=] ?|$)|(dx|pmhx?|allergies)(?: ?[-–=] ?| (?![:/&])|$))/i;
+  /^(?:(plan|jobs|to ?do|tasks|meds|issues|problems|diagnosis|name|age|sex|allergy|resus|الخطة|المطلوب|التشخيص|الاسم)(?: ?[-–=] ?|$)|(dx|pmhx?|allergies)(?: ?[-–=] ?| (?![:/&])|$))/i;
 
 /**
  * What a line could be, judged alone. `person` has a name and plain evidence, `likely` a name beside a bare number,

@@ -16,7 +16,10 @@ export const markOf = (text: string): string => fingerprint(fold(text));
 
 /** Lists with no headings are told apart only by what their columns seem to hold, and messages not at all. */
 function layoutId({ columns, isMessage }: Table): string {
-  return isMessage ? 'message' : markOf(columns.map(({ heading, role }) => heading || role).join('|'));
+  // A heading may carry the day's date.
+  return isMessage
+    ? 'message'
+    : markOf(columns.map(({ heading, role }) => heading.replace(/\p{N}/gu, '') || role).join('|'));
 }
 
 /** What was settled when a list with these headings was last imported. */

@@ -39,6 +39,9 @@ export interface Entry extends Source {
   remarks: Remark[];
 }
 
+/** A table of the team may follow the list, with these where its beds were. */
+const STAFF_GRADE = /^(fy ?\d|sho|spr|reg(istrar)?|consultant|intern|resident|attending)$/i;
+
 /** An edit settles these, since the user has then read the row. */
 const SETTLED_BY_EDIT: readonly (Doubt | undefined)[] = ['unclear', 'between', 'shifted'];
 
@@ -87,6 +90,7 @@ function entryOf(row: Row, table: Table, correction: Correction, mostRowsSayMore
   const unheaded = (isMessage && !row.labelled) || inferred;
   if (cells.some((cell, index) => !columns[index]?.role && saysGone(cell))) doubt ??= 'gone';
   if (!isMessage && alone && mostRowsSayMore && (!!cells[0] || !looksLikeName(name))) doubt ??= 'unclear';
+  if (STAFF_GRADE.test(written.bed ?? '')) doubt ??= 'unclear';
   if (unheaded && !showsPerson(written)) doubt ??= 'nameOnly';
   const remarks = [
     ...struck.map((words): Remark => ({ written: words, cause: 'struck' })),

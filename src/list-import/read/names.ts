@@ -13,7 +13,7 @@ const CHATTER = anyWord(`good.(morning|afternoon|evening|night) hello dear thank
 /** Words of the ward that are in nobody's name. They only ever lower trust in a line, so the list needn't be whole. */
 const WARD_TALK =
   anyWord(`dr unit hospital medicine medical surgery surgical outliers wife husband daughter mother father
-  nok bleep call for on with await awaiting chase repeat check continue start stop needs review refer discuss transfer
+  nok bleep (of|from)$ call for on with await awaiting chase repeat check continue start stop needs review refer discuss transfer
   stable unstable improving sick pain failure acute chronic infection injury fracture disease syndrome bleed
   deficiency exacerbation obstruction pneumonia sepsis stroke catheter smoker temp \\S{3,}(itis|a?emia|ectomy|oscopy|ology)
   ct mri cxr ecg uss bp hr hb crp wcc inr news gcs التهاب فشل جلطة كسر الحالة مستقرة? متابعة تحليل أشعة`);

@@ -75,7 +75,7 @@ export function mayBePlace(text: string, inAnyCase = false): boolean {
 
 /** Whether a heading or a status cell says that its patients have left. */
 export function saysGone(text: string): boolean {
-  return /^[ *]*(discharged|discharges|transferred out|deceased|died|خروج|الخروج)( (patients|today|yesterday))?[ :*]*$/i.test(
+  return /^[ *]*(discharged|discharges|transferred out|deceased|died|خروج|الخروج)( (patients|today|yesterday|this week))?( [-–(].{1,40})?[ :*]*$/i.test(
     text,
   );
 }

@@ -60,7 +60,7 @@ export function readList(
     return { ...sourceOf(entry), ...read, remarks: [...entry.remarks, ...read.remarks], doubt: entry.doubt };
   });
 
-  const repeats = gatherRepeats(patients, corrections);
+  const repeats = gatherRepeats(patients, corrections, dates.today);
   const skipped = [
     ...entries.flatMap((entry): SkippedRow[] => (entry.skip ? [{ ...sourceOf(entry), reason: entry.skip }] : [])),
     ...[...repeats].map((listed): SkippedRow => ({ ...sourceOf(listed), reason: 'repeat' })),

@@ -30,7 +30,7 @@ const DATE_LIKE =
   /^(4[5-9]\d{3}|\d{4}-\d\d-\d\d( .*)?|\d\d?[/.]\d\d?[/.]\d{4}|(\d\d?[- ])?(jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)([- ]\d{1,4})?)$/i;
 const TICKED = /^(\[x\]|[✓✔✅☑☒])/iu;
 const MENTIONS = [
-  ['allergies', 'mentionsAllergy', /allerg(y|ies|ic to)|anaphyla\w+ (to|with)|\bnkda\b|حساسي[ةه] (من|ضد)/i],
+  ['allergies', 'mentionsAllergy', /allerg(y|ies|ic to)|anaphyla\w+ (to|with)|\bnkda\b|حساسي[ةه]( من| ضد|:)/i],
   ['resusStatus', 'mentionsResus', /\b(dna?cpr|dna?r|for (cpr|resus)|full code)\b|عدم الإنعاش/i],
 ] as const;
 /** The patient form's rules measure these, and jobs are measured one by one. */

@@ -1,3 +1,4 @@
+import { ageOf } from '@/patients/age';
 import { isPlaceholderName, nameKey } from '@/patients/identity';
 import { mrnKeyOf } from '@/patients/patient-row';
 import { fold, foldCode } from '@/text/fold';
@@ -29,8 +30,16 @@ function absorb(first: ListedPatient, repeat: ListedPatient): void {
   first.remarks.push(...repeat.remarks);
 }
 
+function isInfant({ values }: ListedPatient, today: string): boolean {
+  return (ageOf({ dob: null, ageYears: null, ...values }, today)?.unit ?? 'years') !== 'years';
+}
+
 /** Gathers each patient's rows into their first, and returns the others. */
-export function gatherRepeats(patients: readonly ListedPatient[], corrections: Corrections): Set<ListedPatient> {
+export function gatherRepeats(
+  patients: readonly ListedPatient[],
+  corrections: Corrections,
+  today: string,
+): Set<ListedPatient> {
   const firsts = new Map<string, ListedPatient>();
   const repeats = new Set<ListedPatient>();
   const people = new Set<string>();
@@ -47,7 +56,7 @@ export function gatherRepeats(patients: readonly ListedPatient[], corrections: C
       if (!mrn && people.has(person) && !broughtBack)
         listed.remarks.push({ role: 'name', written: name, cause: 'maybeTwin' });
       people.add(person);
-    } else if (!mrn && (broughtBack || isPlaceholderName(name) || !(bed || dob))) {
+    } else if (!mrn && (broughtBack || isPlaceholderName(name) || isInfant(listed, today) || !(bed || dob))) {
       // Twins share a name, a birthday and a room.
       if (!broughtBack) listed.remarks.push({ role: 'name', written: name, cause: 'maybeTwin' });
     } else if (

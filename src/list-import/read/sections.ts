@@ -82,11 +82,15 @@ function fillDown(entries: readonly Entry[], role: keyof Section, sections: Map<
   const values = rows.map(({ written }) => written[role]);
   if (!values[0] || values.some((value, at) => value && value === values[at - 1])) return;
   const oneGroup = values.filter(Boolean).length === 1;
-  let last = values[0];
+  let last: string | undefined;
+  let ward: string | undefined;
   for (const entry of rows) {
     const own = entry.written[role];
-    last = own ?? last;
-    if (own || entry.skip || (role === 'room' && !PLAIN_BED.test(entry.written.bed ?? ''))) continue;
+    // A bay ends with its ward.
+    const within = entry.written.ward ?? sections.get(entry)?.ward ?? ward;
+    last = own ?? (role === 'room' && within !== ward ? undefined : last);
+    ward = within;
+    if (own || !last || entry.skip || (role === 'room' && !PLAIN_BED.test(entry.written.bed ?? ''))) continue;
     sections.set(entry, { ...sections.get(entry), [role]: last });
     if (oneGroup) entry.remarks.push({ role, written: last, cause: 'fromAbove' });
   }

@@ -2,7 +2,7 @@ import { countsFromOne } from '../read/cell-values';
 import { bayAnnounced, wardAnnounced } from '../read/other-rows';
 import { ListRefusal, requireWithin } from '../refusal';
 import { namesSomeone, valuesIn, type Column, type Role, type Row, type Table } from '../table';
-import { columnsUnder, headingScore, roleOfHeading, TITLE_ROWS } from './headings';
+import { columnsUnder, headingScore, joinTiers, roleOfHeading, TITLE_ROWS } from './headings';
 import { inferRoles } from './infer-roles';
 
 /** Direction marks and zero-width spaces. The joiners stay, since Persian spelling needs them. */
@@ -74,12 +74,15 @@ function placesAmong(headings: string[], later: readonly string[], secondTier: b
 function underHeadings(rows: Row[], at: number): Table {
   const width = widthOf(rows.slice(at));
   const padded = ({ cells }: Row): string[] => Array.from({ length: width }, (_, index) => cells[index] ?? '');
-  const headings = padded(rows[at]!);
+  const [upper, next] = [padded(rows[at]!), rows[at + 1]];
+  const tiered = !!next && !hasDigits(next) && padded(next).some((own, index) => !upper[index] && roleOfHeading(own));
+  const headings = tiered ? joinTiers(upper, padded(next)) : upper;
   if (standSideBySide(headings)) throw new ListRefusal('sideBySide');
   let places: number[] | undefined;
 
   // A list pasted together from several may order its columns differently under each row of headings.
   const body = rows.slice(at + 1).map((row, below): Row => {
+    if (tiered && below === 0) return { ...row, skip: 'headings' };
     if (!row.cells.some((cell) => /^\p{L}?\p{N}/u.test(cell)) && headsPatients(row)) {
       places = placesAmong(headings, padded(row), below === 0);
       return { ...row, skip: 'headings' };

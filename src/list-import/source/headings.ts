@@ -18,6 +18,10 @@ const CLOSING_WORDS =
 const SOMEONE_ELSE =
   /^(nok|kin|next|parent|mother|father|guardian|carer|contact|gp|doctor|dr|consultant|nurse|staff|user)/;
 
+/** "Meds (stopped)" and "Jobs (done)" hold the opposite of what their first word says. */
+const NOT_CURRENT =
+  /\b(stopped|held|discontinued|done|completed?|previous|old|yesterday|family|home|pre-?admission)\b|موقوف|منجز/i;
+
 /** Columns that are known by a word within their heading. Their cells keep the heading where they need it. */
 const KEYWORDS: [Role, RegExp][] = [
   ['allergies', /allerg(?!.*\b(date|time|by|checked|reviewed|band|code|id)\b)/],
@@ -30,6 +34,7 @@ const spaced = (heading: string): string => fold(heading.replace(/([a-z])([A-Z])
 const keyOf = (heading: string): string =>
   spaced(heading)
     .replace(/#|\b(no|num|nr)\b/g, 'number')
+    .replace(/\bnm\b/, 'name')
     .replace(/(^| )ال/g, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -63,7 +68,7 @@ function meaningOf(heading: string): Meaning | undefined {
   if (whole || parts.length === 1) return whole;
   const meanings = parts.map(wholeMeaning);
   const has = (wanted: Role): boolean => meanings.some((meaning) => meaning?.role === wanted);
-  if (!meanings[0]) return undefined;
+  if (!meanings[0] || (isProse(meanings[0].role) && NOT_CURRENT.test(heading))) return undefined;
   const rank = meanings[0].rank + MEANINGS.size;
   if (has('name') || (has('firstName') && has('lastName'))) return { role: 'name', rank };
   return { role: has('bed') ? 'bed' : meanings[0].role, rank };
@@ -91,6 +96,15 @@ function meaningsOf(headings: readonly string[]): (Meaning | undefined)[] {
 function roleByKeyword(heading: string): Role | null {
   if (heading.length > LONGEST_HEADING) return null;
   return KEYWORDS.find(([, pattern]) => pattern.test(spaced(heading)) || pattern.test(fold(heading)))?.[0] ?? null;
+}
+
+/** One row of headings from two, where the upper groups the lower. "Name" under "Next of kin" is not the patient's. */
+export function joinTiers(upper: readonly string[], lower: readonly string[]): string[] {
+  return lower.map((own, index) => {
+    const group = upper.slice(0, index + 1).findLast(Boolean) ?? '';
+    if (!own) return upper[index]!;
+    return SOMEONE_ELSE.test(keyOf(group)) || NOT_CURRENT.test(`${group} ${own}`) ? `${group} ${own}` : own;
+  });
 }
 
 const isPlan = (heading: string): boolean => /^(\S+ )?(plan|الخطه)( \(.*\))?$/.test(spaced(heading));

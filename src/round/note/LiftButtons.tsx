@@ -12,7 +12,6 @@ import { useWords } from '@/i18n/use-words';
 import type { ReadNote } from '@/notes/note-queries';
 import { bedAndName } from '@/patients/describe';
 import { addLines } from '@/patients/record';
-import { usePorts } from '@/ports/use-ports';
 import { isolate, joinFields } from '@/text/direction';
 import { fold } from '@/text/fold';
 import { asTask, liftLines, withHeadings, type LiftedLine } from '@/text/lifted-lines';
@@ -20,6 +19,7 @@ import { LIMITS } from '@/text/limits';
 import { withoutDictationMark } from '@/text/typed-text';
 import { calendarDate, noonOn } from '@/time/calendar';
 import { describeTime } from '@/time/describe-time';
+import { useMinute } from '@/time/use-now';
 import { BarButton } from '@/ui/BarButton';
 import { Button } from '@/ui/Button';
 import { openSheet } from '@/ui/overlays/sheet';
@@ -35,12 +35,36 @@ interface Props {
   text(): string;
 }
 
+function AddButtons({ lines, onAdd }: { lines: string[]; onAdd(items: FollowUpContent[]): Promise<void> }): ReactNode {
+  const words = useWords();
+  const { lifting } = words.notes;
+  const now = useMinute();
+  const timed = lines.map((text) => ({ text, dueAt: typedTime(text, now)?.toISOString() ?? null }));
+  const times = timed.flatMap(({ dueAt }) => (dueAt ? describeTime(dueAt, calendarDate(now), words) : []));
+  return (
+    <>
+      {times.length > 0 && (
+        <Button
+          look="tinted"
+          label={lifting.addTimed(joinFields(times, words.direction))}
+          onPress={() => onAdd(timed)}
+        />
+      )}
+      <Button
+        testID="lines-add"
+        disabled={lines.length === 0}
+        label={lifting.add(lines.length)}
+        onPress={() => onAdd(lines.map((text) => ({ text, dueAt: null })))}
+      />
+    </>
+  );
+}
+
 /** Copy a note's lines to where else they are needed, so that nothing is typed twice. */
 export function LiftButtons({ record: { patient, followUps }, noteDate, source, text }: Props): ReactNode {
   const words = useWords();
   const { lifting } = words.notes;
   const notebook = useNotebook();
-  const { clock } = usePorts();
 
   function pick<Outcome>(
     title: string,
@@ -59,34 +83,12 @@ export function LiftButtons({ record: { patient, followUps }, noteDate, source, 
         limit={LIMITS.followUp}
         remarkOn={(line) => (open.has(fold(line)) ? lifting.alreadyOpen : undefined)}
       >
-        {(chosen, submit) => {
-          const timed = chosen.map((line) => ({
-            text: line,
-            dueAt: typedTime(line, clock.now())?.toISOString() ?? null,
-          }));
-          const times = timed.flatMap(({ dueAt }) =>
-            dueAt ? describeTime(dueAt, calendarDate(clock.now()), words) : [],
-          );
-          const add = (items: FollowUpContent[]): Promise<void> =>
-            submit(() => addFollowUps(notebook, patient.id, items).then(() => close(items)));
-          return (
-            <>
-              {times.length > 0 && (
-                <Button
-                  look="tinted"
-                  label={lifting.addTimed(joinFields(times, words.direction))}
-                  onPress={() => add(timed)}
-                />
-              )}
-              <Button
-                testID="lines-add"
-                disabled={chosen.length === 0}
-                label={lifting.add(chosen.length)}
-                onPress={() => add(timed.map((item) => ({ ...item, dueAt: null })))}
-              />
-            </>
-          );
-        }}
+        {(chosen, submit) => (
+          <AddButtons
+            lines={chosen}
+            onAdd={(items) => submit(() => addFollowUps(notebook, patient.id, items).then(() => close(items)))}
+          />
+        )}
       </LinePicker>
     ));
     if (added) await reportSaved(words.followUps.added(added.length), added);

@@ -6,6 +6,7 @@ import { useDrafts } from '@/autosave/use-drafts';
 import { useInsertion, type Insertion } from '@/autosave/use-insertion';
 import type { Note } from '@/db/schema';
 import { useNotebook } from '@/db/use-notebook';
+import { useReminderHold } from '@/follow-ups/use-reminder-taps';
 import { currentWords } from '@/i18n/use-words';
 import { NoteDraft, type Unfiled } from '@/notes/note-draft';
 import { attempt } from '@/ui/attempt';
@@ -52,6 +53,8 @@ export function useNoteEditing(note: Pick<Note, 'id' | 'patientId'>, notes: Note
 
   const tooLong = useStore(drafts.statuses, (statuses) => statuses[target.key] === 'tooLong');
   const liftGuard = useDiscardQuestion(tooLong || titleAlone, () => tooLong && drafts.discard(target.key));
+
+  useReminderHold(titleAlone);
 
   // Losing the focus is the one thing that every way out has in common.
   useFocusEffect(
