@@ -137,6 +137,10 @@ test('a hidden patient is split out, and an edit to them outlasts a change to th
     await app.button(action).tap();
   };
   await app.openList('empty');
+  await app.id('list-import').tap();
+  await app.id('list-import-text').waitFor();
+  // With nothing typed, Back asks nothing.
+  await app.button('Back').tap();
   await openImport(app, list);
   await correct('Split it into two patients');
   await app.button('mrs khan, c diff').tap();

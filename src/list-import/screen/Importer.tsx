@@ -55,7 +55,8 @@ export function Importer({ areaId }: { areaId: string }): ReactNode {
   const [saving, setSaving] = useState(false);
   const draft = useListDraft(areaId, saving);
   const { source, table, preview, plan, readings, stale } = draft;
-  const liftGuard = useDiscardQuestion(('text' in source && !!table) || !!readings.corrections);
+  const corrected = Object.keys(readings.corrections ?? {}).length > 0;
+  const liftGuard = useDiscardQuestion(('text' in source && !!table) || corrected);
 
   const tally = plan && tallyOf(plan);
   const changes = !!tally && Object.values(tally).some(Boolean);
