@@ -4,6 +4,7 @@ import type { Patient } from '@/db/schema';
 import { currentWords } from '@/i18n/use-words';
 import { bedAndName } from '@/patients/describe';
 import { readPatient } from '@/patients/patient-row';
+import { attempt } from '@/ui/attempt';
 import { openSheet } from '@/ui/overlays/sheet';
 import { showToast } from '@/ui/overlays/toast';
 import { EditFollowUpForm } from './EditFollowUpForm';
@@ -14,10 +15,15 @@ import { NewFollowUpForm } from './NewFollowUpForm';
 import { offerExactAlarms } from './reminder-actions';
 import { useReminders } from './use-reminders';
 
-/** Permission is asked for at the first timed item, and only once that item is safely stored. */
-export async function reportSaved(message: string, items: readonly FollowUpContent[]): Promise<void> {
+/** It doesn't wait for the reminders, or the button that added one item would ignore the tap for the next. */
+export function reportSaved(message: string, items: readonly FollowUpContent[]): void {
   showToast(message);
-  const status = items.some(({ dueAt }) => dueAt) && (await useReminders.getState().scheduler?.requestPermission());
+  if (items.some(({ dueAt }) => dueAt)) void attempt(checkReminders);
+}
+
+/** Permission is asked for at the first timed item, and only once that item is safely stored. */
+async function checkReminders(): Promise<void> {
+  const status = await useReminders.getState().scheduler?.requestPermission();
   const { off, failed } = currentWords().followUps.savedWithoutReminder;
   if (status === 'failed') showToast(failed, { failure: true });
   if (status === 'denied' || status === 'unasked') showToast(off);
@@ -34,7 +40,7 @@ export async function askNewFollowUp(notebook: Notebook, patient: Pick<Patient, 
     subtitle: bedAndName(patient, words),
     render: (close) => <NewFollowUpForm onAdd={add} onDone={() => close()} />,
   });
-  if (added.length > 0) await reportSaved(words.followUps.added(added.length), added);
+  if (added.length > 0) reportSaved(words.followUps.added(added.length), added);
 }
 
 export async function askToEditFollowUp(notebook: Notebook, item: ShownFollowUp): Promise<void> {
@@ -56,7 +62,7 @@ export async function askToEditFollowUp(notebook: Notebook, item: ShownFollowUp)
       />
     ),
   });
-  if (saved) await reportSaved(words.followUps.saved, [saved]);
+  if (saved) reportSaved(words.followUps.saved, [saved]);
 }
 
 export async function markDone(notebook: Notebook, item: ShownFollowUp): Promise<void> {

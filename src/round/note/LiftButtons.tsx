@@ -91,7 +91,7 @@ export function LiftButtons({ record: { patient, followUps }, noteDate, source, 
         )}
       </LinePicker>
     ));
-    if (added) await reportSaved(words.followUps.added(added.length), added);
+    if (added) reportSaved(words.followUps.added(added.length), added);
   }
 
   async function addToCourse(): Promise<void> {
