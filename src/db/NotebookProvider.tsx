@@ -7,6 +7,9 @@ import { NotebookContext } from './use-notebook';
 // With the default timer, a tick would miss the frame in which it is tapped.
 notifyManager.setScheduler(queueMicrotask);
 
+/** An unused read is collected soon, since its timer can hold its text even after the cache has been cleared. */
+const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, gcTime: 10_000, retry: false } as const;
+
 export function NotebookProvider({
   notebook,
   children,
@@ -14,10 +17,7 @@ export function NotebookProvider({
   notebook: Notebook | null;
   children: ReactNode;
 }): ReactNode {
-  const [cache] = useState(
-    () =>
-      new QueryClient({ defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } } }),
-  );
+  const [cache] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
 
   useLayoutEffect(() => {
     if (!notebook) return;

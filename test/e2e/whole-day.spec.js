@@ -3,6 +3,7 @@ const { offeredFile, openTransfer } = require('./backup-steps');
 const { enterSecret, pickFile } = require('./import-steps');
 const { choosePin, completeSetup, deleteAllData, enterPin, keepRecoveryKey } = require('./lock-steps');
 const { filesHolding, launchKillable } = require('./support/killable-browser');
+const { heldText } = require('./support/heap');
 const { test, expect, watchForFaults } = require('./support/test');
 
 const [PIN, PASSPHRASE] = ['4826', 'correct zebu'];
@@ -180,12 +181,6 @@ async function makeFiles(app) {
 }
 
 /** Every object that the page can still reach, with its strings. */
-async function heapOf(page) {
-  const [session, chunks] = [await page.context().newCDPSession(page), []];
-  session.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
-  await session.send('HeapProfiler.takeHeapSnapshot');
-  return chunks.join('');
-}
 
 async function restore(app, backup) {
   await pickFile(app, backup);
@@ -225,11 +220,12 @@ test('acceptance 12: a day of every feature makes no outbound request, and leave
   const files = await makeFiles(app);
   expect(filesHolding(disk, ['notebook-1.db'])).not.toEqual([]);
   expect(filesHolding(disk, SECRETS)).toEqual([]);
+  const heldSecrets = () => heldText(app.page).then((text) => SECRETS.filter((secret) => text.includes(secret)));
+  expect(await heldSecrets()).toContain(TYPED.pasted);
   await deleteAllData(app, PIN);
   // Chromium holds the last screen that was tapped, so memory is read once setup has taken its place.
   await completeSetup(app, { restore: true });
-  const heap = await heapOf(app.page);
-  expect(SECRETS.filter((secret) => heap.includes(secret))).toEqual([]);
+  await expect.poll(heldSecrets, { timeout: 60_000 }).toEqual([]);
   await restore(app, files[0]);
   await readInCompanion(app, files[0]);
   await context.close();
